@@ -1,0 +1,115 @@
+"""Transactions on the two MySQL accounts: the owner, and the restricted account that sees only scoped views.
+
+Every transaction takes row locks in this order, and rows of one table by ascending id:
+subscription, order, customer, stock, promo, gift card, order counter, payment, refund, task, member.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from pydantic_core import from_json, to_json
+from sqlalchemy import JSON, URL, Engine, create_engine, make_url, text
+from sqlalchemy.orm import Session
+
+from awning.core.access import Caller, Permission, PrincipalType, Role, Scope, resolve_permissions
+from awning.core.column_types import BinaryUuid
+from awning.core.errors import ForbiddenError, UnauthenticatedError
+from awning.core.settings import Settings
+
+MAX_ACCOUNT_NAME_LENGTH = 32
+BEGIN_SCOPE = text("CALL begin_scope(:token_hash, :store_id, :principal_type)").columns(
+    user_id=BinaryUuid, member_id=BinaryUuid, outlet_id=BinaryUuid, customer_id=BinaryUuid, perms=JSON
+)
+END_SCOPE = text("CALL end_scope()")
+
+
+def build_owner_url(settings: Settings) -> URL:
+    return make_url(settings.database_url).set(drivername="mysql+pymysql")
+
+
+def build_scoped_url(settings: Settings) -> URL:
+    owner_url = build_owner_url(settings)
+    schema_name = f"{owner_url.database}_scoped"
+    return owner_url.set(
+        username=schema_name[-MAX_ACCOUNT_NAME_LENGTH:],
+        password=settings.scoped_database_password.get_secret_value(),
+        database=schema_name,
+    )
+
+
+def create_pooled_engine(url: URL) -> Engine:
+    return create_engine(
+        url,
+        isolation_level="READ COMMITTED",
+        pool_size=20,
+        max_overflow=20,
+        pool_recycle=1800,
+        pool_use_lifo=True,
+        hide_parameters=True,
+        json_serializer=lambda value: to_json(value).decode(),
+        json_deserializer=from_json,
+    )
+
+
+class ScopedSession(Session):
+    """A session whose queries MySQL restricts to the rows of `scope`."""
+
+    scope: Scope
+
+
+def begin_scope(session: Session, caller: Caller) -> Scope:
+    parameters = {
+        "token_hash": caller.token_hash,
+        "store_id": caller.store_id.bytes,
+        "principal_type": caller.principal_type.value,
+    }
+    row = session.execute(BEGIN_SCOPE, parameters).one()
+    role = Role(row.role)
+    if caller.token_hash is not None and row.user_id is None:
+        raise UnauthenticatedError
+    if caller.principal_type is PrincipalType.STAFF and role is Role.PUBLIC:
+        raise ForbiddenError(f"caller is not an active member of store_id={caller.store_id}")
+    return Scope(
+        store_id=caller.store_id,
+        role=role,
+        user_id=row.user_id,
+        member_id=row.member_id,
+        outlet_id=row.outlet_id,
+        customer_id=row.customer_id,
+        permissions=resolve_permissions(role, row.perms or []),
+    )
+
+
+class Database:
+    def __init__(self, settings: Settings) -> None:
+        self.owner_engine = create_pooled_engine(build_owner_url(settings))
+        self.scoped_engine = create_pooled_engine(build_scoped_url(settings))
+
+    @contextmanager
+    def begin_scoped_read(self, caller: Caller, *accepted_permissions: Permission) -> Iterator[ScopedSession]:
+        """Open a transaction that is always rolled back. `caller` needs one of `accepted_permissions`, if any."""
+        with ScopedSession(self.scoped_engine, expire_on_commit=False) as session:
+            session.scope = begin_scope(session, caller)
+            if accepted_permissions:
+                session.scope.require_permission(*accepted_permissions)
+            yield session
+
+    @contextmanager
+    def begin_scoped_transaction(self, caller: Caller, *accepted_permissions: Permission) -> Iterator[ScopedSession]:
+        """Like `begin_scoped_read`, but commit unless the block raises."""
+        with self.begin_scoped_read(caller, *accepted_permissions) as session:
+            yield session
+            # The scope row must never be committed: the pool hands this connection to other callers.
+            session.flush()
+            session.execute(END_SCOPE)
+            session.commit()
+
+    @contextmanager
+    def begin_system_transaction(self) -> Iterator[Session]:
+        """Open an unscoped transaction. Its queries must filter by ids that come from a verified caller."""
+        with Session(self.owner_engine, expire_on_commit=False) as session, session.begin():
+            yield session
+
+    def close(self) -> None:
+        self.owner_engine.dispose()
+        self.scoped_engine.dispose()

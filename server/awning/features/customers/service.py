@@ -1,0 +1,56 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from awning.core.errors import NotFoundError
+from awning.features.customers.errors import AddressLimitError
+from awning.features.customers.schemas import AddressInput, Profile
+from awning.models.accounts import User
+from awning.models.customers import Address, Customer
+from awning.models.stores import Store
+
+MAX_ADDRESS_COUNT = 50
+
+
+def build_default_profile(store: Store, user: User) -> Profile:
+    return Profile.build_from_row(user, id=None, marketing_opt_in=False, lang=store.default_lang)
+
+
+def find_customer(session: Session, store: Store, user: User) -> Customer | None:
+    return session.scalar(select(Customer).where(Customer.store_id == store.id, Customer.user_id == user.id))
+
+
+def lock_or_create_customer(session: Session, store: Store, user: User) -> Customer:
+    locking_select = (
+        select(Customer).where(Customer.store_id == store.id, Customer.user_id == user.id).with_for_update()
+    )
+    if customer := session.scalar(locking_select):
+        return customer
+    values = build_default_profile(store, user).model_dump(exclude={"id"})
+    session.execute(
+        insert(Customer).values(store_id=store.id, user_id=user.id, **values).on_duplicate_key_update(user_id=user.id)
+    )
+    return session.scalars(locking_select).one()
+
+
+def list_addresses(session: Session, customer_id: UUID | None) -> Sequence[Address]:
+    return session.scalars(select(Address).where(Address.customer_id == customer_id).order_by(Address.id)).all()
+
+
+def get_address(session: Session, customer_id: UUID | None, address_id: UUID) -> Address:
+    address = session.scalar(select(Address).where(Address.customer_id == customer_id, Address.id == address_id))
+    if address is None:
+        raise NotFoundError("address", address_id)
+    return address
+
+
+def create_address(session: Session, customer: Customer, body: AddressInput) -> Address:
+    if len(list_addresses(session, customer.id)) >= MAX_ADDRESS_COUNT:
+        raise AddressLimitError(MAX_ADDRESS_COUNT)
+    address = Address(store_id=customer.store_id, customer_id=customer.id, **body.model_dump())
+    session.add(address)
+    session.flush()
+    return address

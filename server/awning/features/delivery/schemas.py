@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID
+
+from awning.core.pagination import IdentifiedSchema
+from awning.models.delivery import TaskKind, TaskStatus
+
+
+class TaskSummary(IdentifiedSchema):
+    order_id: UUID
+    kind: TaskKind
+    status: TaskStatus
+    agent_id: UUID | None
+    agent_name: str | None
+    agent_phone: str | None
+    eta_min: int | None
+    proof_photo_url: str | None
+    failure_reason: str | None
+    picked_at: datetime | None
+    completed_at: datetime | None

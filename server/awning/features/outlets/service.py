@@ -1,0 +1,44 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from awning.core.errors import NotFoundError
+from awning.features.outlets.schemas import OutletCreate, OutletDetail
+from awning.features.places.schemas import PlaceDetail
+from awning.features.scheduling.rules import get_opening_status
+from awning.models.stores import FulfillmentType, Outlet, Store
+
+
+def create_outlet(session: Session, store: Store, body: OutletCreate, nearest_place: PlaceDetail | None) -> Outlet:
+    defaults = {"name": store.name, "region": store.name, "time_zone": store.time_zone}
+    if nearest_place:
+        locality_name = nearest_place.label.partition(",")[0]
+        defaults = {"name": locality_name, "region": nearest_place.region, "time_zone": nearest_place.time_zone}
+    outlet = Outlet(store_id=store.id, **defaults | body.model_dump(exclude_none=True))
+    if store.fulfillment_type is FulfillmentType.VISIT:
+        outlet.slot_capacity = 1
+    session.add(outlet)
+    session.flush()
+    return outlet
+
+
+def get_outlet(session: Session, store_id: UUID, outlet_id: UUID) -> Outlet:
+    outlet = session.scalar(select(Outlet).where(Outlet.store_id == store_id, Outlet.id == outlet_id))
+    if outlet is None:
+        raise NotFoundError("outlet", outlet_id)
+    return outlet
+
+
+def list_outlets(session: Session, store_id: UUID) -> Sequence[Outlet]:
+    return session.scalars(select(Outlet).where(Outlet.store_id == store_id).order_by(Outlet.id)).all()
+
+
+def list_active_outlets(session: Session, store_id: UUID) -> list[Outlet]:
+    return [outlet for outlet in list_outlets(session, store_id) if outlet.active]
+
+
+def build_outlet_detail(outlet: Outlet, now: datetime) -> OutletDetail:
+    return OutletDetail.build_from_row(outlet, opening_status=get_opening_status(outlet, now))

@@ -1,0 +1,15 @@
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
+
+from awning.models.orders import PaymentMethod
+from awning.models.payments import GatewayConnection
+from awning.models.stores import Store
+
+
+def list_payment_methods(session: Session, store: Store) -> list[PaymentMethod]:
+    """Return the methods that `store` accepts. Only an admin's or a system session sees gateway connections."""
+    has_gateway = session.scalar(
+        select(exists().where(GatewayConnection.store_id == store.id, GatewayConnection.active))
+    )
+    availability = {PaymentMethod.CARD: has_gateway, PaymentMethod.CASH: store.cash_enabled}
+    return [method for method, is_available in availability.items() if is_available]

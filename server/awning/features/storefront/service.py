@@ -1,0 +1,80 @@
+"""The catalog as a customer sees it. The scoped views already hide inactive items and outlets."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, case, func, select
+from sqlalchemy.orm import Session
+
+from awning.core.errors import NotFoundError
+from awning.core.languages import localize_name
+from awning.core.pagination import Page, build_page, limit_to_page
+from awning.features.storefront.schemas import (
+    CatalogQuery,
+    StorefrontCategory,
+    StorefrontItem,
+    StorefrontItemDetail,
+    StorefrontItemQuery,
+)
+from awning.models.catalog import Category, Item, Stock
+from awning.models.stores import Outlet, Store
+
+
+def build_sold_at_condition(store: Store, outlet_id: UUID | None) -> ColumnElement[bool]:
+    """Match the items that `outlet_id` sells, or that any active outlet sells if it is None."""
+    is_owned = Item.outlet_id == outlet_id if outlet_id else Item.outlet_id.in_(select(Outlet.id))
+    return (Item.store_id == store.id) & (Item.outlet_id.is_(None) | is_owned)
+
+
+def select_items(store: Store, outlet_id: UUID | None) -> Select[*tuple[Any, ...]]:
+    first_outlet_id = select(func.min(Outlet.id)).where(Outlet.store_id == store.id).scalar_subquery()
+    stock_outlet_id = outlet_id or func.coalesce(Item.outlet_id, first_outlet_id)
+    sold_out = case(
+        (Item.track_stock, func.coalesce(Stock.qty, 0) == 0), else_=func.coalesce(Stock.marked_sold_out, False)
+    )
+    return (
+        select(Item.id, Item.outlet_id, Item.names, Item.pack_size, Item.price_minor, Item.photos, Item.duration_min)
+        .add_columns((func.json_length(Item.option_groups) > 0).label("has_options"), sold_out.label("sold_out"))
+        .outerjoin(Stock, (Stock.item_id == Item.id) & (Stock.outlet_id == stock_outlet_id))
+        .where(build_sold_at_condition(store, outlet_id))
+    )
+
+
+def build_item_fields(row: Row[*tuple[Any, ...]], store: Store, lang: str | None) -> dict[str, Any]:
+    name = localize_name(row.names, lang, store.default_lang)
+    return row._asdict() | {"name": name, "photo_url": row.photos[0] if row.photos else None}
+
+
+def list_items(session: Session, store: Store, query: StorefrontItemQuery) -> Page[StorefrontItem]:
+    statement = select_items(store, query.outlet_id)
+    if query.category_id:
+        statement = statement.where(Item.category_id == query.category_id)
+    for word in query.q.split():
+        statement = statement.where(Item.search_text.contains(word, autoescape=True))
+    rows = session.execute(limit_to_page(statement, Item.id, query, newest_first=False))
+    return build_page([StorefrontItem(**build_item_fields(row, store, query.lang)) for row in rows], query)
+
+
+def get_item(session: Session, store: Store, item_id: UUID, query: CatalogQuery) -> StorefrontItemDetail:
+    statement = select_items(store, query.outlet_id).add_columns(Item.category_id, Item.description, Item.option_groups)
+    row = session.execute(statement.where(Item.id == item_id)).first()
+    if row is None:
+        raise NotFoundError("item", item_id)
+    return StorefrontItemDetail(**build_item_fields(row, store, query.lang))
+
+
+def list_categories(session: Session, store: Store, query: CatalogQuery) -> list[StorefrontCategory]:
+    """Return the categories that have items, each with the photo of its first item."""
+    totals = (
+        select(Item.category_id, func.min(Item.id).label("first_item_id"), func.count().label("item_count"))
+        .where(build_sold_at_condition(store, query.outlet_id))
+        .group_by(Item.category_id)
+        .subquery()
+    )
+    rows = session.execute(
+        select(Category.id, Category.names, Item.photos, totals.c.item_count)
+        .join(totals, totals.c.category_id == Category.id)
+        .join(Item, Item.id == totals.c.first_item_id)
+        .order_by(Category.sort, Category.id)
+    )
+    return [StorefrontCategory(**build_item_fields(row, store, query.lang)) for row in rows]

@@ -1,0 +1,59 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, String, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from awning.models.base import Base, StoreEntity, build_store_foreign_key
+
+
+class Category(StoreEntity):
+    __tablename__ = "categories"
+    __table_args__ = (UniqueConstraint("store_id", "id"),)
+
+    names: Mapped[dict[str, str]]
+    sort: Mapped[int] = mapped_column(default=0)
+
+
+class Item(StoreEntity):
+    __tablename__ = "items"
+    __table_args__ = (
+        UniqueConstraint("store_id", "id"),
+        Index(None, "store_id", "sku"),
+        build_store_foreign_key("category_id", "categories"),
+        build_store_foreign_key("outlet_id", "outlets"),
+    )
+
+    # The vendor that owns the item; NULL means that every outlet sells it.
+    outlet_id: Mapped[UUID | None]
+    category_id: Mapped[UUID | None]
+    names: Mapped[dict[str, str]]
+    description: Mapped[str] = mapped_column(Text, default="")
+    pack_size: Mapped[str] = mapped_column(default="")
+    sku: Mapped[str | None] = mapped_column(String(64))
+    search_text: Mapped[str] = mapped_column(Text)
+    price_minor: Mapped[int]
+    tax_rate_bps: Mapped[int | None]
+    photos: Mapped[list[str]] = mapped_column(default=list)
+    # A list of `OptionGroup`.
+    option_groups: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
+    duration_min: Mapped[int | None]
+    track_stock: Mapped[bool] = mapped_column(default=True)
+    active: Mapped[bool] = mapped_column(default=True)
+
+
+class Stock(Base):
+    __tablename__ = "stock"
+    __table_args__ = (
+        build_store_foreign_key("item_id", "items", on_delete="CASCADE"),
+        build_store_foreign_key("outlet_id", "outlets"),
+        CheckConstraint("qty >= 0 AND reserved_qty >= 0", name="non_negative"),
+    )
+
+    item_id: Mapped[UUID] = mapped_column(primary_key=True)
+    outlet_id: Mapped[UUID] = mapped_column(primary_key=True)
+    store_id: Mapped[UUID]
+    qty: Mapped[int] = mapped_column(default=0)
+    reserved_qty: Mapped[int] = mapped_column(default=0)
+    # The sold-out switch of an item whose stock is not tracked.
+    marked_sold_out: Mapped[bool] = mapped_column(default=False)

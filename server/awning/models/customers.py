@@ -1,0 +1,48 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, String, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from awning.models.base import OrderEntity, StoreEntity, build_order_foreign_key, build_store_foreign_key
+
+
+class Customer(StoreEntity):
+    __tablename__ = "customers"
+    __table_args__ = (UniqueConstraint("store_id", "id"), UniqueConstraint("user_id", "store_id"))
+
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    name: Mapped[str] = mapped_column(default="")
+    email: Mapped[str] = mapped_column(String(254))
+    phone: Mapped[str] = mapped_column(String(32), default="")
+    marketing_opt_in: Mapped[bool] = mapped_column(default=False)
+    lang: Mapped[str] = mapped_column(String(16))
+
+
+class Address(StoreEntity):
+    __tablename__ = "addresses"
+    __table_args__ = (build_store_foreign_key("customer_id", "customers"),)
+
+    customer_id: Mapped[UUID] = mapped_column(index=True)
+    label: Mapped[str]
+    line: Mapped[str] = mapped_column(String(255))
+    lat: Mapped[float]
+    lon: Mapped[float]
+    approximate: Mapped[bool] = mapped_column(default=False)
+    instructions: Mapped[str] = mapped_column(String(500), default="")
+    phone: Mapped[str] = mapped_column(String(32), default="")
+
+
+class CustomerNote(StoreEntity):
+    __tablename__ = "customer_notes"
+    __table_args__ = (UniqueConstraint("store_id", "customer_id"), build_store_foreign_key("customer_id", "customers"))
+
+    customer_id: Mapped[UUID]
+    text: Mapped[str] = mapped_column(Text)
+
+
+class OrderRating(OrderEntity):
+    __tablename__ = "order_ratings"
+    __table_args__ = (build_order_foreign_key(), UniqueConstraint("order_id"), Index(None, "store_id", "id"))
+
+    star_count: Mapped[int]
+    comment: Mapped[str] = mapped_column(String(500), default="")

@@ -1,0 +1,75 @@
+"""Request parameters that many routes declare. None of them holds a database connection."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Path, Query
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from awning.core.access import Caller, PrincipalType
+from awning.core.errors import UnauthenticatedError
+from awning.core.pagination import PageRequest
+from awning.features.accounts import tokens
+from awning.features.stores import service as stores
+from awning.services import Services
+
+STAFF_PREFIX = "/stores/{storeId}"
+STOREFRONT_PREFIX = "/storefronts/{slug}"
+
+PathId = Annotated[UUID, Path(alias="id")]
+PageQuery = Annotated[PageRequest, Query()]
+OutletIdQuery = Annotated[UUID | None, Query(alias="outletId")]
+
+
+async def get_services(connection: HTTPConnection) -> Services:
+    services: Services = connection.app.state.services
+    return services
+
+
+AppServices = Annotated[Services, Depends(get_services)]
+
+
+async def get_client_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
+async def find_token_hash(
+    services: AppServices,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
+) -> bytes | None:
+    return tokens.verify_token(services.settings.secret_key, credentials.credentials) if credentials else None
+
+
+OptionalTokenHash = Annotated[bytes | None, Depends(find_token_hash)]
+
+
+async def require_token_hash(token_hash: OptionalTokenHash) -> bytes:
+    if token_hash is None:
+        raise UnauthenticatedError
+    return token_hash
+
+
+TokenHash = Annotated[bytes, Depends(require_token_hash)]
+
+
+async def get_staff_caller(token_hash: TokenHash, store_id: Annotated[UUID, Path(alias="storeId")]) -> Caller:
+    return Caller(token_hash, store_id, PrincipalType.STAFF)
+
+
+def get_visitor_caller(services: AppServices, token_hash: OptionalTokenHash, slug: str) -> Caller:
+    with services.database.begin_system_transaction() as session:
+        return Caller(token_hash, stores.get_store_id(session, slug), PrincipalType.CUSTOMER)
+
+
+def get_customer_caller(services: AppServices, token_hash: TokenHash, slug: str) -> Caller:
+    return get_visitor_caller(services, token_hash, slug)
+
+
+StaffCaller = Annotated[Caller, Depends(get_staff_caller)]
+# A storefront caller who may be anonymous.
+VisitorCaller = Annotated[Caller, Depends(get_visitor_caller)]
+CustomerCaller = Annotated[Caller, Depends(get_customer_caller)]

@@ -1,0 +1,49 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from awning.core.access import Permission
+from awning.core.clock import get_current_time
+from awning.core.pagination import Page
+from awning.features.orders import listing
+from awning.features.orders import service as orders
+from awning.features.orders.schemas import OrderAction, OrderDetail, OrderQuery, OrderSummary, ReasonInput
+from awning.routes.dependencies import STAFF_PREFIX, AppServices, PathId, StaffCaller
+from awning.workflows import order_actions, order_ending
+from awning.workflows.notifications import ORDER_READ_PERMISSIONS
+
+router = APIRouter(prefix=STAFF_PREFIX + "/orders", tags=["orders"])
+
+
+@router.get("")
+def list_orders(
+    services: AppServices, caller: StaffCaller, query: Annotated[OrderQuery, Query()]
+) -> Page[OrderSummary]:
+    with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
+        return listing.list_orders(session, query, get_current_time())
+
+
+@router.get("/{id}")
+def get_order(services: AppServices, caller: StaffCaller, order_id: PathId) -> OrderDetail:
+    with services.database.begin_scoped_read(caller, *ORDER_READ_PERMISSIONS) as session:
+        return orders.build_order_detail(orders.get_order(session, order_id))
+
+
+@router.post("/{id}/accept")
+def accept_order(services: AppServices, caller: StaffCaller, order_id: PathId) -> OrderDetail:
+    return order_actions.accept_order(services, caller, order_id)
+
+
+@router.post("/{id}/ready")
+def mark_order_ready(services: AppServices, caller: StaffCaller, order_id: PathId) -> OrderDetail:
+    return order_actions.mark_order_ready(services, caller, order_id)
+
+
+@router.post("/{id}/reject")
+def reject_order(services: AppServices, caller: StaffCaller, order_id: PathId, body: ReasonInput) -> OrderDetail:
+    return order_ending.end_order_as_staff(services, caller, order_id, OrderAction.REJECT, body.reason)
+
+
+@router.post("/{id}/cancel")
+def cancel_order(services: AppServices, caller: StaffCaller, order_id: PathId, body: ReasonInput) -> OrderDetail:
+    return order_ending.end_order_as_staff(services, caller, order_id, OrderAction.CANCEL, body.reason)

@@ -1,0 +1,53 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from awning.core.pagination import Page
+from awning.features.storefront import service as storefront_catalog
+from awning.features.storefront.schemas import (
+    CatalogQuery,
+    Storefront,
+    StorefrontCategory,
+    StorefrontItem,
+    StorefrontItemDetail,
+    StorefrontItemQuery,
+    StorefrontQuery,
+)
+from awning.features.stores import service as stores
+from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, PathId, VisitorCaller
+from awning.workflows import storefront
+
+router = APIRouter(prefix=STOREFRONT_PREFIX, tags=["storefront"])
+
+
+@router.get("")
+def get_storefront(
+    services: AppServices, caller: VisitorCaller, query: Annotated[StorefrontQuery, Query()]
+) -> Storefront:
+    return storefront.get_storefront(services, caller, query)
+
+
+@router.get("/categories")
+def list_storefront_categories(
+    services: AppServices, caller: VisitorCaller, query: Annotated[CatalogQuery, Query()]
+) -> Page[StorefrontCategory]:
+    with services.database.begin_scoped_read(caller) as session:
+        return Page(
+            items=storefront_catalog.list_categories(session, stores.get_store(session, caller.store_id), query)
+        )
+
+
+@router.get("/items")
+def list_storefront_items(
+    services: AppServices, caller: VisitorCaller, query: Annotated[StorefrontItemQuery, Query()]
+) -> Page[StorefrontItem]:
+    with services.database.begin_scoped_read(caller) as session:
+        return storefront_catalog.list_items(session, stores.get_store(session, caller.store_id), query)
+
+
+@router.get("/items/{id}")
+def get_storefront_item(
+    services: AppServices, caller: VisitorCaller, item_id: PathId, query: Annotated[CatalogQuery, Query()]
+) -> StorefrontItemDetail:
+    with services.database.begin_scoped_read(caller) as session:
+        return storefront_catalog.get_item(session, stores.get_store(session, caller.store_id), item_id, query)

@@ -1,0 +1,31 @@
+"""The dependencies that an entry point hands to `create_app`."""
+
+from dataclasses import dataclass
+
+from awning.core.database import Database
+from awning.core.settings import Settings
+from awning.integrations.file_storage import FileStorage
+from awning.integrations.mailer import Mailer, SmtpMailer
+from awning.integrations.publisher import Publisher
+
+
+@dataclass(frozen=True)
+class Services:
+    settings: Settings
+    database: Database
+    mailer: Mailer
+    publisher: Publisher
+    public_files: FileStorage
+    private_files: FileStorage
+
+
+def create_services(settings: Settings) -> Services:
+    """Return the production services. Other entry points swap fields with `dataclasses.replace`."""
+    return Services(
+        settings=settings,
+        database=Database(settings),
+        mailer=SmtpMailer(settings),
+        publisher=Publisher(),
+        public_files=FileStorage(settings.upload_directory / "public"),
+        private_files=FileStorage(settings.upload_directory / "private"),
+    )

@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+
+from awning.core.access import Caller, Permission
+from awning.core.clock import convert_local_time, get_current_time, get_local_date
+from awning.core.schemas import Schema
+from awning.features.orders import listing
+from awning.features.orders.schemas import OrderSummary
+from awning.features.payments.methods import list_payment_methods
+from awning.features.reports import service as reports
+from awning.features.stores import service as stores
+from awning.models.catalog import Item
+from awning.models.orders import OPEN_STATUSES, Order, OrderStatus, PaymentMethod
+from awning.services import Services
+
+
+class Dashboard(Schema):
+    sales_today_minor: int
+    open_order_count: int
+    open_order_counts_by_status: dict[OrderStatus, int]
+    late_order_count: int
+    most_overdue_order: OrderSummary | None
+    has_orders: bool
+    has_items: bool
+    accepts_cards: bool
+
+
+def get_dashboard(services: Services, caller: Caller, outlet_id: UUID | None) -> Dashboard:
+    now = get_current_time()
+    with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
+        store = stores.get_store(session, caller.store_id)
+        day_start = convert_local_time(get_local_date(now, store.time_zone), store.time_zone)
+        conditions = listing.list_scope_conditions(session.scope, outlet_id)
+        is_late = listing.build_late_condition(now)
+        count_rows = session.execute(
+            select(Order.status, func.count(), func.count(func.nullif(is_late, False)))
+            .where(*conditions, Order.status.in_(OPEN_STATUSES))
+            .group_by(Order.status)
+        ).all()
+        return Dashboard(
+            sales_today_minor=reports.calculate_sales_since(session, outlet_id, day_start),
+            open_order_count=sum(order_count for _, order_count, _ in count_rows),
+            open_order_counts_by_status={status: order_count for status, order_count, _ in count_rows},
+            late_order_count=sum(late_count for _, _, late_count in count_rows),
+            most_overdue_order=session.execute(
+                select(*listing.SUMMARY_COLUMNS).where(*conditions, is_late).order_by(Order.promised_at).limit(1)
+            ).first(),
+            has_orders=session.scalar(select(exists().where(*conditions))),
+            has_items=session.scalar(select(exists().where(Item.store_id == store.id))),
+            accepts_cards=PaymentMethod.CARD in list_payment_methods(session, store),
+        )

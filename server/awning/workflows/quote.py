@@ -1,0 +1,166 @@
+"""Prices a cart. Checkout saves the draft that this module builds, so a quote and its order always agree."""
+
+from collections import Counter
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from awning.core.access import Caller
+from awning.core.clock import get_current_time
+from awning.core.errors import AppError, NotFoundError
+from awning.features.accounts import tokens
+from awning.features.catalog import items
+from awning.features.catalog.errors import ItemUnavailableError
+from awning.features.customers import service as customers
+from awning.features.inventory import reservations
+from awning.features.inventory.errors import InsufficientStockError
+from awning.features.orders import drafts
+from awning.features.orders.checkout_schemas import CartLine, Quote, QuoteLine, QuoteRequest
+from awning.features.orders.errors import MinimumOrderNotMetError, MixedVendorsError
+from awning.features.outlets import service as outlets
+from awning.features.outlets.errors import OutsideDeliveryAreaError
+from awning.features.outlets.rules import list_serving_outlets
+from awning.features.payments.methods import list_payment_methods
+from awning.features.scheduling import service as scheduling
+from awning.features.scheduling.errors import OutletClosedError, OutletPausedError
+from awning.features.scheduling.rules import get_earliest_start, get_opening_status
+from awning.features.stores import service as stores
+from awning.models.catalog import Item
+from awning.models.customers import Address, Customer
+from awning.models.orders import Order, PaymentMethod
+from awning.models.stores import FulfillmentType, Outlet, Store
+from awning.services import Services
+
+
+@dataclass(frozen=True)
+class Draft:
+    order: Order
+    outlet: Outlet
+    cart_lines: list[CartLine]
+    # The available quantity of each item of which the cart holds more.
+    shortfalls: dict[UUID, int]
+    payment_methods: list[PaymentMethod]
+
+
+def choose_outlet(
+    session: Session,
+    store: Store,
+    cart_items: Collection[Item],
+    outlet_id: UUID | None,
+    address: Address | None,
+    now: datetime,
+) -> Outlet:
+    required_ids = {value for value in (outlet_id, *(item.outlet_id for item in cart_items)) if value}
+    if len(required_ids) > 1:
+        raise MixedVendorsError(required_ids)
+    candidates = [outlet for outlet in outlets.list_active_outlets(session, store.id) if required_ids <= {outlet.id}]
+    if not candidates:
+        raise NotFoundError("outlet", outlet_id)
+    serving_outlets = list_serving_outlets(candidates, address, now)
+    if not serving_outlets:
+        raise OutsideDeliveryAreaError
+    return serving_outlets[0]
+
+
+def calculate_visit_minutes(order: Order, outlet: Outlet) -> int | None:
+    if order.fulfillment_type is not FulfillmentType.VISIT:
+        return None
+    return sum((line.duration_min or outlet.slot_length_min) * line.qty for line in order.lines)
+
+
+def schedule_order(session: Session, order: Order, outlet: Outlet, body: QuoteRequest, now: datetime) -> None:
+    """Give `order` its slots. A service without a requested slot gets the first available one."""
+    if body.slot_start is None and order.fulfillment_type is FulfillmentType.DELIVERY:
+        return
+    slot = scheduling.get_available_slot(
+        session, outlet, get_earliest_start(outlet, now), body.slot_start, calculate_visit_minutes(order, outlet)
+    )
+    order.slot_start, order.slot_end = slot
+    if order.fulfillment_type is FulfillmentType.ROUND_TRIP:
+        earliest_return = get_earliest_start(outlet, now, collection_end=slot.end)
+        slot = scheduling.get_available_slot(session, outlet, earliest_return, body.return_slot_start)
+        order.return_slot_start, order.return_slot_end = slot
+    order.promised_at = slot.end
+
+
+def find_shortfalls(session: Session, order: Order, cart_items: Collection[Item]) -> dict[UUID, int]:
+    ordered_quantities: Counter[UUID] = Counter()
+    for line in order.lines:
+        ordered_quantities[line.item_id] += line.qty
+    available_quantities = reservations.get_available_quantities(session, order.outlet_id, cart_items)
+    return {item_id: qty for item_id, qty in available_quantities.items() if qty < ordered_quantities[item_id]}
+
+
+def build_draft(
+    session: Session,
+    store: Store,
+    customer: Customer | None,
+    body: QuoteRequest,
+    now: datetime,
+    unit_price_minor: int | None = None,
+) -> Draft:
+    """Price `body` without writing. `unit_price_minor` replaces catalog prices, as a subscription plan does."""
+    address = None
+    if body.address_id:
+        address = customers.get_address(session, customer.id if customer else None, body.address_id)
+    items_by_id = items.get_active_items(session, store.id, {line.item_id for line in body.lines})
+    outlet = choose_outlet(session, store, items_by_id.values(), body.outlet_id, address, now)
+    lines = drafts.build_lines(session, store, items_by_id, body.lines)
+    if unit_price_minor is not None:
+        for line in lines:
+            line.price_minor = unit_price_minor
+
+    order = drafts.build_order(store, outlet, lines, address, now)
+    order.payment_method = body.payment_method
+    if customer and address:
+        drafts.copy_recipient(order, customer, address)
+    schedule_order(session, order, outlet, body, now)
+    shortfalls = find_shortfalls(session, order, items_by_id.values())
+    return Draft(order, outlet, body.lines, shortfalls, list_payment_methods(session, store))
+
+
+def find_blocker(draft: Draft) -> AppError | None:
+    """Return the first reason why `draft` cannot be placed, though it has valid amounts."""
+    order, outlet = draft.order, draft.outlet
+    available_positions = {line.position for line in order.lines}
+    for position, cart_line in enumerate(draft.cart_lines):
+        if position not in available_positions:
+            return ItemUnavailableError(cart_line.item_id)
+    for line in order.lines:
+        if line.item_id in draft.shortfalls:
+            return InsufficientStockError(line.item_id, line.name, draft.shortfalls[line.item_id])
+    if outlet.paused:
+        return OutletPausedError()
+    if order.subscription_id is None and order.subtotal_minor < outlet.min_order_minor:
+        return MinimumOrderNotMetError(order.subtotal_minor, outlet.min_order_minor)
+    if order.slot_start is None and not get_opening_status(outlet, order.created_at).open:
+        return OutletClosedError()
+    return None
+
+
+def build_quote(draft: Draft) -> Quote:
+    quote_lines = [
+        QuoteLine.build_from_row(cart_line, price_minor=0, total_minor=0, available_qty=0)
+        for cart_line in draft.cart_lines
+    ]
+    for line in draft.order.lines:
+        quote_lines[line.position] = QuoteLine.build_from_row(line, available_qty=draft.shortfalls.get(line.item_id))
+    return Quote.build_from_row(
+        draft.order,
+        lines=quote_lines,
+        duration_min=calculate_visit_minutes(draft.order, draft.outlet),
+        payment_methods=draft.payment_methods,
+        blocker=find_blocker(draft),
+    )
+
+
+def quote_cart(services: Services, caller: Caller, body: QuoteRequest) -> Quote:
+    with services.database.begin_system_transaction() as session:
+        store = stores.get_store(session, caller.store_id)
+        customer = None
+        if caller.token_hash:
+            customer = customers.find_customer(session, store, tokens.get_token_user(session, caller.token_hash))
+        return build_quote(build_draft(session, store, customer, body, get_current_time()))

@@ -1,0 +1,28 @@
+from awning.core.clock import get_current_time
+from awning.features.accounts import tokens
+from awning.features.catalog import categories
+from awning.features.members import service as members
+from awning.features.orders import service as orders
+from awning.features.outlets import service as outlets
+from awning.features.places import service as places
+from awning.features.rate_limits.service import RateLimit, record_hit
+from awning.features.stores import service as stores
+from awning.features.stores.schemas import StoreCreate, StoreDetail
+from awning.services import Services
+
+STORE_CREATION_LIMIT = RateLimit("stores_per_user", 20)
+
+
+def create_store(services: Services, token_hash: bytes, body: StoreCreate) -> StoreDetail:
+    with services.database.begin_system_transaction() as session:
+        user = tokens.get_token_user(session, token_hash)
+        record_hit(session, STORE_CREATION_LIMIT, str(user.id), get_current_time())
+        nearest_place = places.find_nearest_place(session, body.outlet)
+        time_zone = body.outlet.time_zone or (nearest_place.time_zone if nearest_place else "UTC")
+        store = stores.create_store(session, body, user.id, time_zone)
+        outlets.create_outlet(session, store, body.outlet, nearest_place)
+        members.create_admin(session, store.id, user)
+        orders.create_order_counter(session, store.id)
+        for category_name in body.category_names:
+            categories.create_category(session, store.id, {store.default_lang: category_name})
+        return stores.build_store_detail(services.settings, store)

@@ -1,0 +1,52 @@
+import pytest
+
+
+def list_item_names(factory, **params):
+    return [item["name"] for item in factory.visitor_client.get("/items", params=params).json()["items"]]
+
+
+def test_hidden_item_is_not_listed(factory):
+    factory.create_item(active=False)
+
+    assert list_item_names(factory) == []
+
+
+@pytest.mark.parametrize(
+    ("item_fields", "expected_sold_out"),
+    [
+        ({"stock_qty": 1}, False),
+        ({"stock_qty": 0}, True),
+        ({"stock_qty": None}, True),
+        ({"stock_qty": None, "track_stock": False}, False),
+    ],
+)
+def test_sold_out_follows_tracked_stock(factory, item_fields, expected_sold_out):
+    item = factory.create_item(**item_fields)
+
+    assert factory.visitor_client.get(f"/items/{item.id}").json()["soldOut"] is expected_sold_out
+
+
+def test_missing_translation_falls_back_to_the_default_language(factory):
+    factory.create_item(names={"en": "Mango", "hi": "आम"})
+    factory.create_item(names={"en": "Bread", "hi": " "})
+
+    assert list_item_names(factory, lang="hi") == ["आम", "Bread"]
+
+
+def test_search_ignores_case_accents_and_word_order(factory):
+    factory.create_item(names={"en": "Crème fraîche"})
+    factory.create_item(names={"en": "Bread"})
+
+    assert list_item_names(factory, q="FRAICHE creme") == ["Crème fraîche"]
+
+
+def test_cursor_continues_after_the_previous_page(factory):
+    factory.create_item(names={"en": "First"})
+    factory.create_item(names={"en": "Second"})
+    cursor = factory.visitor_client.get("/items", params={"limit": 1}).json()["nextCursor"]
+
+    assert list_item_names(factory, cursor=cursor) == ["Second"]
+
+
+def test_unknown_slug_is_not_found(client):
+    assert client.get("/storefronts/unknown").status_code == 404
