@@ -1,6 +1,7 @@
 """Composes demo pictures from the Fluent Emoji illustrations in this package."""
 
 import asyncio
+from colorsys import rgb_to_hsv
 from io import BytesIO
 from pathlib import Path
 
@@ -10,9 +11,8 @@ from awning.features.uploads.service import PUBLIC_URL_PREFIX, store_image
 from awning.services import Services
 
 ILLUSTRATION_DIRECTORY = Path(__file__).with_name("illustrations")
-PHOTO_EDGE_PIXELS = 600
-ILLUSTRATION_EDGE_PIXELS = 360
-TINT_STRENGTH = 0.2
+PHOTO_EDGE_PIXELS = 480
+ILLUSTRATION_EDGE_PIXELS = 312
 
 
 def load_illustration(illustration_name: str, edge_pixels: int) -> Image.Image:
@@ -30,7 +30,8 @@ def create_photo(services: Services, illustration_name: str) -> str:
     """Upload the illustration on a light tint of its own mean colour, and return the URL."""
     illustration = load_illustration(illustration_name, ILLUSTRATION_EDGE_PIXELS)
     mean_colour = ImageStat.Stat(illustration.convert("RGB"), illustration.getchannel("A")).mean
-    tint = tuple(round(255 - (255 - channel) * TINT_STRENGTH) for channel in mean_colour)
+    hue, _, _ = rgb_to_hsv(*mean_colour)
+    tint = f"hsl({hue * 360:.0f}, 80%, 92%)"
     photo = Image.new("RGB", (PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS), tint)
     margin = (PHOTO_EDGE_PIXELS - ILLUSTRATION_EDGE_PIXELS) // 2
     photo.paste(illustration, (margin, margin), illustration)

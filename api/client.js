@@ -1,0 +1,64 @@
+import { onlineManager } from "@tanstack/react-query";
+import { AxiosError, isAxiosError } from "axios";
+import { OpenAPIClientAxios } from "openapi-client-axios";
+
+import definition from "./openapi.json";
+import { setToken, useSessionStore } from "../state/session";
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A failed call. `code` is the server's error code, or `offline`, `timeout`, `network` or `unknown`. */
+export class ApiError extends Error {
+  constructor({ code, message, params = {} }, status) {
+    super(message);
+    this.name = "ApiError";
+    this.code = code;
+    this.params = params;
+    this.status = status;
+  }
+}
+
+/** @type {import("./schema").Client} one method per operation id, each resolving to the axios response */
+export const api = new OpenAPIClientAxios({
+  definition,
+  axiosConfigDefaults: {
+    timeout: REQUEST_TIMEOUT_MS,
+    paramsSerializer: { indexes: null },
+    transitional: { clarifyTimeoutError: true },
+  },
+}).initSync();
+
+export function setServerUrl(serverUrl) {
+  if (!serverUrl) throw new Error("serverUrl is empty; set AWNING_SERVER_URL when building the app");
+  api.defaults.baseURL = serverUrl.replace(/\/$/, "");
+}
+
+/** Makes a path on the server, such as an upload's URL, absolute. */
+export function resolveServerUrl(url) {
+  return url.startsWith("/") ? api.defaults.baseURL + url : url;
+}
+
+export function getAuthorizationHeaders() {
+  const { token } = useSessionStore.getState();
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+function convertAxiosError({ response, code, message }) {
+  if (response?.data?.code) return new ApiError(response.data, response.status);
+  if (response) return new ApiError({ code: "unknown", message }, response.status);
+  return new ApiError({ code: code === AxiosError.ETIMEDOUT ? "timeout" : "network", message });
+}
+
+api.interceptors.request.use((config) => {
+  if (!onlineManager.isOnline()) throw new ApiError({ code: "offline", message: `${config.url} requested offline` });
+  config.headers.set(getAuthorizationHeaders());
+  return config;
+});
+
+api.interceptors.response.use(undefined, (error) => {
+  if (!isAxiosError(error)) throw error;
+  // A late 401 for a previous token must not end the current session.
+  const usedCurrentToken = error.config?.headers.Authorization === getAuthorizationHeaders().Authorization;
+  if (error.response?.status === 401 && usedCurrentToken) setToken(null);
+  throw convertAxiosError(error);
+});

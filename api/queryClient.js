@@ -1,0 +1,42 @@
+import { QueryCache, QueryClient } from "@tanstack/react-query";
+import { t } from "i18next";
+import { toast } from "sonner-native";
+
+import { CACHE_LIFETIME_MS } from "./offlineCache";
+
+const MAX_RETRY_COUNT = 1;
+
+export function showTimeoutToast(onRetry) {
+  toast.error(t("errors.timeout"), {
+    id: "timeout",
+    duration: 10_000,
+    action: {
+      label: t("common.retry"),
+      onClick: () => {
+        toast.dismiss("timeout");
+        onRetry();
+      },
+    },
+  });
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError: (error) => {
+      if (error.code === "timeout") showTimeoutToast(() => queryClient.refetchQueries({ type: "active" }));
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      gcTime: CACHE_LIFETIME_MS,
+      retry: (failureCount, error) => error.code === "network" && failureCount < MAX_RETRY_COUNT,
+    },
+    // The default mode would queue an offline edit and send it later.
+    mutations: { networkMode: "always" },
+  },
+});
+
+/** Marks the cached results of `operationIds` as stale, and refetches those on screen. */
+export function invalidateOperations(operationIds) {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => operationIds.includes(queryKey[0]) });
+}

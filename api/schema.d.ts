@@ -1,0 +1,4492 @@
+import type {
+  OpenAPIClient,
+  Parameters,
+  UnknownParamsObject,
+  OperationResponse,
+  AxiosRequestConfig,
+} from 'openapi-client-axios'; 
+
+declare namespace Components {
+    namespace Schemas {
+        /**
+         * Account
+         */
+        export interface Account {
+            user: /* UserDetail */ UserDetail;
+            /**
+             * Memberships
+             */
+            memberships: /* Membership */ Membership[];
+            /**
+             * Storefronts
+             */
+            storefronts: /* StoreSummary */ StoreSummary[];
+        }
+        /**
+         * AddressDetail
+         */
+        export interface AddressDetail {
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Line
+             */
+            line: string;
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * Approximate
+             */
+            approximate?: boolean;
+            /**
+             * Instructions
+             */
+            instructions?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
+            /**
+             * Id
+             */
+            id: string; // uuid
+        }
+        /**
+         * AddressInput
+         */
+        export interface AddressInput {
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Line
+             */
+            line: string;
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * Approximate
+             */
+            approximate?: boolean;
+            /**
+             * Instructions
+             */
+            instructions?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
+        }
+        /**
+         * Body_uploadImage
+         */
+        export interface BodyUploadImage {
+            /**
+             * File
+             */
+            file: string;
+        }
+        /**
+         * BusinessType
+         */
+        export type BusinessType = "food" | "grocery" | "medicine" | "retail" | "clothing" | "appliance_repair" | "electronics" | "jewellery" | "watches" | "bags" | "sports" | "catering" | "mobile_phones" | "furniture" | "other" | "beauty" | "home_cleaning" | "tailoring" | "pets" | "dry_cleaning" | "laundry";
+        /**
+         * CartLine
+         */
+        export interface CartLine {
+            /**
+             * Itemid
+             */
+            itemId: string; // uuid
+            /**
+             * Qty
+             */
+            qty: number;
+            /**
+             * Optionids
+             */
+            optionIds?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Note
+             */
+            note?: string;
+        }
+        /**
+         * CheckoutRequest
+         */
+        export interface CheckoutRequest {
+            /**
+             * Lines
+             */
+            lines: [
+                /* CartLine */ CartLine,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?
+            ];
+            /**
+             * Addressid
+             */
+            addressId: string; // uuid
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            paymentMethod: /* PaymentMethod */ PaymentMethod;
+            /**
+             * Slotstart
+             */
+            slotStart?: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Returnslotstart
+             */
+            returnSlotStart?: /* Returnslotstart */ string /* date-time */ | null;
+            /**
+             * Promocode
+             */
+            promoCode?: /* Promocode */ string | null;
+            /**
+             * Giftcardcode
+             */
+            giftCardCode?: /* Giftcardcode */ string | null;
+            /**
+             * Note
+             */
+            note?: string;
+            /**
+             * Expectedtotalminor
+             */
+            expectedTotalMinor?: /* Expectedtotalminor */ number | null;
+        }
+        /**
+         * Currency
+         */
+        export interface Currency {
+            /**
+             * Code
+             */
+            code: string;
+            /**
+             * Name
+             */
+            name: string;
+        }
+        /**
+         * Dashboard
+         */
+        export interface Dashboard {
+            /**
+             * Salestodayminor
+             */
+            salesTodayMinor: number;
+            /**
+             * Openordercount
+             */
+            openOrderCount: number;
+            /**
+             * Openordercountsbystatus
+             */
+            openOrderCountsByStatus: {
+                [name: string]: number;
+            };
+            /**
+             * Lateordercount
+             */
+            lateOrderCount: number;
+            mostOverdueOrder: /**
+             * OrderSummary
+             * A row of an order list. Each field is a column of `orders`.
+             */
+            OrderSummary | null;
+            /**
+             * Hasorders
+             */
+            hasOrders: boolean;
+            /**
+             * Hasitems
+             */
+            hasItems: boolean;
+            /**
+             * Acceptscards
+             */
+            acceptsCards: boolean;
+        }
+        /**
+         * ErrorBody
+         */
+        export interface ErrorBody {
+            /**
+             * Code
+             */
+            code: string;
+            /**
+             * Message
+             */
+            message: string;
+            /**
+             * Params
+             */
+            params: {
+                [name: string]: any;
+            };
+        }
+        /**
+         * FulfillmentType
+         */
+        export type FulfillmentType = "delivery" | "visit" | "round_trip";
+        /**
+         * ItemCreate
+         */
+        export interface ItemCreate {
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Categoryid
+             */
+            categoryId?: /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Description
+             */
+            description?: string;
+            /**
+             * Packsize
+             */
+            packSize?: string;
+            /**
+             * Sku
+             */
+            sku?: /* Sku */ string | null;
+            /**
+             * Taxratebps
+             */
+            taxRateBps?: /* Taxratebps */ number | null;
+            /**
+             * Photos
+             */
+            photos?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Optiongroups
+             */
+            optionGroups?: [
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?
+            ];
+            /**
+             * Durationmin
+             */
+            durationMin?: /* Durationmin */ number | null;
+            /**
+             * Trackstock
+             */
+            trackStock?: boolean;
+            /**
+             * Active
+             */
+            active?: boolean;
+        }
+        /**
+         * ItemDetail
+         */
+        export interface ItemDetail {
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Categoryid
+             */
+            categoryId?: /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Description
+             */
+            description?: string;
+            /**
+             * Packsize
+             */
+            packSize?: string;
+            /**
+             * Sku
+             */
+            sku?: /* Sku */ string | null;
+            /**
+             * Taxratebps
+             */
+            taxRateBps?: /* Taxratebps */ number | null;
+            /**
+             * Photos
+             */
+            photos?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Optiongroups
+             */
+            optionGroups?: [
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?
+            ];
+            /**
+             * Durationmin
+             */
+            durationMin?: /* Durationmin */ number | null;
+            /**
+             * Trackstock
+             */
+            trackStock?: boolean;
+            /**
+             * Active
+             */
+            active?: boolean;
+            /**
+             * Id
+             */
+            id: string; // uuid
+        }
+        /**
+         * Membership
+         */
+        export interface Membership {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            store: /* StoreSummary */ StoreSummary;
+            role: /* Role */ Role;
+            /**
+             * Outletid
+             */
+            outletId: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Permissions
+             */
+            permissions: /* Permission */ Permission[];
+        }
+        /**
+         * OpeningPeriod
+         * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+         */
+        export interface OpeningPeriod {
+            /**
+             * Weekday
+             */
+            weekday: number;
+            /**
+             * Opensat
+             */
+            opensAt: string; // ^([01][0-9]|2[0-3]):[0-5][0-9]$
+            /**
+             * Closesat
+             */
+            closesAt: string; // ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        }
+        /**
+         * OpeningStatus
+         */
+        export interface OpeningStatus {
+            /**
+             * Open
+             */
+            open: boolean;
+            /**
+             * Opensat
+             */
+            opensAt?: /* Opensat */ string /* date-time */ | null;
+            /**
+             * Closesat
+             */
+            closesAt?: /* Closesat */ string /* date-time */ | null;
+        }
+        /**
+         * Option
+         */
+        export interface Option {
+            /**
+             * Id
+             */
+            id?: string; // uuid
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Priceminor
+             */
+            priceMinor?: number;
+        }
+        /**
+         * OptionGroup
+         */
+        export interface OptionGroup {
+            /**
+             * Id
+             */
+            id?: string; // uuid
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Minselections
+             */
+            minSelections?: number;
+            /**
+             * Maxselections
+             */
+            maxSelections?: number;
+            /**
+             * Options
+             */
+            options: [
+                /* Option */ Option,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?,
+                /* Option */ Option?
+            ];
+        }
+        /**
+         * OrderAction
+         */
+        export type OrderAction = "accept" | "reject" | "ready" | "assign" | "pickup" | "deliver" | "fail" | "retry" | "edit_lines" | "cancel" | "refund" | "pay";
+        /**
+         * OrderDetail
+         */
+        export interface OrderDetail {
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+            /**
+             * Subtotalminor
+             */
+            subtotalMinor: number;
+            /**
+             * Discountminor
+             */
+            discountMinor: number;
+            /**
+             * Deliveryfeeminor
+             */
+            deliveryFeeMinor: number;
+            /**
+             * Totalminor
+             */
+            totalMinor: number;
+            /**
+             * Taxminor
+             */
+            taxMinor: number;
+            /**
+             * Giftcardminor
+             */
+            giftCardMinor: number;
+            /**
+             * Amountdueminor
+             */
+            amountDueMinor: number;
+            /**
+             * Promocode
+             */
+            promoCode: /* Promocode */ string | null;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Number
+             */
+            number: number;
+            /**
+             * Revision
+             */
+            revision: number;
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            status: /* OrderStatus */ OrderStatus;
+            paymentMethod: /* PaymentMethod */ PaymentMethod;
+            paymentState: /* PaymentState */ PaymentState;
+            /**
+             * Customername
+             */
+            customerName: string;
+            /**
+             * Photourls
+             */
+            photoUrls: string[];
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Slotstart
+             */
+            slotStart: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Slotend
+             */
+            slotEnd: /* Slotend */ string /* date-time */ | null;
+            /**
+             * Promisedat
+             */
+            promisedAt: string; // date-time
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Storeid
+             */
+            storeId: string; // uuid
+            /**
+             * Customerid
+             */
+            customerId: string; // uuid
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Lines
+             */
+            lines: /* OrderLineDetail */ OrderLineDetail[];
+            task: /* TaskSummary */ TaskSummary | null;
+            /**
+             * Staffactions
+             */
+            staffActions: /* OrderAction */ OrderAction[];
+            /**
+             * Customeractions
+             */
+            customerActions: /* OrderAction */ OrderAction[];
+            /**
+             * Note
+             */
+            note: string;
+            /**
+             * Rejectreason
+             */
+            rejectReason: /* Rejectreason */ string | null;
+            /**
+             * Cancelreason
+             */
+            cancelReason: /* Cancelreason */ string | null;
+            /**
+             * Refundedminor
+             */
+            refundedMinor: number;
+            /**
+             * Lastpaymentstatus
+             */
+            lastPaymentStatus: /* Lastpaymentstatus */ string | null;
+            /**
+             * Gatewayref
+             */
+            gatewayRef: /* Gatewayref */ string | null;
+            /**
+             * Outletname
+             */
+            outletName: string;
+            /**
+             * Customerphone
+             */
+            customerPhone: string;
+            /**
+             * Customerordercount
+             */
+            customerOrderCount: number;
+            /**
+             * Addressid
+             */
+            addressId: /* Addressid */ string /* uuid */ | null;
+            /**
+             * Addressline
+             */
+            addressLine: string;
+            /**
+             * Addresslat
+             */
+            addressLat: number;
+            /**
+             * Addresslon
+             */
+            addressLon: number;
+            /**
+             * Addressapproximate
+             */
+            addressApproximate: boolean;
+            /**
+             * Addressinstructions
+             */
+            addressInstructions: string;
+            /**
+             * Distancekm
+             */
+            distanceKm: number;
+            /**
+             * Returnslotstart
+             */
+            returnSlotStart: /* Returnslotstart */ string /* date-time */ | null;
+            /**
+             * Returnslotend
+             */
+            returnSlotEnd: /* Returnslotend */ string /* date-time */ | null;
+            /**
+             * Acceptedat
+             */
+            acceptedAt: /* Acceptedat */ string /* date-time */ | null;
+            /**
+             * Readyat
+             */
+            readyAt: /* Readyat */ string /* date-time */ | null;
+            /**
+             * Deliveredat
+             */
+            deliveredAt: /* Deliveredat */ string /* date-time */ | null;
+        }
+        /**
+         * OrderLineDetail
+         */
+        export interface OrderLineDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Itemid
+             */
+            itemId: string; // uuid
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Packsize
+             */
+            packSize: string;
+            /**
+             * Photourl
+             */
+            photoUrl: /* Photourl */ string | null;
+            /**
+             * Options
+             */
+            options: /* Option */ Option[];
+            /**
+             * Note
+             */
+            note: string;
+            /**
+             * Durationmin
+             */
+            durationMin: /* Durationmin */ number | null;
+            /**
+             * Qty
+             */
+            qty: number;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Totalminor
+             */
+            totalMinor: number;
+        }
+        /**
+         * OrderStatus
+         */
+        export type OrderStatus = "placed" | "accepted" | "ready" | "out_for_delivery" | "delivered" | "rejected" | "cancelled";
+        /**
+         * OrderSummary
+         * A row of an order list. Each field is a column of `orders`.
+         */
+        export interface OrderSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Number
+             */
+            number: number;
+            /**
+             * Revision
+             */
+            revision: number;
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            status: /* OrderStatus */ OrderStatus;
+            paymentMethod: /* PaymentMethod */ PaymentMethod;
+            paymentState: /* PaymentState */ PaymentState;
+            /**
+             * Customername
+             */
+            customerName: string;
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+            /**
+             * Photourls
+             */
+            photoUrls: string[];
+            /**
+             * Totalminor
+             */
+            totalMinor: number;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Slotstart
+             */
+            slotStart: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Slotend
+             */
+            slotEnd: /* Slotend */ string /* date-time */ | null;
+            /**
+             * Promisedat
+             */
+            promisedAt: string; // date-time
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * OutletCreate
+         * `name`, `region` and `time_zone` default to those of the nearest place.
+         */
+        export interface OutletCreate {
+            /**
+             * Address
+             */
+            address: string;
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * Approximate
+             */
+            approximate?: boolean;
+            /**
+             * Instructions
+             */
+            instructions?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
+            /**
+             * Name
+             */
+            name?: /* Name */ string | null;
+            /**
+             * Region
+             */
+            region?: /* Region */ string | null;
+            /**
+             * Timezone
+             */
+            timeZone?: /* Timezone */ string | null;
+            /**
+             * Deliveryradiuskm
+             */
+            deliveryRadiusKm?: number;
+            /**
+             * Deliveryfeeminor
+             */
+            deliveryFeeMinor?: number;
+            /**
+             * Minorderminor
+             */
+            minOrderMinor?: number;
+            /**
+             * Hours
+             */
+            hours?: /* Hours */ [
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?
+            ] | null;
+        }
+        /**
+         * OutletDetail
+         */
+        export interface OutletDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Description
+             */
+            description: string;
+            /**
+             * Imageurl
+             */
+            imageUrl: /* Imageurl */ string | null;
+            /**
+             * Address
+             */
+            address: string;
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * Phone
+             */
+            phone: string;
+            /**
+             * Region
+             */
+            region: string;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Deliveryradiuskm
+             */
+            deliveryRadiusKm: number;
+            /**
+             * Deliveryfeeminor
+             */
+            deliveryFeeMinor: number;
+            /**
+             * Freedeliverythresholdminor
+             */
+            freeDeliveryThresholdMinor: /* Freedeliverythresholdminor */ number | null;
+            /**
+             * Minorderminor
+             */
+            minOrderMinor: number;
+            /**
+             * Preparationmin
+             */
+            preparationMin: number;
+            /**
+             * Hours
+             */
+            hours: /* Hours */ /**
+             * OpeningPeriod
+             * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+             */
+            OpeningPeriod[] | null;
+            /**
+             * Paused
+             */
+            paused: boolean;
+            openingStatus: /* OpeningStatus */ OpeningStatus;
+            /**
+             * Active
+             */
+            active: boolean;
+            /**
+             * Approximate
+             */
+            approximate: boolean;
+            /**
+             * Instructions
+             */
+            instructions: string;
+            /**
+             * Closeddates
+             */
+            closedDates: string[];
+            /**
+             * Slotlengthmin
+             */
+            slotLengthMin: number;
+            /**
+             * Slotcapacity
+             */
+            slotCapacity: /* Slotcapacity */ number | null;
+            /**
+             * Turnaroundhours
+             */
+            turnaroundHours: number;
+            /**
+             * Commissionratebps
+             */
+            commissionRateBps: number;
+            /**
+             * Autodispatch
+             */
+            autoDispatch: boolean;
+        }
+        /**
+         * Page[AddressDetail]
+         */
+        export interface PageAddressDetail {
+            /**
+             * Items
+             */
+            items: /* AddressDetail */ AddressDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[Currency]
+         */
+        export interface PageCurrency {
+            /**
+             * Items
+             */
+            items: /* Currency */ Currency[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[OrderSummary]
+         */
+        export interface PageOrderSummary {
+            /**
+             * Items
+             */
+            items: /**
+             * OrderSummary
+             * A row of an order list. Each field is a column of `orders`.
+             */
+            OrderSummary[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[OutletDetail]
+         */
+        export interface PageOutletDetail {
+            /**
+             * Items
+             */
+            items: /* OutletDetail */ OutletDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[PlaceDetail]
+         */
+        export interface PagePlaceDetail {
+            /**
+             * Items
+             */
+            items: /* PlaceDetail */ PlaceDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[Slot]
+         */
+        export interface PageSlot {
+            /**
+             * Items
+             */
+            items: /* Slot */ Slot[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[StoreListing]
+         */
+        export interface PageStoreListing {
+            /**
+             * Items
+             */
+            items: /* StoreListing */ StoreListing[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[StorefrontCategory]
+         */
+        export interface PageStorefrontCategory {
+            /**
+             * Items
+             */
+            items: /* StorefrontCategory */ StorefrontCategory[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[StorefrontItem]
+         */
+        export interface PageStorefrontItem {
+            /**
+             * Items
+             */
+            items: /* StorefrontItem */ StorefrontItem[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Palette
+         */
+        export type Palette = "purple" | "green" | "teal" | "blue" | "pink" | "red" | "orange" | "charcoal";
+        /**
+         * PaymentMethod
+         */
+        export type PaymentMethod = "card" | "cash";
+        /**
+         * PaymentState
+         */
+        export type PaymentState = "pending" | "paid" | "failed" | "refunded";
+        /**
+         * Permission
+         */
+        export type Permission = "manage_orders" | "manage_stock" | "manage_delivery" | "reply_to_chat" | "issue_refunds" | "view_reports" | "manage_catalog" | "manage_store" | "view_dashboard" | "perform_delivery";
+        /**
+         * PlaceDetail
+         */
+        export interface PlaceDetail {
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * Region
+             */
+            region: string;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Currency
+             */
+            currency: /* Currency */ string | null;
+        }
+        /**
+         * Profile
+         */
+        export interface Profile {
+            /**
+             * Id
+             */
+            id: /* Id */ string /* uuid */ | null;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Phone
+             */
+            phone: string;
+            /**
+             * Marketingoptin
+             */
+            marketingOptIn: boolean;
+            /**
+             * Lang
+             */
+            lang: string;
+        }
+        /**
+         * ProfileUpdate
+         */
+        export interface ProfileUpdate {
+            /**
+             * Name
+             */
+            name?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
+            /**
+             * Marketingoptin
+             */
+            marketingOptIn?: boolean;
+            /**
+             * Lang
+             */
+            lang?: string;
+        }
+        /**
+         * Quote
+         */
+        export interface Quote {
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+            /**
+             * Subtotalminor
+             */
+            subtotalMinor: number;
+            /**
+             * Discountminor
+             */
+            discountMinor: number;
+            /**
+             * Deliveryfeeminor
+             */
+            deliveryFeeMinor: number;
+            /**
+             * Totalminor
+             */
+            totalMinor: number;
+            /**
+             * Taxminor
+             */
+            taxMinor: number;
+            /**
+             * Giftcardminor
+             */
+            giftCardMinor: number;
+            /**
+             * Amountdueminor
+             */
+            amountDueMinor: number;
+            /**
+             * Promocode
+             */
+            promoCode: /* Promocode */ string | null;
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Lines
+             */
+            lines: /**
+             * QuoteLine
+             * The result for the request's line of the same index.
+             */
+            QuoteLine[];
+            /**
+             * Durationmin
+             */
+            durationMin: /* Durationmin */ number | null;
+            /**
+             * Slotstart
+             */
+            slotStart: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Slotend
+             */
+            slotEnd: /* Slotend */ string /* date-time */ | null;
+            /**
+             * Returnslotstart
+             */
+            returnSlotStart: /* Returnslotstart */ string /* date-time */ | null;
+            /**
+             * Returnslotend
+             */
+            returnSlotEnd: /* Returnslotend */ string /* date-time */ | null;
+            /**
+             * Promisedat
+             */
+            promisedAt: string; // date-time
+            /**
+             * Paymentmethods
+             */
+            paymentMethods: /* PaymentMethod */ PaymentMethod[];
+            blocker: /* ErrorBody */ ErrorBody | null;
+        }
+        /**
+         * QuoteLine
+         * The result for the request's line of the same index.
+         */
+        export interface QuoteLine {
+            /**
+             * Itemid
+             */
+            itemId: string; // uuid
+            /**
+             * Qty
+             */
+            qty: number;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Totalminor
+             */
+            totalMinor: number;
+            /**
+             * Availableqty
+             */
+            availableQty: /* Availableqty */ number | null;
+        }
+        /**
+         * QuoteRequest
+         */
+        export interface QuoteRequest {
+            /**
+             * Lines
+             */
+            lines: [
+                /* CartLine */ CartLine,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?,
+                /* CartLine */ CartLine?
+            ];
+            /**
+             * Addressid
+             */
+            addressId?: /* Addressid */ string /* uuid */ | null;
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            paymentMethod?: /* PaymentMethod */ PaymentMethod;
+            /**
+             * Slotstart
+             */
+            slotStart?: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Returnslotstart
+             */
+            returnSlotStart?: /* Returnslotstart */ string /* date-time */ | null;
+            /**
+             * Promocode
+             */
+            promoCode?: /* Promocode */ string | null;
+            /**
+             * Giftcardcode
+             */
+            giftCardCode?: /* Giftcardcode */ string | null;
+        }
+        /**
+         * ReasonInput
+         */
+        export interface ReasonInput {
+            /**
+             * Reason
+             */
+            reason: string;
+        }
+        /**
+         * Role
+         */
+        export type Role = "admin" | "manager" | "agent" | "customer" | "public";
+        /**
+         * SignInCodeRequest
+         */
+        export interface SignInCodeRequest {
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Lang
+             */
+            lang?: string;
+            /**
+             * Storeslug
+             */
+            storeSlug?: /* Storeslug */ string | null;
+        }
+        /**
+         * SignInCodeVerification
+         */
+        export interface SignInCodeVerification {
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Code
+             */
+            code: string;
+        }
+        /**
+         * SignInResult
+         */
+        export interface SignInResult {
+            /**
+             * Token
+             */
+            token: string;
+            user: /* UserDetail */ UserDetail;
+        }
+        /**
+         * Slot
+         */
+        export interface Slot {
+            /**
+             * Start
+             */
+            start: string; // date-time
+            /**
+             * End
+             */
+            end: string; // date-time
+        }
+        /**
+         * StoreCreate
+         */
+        export interface StoreCreate {
+            /**
+             * Name
+             */
+            name: string;
+            mode: /* StoreMode */ StoreMode;
+            kind: /* StoreKind */ StoreKind;
+            businessType: /* BusinessType */ BusinessType;
+            /**
+             * Defaultlang
+             */
+            defaultLang: string;
+            /**
+             * Currency
+             */
+            currency: string;
+            outlet: /**
+             * OutletCreate
+             * `name`, `region` and `time_zone` default to those of the nearest place.
+             */
+            OutletCreate;
+            /**
+             * Logourl
+             */
+            logoUrl?: /* Logourl */ string /* ^(/uploads/[0-9a-f]{32}\.webp|https://\S+)$ */ | null;
+            palette?: /* Palette */ Palette;
+            /**
+             * Categorynames
+             */
+            categoryNames?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+        }
+        /**
+         * StoreDetail
+         */
+        export interface StoreDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Slug
+             */
+            slug: string;
+            /**
+             * Name
+             */
+            name: string;
+            mode: /* StoreMode */ StoreMode;
+            kind: /* StoreKind */ StoreKind;
+            businessType: /* BusinessType */ BusinessType;
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Logourl
+             */
+            logoUrl: /* Logourl */ string | null;
+            palette: /* Palette */ Palette;
+            /**
+             * Defaultlang
+             */
+            defaultLang: string;
+            /**
+             * Langs
+             */
+            langs: string[];
+            /**
+             * Currency
+             */
+            currency: string;
+            /**
+             * Currencyexponent
+             */
+            currencyExponent: number;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Url
+             */
+            url: string;
+            /**
+             * Taxratebps
+             */
+            taxRateBps: number;
+            /**
+             * Cashenabled
+             */
+            cashEnabled: boolean;
+            /**
+             * Linkshared
+             */
+            linkShared: boolean;
+            /**
+             * Landingtext
+             */
+            landingText: string;
+            /**
+             * Seotitle
+             */
+            seoTitle: string;
+            /**
+             * Seodesc
+             */
+            seoDesc: string;
+        }
+        /**
+         * StoreKind
+         */
+        export type StoreKind = "product" | "service";
+        /**
+         * StoreListing
+         */
+        export interface StoreListing {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Slug
+             */
+            slug: string;
+            /**
+             * Name
+             */
+            name: string;
+            mode: /* StoreMode */ StoreMode;
+            kind: /* StoreKind */ StoreKind;
+            businessType: /* BusinessType */ BusinessType;
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Logourl
+             */
+            logoUrl: /* Logourl */ string | null;
+            palette: /* Palette */ Palette;
+            /**
+             * Defaultlang
+             */
+            defaultLang: string;
+            /**
+             * Langs
+             */
+            langs: string[];
+            /**
+             * Currency
+             */
+            currency: string;
+            /**
+             * Currencyexponent
+             */
+            currencyExponent: number;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Address
+             */
+            address: string;
+        }
+        /**
+         * StoreMode
+         */
+        export type StoreMode = "single" | "multi";
+        /**
+         * StoreSummary
+         */
+        export interface StoreSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Slug
+             */
+            slug: string;
+            /**
+             * Name
+             */
+            name: string;
+            mode: /* StoreMode */ StoreMode;
+            kind: /* StoreKind */ StoreKind;
+            businessType: /* BusinessType */ BusinessType;
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Logourl
+             */
+            logoUrl: /* Logourl */ string | null;
+            palette: /* Palette */ Palette;
+            /**
+             * Defaultlang
+             */
+            defaultLang: string;
+            /**
+             * Langs
+             */
+            langs: string[];
+            /**
+             * Currency
+             */
+            currency: string;
+            /**
+             * Currencyexponent
+             */
+            currencyExponent: number;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+        }
+        /**
+         * StoreUpdate
+         */
+        export interface StoreUpdate {
+            /**
+             * Name
+             */
+            name?: string;
+            /**
+             * Logourl
+             */
+            logoUrl?: /* Logourl */ string /* ^(/uploads/[0-9a-f]{32}\.webp|https://\S+)$ */ | null;
+            palette?: /* Palette */ Palette;
+            /**
+             * Defaultlang
+             */
+            defaultLang?: string;
+            /**
+             * Langs
+             */
+            langs?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Currency
+             */
+            currency?: string;
+            /**
+             * Timezone
+             */
+            timeZone?: string;
+            /**
+             * Taxratebps
+             */
+            taxRateBps?: number;
+            /**
+             * Cashenabled
+             */
+            cashEnabled?: boolean;
+            /**
+             * Linkshared
+             */
+            linkShared?: boolean;
+            /**
+             * Landingtext
+             */
+            landingText?: string;
+            /**
+             * Seotitle
+             */
+            seoTitle?: string;
+            /**
+             * Seodesc
+             */
+            seoDesc?: string;
+        }
+        /**
+         * Storefront
+         */
+        export interface Storefront {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Slug
+             */
+            slug: string;
+            /**
+             * Name
+             */
+            name: string;
+            mode: /* StoreMode */ StoreMode;
+            kind: /* StoreKind */ StoreKind;
+            businessType: /* BusinessType */ BusinessType;
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Logourl
+             */
+            logoUrl: /* Logourl */ string | null;
+            palette: /* Palette */ Palette;
+            /**
+             * Defaultlang
+             */
+            defaultLang: string;
+            /**
+             * Langs
+             */
+            langs: string[];
+            /**
+             * Currency
+             */
+            currency: string;
+            /**
+             * Currencyexponent
+             */
+            currencyExponent: number;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Url
+             */
+            url: string;
+            /**
+             * Landingtext
+             */
+            landingText: string;
+            /**
+             * Seotitle
+             */
+            seoTitle: string;
+            /**
+             * Seodesc
+             */
+            seoDesc: string;
+            /**
+             * Paymentmethods
+             */
+            paymentMethods: /* PaymentMethod */ PaymentMethod[];
+            /**
+             * Outlets
+             */
+            outlets: /* StorefrontOutlet */ StorefrontOutlet[];
+        }
+        /**
+         * StorefrontCategory
+         */
+        export interface StorefrontCategory {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Photourl
+             */
+            photoUrl: /* Photourl */ string | null;
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+        }
+        /**
+         * StorefrontItem
+         */
+        export interface StorefrontItem {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Outletid
+             */
+            outletId: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Packsize
+             */
+            packSize: string;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Photourl
+             */
+            photoUrl: /* Photourl */ string | null;
+            /**
+             * Durationmin
+             */
+            durationMin: /* Durationmin */ number | null;
+            /**
+             * Hasoptions
+             */
+            hasOptions: boolean;
+            /**
+             * Soldout
+             */
+            soldOut: boolean;
+        }
+        /**
+         * StorefrontItemDetail
+         */
+        export interface StorefrontItemDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Outletid
+             */
+            outletId: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Packsize
+             */
+            packSize: string;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Photourl
+             */
+            photoUrl: /* Photourl */ string | null;
+            /**
+             * Durationmin
+             */
+            durationMin: /* Durationmin */ number | null;
+            /**
+             * Hasoptions
+             */
+            hasOptions: boolean;
+            /**
+             * Soldout
+             */
+            soldOut: boolean;
+            /**
+             * Categoryid
+             */
+            categoryId: /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Description
+             */
+            description: string;
+            /**
+             * Photos
+             */
+            photos: string[];
+            /**
+             * Optiongroups
+             */
+            optionGroups: /* OptionGroup */ OptionGroup[];
+        }
+        /**
+         * StorefrontOutlet
+         */
+        export interface StorefrontOutlet {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Description
+             */
+            description: string;
+            /**
+             * Imageurl
+             */
+            imageUrl: /* Imageurl */ string | null;
+            /**
+             * Address
+             */
+            address: string;
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * Phone
+             */
+            phone: string;
+            /**
+             * Region
+             */
+            region: string;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Deliveryradiuskm
+             */
+            deliveryRadiusKm: number;
+            /**
+             * Deliveryfeeminor
+             */
+            deliveryFeeMinor: number;
+            /**
+             * Freedeliverythresholdminor
+             */
+            freeDeliveryThresholdMinor: /* Freedeliverythresholdminor */ number | null;
+            /**
+             * Minorderminor
+             */
+            minOrderMinor: number;
+            /**
+             * Preparationmin
+             */
+            preparationMin: number;
+            /**
+             * Hours
+             */
+            hours: /* Hours */ /**
+             * OpeningPeriod
+             * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+             */
+            OpeningPeriod[] | null;
+            /**
+             * Paused
+             */
+            paused: boolean;
+            openingStatus: /* OpeningStatus */ OpeningStatus;
+            /**
+             * Coversaddress
+             */
+            coversAddress: boolean;
+            /**
+             * Distancekm
+             */
+            distanceKm: /* Distancekm */ number | null;
+            /**
+             * Deliveryestimatemin
+             */
+            deliveryEstimateMin: number;
+        }
+        /**
+         * TaskKind
+         */
+        export type TaskKind = "delivery" | "collection";
+        /**
+         * TaskStatus
+         */
+        export type TaskStatus = "unassigned" | "assigned" | "picked" | "delivered" | "failed";
+        /**
+         * TaskSummary
+         */
+        export interface TaskSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            kind: /* TaskKind */ TaskKind;
+            status: /* TaskStatus */ TaskStatus;
+            /**
+             * Agentid
+             */
+            agentId: /* Agentid */ string /* uuid */ | null;
+            /**
+             * Agentname
+             */
+            agentName: /* Agentname */ string | null;
+            /**
+             * Agentphone
+             */
+            agentPhone: /* Agentphone */ string | null;
+            /**
+             * Etamin
+             */
+            etaMin: /* Etamin */ number | null;
+            /**
+             * Proofphotourl
+             */
+            proofPhotoUrl: /* Proofphotourl */ string | null;
+            /**
+             * Failurereason
+             */
+            failureReason: /* Failurereason */ string | null;
+            /**
+             * Pickedat
+             */
+            pickedAt: /* Pickedat */ string /* date-time */ | null;
+            /**
+             * Completedat
+             */
+            completedAt: /* Completedat */ string /* date-time */ | null;
+        }
+        /**
+         * UploadedImage
+         */
+        export interface UploadedImage {
+            /**
+             * Url
+             */
+            url: string;
+        }
+        /**
+         * UserDetail
+         */
+        export interface UserDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Phone
+             */
+            phone: string;
+        }
+    }
+}
+declare namespace Paths {
+    namespace AcceptOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CancelCustomerOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CancelOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ReasonInput */ Components.Schemas.ReasonInput;
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateAddress {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* AddressInput */ Components.Schemas.AddressInput;
+        namespace Responses {
+            export type $201 = /* AddressDetail */ Components.Schemas.AddressDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateItem {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ItemCreate */ Components.Schemas.ItemCreate;
+        namespace Responses {
+            export type $201 = /* ItemDetail */ Components.Schemas.ItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateStore {
+        export type RequestBody = /* StoreCreate */ Components.Schemas.StoreCreate;
+        namespace Responses {
+            export type $201 = /* StoreDetail */ Components.Schemas.StoreDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DeleteAddress {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DeliverTask {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* TaskSummary */ Components.Schemas.TaskSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace EndSession {
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace FailTask {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ReasonInput */ Components.Schemas.ReasonInput;
+        namespace Responses {
+            export type $200 = /* TaskSummary */ Components.Schemas.TaskSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace FindNearestPlace {
+        namespace Parameters {
+            /**
+             * Lat
+             */
+            export type Lat = number;
+            /**
+             * Lon
+             */
+            export type Lon = number;
+        }
+        export interface QueryParameters {
+            lat: /* Lat */ Parameters.Lat;
+            lon: /* Lon */ Parameters.Lon;
+        }
+        namespace Responses {
+            /**
+             * Response Findnearestplace
+             */
+            export type $200 = /* Response Findnearestplace */ /* PlaceDetail */ Components.Schemas.PlaceDetail | null;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetAccount {
+        namespace Responses {
+            export type $200 = /* Account */ Components.Schemas.Account;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetCustomerOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetDashboard {
+        namespace Parameters {
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = /* Dashboard */ Components.Schemas.Dashboard;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetProfile {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* Profile */ Components.Schemas.Profile;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetStore {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* StoreDetail */ Components.Schemas.StoreDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetStorefront {
+        namespace Parameters {
+            /**
+             * Lat
+             */
+            export type Lat = /* Lat */ number | null;
+            /**
+             * Lon
+             */
+            export type Lon = /* Lon */ number | null;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            lat?: /* Lat */ Parameters.Lat;
+            lon?: /* Lon */ Parameters.Lon;
+        }
+        namespace Responses {
+            export type $200 = /* Storefront */ Components.Schemas.Storefront;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetStorefrontItem {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Lang
+             */
+            export type Lang = /* Lang */ string | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+            lang?: /* Lang */ Parameters.Lang;
+        }
+        namespace Responses {
+            export type $200 = /* StorefrontItemDetail */ Components.Schemas.StorefrontItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListAddresses {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* Page[AddressDetail] */ Components.Schemas.PageAddressDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListCurrencies {
+        namespace Responses {
+            export type $200 = /* Page[Currency] */ Components.Schemas.PageCurrency;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListCustomerOrders {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Customerid
+             */
+            export type CustomerId = /* Customerid */ string /* uuid */ | null;
+            /**
+             * Late
+             */
+            export type Late = boolean;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+            /**
+             * Status
+             */
+            export type Status = [
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?
+            ];
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+            status?: /* Status */ Parameters.Status;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            customerId?: /* Customerid */ Parameters.CustomerId;
+            late?: /* Late */ Parameters.Late;
+        }
+        namespace Responses {
+            export type $200 = /* Page[OrderSummary] */ Components.Schemas.PageOrderSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListOrders {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Customerid
+             */
+            export type CustomerId = /* Customerid */ string /* uuid */ | null;
+            /**
+             * Late
+             */
+            export type Late = boolean;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Status
+             */
+            export type Status = [
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?,
+                /* OrderStatus */ Components.Schemas.OrderStatus?
+            ];
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+            status?: /* Status */ Parameters.Status;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            customerId?: /* Customerid */ Parameters.CustomerId;
+            late?: /* Late */ Parameters.Late;
+        }
+        namespace Responses {
+            export type $200 = /* Page[OrderSummary] */ Components.Schemas.PageOrderSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListOutlets {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* Page[OutletDetail] */ Components.Schemas.PageOutletDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListSlots {
+        namespace Parameters {
+            /**
+             * Collectionend
+             */
+            export type CollectionEnd = /* Collectionend */ string /* date-time */ | null;
+            /**
+             * Durationmin
+             */
+            export type DurationMin = /* Durationmin */ number | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            outletId: /* Outletid */ Parameters.OutletId /* uuid */;
+            durationMin?: /* Durationmin */ Parameters.DurationMin;
+            collectionEnd?: /* Collectionend */ Parameters.CollectionEnd;
+        }
+        namespace Responses {
+            export type $200 = /* Page[Slot] */ Components.Schemas.PageSlot;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListStorefrontCategories {
+        namespace Parameters {
+            /**
+             * Lang
+             */
+            export type Lang = /* Lang */ string | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+            lang?: /* Lang */ Parameters.Lang;
+        }
+        namespace Responses {
+            export type $200 = /* Page[StorefrontCategory] */ Components.Schemas.PageStorefrontCategory;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListStorefrontItems {
+        namespace Parameters {
+            /**
+             * Categoryid
+             */
+            export type CategoryId = /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Lang
+             */
+            export type Lang = /* Lang */ string | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            lang?: /* Lang */ Parameters.Lang;
+            categoryId?: /* Categoryid */ Parameters.CategoryId;
+        }
+        namespace Responses {
+            export type $200 = /* Page[StorefrontItem] */ Components.Schemas.PageStorefrontItem;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace MarkOrderReady {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace PickUpTask {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* TaskSummary */ Components.Schemas.TaskSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace PlaceOrder {
+        export interface HeaderParameters {
+            "Idempotency-Key"?: /* Idempotency-Key */ Parameters.IdempotencyKey;
+        }
+        namespace Parameters {
+            /**
+             * Idempotency-Key
+             */
+            export type IdempotencyKey = /* Idempotency-Key */ string | null;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* CheckoutRequest */ Components.Schemas.CheckoutRequest;
+        namespace Responses {
+            export type $201 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace QuoteCart {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* QuoteRequest */ Components.Schemas.QuoteRequest;
+        namespace Responses {
+            export type $200 = /* Quote */ Components.Schemas.Quote;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace RejectOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ReasonInput */ Components.Schemas.ReasonInput;
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace RetryTask {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* TaskSummary */ Components.Schemas.TaskSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace SearchPlaces {
+        namespace Parameters {
+            /**
+             * Lat
+             */
+            export type Lat = /* Lat */ number | null;
+            /**
+             * Lon
+             */
+            export type Lon = /* Lon */ number | null;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Timezone
+             */
+            export type TimeZone = /* Timezone */ string | null;
+        }
+        export interface QueryParameters {
+            q: /* Q */ Parameters.Q;
+            lat?: /* Lat */ Parameters.Lat;
+            lon?: /* Lon */ Parameters.Lon;
+            timeZone?: /* Timezone */ Parameters.TimeZone;
+        }
+        namespace Responses {
+            export type $200 = /* Page[PlaceDetail] */ Components.Schemas.PagePlaceDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace SearchStores {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Q
+             */
+            export type Q = string;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+        }
+        namespace Responses {
+            export type $200 = /* Page[StoreListing] */ Components.Schemas.PageStoreListing;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace SendSignInCode {
+        export type RequestBody = /* SignInCodeRequest */ Components.Schemas.SignInCodeRequest;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateAddress {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* AddressInput */ Components.Schemas.AddressInput;
+        namespace Responses {
+            export type $200 = /* AddressDetail */ Components.Schemas.AddressDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateProfile {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* ProfileUpdate */ Components.Schemas.ProfileUpdate;
+        namespace Responses {
+            export type $200 = /* Profile */ Components.Schemas.Profile;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateStore {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* StoreUpdate */ Components.Schemas.StoreUpdate;
+        namespace Responses {
+            export type $200 = /* StoreDetail */ Components.Schemas.StoreDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UploadImage {
+        export type RequestBody = /* Body_uploadImage */ Components.Schemas.BodyUploadImage;
+        namespace Responses {
+            export type $201 = /* UploadedImage */ Components.Schemas.UploadedImage;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace VerifySignInCode {
+        export type RequestBody = /* SignInCodeVerification */ Components.Schemas.SignInCodeVerification;
+        namespace Responses {
+            export type $200 = /* SignInResult */ Components.Schemas.SignInResult;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+}
+ 
+
+export interface OperationMethods {
+  /**
+   * sendSignInCode - Send Sign In Code
+   */
+  'sendSignInCode'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.SendSignInCode.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SendSignInCode.Responses.$204>
+  /**
+   * verifySignInCode - Verify Sign In Code
+   */
+  'verifySignInCode'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.VerifySignInCode.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.VerifySignInCode.Responses.$200>
+  /**
+   * endSession - End Session
+   */
+  'endSession'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.EndSession.Responses.$204>
+  /**
+   * getAccount - Get Account
+   */
+  'getAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetAccount.Responses.$200>
+  /**
+   * listSlots - List Slots
+   */
+  'listSlots'(
+    parameters: Parameters<Paths.ListSlots.QueryParameters & Paths.ListSlots.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSlots.Responses.$200>
+  /**
+   * quoteCart - Quote Cart
+   */
+  'quoteCart'(
+    parameters: Parameters<Paths.QuoteCart.PathParameters>,
+    data?: Paths.QuoteCart.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.QuoteCart.Responses.$200>
+  /**
+   * listCustomerOrders - List Customer Orders
+   */
+  'listCustomerOrders'(
+    parameters: Parameters<Paths.ListCustomerOrders.QueryParameters & Paths.ListCustomerOrders.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListCustomerOrders.Responses.$200>
+  /**
+   * placeOrder - Place Order
+   */
+  'placeOrder'(
+    parameters: Parameters<Paths.PlaceOrder.HeaderParameters & Paths.PlaceOrder.PathParameters>,
+    data?: Paths.PlaceOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.PlaceOrder.Responses.$201>
+  /**
+   * getCustomerOrder - Get Customer Order
+   */
+  'getCustomerOrder'(
+    parameters: Parameters<Paths.GetCustomerOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetCustomerOrder.Responses.$200>
+  /**
+   * cancelCustomerOrder - Cancel Customer Order
+   */
+  'cancelCustomerOrder'(
+    parameters: Parameters<Paths.CancelCustomerOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CancelCustomerOrder.Responses.$200>
+  /**
+   * getProfile - Get Profile
+   */
+  'getProfile'(
+    parameters: Parameters<Paths.GetProfile.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetProfile.Responses.$200>
+  /**
+   * updateProfile - Update Profile
+   */
+  'updateProfile'(
+    parameters: Parameters<Paths.UpdateProfile.PathParameters>,
+    data?: Paths.UpdateProfile.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateProfile.Responses.$200>
+  /**
+   * listAddresses - List Addresses
+   */
+  'listAddresses'(
+    parameters: Parameters<Paths.ListAddresses.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListAddresses.Responses.$200>
+  /**
+   * createAddress - Create Address
+   */
+  'createAddress'(
+    parameters: Parameters<Paths.CreateAddress.PathParameters>,
+    data?: Paths.CreateAddress.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateAddress.Responses.$201>
+  /**
+   * updateAddress - Update Address
+   */
+  'updateAddress'(
+    parameters: Parameters<Paths.UpdateAddress.PathParameters>,
+    data?: Paths.UpdateAddress.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateAddress.Responses.$200>
+  /**
+   * deleteAddress - Delete Address
+   */
+  'deleteAddress'(
+    parameters: Parameters<Paths.DeleteAddress.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteAddress.Responses.$204>
+  /**
+   * createItem - Create Item
+   */
+  'createItem'(
+    parameters: Parameters<Paths.CreateItem.PathParameters>,
+    data?: Paths.CreateItem.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateItem.Responses.$201>
+  /**
+   * listOrders - List Orders
+   */
+  'listOrders'(
+    parameters: Parameters<Paths.ListOrders.QueryParameters & Paths.ListOrders.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListOrders.Responses.$200>
+  /**
+   * getOrder - Get Order
+   */
+  'getOrder'(
+    parameters: Parameters<Paths.GetOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetOrder.Responses.$200>
+  /**
+   * acceptOrder - Accept Order
+   */
+  'acceptOrder'(
+    parameters: Parameters<Paths.AcceptOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.AcceptOrder.Responses.$200>
+  /**
+   * markOrderReady - Mark Order Ready
+   */
+  'markOrderReady'(
+    parameters: Parameters<Paths.MarkOrderReady.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkOrderReady.Responses.$200>
+  /**
+   * rejectOrder - Reject Order
+   */
+  'rejectOrder'(
+    parameters: Parameters<Paths.RejectOrder.PathParameters>,
+    data?: Paths.RejectOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RejectOrder.Responses.$200>
+  /**
+   * cancelOrder - Cancel Order
+   */
+  'cancelOrder'(
+    parameters: Parameters<Paths.CancelOrder.PathParameters>,
+    data?: Paths.CancelOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CancelOrder.Responses.$200>
+  /**
+   * listOutlets - List Outlets
+   */
+  'listOutlets'(
+    parameters: Parameters<Paths.ListOutlets.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListOutlets.Responses.$200>
+  /**
+   * searchPlaces - Search Places
+   */
+  'searchPlaces'(
+    parameters?: Parameters<Paths.SearchPlaces.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SearchPlaces.Responses.$200>
+  /**
+   * findNearestPlace - Find Nearest Place
+   */
+  'findNearestPlace'(
+    parameters?: Parameters<Paths.FindNearestPlace.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.FindNearestPlace.Responses.$200>
+  /**
+   * getStorefront - Get Storefront
+   */
+  'getStorefront'(
+    parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetStorefront.Responses.$200>
+  /**
+   * listStorefrontCategories - List Storefront Categories
+   */
+  'listStorefrontCategories'(
+    parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
+  /**
+   * listStorefrontItems - List Storefront Items
+   */
+  'listStorefrontItems'(
+    parameters: Parameters<Paths.ListStorefrontItems.QueryParameters & Paths.ListStorefrontItems.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
+  /**
+   * getStorefrontItem - Get Storefront Item
+   */
+  'getStorefrontItem'(
+    parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  /**
+   * listCurrencies - List Currencies
+   */
+  'listCurrencies'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListCurrencies.Responses.$200>
+  /**
+   * searchStores - Search Stores
+   */
+  'searchStores'(
+    parameters?: Parameters<Paths.SearchStores.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SearchStores.Responses.$200>
+  /**
+   * createStore - Create Store
+   */
+  'createStore'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.CreateStore.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateStore.Responses.$201>
+  /**
+   * getStore - Get Store
+   */
+  'getStore'(
+    parameters: Parameters<Paths.GetStore.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetStore.Responses.$200>
+  /**
+   * updateStore - Update Store
+   */
+  'updateStore'(
+    parameters: Parameters<Paths.UpdateStore.PathParameters>,
+    data?: Paths.UpdateStore.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateStore.Responses.$200>
+  /**
+   * getDashboard - Get Dashboard
+   */
+  'getDashboard'(
+    parameters: Parameters<Paths.GetDashboard.QueryParameters & Paths.GetDashboard.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetDashboard.Responses.$200>
+  /**
+   * pickUpTask - Pick Up Task
+   */
+  'pickUpTask'(
+    parameters: Parameters<Paths.PickUpTask.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.PickUpTask.Responses.$200>
+  /**
+   * deliverTask - Deliver Task
+   */
+  'deliverTask'(
+    parameters: Parameters<Paths.DeliverTask.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeliverTask.Responses.$200>
+  /**
+   * failTask - Fail Task
+   */
+  'failTask'(
+    parameters: Parameters<Paths.FailTask.PathParameters>,
+    data?: Paths.FailTask.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.FailTask.Responses.$200>
+  /**
+   * retryTask - Retry Task
+   */
+  'retryTask'(
+    parameters: Parameters<Paths.RetryTask.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RetryTask.Responses.$200>
+  /**
+   * uploadImage - Upload Image
+   */
+  'uploadImage'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.UploadImage.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UploadImage.Responses.$201>
+}
+
+export interface PathsDictionary {
+  ['/api/v1/auth/code']: {
+    /**
+     * sendSignInCode - Send Sign In Code
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.SendSignInCode.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SendSignInCode.Responses.$204>
+  }
+  ['/api/v1/auth/verify']: {
+    /**
+     * verifySignInCode - Verify Sign In Code
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.VerifySignInCode.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.VerifySignInCode.Responses.$200>
+  }
+  ['/api/v1/auth/sign-out']: {
+    /**
+     * endSession - End Session
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.EndSession.Responses.$204>
+  }
+  ['/api/v1/account']: {
+    /**
+     * getAccount - Get Account
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetAccount.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/slots']: {
+    /**
+     * listSlots - List Slots
+     */
+    'get'(
+      parameters: Parameters<Paths.ListSlots.QueryParameters & Paths.ListSlots.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSlots.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/quote']: {
+    /**
+     * quoteCart - Quote Cart
+     */
+    'post'(
+      parameters: Parameters<Paths.QuoteCart.PathParameters>,
+      data?: Paths.QuoteCart.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.QuoteCart.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders']: {
+    /**
+     * placeOrder - Place Order
+     */
+    'post'(
+      parameters: Parameters<Paths.PlaceOrder.HeaderParameters & Paths.PlaceOrder.PathParameters>,
+      data?: Paths.PlaceOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.PlaceOrder.Responses.$201>
+    /**
+     * listCustomerOrders - List Customer Orders
+     */
+    'get'(
+      parameters: Parameters<Paths.ListCustomerOrders.QueryParameters & Paths.ListCustomerOrders.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListCustomerOrders.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}']: {
+    /**
+     * getCustomerOrder - Get Customer Order
+     */
+    'get'(
+      parameters: Parameters<Paths.GetCustomerOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetCustomerOrder.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/cancel']: {
+    /**
+     * cancelCustomerOrder - Cancel Customer Order
+     */
+    'post'(
+      parameters: Parameters<Paths.CancelCustomerOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CancelCustomerOrder.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/profile']: {
+    /**
+     * getProfile - Get Profile
+     */
+    'get'(
+      parameters: Parameters<Paths.GetProfile.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetProfile.Responses.$200>
+    /**
+     * updateProfile - Update Profile
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdateProfile.PathParameters>,
+      data?: Paths.UpdateProfile.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateProfile.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/addresses']: {
+    /**
+     * listAddresses - List Addresses
+     */
+    'get'(
+      parameters: Parameters<Paths.ListAddresses.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListAddresses.Responses.$200>
+    /**
+     * createAddress - Create Address
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateAddress.PathParameters>,
+      data?: Paths.CreateAddress.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateAddress.Responses.$201>
+  }
+  ['/api/v1/storefronts/{slug}/addresses/{id}']: {
+    /**
+     * updateAddress - Update Address
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdateAddress.PathParameters>,
+      data?: Paths.UpdateAddress.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateAddress.Responses.$200>
+    /**
+     * deleteAddress - Delete Address
+     */
+    'delete'(
+      parameters: Parameters<Paths.DeleteAddress.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteAddress.Responses.$204>
+  }
+  ['/api/v1/stores/{storeId}/items']: {
+    /**
+     * createItem - Create Item
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateItem.PathParameters>,
+      data?: Paths.CreateItem.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateItem.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/orders']: {
+    /**
+     * listOrders - List Orders
+     */
+    'get'(
+      parameters: Parameters<Paths.ListOrders.QueryParameters & Paths.ListOrders.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListOrders.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}']: {
+    /**
+     * getOrder - Get Order
+     */
+    'get'(
+      parameters: Parameters<Paths.GetOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/accept']: {
+    /**
+     * acceptOrder - Accept Order
+     */
+    'post'(
+      parameters: Parameters<Paths.AcceptOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.AcceptOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/ready']: {
+    /**
+     * markOrderReady - Mark Order Ready
+     */
+    'post'(
+      parameters: Parameters<Paths.MarkOrderReady.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkOrderReady.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/reject']: {
+    /**
+     * rejectOrder - Reject Order
+     */
+    'post'(
+      parameters: Parameters<Paths.RejectOrder.PathParameters>,
+      data?: Paths.RejectOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RejectOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/cancel']: {
+    /**
+     * cancelOrder - Cancel Order
+     */
+    'post'(
+      parameters: Parameters<Paths.CancelOrder.PathParameters>,
+      data?: Paths.CancelOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CancelOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/outlets']: {
+    /**
+     * listOutlets - List Outlets
+     */
+    'get'(
+      parameters: Parameters<Paths.ListOutlets.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListOutlets.Responses.$200>
+  }
+  ['/api/v1/places']: {
+    /**
+     * searchPlaces - Search Places
+     */
+    'get'(
+      parameters?: Parameters<Paths.SearchPlaces.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SearchPlaces.Responses.$200>
+  }
+  ['/api/v1/places/nearest']: {
+    /**
+     * findNearestPlace - Find Nearest Place
+     */
+    'get'(
+      parameters?: Parameters<Paths.FindNearestPlace.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.FindNearestPlace.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}']: {
+    /**
+     * getStorefront - Get Storefront
+     */
+    'get'(
+      parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetStorefront.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/categories']: {
+    /**
+     * listStorefrontCategories - List Storefront Categories
+     */
+    'get'(
+      parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/items']: {
+    /**
+     * listStorefrontItems - List Storefront Items
+     */
+    'get'(
+      parameters: Parameters<Paths.ListStorefrontItems.QueryParameters & Paths.ListStorefrontItems.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/items/{id}']: {
+    /**
+     * getStorefrontItem - Get Storefront Item
+     */
+    'get'(
+      parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  }
+  ['/api/v1/currencies']: {
+    /**
+     * listCurrencies - List Currencies
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListCurrencies.Responses.$200>
+  }
+  ['/api/v1/storefronts']: {
+    /**
+     * searchStores - Search Stores
+     */
+    'get'(
+      parameters?: Parameters<Paths.SearchStores.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SearchStores.Responses.$200>
+  }
+  ['/api/v1/stores']: {
+    /**
+     * createStore - Create Store
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.CreateStore.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateStore.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}']: {
+    /**
+     * getStore - Get Store
+     */
+    'get'(
+      parameters: Parameters<Paths.GetStore.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetStore.Responses.$200>
+    /**
+     * updateStore - Update Store
+     */
+    'patch'(
+      parameters: Parameters<Paths.UpdateStore.PathParameters>,
+      data?: Paths.UpdateStore.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateStore.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/dashboard']: {
+    /**
+     * getDashboard - Get Dashboard
+     */
+    'get'(
+      parameters: Parameters<Paths.GetDashboard.QueryParameters & Paths.GetDashboard.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetDashboard.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/tasks/{id}/pickup']: {
+    /**
+     * pickUpTask - Pick Up Task
+     */
+    'post'(
+      parameters: Parameters<Paths.PickUpTask.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.PickUpTask.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/tasks/{id}/deliver']: {
+    /**
+     * deliverTask - Deliver Task
+     */
+    'post'(
+      parameters: Parameters<Paths.DeliverTask.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeliverTask.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/tasks/{id}/fail']: {
+    /**
+     * failTask - Fail Task
+     */
+    'post'(
+      parameters: Parameters<Paths.FailTask.PathParameters>,
+      data?: Paths.FailTask.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.FailTask.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/tasks/{id}/retry']: {
+    /**
+     * retryTask - Retry Task
+     */
+    'post'(
+      parameters: Parameters<Paths.RetryTask.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RetryTask.Responses.$200>
+  }
+  ['/api/v1/uploads']: {
+    /**
+     * uploadImage - Upload Image
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.UploadImage.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UploadImage.Responses.$201>
+  }
+}
+
+export type Client = OpenAPIClient<OperationMethods, PathsDictionary> 
+

@@ -1,0 +1,38 @@
+import { PortalProvider } from "@gorhom/portal";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { render } from "@testing-library/react-native";
+import { View } from "react-native";
+
+import { buildMembership, buildStore } from "./builders";
+import { stubApi } from "./stubApi";
+import { queryClient } from "../api/queryClient";
+import AlertSheet from "../components/AlertSheet";
+import { AdaptersContext } from "../state/adapters";
+import { MembershipContext, StoreContext } from "../state/store";
+
+const Stack = createNativeStackNavigator();
+
+/** Renders `Screen` as an admin sees it. Pass `membership: null` for a customer. `responses` go to `stubApi`. */
+export function renderScreen(Screen, { params, responses = {}, store = buildStore(), membership, adapters } = {}) {
+  stubApi(responses);
+  return render(
+    <AdaptersContext value={{ MapView: View, DateTimePicker: () => null, ...adapters }}>
+      <QueryClientProvider client={queryClient}>
+        <StoreContext value={store}>
+          <MembershipContext value={membership === undefined ? buildMembership({ store }) : membership}>
+            <NavigationContainer>
+              <PortalProvider>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+                </Stack.Navigator>
+                <AlertSheet />
+              </PortalProvider>
+            </NavigationContainer>
+          </MembershipContext>
+        </StoreContext>
+      </QueryClientProvider>
+    </AdaptersContext>,
+  );
+}

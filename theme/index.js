@@ -1,0 +1,4 @@
+export { colors, palettes, tones } from "./colors";
+export { illustrations } from "./illustrations";
+export { layout, radii, shadows, sizes, spacing } from "./metrics";
+export { fontFiles, fonts, typography } from "./typography";

@@ -1,0 +1,72 @@
+import { differenceInCalendarDays, parseISO } from "date-fns";
+import { getLocales } from "expo-localization";
+
+const RELATIVE_DAY_KEYS = { "-1": "common.yesterday", 0: "common.today", 1: "common.tomorrow" };
+
+// Constructing an Intl formatter costs far more than using one.
+const intlFormatters = new Map();
+
+function getIntlFormatter(type, locale, options) {
+  const key = JSON.stringify([type, locale, options]);
+  if (!intlFormatters.has(key)) intlFormatters.set(key, new Intl[type](locale, options));
+  return intlFormatters.get(key);
+}
+
+/** Returns the calendar date of `instant` in `timeZone`, as `yyyy-MM-dd`. */
+export function getLocalDate(instant, timeZone) {
+  const options = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" };
+  const [month, day, year] = getIntlFormatter("DateTimeFormat", "en-US", options).format(new Date(instant)).split("/");
+  return `${year}-${month}-${day}`;
+}
+
+export function createFormatters({ t, language, store, timeZone }) {
+  // The phone's regional variant of the language decides details such as the 24-hour clock.
+  const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+
+  const formatNumber = (value, options) => getIntlFormatter("NumberFormat", locale, options).format(value);
+  const formatInstant = (instant, options) =>
+    getIntlFormatter("DateTimeFormat", locale, { timeZone, ...options }).format(new Date(instant));
+  const formatTime = (instant) => formatInstant(instant, { hour: "numeric", minute: "2-digit" });
+  const formatTimeRange = (start, end) => `${formatTime(start)}–${formatTime(end)}`;
+
+  function formatMoney(amountMinor) {
+    return formatNumber(amountMinor / 10 ** store.currencyExponent, {
+      style: "currency",
+      currency: store.currency,
+      minimumFractionDigits: store.currencyExponent,
+      maximumFractionDigits: store.currencyExponent,
+    });
+  }
+
+  /** "Today", "Tomorrow", "Yesterday" or "Fri 8 Jan", with the year if it is not the current one. */
+  function formatDay(instant) {
+    const [date, today] = [instant, Date.now()].map((value) => parseISO(getLocalDate(value, timeZone)));
+    const relativeDayKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(date, today)];
+    if (relativeDayKey) return t(relativeDayKey);
+    const year = date.getFullYear() === today.getFullYear() ? undefined : "numeric";
+    return formatInstant(instant, { weekday: "short", day: "numeric", month: "short", year });
+  }
+
+  return {
+    formatNumber,
+    formatMoney,
+    formatInstant,
+    formatTime,
+    formatTimeRange,
+    formatDay,
+    formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
+    formatSlot: (start, end) => `${formatDay(start)} ${formatTimeRange(start, end)}`,
+    /** Formats a `yyyy-MM-dd` value. */
+    formatCalendarDate: (date) =>
+      formatInstant(date, { timeZone: "UTC", day: "numeric", month: "short", year: "numeric" }),
+    /** Formats an `HH:mm` value. */
+    formatTimeOfDay: (time) =>
+      formatInstant(`2000-01-01T${time}:00Z`, { timeZone: "UTC", hour: "numeric", minute: "2-digit" }),
+    formatDistance: (distanceKm) =>
+      t("common.kilometres", { distance: formatNumber(distanceKm, { maximumFractionDigits: 1 }) }),
+    getCurrencySymbol: () =>
+      getIntlFormatter("NumberFormat", "en", { style: "currency", currency: store.currency })
+        .format(0)
+        .replace(/[\d.\s]/g, ""),
+  };
+}
