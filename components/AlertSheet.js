@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+
+import Button from "./Button";
+import Sheet from "./Sheet";
+import Text from "./Text";
+import { answerAlertSheet, useAlertSheetStore } from "../state/alertSheet";
+
+/** Renders the alert that `showAlertSheet` asked for. */
+export default function AlertSheet() {
+  const { t } = useTranslation();
+  const { alert, resolve } = useAlertSheetStore();
+  const cancelAlert = () => answerAlertSheet(false);
+
+  if (!alert) return null;
+
+  return (
+    <Sheet visible={resolve !== null} title={alert.title} illustration={alert.illustration} onClose={cancelAlert}>
+      {alert.message ? (
+        <Text color="textMuted" align="center">
+          {alert.message}
+        </Text>
+      ) : null}
+      <Button
+        label={alert.confirmLabel}
+        variant={alert.destructive ? "danger" : "primary"}
+        onPress={() => answerAlertSheet(true)}
+      />
+      <Button label={alert.cancelLabel ?? t("common.cancel")} variant="mutedLink" onPress={cancelAlert} />
+    </Sheet>
+  );
+}

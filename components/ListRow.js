@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+
+import Icon from "./Icon";
+import IconTile from "./IconTile";
+import Text from "./Text";
+import Touchable from "./Touchable";
+import { layout, sizes, spacing } from "../theme";
+
+/** A row with an icon tile or `leading`, two lines of text, and `trailing` or, if it is pressable, a chevron. */
+export default function ListRow({ title, subtitle, icon, tone, leading, trailing, style, ...props }) {
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container style={[layout.row, styles.row, style]} {...props}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={layout.fill}>
+        <Text variant="label" color={tone === "danger" ? "danger" : "text"}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? (props.onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
+});

@@ -1,0 +1,64 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import CornerCircle from "./CornerCircle";
+import ScreenHeader from "./ScreenHeader";
+import { usePalette } from "../state/store";
+import { colors, layout, spacing } from "../theme";
+
+/**
+ * The frame of every screen: a `ScreenHeader` (or `header`), padded scrolling content, and a pinned `footer` that
+ * stays above the keyboard. With `scrollable={false}` the children fill the space with no padding.
+ */
+export default function Screen({ header, footer, scrollable = true, children, ...headerProps }) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
+
+  return (
+    <View style={[layout.fill, { backgroundColor: palette.background }]}>
+      <View style={styles.decoration}>{!header && <CornerCircle />}</View>
+      {header ?? <ScreenHeader hasBackButton={!isTab} {...headerProps} />}
+      {scrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xl}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={[styles.content, { paddingBottom: contentInset + spacing.xl }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[layout.fill, { paddingBottom: contentInset }]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { borderColor: palette.border, paddingBottom: bottomInset + spacing.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  decoration: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    backgroundColor: colors.surface,
+  },
+});

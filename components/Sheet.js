@@ -1,0 +1,108 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import { createContext, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Illustration from "./Illustration";
+import Text from "./Text";
+import { useBackHandler } from "../hooks/useBackHandler";
+import { colors, radii, spacing } from "../theme";
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+export const IsInSheetContext = createContext(false);
+
+function Backdrop(props) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={t("common.close")} />
+  );
+}
+
+export function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+export function SheetBackground({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+/** A modal bottom sheet as tall as its content. Its children are mounted only while it is on screen. */
+export default function Sheet({ visible, title, illustration, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef(null);
+  const [isMounted, setIsMounted] = useState(visible);
+  if (visible && !isMounted) setIsMounted(true);
+
+  useBackHandler(visible, onClose);
+
+  useEffect(() => {
+    if (!isMounted) return;
+    Keyboard.dismiss();
+    if (visible) {
+      sheetRef.current?.snapToIndex(0);
+      return;
+    }
+    sheetRef.current?.close();
+    const timer = setTimeout(() => setIsMounted(false), ANIMATION_CONFIG.duration);
+    return () => clearTimeout(timer);
+  }, [visible, isMounted]);
+
+  if (!isMounted) return null;
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal={visible}
+        aria-hidden={!visible}
+        aria-label={title}
+        style={[StyleSheet.absoluteFill, !visible && styles.inert]}
+      >
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.xl}
+          backdropComponent={Backdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={visible ? onClose : undefined}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              {illustration && <Illustration name={illustration} size={84} style={styles.illustration} />}
+              {title ? (
+                <Text variant="title" role="heading" align="center">
+                  {title}
+                </Text>
+              ) : null}
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignSelf: "center" },
+  inert: { pointerEvents: "none" },
+  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.inputBorder,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

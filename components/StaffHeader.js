@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import GradientHeader from "./GradientHeader";
+import Icon from "./Icon";
+import Photo from "./Photo";
+import SelectSheet from "./SelectSheet";
+import StaffInboxButtons from "./StaffInboxButtons";
+import Text from "./Text";
+import Touchable from "./Touchable";
+import { useOutlets } from "../hooks/useOutlets";
+import { selectOutlet, useSelectedOutletId } from "../state/outlet";
+import { useStore } from "../state/store";
+import { layout, sizes, spacing } from "../theme";
+
+function describeOutletStatus(t, outlet) {
+  if (!outlet.active) return t("header.inactive");
+  if (outlet.paused) return t("header.paused");
+  return t(outlet.openingStatus.open ? "header.open" : "header.closed");
+}
+
+/** The header of the merchant's tabs: the store, the outlet filter and the inbox buttons. */
+export default function StaffHeader({ card }) {
+  const { t } = useTranslation("staff");
+  const store = useStore();
+  const selectedOutletId = useSelectedOutletId();
+  const { data: outlets = [] } = useOutlets();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const canSelectOutlet = outlets.length > 1;
+  const shownOutlet = canSelectOutlet ? outlets.find((outlet) => outlet.id === selectedOutletId) : outlets[0];
+  const outletOptions = [
+    { value: undefined, label: t("header.allOutlets") },
+    ...outlets.map((outlet) => ({
+      value: outlet.id,
+      label: outlet.name,
+      subtitle: `${describeOutletStatus(t, outlet)} · ${outlet.address}`,
+    })),
+  ];
+
+  return (
+    <GradientHeader card={card}>
+      <View style={layout.row}>
+        <Photo url={store.logoUrl} size={sizes.touchTarget} />
+        <Touchable disabled={!canSelectOutlet} onPress={() => setIsSheetOpen(true)} style={layout.fill}>
+          <Text variant="title" color="onPrimary" numberOfLines={1}>
+            {store.name}
+          </Text>
+          <View style={styles.outlet}>
+            <Icon name="location-outline" size={14} color="onPrimary" />
+            <Text variant="caption" color="onPrimary" numberOfLines={1} style={styles.outletName}>
+              {shownOutlet ? `${shownOutlet.name} · ${describeOutletStatus(t, shownOutlet)}` : t("header.allOutlets")}
+            </Text>
+            {canSelectOutlet && <Icon name="chevron-down" size={14} color="onPrimary" />}
+          </View>
+        </Touchable>
+        <StaffInboxButtons />
+      </View>
+      <SelectSheet
+        visible={isSheetOpen}
+        title={t("header.chooseOutlet")}
+        options={outletOptions}
+        value={selectedOutletId}
+        onSelect={(outletId) => selectOutlet(store.id, outletId)}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlet: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  outletName: { flexShrink: 1 },
+});

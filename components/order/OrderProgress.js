@@ -1,0 +1,83 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { usePalette, useStore } from "../../state/store";
+import { layout, radii, spacing } from "../../theme";
+import Icon from "../Icon";
+import Text from "../Text";
+
+const STEP_ICONS = {
+  placed: "receipt-outline",
+  accepted: "thumbs-up-outline",
+  ready: "bag-check-outline",
+  out_for_delivery: "bicycle-outline",
+  delivered: "home-outline",
+};
+const STEPS = Object.keys(STEP_ICONS);
+const MARKER_SIZE = 30;
+
+function RailSegment({ visible, filled }) {
+  const palette = usePalette();
+  const fillStyle = useAnimatedStyle(() => ({ opacity: withTiming(filled ? 1 : 0) }));
+  return (
+    <View style={[styles.segment, visible && { backgroundColor: palette.border }]}>
+      {visible && <Animated.View style={[layout.fill, { backgroundColor: palette.primary }, fillStyle]} />}
+    </View>
+  );
+}
+
+/** The five-step rail of an order that was not rejected or cancelled. */
+export default function OrderProgress({ status }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const context = useStore().fulfillmentType;
+  const currentIndex = STEPS.indexOf(status);
+
+  return (
+    <View accessible role="img" aria-label={t(`order.${status}`, { context })} style={styles.rail}>
+      {STEPS.map((step, index) => {
+        const isReached = index <= currentIndex;
+        return (
+          <View key={step} style={styles.step}>
+            <View style={styles.track}>
+              <RailSegment visible={index > 0} filled={isReached} />
+              <View
+                style={[
+                  styles.marker,
+                  layout.center,
+                  { backgroundColor: isReached ? palette.primary : palette.neutralTint },
+                ]}
+              >
+                <Icon
+                  name={index < currentIndex ? "checkmark" : STEP_ICONS[step]}
+                  size={16}
+                  color={isReached ? "onPrimary" : "textMuted"}
+                />
+              </View>
+              <RailSegment visible={index < STEPS.length - 1} filled={index < currentIndex} />
+            </View>
+            <Text
+              variant={index === currentIndex ? "captionStrong" : "caption"}
+              color={index === currentIndex ? "text" : "textMuted"}
+              align="center"
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}
+            >
+              {t(`order.${step}`, { context })}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { flexDirection: "row", marginHorizontal: -spacing.sm },
+  step: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  track: { flexDirection: "row", alignItems: "center" },
+  segment: { flex: 1, height: 3 },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.full },
+  label: { letterSpacing: -0.2 },
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import { useApiMutation, useApiQuery } from "./useApi";
+import { api } from "../api/client";
+import { setToken, useIsSignedIn } from "../state/session";
+import { useStore } from "../state/store";
+
+export function useAccount() {
+  return useApiQuery("getAccount", {}, { enabled: useIsSignedIn(), persist: true });
+}
+
+export function useSendSignInCode() {
+  const lang = useTranslation().i18n.language;
+  const storeSlug = useStore()?.slug;
+  return useApiMutation({ request: (email) => api.sendSignInCode(null, { email, lang, storeSlug }) });
+}
+
+export function useVerifySignInCode() {
+  return useApiMutation({
+    request: (body) => api.verifySignInCode(null, body),
+    inlineErrorCodes: ["invalid_sign_in_code"],
+    onSuccess: ({ token }) => setToken(token),
+  });
+}
+
+/** Revokes the token on the server if it is reachable, and removes it from the device in either case. */
+export function useSignOut() {
+  return useApiMutation({
+    request: () => api.endSession().finally(() => setToken(null)),
+    inlineErrorCodes: ["offline", "network", "unauthenticated"],
+  });
+}

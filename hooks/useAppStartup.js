@@ -1,0 +1,43 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { loadAsync } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState } from "react";
+
+import { trackConnectivity } from "../api/connectivity";
+import { persistOptions } from "../api/offlineCache";
+import { queryClient } from "../api/queryClient";
+import { restorePersistedStores } from "../state/persistence";
+import { setToken, subscribeToSignOut, useSessionStore } from "../state/session";
+import { closeWorkspace, useWorkspaceStore } from "../state/workspace";
+import { fontFiles } from "../theme";
+
+SplashScreen.preventAutoHideAsync();
+
+function clearUserData() {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== "getStorefront" });
+  persistOptions.persister.removeClient();
+  if (useWorkspaceStore.getState().workspace?.type !== "storefront") closeWorkspace();
+}
+
+/** Loads fonts, the saved token and saved state behind the splash screen, and returns whether that is done. */
+export function useAppStartup({ tokenStorage, crashReporter }) {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    trackConnectivity();
+    const steps = [
+      loadAsync({ ...fontFiles, ...Ionicons.font }),
+      tokenStorage.readToken().then(setToken),
+      restorePersistedStores(),
+    ];
+    Promise.all(steps.map((step) => step.catch(crashReporter.recordError))).then(() => {
+      setIsReady(true);
+      SplashScreen.hide();
+    });
+  }, [tokenStorage, crashReporter]);
+
+  useEffect(() => useSessionStore.subscribe(({ token }) => tokenStorage.writeToken(token)), [tokenStorage]);
+  useEffect(() => subscribeToSignOut(clearUserData), []);
+
+  return isReady;
+}
