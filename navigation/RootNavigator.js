@@ -1,0 +1,36 @@
+import AccountFallbackScreen from "./AccountFallbackScreen";
+import StackHost from "./StackHost";
+import StaffNavigator from "./StaffNavigator";
+import StorefrontNavigator from "./StorefrontNavigator";
+import { useIncomingLinks } from "./useIncomingLinks";
+import { useAccount } from "../hooks/useAccount";
+import { accountScreens } from "../screens/account/routes";
+import { authScreens, findStoreScreens } from "../screens/auth/routes";
+import WelcomeScreen from "../screens/auth/WelcomeScreen";
+import StoreSetupScreen from "../screens/setup/StoreSetupScreen";
+import { useIsSignedIn } from "../state/session";
+import { useWorkspaceStore } from "../state/workspace";
+
+const SIGNED_OUT_SCREENS = { Welcome: WelcomeScreen, ...authScreens, ...findStoreScreens };
+const SETUP_SCREENS = { StoreSetup: StoreSetupScreen, ...accountScreens, ...findStoreScreens };
+
+/** Chooses the navigator from the saved workspace, the session and the account's roles. */
+export default function RootNavigator() {
+  const workspace = useWorkspaceStore((state) => state.workspace);
+  const isSignedIn = useIsSignedIn();
+  const { data: account } = useAccount();
+  useIncomingLinks();
+
+  if (workspace?.type === "storefront") return <StorefrontNavigator key={workspace.slug} slug={workspace.slug} />;
+  if (!isSignedIn) return <StackHost key="signedOut" screens={SIGNED_OUT_SCREENS} />;
+  if (!account) return <StackHost key="loading" screens={{ AccountFallback: AccountFallbackScreen }} />;
+
+  if (workspace?.type !== "setup") {
+    const membership =
+      account.memberships.find(({ store }) => store.id === workspace?.storeId) ?? account.memberships[0];
+    if (membership) return <StaffNavigator key={membership.id} membership={membership} />;
+    const [storefront] = account.storefronts;
+    if (storefront) return <StorefrontNavigator key={storefront.slug} slug={storefront.slug} />;
+  }
+  return <StackHost key="setup" screens={SETUP_SCREENS} />;
+}

@@ -1,0 +1,45 @@
+import { PortalProvider } from "@gorhom/portal";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+
+import AlertSheet from "../components/AlertSheet";
+import { usePalette } from "../state/store";
+import { usePendingRouteStore } from "../state/workspace";
+
+const Stack = createNativeStackNavigator();
+
+/** The navigation root of one workspace. `screens` maps route names to components, and the first one opens. */
+export default function StackHost({ screens, overlay }) {
+  const { primary, background } = usePalette();
+  const navigationRef = useNavigationContainerRef();
+  const pendingRoute = usePendingRouteStore((state) => state.route);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !screens[pendingRoute?.name]) return;
+    usePendingRouteStore.setState({ route: null });
+    navigationRef.navigate(pendingRoute.name, pendingRoute.params);
+  }, [isReady, pendingRoute, screens, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, primary, background } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <StatusBar style="dark" />
+      <PortalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        {overlay}
+        <AlertSheet />
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,25 @@
+import { addEventListener, getInitialURL } from "expo-linking";
+import { useEffect } from "react";
+
+import { openStorefront } from "../state/workspace";
+
+// Matches both awning://s/{slug} and https://host/s/{slug}, optionally followed by an item or an order.
+const STORE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders)\/([\da-f-]{36}))?/;
+const ROUTE_BUILDERS = {
+  items: (itemId) => ({ name: "Item", params: { itemId } }),
+  orders: (orderId) => ({ name: "OrderTracking", params: { orderId } }),
+};
+
+function openLink(url) {
+  const [, slug, resource, resourceId] = url?.match(STORE_LINK_PATTERN) ?? [];
+  if (slug) openStorefront(slug.toLowerCase(), ROUTE_BUILDERS[resource]?.(resourceId));
+}
+
+/** Opens the link that launched the app, and each one that arrives later. */
+export function useIncomingLinks() {
+  useEffect(() => {
+    getInitialURL().then(openLink);
+    const subscription = addEventListener("url", ({ url }) => openLink(url));
+    return () => subscription.remove();
+  }, []);
+}

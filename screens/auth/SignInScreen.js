@@ -1,0 +1,39 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import Button from "../../components/Button";
+import FormTextField from "../../components/form/FormTextField";
+import PageIntro from "../../components/PageIntro";
+import Screen from "../../components/Screen";
+import { useSendSignInCode } from "../../hooks/useAccount";
+
+/** In a storefront, `route.params.nextRoute` is the `{name, params}` to open after signing in. */
+export default function SignInScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { email: "" } });
+  const sendCode = useSendSignInCode();
+
+  const submitForm = handleSubmit((values) => {
+    const email = values.email.trim();
+    sendCode.mutate(email, { onSuccess: () => navigation.navigate("SignInCode", { ...route.params, email }) });
+  });
+
+  return (
+    <Screen
+      title={t("auth.signIn")}
+      footer={<Button label={t("auth.sendCode")} loading={sendCode.isPending} onPress={submitForm} />}
+    >
+      <PageIntro illustration="mail" title={t("auth.emailTitle")} message={t("auth.emailHint")} />
+      <FormTextField
+        control={control}
+        name="email"
+        type="email"
+        label={t("auth.email")}
+        required
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+    </Screen>
+  );
+}

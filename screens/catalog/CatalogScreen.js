@@ -1,0 +1,6 @@
+import Screen from "../../components/Screen";
+import StaffHeader from "../../components/StaffHeader";
+
+export default function CatalogScreen() {
+  return <Screen header={<StaffHeader />} />;
+}

@@ -1,0 +1,3 @@
+export const staffChatScreens = {};
+
+export const customerChatScreens = {};

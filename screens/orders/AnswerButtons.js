@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Button from "../../components/Button";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useOrderAction } from "../../hooks/useOrders";
+import { useStore } from "../../state/store";
+import { layout } from "../../theme";
+
+/** Reject and Accept, for a placed order. */
+export default function AnswerButtons({ order, onReject, small, style }) {
+  const { t } = useTranslation("staff");
+  const context = useStore().fulfillmentType;
+  const isOffline = !useIsOnline();
+  const acceptOrder = useOrderAction("acceptOrder");
+
+  return (
+    <View style={[layout.tightRow, style]}>
+      <Button
+        small={small}
+        variant="dangerOutline"
+        label={t("orders.reject")}
+        dimmed={isOffline}
+        onPress={() => onReject(order)}
+      />
+      <Button
+        small={small}
+        label={t(small ? "orders.accept" : "orders.acceptOrder", { context })}
+        dimmed={isOffline}
+        loading={acceptOrder.isPending || acceptOrder.isSuccess}
+        onPress={() => acceptOrder.mutate({ orderId: order.id })}
+        style={layout.fill}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Avatar from "../../../components/Avatar";
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import Icon from "../../../components/Icon";
+import IconButton from "../../../components/IconButton";
+import ListRow from "../../../components/ListRow";
+import Notice from "../../../components/Notice";
+import Text from "../../../components/Text";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { usePermission } from "../../../state/store";
+import { layout } from "../../../theme";
+import { callPhone } from "../../../utils/phone";
+
+export default function OrderCustomerCard({ order }) {
+  const { t } = useTranslation("staff");
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatters();
+  const canChat = usePermission("reply_to_chat");
+
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar name={order.customerName} />}
+        title={order.customerName}
+        subtitle={t("orders.customerOrderCount", { count: order.customerOrderCount })}
+        trailing={
+          <View style={layout.tightRow}>
+            {order.customerPhone ? (
+              <IconButton
+                variant="tint"
+                icon="call-outline"
+                label={t("common.call")}
+                onPress={() => callPhone(order.customerPhone)}
+              />
+            ) : null}
+            {canChat && (
+              <IconButton
+                variant="tint"
+                icon="chatbubble-ellipses-outline"
+                label={t("orders.chat")}
+                onPress={() => navigation.navigate("Chat", { orderId: order.id })}
+              />
+            )}
+          </View>
+        }
+        style={styles.customer}
+      />
+      <Divider />
+      <View style={layout.tightRow}>
+        <Icon name="location-outline" size={18} color="textMuted" />
+        <View style={layout.fill}>
+          <Text>{order.addressLine}</Text>
+          {order.addressApproximate && (
+            <Text variant="caption" color="textMuted">
+              {t("orders.approximateAddress")}
+            </Text>
+          )}
+        </View>
+        <Text variant="caption" color="textMuted">
+          {formatDistance(order.distanceKm)}
+        </Text>
+      </View>
+      {order.addressInstructions ? <Notice icon="chatbox-outline" message={order.addressInstructions} /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  customer: { paddingVertical: 0 },
+});

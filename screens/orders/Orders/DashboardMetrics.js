@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import { SkeletonBlock } from "../../../components/Skeleton";
+import Text from "../../../components/Text";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { shadows, spacing } from "../../../theme";
+
+const MAX_LARGE_VALUE_LENGTH = 9;
+
+function Metric({ label, value, color }) {
+  return (
+    <View accessible style={styles.metric}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      {value === undefined ? (
+        <SkeletonBlock width={48} height={33} />
+      ) : (
+        <Text
+          variant={String(value).length > MAX_LARGE_VALUE_LENGTH ? "heading" : "metric"}
+          color={color}
+          maxFontSizeMultiplier={1.2}
+        >
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export default function DashboardMetrics({ dashboard }) {
+  const { t } = useTranslation("staff");
+  const { formatMoney } = useFormatters();
+
+  return (
+    <Card style={[styles.card, shadows.raised]}>
+      <Metric label={t("orders.salesToday")} value={dashboard && formatMoney(dashboard.salesTodayMinor)} />
+      <Divider vertical />
+      <Metric label={t("orders.openOrders")} value={dashboard?.openOrderCount} />
+      <Divider vertical />
+      <Metric
+        label={t("orders.late")}
+        value={dashboard?.lateOrderCount}
+        color={dashboard?.lateOrderCount ? "danger" : "text"}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", paddingHorizontal: spacing.lg, borderWidth: 0 },
+  metric: { flexGrow: 1, flexShrink: 1 },
+});

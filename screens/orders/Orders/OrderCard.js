@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Badge from "../../../components/Badge";
+import Card from "../../../components/Card";
+import OrderStatusBadge from "../../../components/order/OrderStatusBadge";
+import OrderThumbnails from "../../../components/order/OrderThumbnails";
+import PaymentBadge from "../../../components/order/PaymentBadge";
+import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { layout, spacing } from "../../../theme";
+import { formatTimeAgo } from "../../../utils/elapsedTime";
+import { isAwaitingAnswer, isOrderLate } from "../../../utils/orders";
+import AnswerButtons from "../AnswerButtons";
+import { useOrderDeadline } from "../useOrderDeadline";
+
+function OrderCard({ order, onReject }) {
+  const { t } = useTranslation("staff");
+  const navigation = useNavigation();
+  const currentTime = useCurrentTime();
+  const { formatMoney, formatDayAndTime } = useFormatters(order.timeZone);
+  const deadline = useOrderDeadline(order);
+  const timing = deadline
+    ? [formatTimeAgo(t, order.createdAt, currentTime), deadline]
+    : [formatDayAndTime(order.createdAt)];
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })} style={styles.summary}>
+        <View style={layout.spreadRow}>
+          <View style={[layout.wrappingRow, layout.fill]}>
+            <Text variant="heading">{`#${order.number}`}</Text>
+            <OrderStatusBadge status={order.status} />
+            {isOrderLate(order, currentTime) && <Badge tone="danger" label={t("orders.late")} />}
+          </View>
+          <Text variant="heading">{formatMoney(order.totalMinor)}</Text>
+        </View>
+        <Text variant="caption" color="textMuted">
+          {[order.customerName, ...timing].join(" · ")}
+        </Text>
+        <View style={[layout.spreadRow, styles.contents]}>
+          <OrderThumbnails photoUrls={order.photoUrls} />
+          <PaymentBadge order={order} />
+        </View>
+      </Touchable>
+      {/* The key stops a recycled row from inheriting another order's pending request. */}
+      {isAwaitingAnswer(order) && (
+        <AnswerButtons key={order.id} small order={order} onReject={onReject} style={styles.actions} />
+      )}
+    </Card>
+  );
+}
+
+export default memo(
+  OrderCard,
+  (previous, next) => previous.order.id === next.order.id && previous.order.revision === next.order.revision,
+);
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  summary: { gap: spacing.xs, padding: spacing.card },
+  contents: { paddingTop: spacing.xs },
+  actions: { marginTop: -2, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+});

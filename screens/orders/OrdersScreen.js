@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import DashboardMetrics from "./Orders/DashboardMetrics";
+import GettingStarted from "./Orders/GettingStarted";
+import LateOrderNotice from "./Orders/LateOrderNotice";
+import OrderCard from "./Orders/OrderCard";
+import OrderFilters, { ORDER_FILTERS } from "./Orders/OrderFilters";
+import RejectOrderSheet from "./RejectOrderSheet";
+import EmptyState from "../../components/EmptyState";
+import NoResults from "../../components/NoResults";
+import PagedList from "../../components/PagedList";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import StaffHeader from "../../components/StaffHeader";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useDashboard, useOrders } from "../../hooks/useOrders";
+
+export default function OrdersScreen() {
+  const { t } = useTranslation("staff");
+  const [filterName, setFilterName] = useState("open");
+  const [typedText, setTypedText] = useState("");
+  const [orderToReject, setOrderToReject] = useState(null);
+  const searchText = useDebouncedValue(typedText.trim());
+  const { data: dashboard } = useDashboard();
+  const query = useOrders(searchText ? { q: searchText } : ORDER_FILTERS[filterName]);
+
+  const header = <StaffHeader card={<DashboardMetrics dashboard={dashboard} />} />;
+
+  if (dashboard && !dashboard.hasOrders) {
+    return (
+      <Screen header={header}>
+        <GettingStarted dashboard={dashboard} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} scrollable={false}>
+      <PagedList
+        query={query}
+        header={
+          <>
+            <OrderFilters
+              dashboard={dashboard}
+              filterName={filterName}
+              onFilterChange={setFilterName}
+              searchText={typedText}
+              onSearchTextChange={setTypedText}
+            />
+            {dashboard?.mostOverdueOrder && <LateOrderNotice order={dashboard.mostOverdueOrder} />}
+          </>
+        }
+        renderItem={({ item }) => <OrderCard order={item} onReject={setOrderToReject} />}
+        skeleton={<Skeleton cardHeights={[176, 176, 120]} />}
+        empty={
+          searchText ? (
+            <NoResults />
+          ) : (
+            <EmptyState
+              illustration="orders"
+              title={t("orders.emptyFilterTitle")}
+              message={t("orders.emptyFilterMessage")}
+              actionLabel={t("orders.showAll")}
+              onAction={() => setFilterName("all")}
+            />
+          )
+        }
+      />
+      <RejectOrderSheet order={orderToReject} onClose={() => setOrderToReject(null)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import OrderDetailScreen from "./OrderDetailScreen";
+
+export const orderScreens = { OrderDetail: OrderDetailScreen };

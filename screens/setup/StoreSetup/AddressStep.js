@@ -1,0 +1,44 @@
+import { useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import Card from "../../../components/Card";
+import FormPlaceField from "../../../components/form/FormPlaceField";
+import FormTextField from "../../../components/form/FormTextField";
+import PageIntro from "../../../components/PageIntro";
+
+export default function AddressStep() {
+  const { t } = useTranslation("staff");
+  const { control, setValue } = useFormContext();
+  const hasPlace = Boolean(useWatch({ name: "place" }));
+
+  return (
+    <>
+      <PageIntro title={t("setup.addressTitle")} message={t("setup.addressMessage")} />
+      <FormPlaceField
+        control={control}
+        name="place"
+        pinIcon="storefront"
+        onPlaceSelected={(place) => setValue("currency", place.currency ?? null)}
+      />
+      {hasPlace && (
+        <Card>
+          <FormTextField
+            control={control}
+            name="addressLine"
+            label={t("location.line")}
+            required
+            autoComplete="street-address"
+          />
+          <FormTextField control={control} name="phone" type="phone" label={t("setup.phone")} />
+          <FormTextField
+            control={control}
+            name="instructions"
+            label={t("setup.instructions")}
+            hint={t("setup.instructionsHint")}
+            maxLength={500}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export const subscriptionPlanScreens = {};
+
+export const customerSubscriptionScreens = {};
