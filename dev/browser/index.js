@@ -1,0 +1,21 @@
+import DateTimePicker from "./DateTimePicker";
+import { files } from "./files";
+import MapView from "./MapView";
+import { installShims } from "./shims";
+
+const TOKEN_KEY = "awning.token";
+
+const tokenStorage = {
+  readToken: async () => localStorage.getItem(TOKEN_KEY),
+  writeToken: async (token) => (token ? localStorage.setItem(TOKEN_KEY, token) : localStorage.removeItem(TOKEN_KEY)),
+};
+
+async function shareLink({ url, message }) {
+  return window.prompt(`A phone opens its share sheet here.\n\n${message}`, url) !== null;
+}
+
+/** Prepares the page for the preview, and returns stand-ins for the adapters that need a phone. */
+export function prepareBrowser() {
+  installShims();
+  return { crashReporter: { recordError: console.error }, DateTimePicker, files, MapView, shareLink, tokenStorage };
+}

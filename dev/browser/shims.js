@@ -1,0 +1,27 @@
+import { BackHandler, TextInput } from "react-native";
+
+import { usePendingRouteStore } from "../../state/workspace";
+
+const PHONE_FRAME_CSS = `
+  @media (min-width: 600px) {
+    body { background: #dcd8e2; }
+    #root { position: relative; width: 390px; margin: auto; overflow: clip; box-shadow: 0 0 40px rgb(31 21 40 / 20%); }
+  }`;
+
+/** Fills the gaps between react-native-web and a phone that the app's libraries run into. */
+export function installShims() {
+  // react-native-web logs an error for the first and lacks the second, which the bottom sheet's input calls.
+  BackHandler.addEventListener = () => ({ remove: () => {} });
+  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+  // Browsers refuse to play sound before the first click, and expo-audio does not catch that rejection.
+  const playMedia = HTMLMediaElement.prototype.play;
+  HTMLMediaElement.prototype.play = function playIfAllowed() {
+    return playMedia.call(this).catch((error) => console.info(`Sound was not played: ${error.message}`));
+  };
+
+  // A phone opens a link once. The address bar would open it again on every reload.
+  usePendingRouteStore.subscribe(() => window.history.replaceState(null, "", "/"));
+
+  document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS }));
+}

@@ -1,0 +1,25 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import DemoAccountPicker from "./DemoAccountPicker";
+import { showSignInCodes } from "./signInCodes";
+import { setServerUrl } from "../api/client";
+import App from "../App";
+
+const isBrowser = Platform.OS === "web";
+const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(":")[0];
+// Loaded on demand, because each set of adapters throws on the other's platform.
+const adapters = isBrowser ? require("./browser").prepareBrowser() : require("./phone").preparePhone();
+
+setServerUrl(`http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}`);
+showSignInCodes();
+
+registerRootComponent(() => (
+  <>
+    <App adapters={adapters} />
+    <DemoAccountPicker />
+  </>
+));

@@ -1,0 +1,5 @@
+import { nativeAdapters } from "../adapters";
+
+export function preparePhone() {
+  return nativeAdapters;
+}

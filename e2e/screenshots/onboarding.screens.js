@@ -1,0 +1,34 @@
+import { buildEmail, fetchSignInCode } from "../support/api";
+import { getButton, getVisibleText, test } from "../support/fixtures";
+import { choosePlace } from "../support/flows";
+import { captureScreen } from "../support/screenshots";
+
+test("sign-in and store setup", async ({ openApp }) => {
+  const email = buildEmail();
+  const page = await openApp();
+  await getButton(page, "Continue with email").waitFor();
+  await captureScreen(page, "onboarding-1-welcome");
+  await getButton(page, "Continue with email").click();
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await getButton(page, "Send code").click();
+  await page.getByRole("textbox", { name: "Sign-in code" }).fill("123");
+  await captureScreen(page, "onboarding-2-code");
+  await page.getByRole("textbox", { name: "Sign-in code" }).fill(await fetchSignInCode(email));
+  await page.getByRole("textbox", { name: "Store name" }).fill("Corner Shop");
+  await captureScreen(page, "onboarding-3-name");
+  await getButton(page, "Continue").click();
+  await page.getByRole("radio", { name: "Grocery" }).click();
+  await captureScreen(page, "onboarding-4-business-type");
+  await getButton(page, "Continue").click();
+  await choosePlace(page, "Islington");
+  await getButton(page, "Continue").click();
+  await captureScreen(page, "onboarding-5-address");
+  await page.getByRole("textbox", { name: "Street and number" }).fill("1 Upper Street");
+  await getButton(page, "Continue").click();
+  await captureScreen(page, "onboarding-6-preferences");
+  await getButton(page, "Continue").click();
+  await captureScreen(page, "onboarding-7-review");
+  await getButton(page, "Open my store").click();
+  await getVisibleText(page, "No orders yet").waitFor();
+  await captureScreen(page, "onboarding-8-dashboard");
+});

@@ -1,0 +1,19 @@
+import { signInDemoActor } from "../support/api";
+import { getButton, test } from "../support/fixtures";
+import { dismissNewOrders } from "../support/flows";
+import { captureScreen } from "../support/screenshots";
+
+test("orders", async ({ openApp }) => {
+  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
+  await getButton(page, "Dismiss").waitFor();
+  await captureScreen(page, "orders-1-overlay");
+  await dismissNewOrders(page);
+  await captureScreen(page, "orders-2-list");
+  await getButton(page, /^#\d+ New/)
+    .first()
+    .click();
+  await getButton(page, "Accept order").waitFor();
+  await captureScreen(page, "orders-3-detail");
+  await getButton(page, "Reject").click();
+  await captureScreen(page, "orders-4-reject");
+});
