@@ -1,1 +1,3 @@
 export const paymentScreens = {};
+
+export const customerPaymentScreens = {};
