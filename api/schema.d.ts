@@ -93,6 +93,64 @@ declare namespace Components {
             phone?: string;
         }
         /**
+         * AlertDetail
+         */
+        export interface AlertDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            kind: /* AlertKind */ AlertKind;
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Taskid
+             */
+            taskId: /* Taskid */ string /* uuid */ | null;
+            /**
+             * Params
+             */
+            params: {
+                [name: string]: any;
+            };
+            /**
+             * Read
+             */
+            read: boolean;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * AlertKind
+         */
+        export type AlertKind = "no_agent_available" | "delivery_failed" | "refund_failed" | "order_expired";
+        /**
+         * AlertReadInput
+         */
+        export interface AlertReadInput {
+            /**
+             * Lastreadalertid
+             */
+            lastReadAlertId: string; // uuid
+        }
+        /**
+         * AlertUnreadCount
+         */
+        export interface AlertUnreadCount {
+            /**
+             * Unreadcount
+             */
+            unreadCount: number;
+        }
+        /**
          * Body_uploadImage
          */
         export interface BodyUploadImage {
@@ -226,6 +284,94 @@ declare namespace Components {
              * Note
              */
             note?: string;
+        }
+        /**
+         * ChatMessageDetail
+         */
+        export interface ChatMessageDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            /**
+             * Ordernumber
+             */
+            orderNumber: number;
+            /**
+             * Clientmessageid
+             */
+            clientMessageId: string; // uuid
+            senderType: /* PrincipalType */ PrincipalType;
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * ChatMessageInput
+         */
+        export interface ChatMessageInput {
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Clientmessageid
+             */
+            clientMessageId?: string; // uuid
+        }
+        /**
+         * ChatReadInput
+         */
+        export interface ChatReadInput {
+            /**
+             * Lastreadmessageid
+             */
+            lastReadMessageId: string; // uuid
+        }
+        /**
+         * ChatThreadSummary
+         */
+        export interface ChatThreadSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            /**
+             * Ordernumber
+             */
+            orderNumber: number;
+            orderStatus: /* OrderStatus */ OrderStatus;
+            /**
+             * Customername
+             */
+            customerName: string;
+            lastMessage: /* ChatMessageDetail */ ChatMessageDetail;
+            /**
+             * Unreadcount
+             */
+            unreadCount: number;
+        }
+        /**
+         * ChatUnreadCount
+         */
+        export interface ChatUnreadCount {
+            /**
+             * Unreadcount
+             */
+            unreadCount: number;
         }
         /**
          * CheckoutRequest
@@ -1524,6 +1670,45 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[AlertDetail]
+         */
+        export interface PageAlertDetail {
+            /**
+             * Items
+             */
+            items: /* AlertDetail */ AlertDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[ChatMessageDetail]
+         */
+        export interface PageChatMessageDetail {
+            /**
+             * Items
+             */
+            items: /* ChatMessageDetail */ ChatMessageDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[ChatThreadSummary]
+         */
+        export interface PageChatThreadSummary {
+            /**
+             * Items
+             */
+            items: /* ChatThreadSummary */ ChatThreadSummary[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[Currency]
          */
         export interface PageCurrency {
@@ -1574,6 +1759,19 @@ declare namespace Components {
              * Items
              */
             items: /* PlaceDetail */ PlaceDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[RatingDetail]
+         */
+        export interface PageRatingDetail {
+            /**
+             * Items
+             */
+            items: /* RatingDetail */ RatingDetail[];
             /**
              * Nextcursor
              */
@@ -1676,6 +1874,10 @@ declare namespace Components {
              */
             currency: /* Currency */ string | null;
         }
+        /**
+         * PrincipalType
+         */
+        export type PrincipalType = "staff" | "customer";
         /**
          * Profile
          */
@@ -2068,6 +2270,69 @@ declare namespace Components {
              * Giftcardcode
              */
             giftCardCode?: /* Giftcardcode */ string | null;
+        }
+        /**
+         * RatingDetail
+         */
+        export interface RatingDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            /**
+             * Ordernumber
+             */
+            orderNumber: number;
+            /**
+             * Customerid
+             */
+            customerId: string; // uuid
+            /**
+             * Customername
+             */
+            customerName: string;
+            /**
+             * Starcount
+             */
+            starCount: number;
+            /**
+             * Comment
+             */
+            comment: string;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * RatingInput
+         */
+        export interface RatingInput {
+            /**
+             * Starcount
+             */
+            starCount: number;
+            /**
+             * Comment
+             */
+            comment?: string;
+        }
+        /**
+         * RatingSummary
+         */
+        export interface RatingSummary {
+            /**
+             * Ratingcount
+             */
+            ratingCount: number;
+            /**
+             * Averagestarcount
+             */
+            averageStarCount: /* Averagestarcount */ number | null;
         }
         /**
          * ReasonInput
@@ -3088,6 +3353,56 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetAlertUnreadCount {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* AlertUnreadCount */ Components.Schemas.AlertUnreadCount;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetChatUnreadCount {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* ChatUnreadCount */ Components.Schemas.ChatUnreadCount;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetCustomerChatUnreadCount {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* ChatUnreadCount */ Components.Schemas.ChatUnreadCount;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetCustomerOrder {
         namespace Parameters {
             /**
@@ -3150,6 +3465,29 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetOrderRating {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            /**
+             * Response Getorderrating
+             */
+            export type $200 = /* Response Getorderrating */ /* RatingDetail */ Components.Schemas.RatingDetail | null;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetProfile {
         namespace Parameters {
             /**
@@ -3162,6 +3500,38 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Profile */ Components.Schemas.Profile;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetRatingSummary {
+        namespace Parameters {
+            /**
+             * Customerid
+             */
+            export type CustomerId = /* Customerid */ string /* uuid */ | null;
+            /**
+             * Orderid
+             */
+            export type OrderId = /* Orderid */ string /* uuid */ | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            customerId?: /* Customerid */ Parameters.CustomerId;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            orderId?: /* Orderid */ Parameters.OrderId;
+        }
+        namespace Responses {
+            export type $200 = /* RatingSummary */ Components.Schemas.RatingSummary;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -3254,9 +3624,132 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListAlerts {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[AlertDetail] */ Components.Schemas.PageAlertDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListChatMessages {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[ChatMessageDetail] */ Components.Schemas.PageChatMessageDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListChatThreads {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+            /**
+             * Unread
+             */
+            export type Unread = boolean;
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            unread?: /* Unread */ Parameters.Unread;
+        }
+        namespace Responses {
+            export type $200 = /* Page[ChatThreadSummary] */ Components.Schemas.PageChatThreadSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListCurrencies {
         namespace Responses {
             export type $200 = /* Page[Currency] */ Components.Schemas.PageCurrency;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListCustomerChatMessages {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[ChatMessageDetail] */ Components.Schemas.PageChatMessageDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -3395,6 +3888,48 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListRatings {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Customerid
+             */
+            export type CustomerId = /* Customerid */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Orderid
+             */
+            export type OrderId = /* Orderid */ string /* uuid */ | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            customerId?: /* Customerid */ Parameters.CustomerId;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            orderId?: /* Orderid */ Parameters.OrderId;
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[RatingDetail] */ Components.Schemas.PageRatingDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListSlots {
         namespace Parameters {
             /**
@@ -3501,6 +4036,67 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace MarkAlertsRead {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* AlertReadInput */ Components.Schemas.AlertReadInput;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace MarkChatRead {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ChatReadInput */ Components.Schemas.ChatReadInput;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace MarkCustomerChatRead {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* ChatReadInput */ Components.Schemas.ChatReadInput;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace MarkOrderReady {
         namespace Parameters {
             /**
@@ -3577,6 +4173,27 @@ declare namespace Paths {
         export type RequestBody = /* QuoteRequest */ Components.Schemas.QuoteRequest;
         namespace Responses {
             export type $200 = /* Quote */ Components.Schemas.Quote;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace RateOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* RatingInput */ Components.Schemas.RatingInput;
+        namespace Responses {
+            export type $201 = /* RatingDetail */ Components.Schemas.RatingDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -3676,6 +4293,48 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace SendChatMessage {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ChatMessageInput */ Components.Schemas.ChatMessageInput;
+        namespace Responses {
+            export type $201 = /* ChatMessageDetail */ Components.Schemas.ChatMessageDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace SendCustomerChatMessage {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* ChatMessageInput */ Components.Schemas.ChatMessageInput;
+        namespace Responses {
+            export type $201 = /* ChatMessageDetail */ Components.Schemas.ChatMessageDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace SendSignInCode {
         export type RequestBody = /* SignInCodeRequest */ Components.Schemas.SignInCodeRequest;
         namespace Responses {
@@ -3756,6 +4415,30 @@ declare namespace Paths {
 
 export interface OperationMethods {
   /**
+   * listAlerts - List Alerts
+   */
+  'listAlerts'(
+    parameters: Parameters<Paths.ListAlerts.QueryParameters & Paths.ListAlerts.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListAlerts.Responses.$200>
+  /**
+   * getAlertUnreadCount - Get Alert Unread Count
+   */
+  'getAlertUnreadCount'(
+    parameters: Parameters<Paths.GetAlertUnreadCount.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetAlertUnreadCount.Responses.$200>
+  /**
+   * markAlertsRead - Mark Alerts Read
+   */
+  'markAlertsRead'(
+    parameters: Parameters<Paths.MarkAlertsRead.PathParameters>,
+    data?: Paths.MarkAlertsRead.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkAlertsRead.Responses.$204>
+  /**
    * sendSignInCode - Send Sign In Code
    */
   'sendSignInCode'(
@@ -3787,6 +4470,78 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetAccount.Responses.$200>
+  /**
+   * listChatThreads - List Chat Threads
+   */
+  'listChatThreads'(
+    parameters: Parameters<Paths.ListChatThreads.QueryParameters & Paths.ListChatThreads.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListChatThreads.Responses.$200>
+  /**
+   * getChatUnreadCount - Get Chat Unread Count
+   */
+  'getChatUnreadCount'(
+    parameters: Parameters<Paths.GetChatUnreadCount.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetChatUnreadCount.Responses.$200>
+  /**
+   * listChatMessages - List Chat Messages
+   */
+  'listChatMessages'(
+    parameters: Parameters<Paths.ListChatMessages.QueryParameters & Paths.ListChatMessages.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListChatMessages.Responses.$200>
+  /**
+   * sendChatMessage - Send Chat Message
+   */
+  'sendChatMessage'(
+    parameters: Parameters<Paths.SendChatMessage.PathParameters>,
+    data?: Paths.SendChatMessage.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SendChatMessage.Responses.$201>
+  /**
+   * markChatRead - Mark Chat Read
+   */
+  'markChatRead'(
+    parameters: Parameters<Paths.MarkChatRead.PathParameters>,
+    data?: Paths.MarkChatRead.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkChatRead.Responses.$204>
+  /**
+   * listCustomerChatMessages - List Customer Chat Messages
+   */
+  'listCustomerChatMessages'(
+    parameters: Parameters<Paths.ListCustomerChatMessages.QueryParameters & Paths.ListCustomerChatMessages.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListCustomerChatMessages.Responses.$200>
+  /**
+   * sendCustomerChatMessage - Send Customer Chat Message
+   */
+  'sendCustomerChatMessage'(
+    parameters: Parameters<Paths.SendCustomerChatMessage.PathParameters>,
+    data?: Paths.SendCustomerChatMessage.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SendCustomerChatMessage.Responses.$201>
+  /**
+   * markCustomerChatRead - Mark Customer Chat Read
+   */
+  'markCustomerChatRead'(
+    parameters: Parameters<Paths.MarkCustomerChatRead.PathParameters>,
+    data?: Paths.MarkCustomerChatRead.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkCustomerChatRead.Responses.$204>
+  /**
+   * getCustomerChatUnreadCount - Get Customer Chat Unread Count
+   */
+  'getCustomerChatUnreadCount'(
+    parameters: Parameters<Paths.GetCustomerChatUnreadCount.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetCustomerChatUnreadCount.Responses.$200>
   /**
    * listSlots - List Slots
    */
@@ -3964,6 +4719,38 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.FindNearestPlace.Responses.$200>
   /**
+   * getOrderRating - Get Order Rating
+   */
+  'getOrderRating'(
+    parameters: Parameters<Paths.GetOrderRating.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetOrderRating.Responses.$200>
+  /**
+   * rateOrder - Rate Order
+   */
+  'rateOrder'(
+    parameters: Parameters<Paths.RateOrder.PathParameters>,
+    data?: Paths.RateOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RateOrder.Responses.$201>
+  /**
+   * listRatings - List Ratings
+   */
+  'listRatings'(
+    parameters: Parameters<Paths.ListRatings.QueryParameters & Paths.ListRatings.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListRatings.Responses.$200>
+  /**
+   * getRatingSummary - Get Rating Summary
+   */
+  'getRatingSummary'(
+    parameters: Parameters<Paths.GetRatingSummary.QueryParameters & Paths.GetRatingSummary.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
+  /**
    * getStorefront - Get Storefront
    */
   'getStorefront'(
@@ -4086,6 +4873,36 @@ export interface OperationMethods {
 }
 
 export interface PathsDictionary {
+  ['/api/v1/stores/{storeId}/alerts']: {
+    /**
+     * listAlerts - List Alerts
+     */
+    'get'(
+      parameters: Parameters<Paths.ListAlerts.QueryParameters & Paths.ListAlerts.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListAlerts.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/alerts/unread-count']: {
+    /**
+     * getAlertUnreadCount - Get Alert Unread Count
+     */
+    'get'(
+      parameters: Parameters<Paths.GetAlertUnreadCount.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetAlertUnreadCount.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/alerts/read']: {
+    /**
+     * markAlertsRead - Mark Alerts Read
+     */
+    'post'(
+      parameters: Parameters<Paths.MarkAlertsRead.PathParameters>,
+      data?: Paths.MarkAlertsRead.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkAlertsRead.Responses.$204>
+  }
   ['/api/v1/auth/code']: {
     /**
      * sendSignInCode - Send Sign In Code
@@ -4125,6 +4942,92 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetAccount.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/chat-threads']: {
+    /**
+     * listChatThreads - List Chat Threads
+     */
+    'get'(
+      parameters: Parameters<Paths.ListChatThreads.QueryParameters & Paths.ListChatThreads.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListChatThreads.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/chat-threads/unread-count']: {
+    /**
+     * getChatUnreadCount - Get Chat Unread Count
+     */
+    'get'(
+      parameters: Parameters<Paths.GetChatUnreadCount.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetChatUnreadCount.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/messages']: {
+    /**
+     * listChatMessages - List Chat Messages
+     */
+    'get'(
+      parameters: Parameters<Paths.ListChatMessages.QueryParameters & Paths.ListChatMessages.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListChatMessages.Responses.$200>
+    /**
+     * sendChatMessage - Send Chat Message
+     */
+    'post'(
+      parameters: Parameters<Paths.SendChatMessage.PathParameters>,
+      data?: Paths.SendChatMessage.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SendChatMessage.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/messages/read']: {
+    /**
+     * markChatRead - Mark Chat Read
+     */
+    'post'(
+      parameters: Parameters<Paths.MarkChatRead.PathParameters>,
+      data?: Paths.MarkChatRead.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkChatRead.Responses.$204>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/messages']: {
+    /**
+     * listCustomerChatMessages - List Customer Chat Messages
+     */
+    'get'(
+      parameters: Parameters<Paths.ListCustomerChatMessages.QueryParameters & Paths.ListCustomerChatMessages.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListCustomerChatMessages.Responses.$200>
+    /**
+     * sendCustomerChatMessage - Send Customer Chat Message
+     */
+    'post'(
+      parameters: Parameters<Paths.SendCustomerChatMessage.PathParameters>,
+      data?: Paths.SendCustomerChatMessage.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SendCustomerChatMessage.Responses.$201>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/messages/read']: {
+    /**
+     * markCustomerChatRead - Mark Customer Chat Read
+     */
+    'post'(
+      parameters: Parameters<Paths.MarkCustomerChatRead.PathParameters>,
+      data?: Paths.MarkCustomerChatRead.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkCustomerChatRead.Responses.$204>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/messages/unread-count']: {
+    /**
+     * getCustomerChatUnreadCount - Get Customer Chat Unread Count
+     */
+    'get'(
+      parameters: Parameters<Paths.GetCustomerChatUnreadCount.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetCustomerChatUnreadCount.Responses.$200>
   }
   ['/api/v1/storefronts/{slug}/slots']: {
     /**
@@ -4337,6 +5240,44 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.FindNearestPlace.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/rating']: {
+    /**
+     * getOrderRating - Get Order Rating
+     */
+    'get'(
+      parameters: Parameters<Paths.GetOrderRating.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetOrderRating.Responses.$200>
+    /**
+     * rateOrder - Rate Order
+     */
+    'post'(
+      parameters: Parameters<Paths.RateOrder.PathParameters>,
+      data?: Paths.RateOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RateOrder.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/ratings']: {
+    /**
+     * listRatings - List Ratings
+     */
+    'get'(
+      parameters: Parameters<Paths.ListRatings.QueryParameters & Paths.ListRatings.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListRatings.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/ratings/summary']: {
+    /**
+     * getRatingSummary - Get Rating Summary
+     */
+    'get'(
+      parameters: Parameters<Paths.GetRatingSummary.QueryParameters & Paths.GetRatingSummary.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
   }
   ['/api/v1/storefronts/{slug}']: {
     /**

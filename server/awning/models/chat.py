@@ -13,6 +13,7 @@ class ChatThread(OrderEntity):
         build_order_foreign_key(),
         UniqueConstraint("order_id"),
         Index(None, "store_id", "last_message_id"),
+        Index(None, "store_id", "staff_unread_count"),
     )
 
     last_message_id: Mapped[UUID]
@@ -22,7 +23,11 @@ class ChatThread(OrderEntity):
 
 class ChatMessage(OrderEntity):
     __tablename__ = "chat_messages"
-    __table_args__ = (build_order_foreign_key(), UniqueConstraint("order_id", "client_message_id"))
+    __table_args__ = (
+        build_order_foreign_key(),
+        UniqueConstraint("order_id", "client_message_id"),
+        Index(None, "order_id", "id"),
+    )
 
     client_message_id: Mapped[UUID]
     sender_type: Mapped[PrincipalType]

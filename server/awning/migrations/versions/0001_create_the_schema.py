@@ -642,6 +642,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("order_id", "client_message_id", name=op.f("uq_chat_messages_order_id_client_message_id")),
     )
+    op.create_index(op.f("ix_chat_messages_order_id_id"), "chat_messages", ["order_id", "id"], unique=False)
     op.create_table(
         "chat_threads",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -663,6 +664,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_chat_threads_store_id_last_message_id"), "chat_threads", ["store_id", "last_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_threads_store_id_staff_unread_count"),
+        "chat_threads",
+        ["store_id", "staff_unread_count"],
+        unique=False,
     )
     op.create_table(
         "delivery_tasks",
