@@ -615,6 +615,10 @@ declare namespace Components {
              * Expectedtotalminor
              */
             expectedTotalMinor?: /* Expectedtotalminor */ number | null;
+            /**
+             * Expectedamountdueminor
+             */
+            expectedAmountDueMinor?: /* Expectedamountdueminor */ number | null;
         }
         /**
          * Currency

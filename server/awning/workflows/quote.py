@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from awning.core.access import Caller
-from awning.core.clock import get_current_time
+from awning.core.clock import get_current_time, get_local_date
 from awning.core.errors import AppError, NotFoundError
 from awning.features.accounts import tokens
 from awning.features.catalog import items
@@ -24,6 +24,7 @@ from awning.features.outlets import service as outlets
 from awning.features.outlets.errors import OutsideDeliveryAreaError
 from awning.features.outlets.rules import list_serving_outlets
 from awning.features.payments.methods import list_payment_methods
+from awning.features.promotions import redemption
 from awning.features.scheduling import service as scheduling
 from awning.features.scheduling.errors import OutletClosedError, OutletPausedError
 from awning.features.scheduling.rules import get_earliest_start, get_opening_status
@@ -38,6 +39,7 @@ from awning.services import Services
 @dataclass(frozen=True)
 class Draft:
     order: Order
+    store: Store
     outlet: Outlet
     cart_lines: list[CartLine]
     # The available quantity of each item of which the cart holds more.
@@ -102,7 +104,7 @@ def build_draft(
     now: datetime,
     unit_price_minor: int | None = None,
 ) -> Draft:
-    """Price `body` without writing. `unit_price_minor` replaces catalog prices, as a subscription plan does."""
+    """Price `body` without writing. `unit_price_minor` replaces item prices, but not option prices."""
     address = None
     if body.address_id:
         address = customers.get_address(session, customer.id if customer else None, body.address_id)
@@ -111,15 +113,22 @@ def build_draft(
     lines = drafts.build_lines(session, store, items_by_id, body.lines)
     if unit_price_minor is not None:
         for line in lines:
-            line.price_minor = unit_price_minor
+            line.price_minor += unit_price_minor - items_by_id[line.item_id].price_minor
 
     order = drafts.build_order(store, outlet, lines, address, now)
     order.payment_method = body.payment_method
+    if customer:
+        order.customer_id = customer.id
     if customer and address:
         drafts.copy_recipient(order, customer, address)
+    today = get_local_date(now, store.time_zone)
+    if body.promo_code:
+        redemption.apply_promo(session, order, body.promo_code, today)
+    if body.gift_card_code:
+        redemption.apply_gift_card(session, order, body.gift_card_code, today)
     schedule_order(session, order, outlet, body, now)
     shortfalls = find_shortfalls(session, order, items_by_id.values())
-    return Draft(order, outlet, body.lines, shortfalls, list_payment_methods(session, store))
+    return Draft(order, store, outlet, body.lines, shortfalls, list_payment_methods(session, store))
 
 
 def find_blocker(draft: Draft) -> AppError | None:

@@ -34,6 +34,7 @@ class CheckoutRequest(QuoteRequest):
     payment_method: PaymentMethod
     note: Note = ""
     expected_total_minor: int | None = None
+    expected_amount_due_minor: int | None = None
 
 
 class QuoteLine(Schema):

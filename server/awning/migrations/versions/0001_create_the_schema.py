@@ -236,15 +236,17 @@ def upgrade() -> None:
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
         sa.Column("code", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("recipient_name", sa.String(length=120), nullable=False),
         sa.Column("initial_balance_minor", sa.BigInteger(), nullable=False),
         sa.Column("balance_minor", sa.BigInteger(), nullable=False),
-        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("expires_at", sa.Date(), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.CheckConstraint("balance_minor >= 0", name=op.f("ck_gift_cards_non_negative")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_gift_cards_store_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("store_id", "code", name=op.f("uq_gift_cards_store_id_code")),
     )
+    op.create_index(op.f("ix_gift_cards_store_id_id"), "gift_cards", ["store_id", "id"], unique=False)
     op.create_table(
         "order_counters",
         sa.Column("store_id", sa.BINARY(16), nullable=False),
@@ -294,16 +296,18 @@ def upgrade() -> None:
         sa.Column("type", sa.Enum("percent", "fixed", name="promotype", native_enum=False, length=32), nullable=False),
         sa.Column("value", sa.BigInteger(), nullable=False),
         sa.Column("min_order_minor", sa.BigInteger(), nullable=False),
-        sa.Column("starts_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("ends_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("starts_at", sa.Date(), nullable=True),
+        sa.Column("ends_at", sa.Date(), nullable=True),
         sa.Column("max_uses", sa.BigInteger(), nullable=True),
         sa.Column("used", sa.BigInteger(), nullable=False),
         sa.Column("once_per_customer", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_promos_store_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("store_id", "code", name=op.f("uq_promos_store_id_code")),
     )
+    op.create_index(op.f("ix_promos_store_id_id"), "promos", ["store_id", "id"], unique=False)
     op.create_table(
         "segments",
         sa.Column("id", sa.BINARY(16), nullable=False),

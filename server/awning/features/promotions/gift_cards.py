@@ -1,0 +1,64 @@
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from awning.core.clock import get_local_date
+from awning.core.database import ScopedSession
+from awning.core.errors import NotFoundError
+from awning.core.pagination import Page, SearchRequest, build_page, limit_to_page
+from awning.features.promotions.codes import generate_gift_card_code, normalize_code, normalize_gift_card_code
+from awning.features.promotions.rules import get_gift_card_status
+from awning.features.promotions.schemas import GiftCardCreate, GiftCardDetail
+from awning.models.promotions import GiftCard
+from awning.models.stores import Store
+
+MIN_VALIDITY_AFTER_CREDIT = timedelta(days=30)
+
+
+def build_gift_card_detail(gift_card: GiftCard, today: date) -> GiftCardDetail:
+    return GiftCardDetail.build_from_row(gift_card, status=get_gift_card_status(gift_card, today))
+
+
+def list_gift_cards(session: ScopedSession, query: SearchRequest, today: date) -> Page[GiftCardDetail]:
+    statement = select(GiftCard).where(GiftCard.store_id == session.scope.store_id)
+    if query.q:
+        statement = statement.where(
+            GiftCard.recipient_name.contains(query.q, autoescape=True)
+            | GiftCard.code.contains(normalize_code(query.q), autoescape=True)
+            | (GiftCard.code == normalize_gift_card_code(query.q))
+        )
+    gift_cards = session.scalars(limit_to_page(statement, GiftCard.id, query))
+    return build_page([build_gift_card_detail(gift_card, today) for gift_card in gift_cards], query)
+
+
+def get_gift_card(session: ScopedSession, gift_card_id: UUID) -> GiftCard:
+    gift_card = session.get(GiftCard, gift_card_id)
+    if gift_card is None:
+        raise NotFoundError("gift_card", gift_card_id)
+    return gift_card
+
+
+def create_gift_card(session: Session, store_id: UUID, body: GiftCardCreate) -> GiftCard:
+    gift_card = GiftCard(
+        store_id=store_id, code=generate_gift_card_code(), initial_balance_minor=body.balance_minor, **body.model_dump()
+    )
+    session.add(gift_card)
+    session.flush()
+    return gift_card
+
+
+def expire_gift_card(gift_card: GiftCard, today: date) -> None:
+    gift_card.expires_at = min(gift_card.expires_at or date.max, today - timedelta(days=1))
+
+
+def credit_gift_card(session: Session, gift_card_id: UUID, amount_minor: int, now: datetime) -> None:
+    """Add `amount_minor` to the balance, and keep the card valid for at least `MIN_VALIDITY_AFTER_CREDIT`."""
+    if amount_minor == 0:
+        return
+    gift_card = session.get_one(GiftCard, gift_card_id, with_for_update=True, populate_existing=True)
+    gift_card.balance_minor += amount_minor
+    if gift_card.expires_at:
+        time_zone = session.get_one(Store, gift_card.store_id).time_zone
+        gift_card.expires_at = max(gift_card.expires_at, get_local_date(now + MIN_VALIDITY_AFTER_CREDIT, time_zone))
