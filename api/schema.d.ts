@@ -1348,6 +1348,25 @@ declare namespace Components {
             createdAt: string; // date-time
         }
         /**
+         * OrderTracking
+         */
+        export interface OrderTracking {
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            outlet: /* Position */ Position | null;
+            agent: /* TimedPosition */ TimedPosition | null;
+            /**
+             * Distancekm
+             */
+            distanceKm: /* Distancekm */ number | null;
+            /**
+             * Etamin
+             */
+            etaMin: /* Etamin */ number | null;
+        }
+        /**
          * OutletCreate
          * `name`, `region` and `time_zone` default to those of the nearest place.
          */
@@ -1877,6 +1896,19 @@ declare namespace Components {
              * Currency
              */
             currency: /* Currency */ string | null;
+        }
+        /**
+         * Position
+         */
+        export interface Position {
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
         }
         /**
          * PrincipalType
@@ -3127,6 +3159,23 @@ declare namespace Components {
             completedAt: /* Completedat */ string /* date-time */ | null;
         }
         /**
+         * TimedPosition
+         */
+        export interface TimedPosition {
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * At
+             */
+            at: string; // date-time
+        }
+        /**
          * UploadedImage
          */
         export interface UploadedImage {
@@ -3489,6 +3538,26 @@ declare namespace Paths {
              * Response Getorderrating
              */
             export type $200 = /* Response Getorderrating */ /* RatingDetail */ Components.Schemas.RatingDetail | null;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetOrderTracking {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* OrderTracking */ Components.Schemas.OrderTracking;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -4651,6 +4720,14 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.CreateItem.Responses.$201>
   /**
+   * getOrderTracking - Get Order Tracking
+   */
+  'getOrderTracking'(
+    parameters: Parameters<Paths.GetOrderTracking.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetOrderTracking.Responses.$200>
+  /**
    * listOrders - List Orders
    */
   'listOrders'(
@@ -5154,6 +5231,16 @@ export interface PathsDictionary {
       data?: Paths.CreateItem.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CreateItem.Responses.$201>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/tracking']: {
+    /**
+     * getOrderTracking - Get Order Tracking
+     */
+    'get'(
+      parameters: Parameters<Paths.GetOrderTracking.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetOrderTracking.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/orders']: {
     /**
