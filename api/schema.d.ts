@@ -697,6 +697,53 @@ declare namespace Components {
          */
         export type FulfillmentType = "delivery" | "visit" | "round_trip";
         /**
+         * InboxMessageDetail
+         */
+        export interface InboxMessageDetail {
+            /**
+             * Title
+             */
+            title: string;
+            /**
+             * Body
+             */
+            body: string;
+            /**
+             * Linkurl
+             */
+            linkUrl: /* Linkurl */ string | null;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Readat
+             */
+            readAt: /* Readat */ string /* date-time */ | null;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * InboxReadMarker
+         */
+        export interface InboxReadMarker {
+            /**
+             * Lastmessageid
+             */
+            lastMessageId: string; // uuid
+        }
+        /**
+         * InboxSummary
+         */
+        export interface InboxSummary {
+            /**
+             * Unreadcount
+             */
+            unreadCount: number;
+        }
+        /**
          * ItemCreate
          */
         export interface ItemCreate {
@@ -1739,6 +1786,19 @@ declare namespace Components {
              * Items
              */
             items: /* Currency */ Currency[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[InboxMessageDetail]
+         */
+        export interface PageInboxMessageDetail {
+            /**
+             * Items
+             */
+            items: /* InboxMessageDetail */ InboxMessageDetail[];
             /**
              * Nextcursor
              */
@@ -3498,6 +3558,21 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetInboxSummary {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* InboxSummary */ Components.Schemas.InboxSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetOrder {
         namespace Parameters {
             /**
@@ -3886,6 +3961,33 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListInboxMessages {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[InboxMessageDetail] */ Components.Schemas.PageInboxMessageDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListOrders {
         namespace Parameters {
             /**
@@ -4164,6 +4266,23 @@ declare namespace Paths {
             slug: /* Slug */ Parameters.Slug;
         }
         export type RequestBody = /* ChatReadInput */ Components.Schemas.ChatReadInput;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace MarkInboxRead {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* InboxReadMarker */ Components.Schemas.InboxReadMarker;
         namespace Responses {
             export interface $204 {
             }
@@ -4712,6 +4831,30 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.DeleteAddress.Responses.$204>
   /**
+   * listInboxMessages - List Inbox Messages
+   */
+  'listInboxMessages'(
+    parameters: Parameters<Paths.ListInboxMessages.QueryParameters & Paths.ListInboxMessages.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListInboxMessages.Responses.$200>
+  /**
+   * getInboxSummary - Get Inbox Summary
+   */
+  'getInboxSummary'(
+    parameters: Parameters<Paths.GetInboxSummary.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetInboxSummary.Responses.$200>
+  /**
+   * markInboxRead - Mark Inbox Read
+   */
+  'markInboxRead'(
+    parameters: Parameters<Paths.MarkInboxRead.PathParameters>,
+    data?: Paths.MarkInboxRead.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkInboxRead.Responses.$204>
+  /**
    * createItem - Create Item
    */
   'createItem'(
@@ -5221,6 +5364,36 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.DeleteAddress.Responses.$204>
+  }
+  ['/api/v1/storefronts/{slug}/inbox']: {
+    /**
+     * listInboxMessages - List Inbox Messages
+     */
+    'get'(
+      parameters: Parameters<Paths.ListInboxMessages.QueryParameters & Paths.ListInboxMessages.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListInboxMessages.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/inbox/summary']: {
+    /**
+     * getInboxSummary - Get Inbox Summary
+     */
+    'get'(
+      parameters: Parameters<Paths.GetInboxSummary.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetInboxSummary.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/inbox/read']: {
+    /**
+     * markInboxRead - Mark Inbox Read
+     */
+    'post'(
+      parameters: Parameters<Paths.MarkInboxRead.PathParameters>,
+      data?: Paths.MarkInboxRead.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkInboxRead.Responses.$204>
   }
   ['/api/v1/stores/{storeId}/items']: {
     /**

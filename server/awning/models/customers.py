@@ -8,7 +8,12 @@ from awning.models.base import OrderEntity, StoreEntity, build_order_foreign_key
 
 class Customer(StoreEntity):
     __tablename__ = "customers"
-    __table_args__ = (UniqueConstraint("store_id", "id"), UniqueConstraint("user_id", "store_id"))
+    __table_args__ = (
+        UniqueConstraint("store_id", "id"),
+        UniqueConstraint("user_id", "store_id"),
+        # Covers the staff search, which matches substrings and so scans the store's customers.
+        Index(None, "store_id", "id", "name", "email", "phone"),
+    )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     name: Mapped[str] = mapped_column(default="")

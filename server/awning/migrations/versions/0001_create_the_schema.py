@@ -173,26 +173,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stores_name"), "stores", ["name"], unique=False)
     op.create_table(
-        "campaigns",
-        sa.Column("id", sa.BINARY(16), nullable=False),
-        sa.Column("store_id", sa.BINARY(16), nullable=False),
-        sa.Column(
-            "channel", sa.Enum("push", "email", name="campaignchannel", native_enum=False, length=32), nullable=False
-        ),
-        sa.Column("segment", sa.JSON(none_as_null=True), nullable=False),
-        sa.Column("title", sa.String(length=120), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum("draft", "sent", "failed", name="campaignstatus", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_campaigns_store_id")),
-        sa.PrimaryKeyConstraint("id"),
-    )
-    op.create_table(
         "categories",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
@@ -219,6 +199,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("store_id", "id", name=op.f("uq_customers_store_id_id")),
         sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_customers_user_id_store_id")),
+    )
+    op.create_index(
+        op.f("ix_customers_store_id_id_name_email_phone"),
+        "customers",
+        ["store_id", "id", "name", "email", "phone"],
+        unique=False,
     )
     op.create_table(
         "gateway_connections",
@@ -341,25 +327,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_addresses_customer_id"), "addresses", ["customer_id"], unique=False)
     op.create_table(
-        "campaign_recipients",
-        sa.Column("id", sa.BINARY(16), nullable=False),
-        sa.Column("store_id", sa.BINARY(16), nullable=False),
-        sa.Column("campaign_id", sa.BINARY(16), nullable=False),
-        sa.Column("customer_id", sa.BINARY(16), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["campaign_id"], ["campaigns.id"], name=op.f("fk_campaign_recipients_campaign_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["store_id", "customer_id"],
-            ["customers.store_id", "customers.id"],
-            name=op.f("fk_campaign_recipients_store_id_customer_id"),
-        ),
-        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_campaign_recipients_store_id")),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("campaign_id", "customer_id", name=op.f("uq_campaign_recipients_campaign_id_customer_id")),
-    )
-    op.create_table(
         "customer_notes",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
@@ -380,8 +347,10 @@ def upgrade() -> None:
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
         sa.Column("customer_id", sa.BINARY(16), nullable=False),
-        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("campaign_id", sa.BINARY(16), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link_url", sa.String(length=1000), nullable=True),
         sa.Column("read_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
@@ -391,6 +360,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_inbox_messages_store_id")),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("campaign_id", "customer_id", name=op.f("uq_inbox_messages_campaign_id_customer_id")),
     )
     op.create_table(
         "items",
@@ -607,6 +577,36 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_banners_store_id")),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_table(
+        "campaigns",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "channel", sa.Enum("push", "email", name="campaignchannel", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("segment", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("segment_name", sa.String(length=120), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link_item_id", sa.BINARY(16), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "sending", "sent", "failed", name="campaignstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("recipient_count", sa.BigInteger(), nullable=False),
+        sa.Column("sent_count", sa.BigInteger(), nullable=False),
+        sa.Column("failed_count", sa.BigInteger(), nullable=False),
+        sa.Column("skipped_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_item_id"], ["items.id"], name=op.f("fk_campaigns_link_item_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_campaigns_store_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_campaigns_status"), "campaigns", ["status"], unique=False)
     op.create_table(
         "cash_handovers",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -937,6 +937,24 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_subscription_plans_store_id")),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "campaign_recipients",
+        sa.Column("campaign_id", sa.BINARY(16), nullable=False),
+        sa.Column("customer_id", sa.BINARY(16), nullable=False),
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"], ["campaigns.id"], name=op.f("fk_campaign_recipients_campaign_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("campaign_id", "customer_id"),
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_campaign_id_next_attempt_at"),
+        "campaign_recipients",
+        ["campaign_id", "next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "refunds",

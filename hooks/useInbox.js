@@ -1,0 +1,31 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useApiPages, useApiQuery } from "./useApi";
+import { useLiveEvent } from "./useLiveEvents";
+import { api } from "../api/client";
+import { invalidateOperations } from "../api/queryClient";
+import { useSessionStore } from "../state/session";
+import { useStore } from "../state/store";
+
+export function useInboxMessages() {
+  const query = useApiPages("listInboxMessages", { slug: useStore().slug }, { persist: true });
+  useLiveEvent("inbox.message", () => query.refetch());
+  return query;
+}
+
+/** Returns the customer's unread message count, kept live. It is 0 for a visitor. */
+export function useUnreadInboxCount() {
+  const isSignedIn = useSessionStore((state) => Boolean(state.token));
+  const query = useApiQuery("getInboxSummary", { slug: useStore().slug }, { enabled: isSignedIn });
+  useLiveEvent("inbox.message", () => query.refetch());
+  return query.data?.unreadCount ?? 0;
+}
+
+/** Returns a function that marks messages read up to an id. A failure shows no toast, since no tap caused the call. */
+export function useMarkInboxRead() {
+  const { slug } = useStore();
+  return useMutation({
+    mutationFn: (lastMessageId) => api.markInboxRead({ slug }, { lastMessageId }),
+    onSuccess: () => invalidateOperations(["getInboxSummary"]),
+  }).mutate;
+}
