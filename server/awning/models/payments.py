@@ -2,17 +2,29 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String, Text
+from sqlalchemy import ForeignKey, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from awning.core.ids import generate_id
 from awning.models.base import OrderEntity, StoreEntity, build_exact_string_type, build_order_foreign_key
+
+MAX_FAILURE_REASON_LENGTH = 255
 
 
 class PaymentStatus(StrEnum):
     OPEN = auto()
+    # The gateway's page still accepts another card.
     DECLINED = auto()
     PAID = auto()
     CLOSED = auto()
+
+
+PAYABLE_STATUSES = (PaymentStatus.OPEN, PaymentStatus.DECLINED)
+
+
+class ReturnTarget(StrEnum):
+    APP = auto()
+    WEBSITE = auto()
 
 
 class RefundStatus(StrEnum):
@@ -21,8 +33,22 @@ class RefundStatus(StrEnum):
     FAILED = auto()
 
 
+class RefundDestination(StrEnum):
+    CARD = auto()
+    CASH = auto()
+    GIFT_CARD = auto()
+
+
+class RefundCause(StrEnum):
+    STAFF_REQUEST = auto()
+    ORDER_ENDED = auto()
+    LINE_EDIT = auto()
+    # The gateway took money that the order did not need: too late, a second time, or in another amount.
+    SURPLUS_PAYMENT = auto()
+
+
 class GatewayConnection(StoreEntity):
-    """A store's keys for one gateway. A replaced connection is kept inactive, to refund its payments."""
+    """A store's keys for one gateway account. A replaced connection is kept inactive, to refund its payments."""
 
     __tablename__ = "gateway_connections"
 
@@ -32,20 +58,39 @@ class GatewayConnection(StoreEntity):
 
 
 class Payment(OrderEntity):
+    """One payment page at a gateway. The row is committed first, and its id is the gateway's idempotency key."""
+
     __tablename__ = "payments"
     __table_args__ = (build_order_foreign_key(),)
 
     connection_id: Mapped[UUID] = mapped_column(ForeignKey("gateway_connections.id"))
+    # A copy of the connection's, which a manager's views hide.
+    gateway: Mapped[str] = mapped_column(String(32))
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.OPEN)
     amount_minor: Mapped[int]
-    gateway_ref: Mapped[str | None] = mapped_column(build_exact_string_type(255), index=True)
+    currency: Mapped[str] = mapped_column(String(3))
+    return_target: Mapped[ReturnTarget]
+    # The gateway's ids of the page and of the charge made on it. Each is NULL until the gateway reports it.
+    gateway_ref: Mapped[str | None] = mapped_column(build_exact_string_type(255))
+    charge_ref: Mapped[str | None] = mapped_column(build_exact_string_type(255))
+    page_url: Mapped[str | None] = mapped_column(Text)
+    completed_at: Mapped[datetime | None]
+    next_check_at: Mapped[datetime | None] = mapped_column(index=True)
 
 
 class Refund(OrderEntity):
+    """Money returned to one destination. Only a card refund can be pending or failed."""
+
     __tablename__ = "refunds"
-    __table_args__ = (build_order_foreign_key(), Index(None, "status", "next_attempt_at"))
+    __table_args__ = (build_order_foreign_key(),)
 
     payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
-    status: Mapped[RefundStatus] = mapped_column(default=RefundStatus.PENDING)
+    destination: Mapped[RefundDestination]
+    cause: Mapped[RefundCause]
+    status: Mapped[RefundStatus]
     amount_minor: Mapped[int]
-    next_attempt_at: Mapped[datetime | None]
+    # The gateway's idempotency key. It changes only after the gateway has reported that this one failed.
+    reference: Mapped[UUID] = mapped_column(default=generate_id, unique=True)
+    failure_reason: Mapped[str] = mapped_column(String(MAX_FAILURE_REASON_LENGTH), default="")
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)

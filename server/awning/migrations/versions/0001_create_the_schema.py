@@ -825,13 +825,24 @@ def upgrade() -> None:
         sa.Column("customer_id", sa.BINARY(16), nullable=False),
         sa.Column("order_id", sa.BINARY(16), nullable=False),
         sa.Column("connection_id", sa.BINARY(16), nullable=False),
+        sa.Column("gateway", sa.String(length=32), nullable=False),
         sa.Column(
             "status",
             sa.Enum("open", "declined", "paid", "closed", name="paymentstatus", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column(
+            "return_target",
+            sa.Enum("app", "website", name="returntarget", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("gateway_ref", sa.String(length=255, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("charge_ref", sa.String(length=255, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("page_url", sa.Text(), nullable=True),
+        sa.Column("completed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("next_check_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["connection_id"], ["gateway_connections.id"], name=op.f("fk_payments_connection_id")),
         sa.ForeignKeyConstraint(
@@ -841,7 +852,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_payments_gateway_ref"), "payments", ["gateway_ref"], unique=False)
+    op.create_index(op.f("ix_payments_next_check_at"), "payments", ["next_check_at"], unique=False)
     op.create_table(
         "slot_bookings",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -965,11 +976,32 @@ def upgrade() -> None:
         sa.Column("order_id", sa.BINARY(16), nullable=False),
         sa.Column("payment_id", sa.BINARY(16), nullable=True),
         sa.Column(
+            "destination",
+            sa.Enum("card", "cash", "gift_card", name="refunddestination", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "cause",
+            sa.Enum(
+                "staff_request",
+                "order_ended",
+                "line_edit",
+                "surplus_payment",
+                name="refundcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "status",
             sa.Enum("pending", "succeeded", "failed", name="refundstatus", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("reference", sa.BINARY(16), nullable=False),
+        sa.Column("failure_reason", sa.String(length=255), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
         sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
@@ -979,8 +1011,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("reference", name=op.f("uq_refunds_reference")),
     )
-    op.create_index(op.f("ix_refunds_status_next_attempt_at"), "refunds", ["status", "next_attempt_at"], unique=False)
+    op.create_index(op.f("ix_refunds_next_attempt_at"), "refunds", ["next_attempt_at"], unique=False)
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.BINARY(16), nullable=False),
