@@ -1,3 +1,77 @@
-export default function StorefrontNavigator() {
-  return null;
+import StackHost from "./StackHost";
+import StorefrontFallbackScreen, { StorefrontQueryContext } from "./StorefrontFallbackScreen";
+import StorefrontTabs from "./StorefrontTabs";
+import { applyCustomerOrderUpdate } from "../hooks/useCustomerOrders";
+import { useLiveConnection, useLiveEvent } from "../hooks/useLiveEvents";
+import { useProfile } from "../hooks/useProfile";
+import { useStorefront } from "../hooks/useStorefront";
+import { useStorefrontLanguage } from "../hooks/useStorefrontLanguage";
+import { accountScreens } from "../screens/account/routes";
+import { authScreens, findStoreScreens } from "../screens/auth/routes";
+import SignInScreen from "../screens/auth/SignInScreen";
+import { customerChatScreens } from "../screens/chat/routes";
+import { checkoutScreens } from "../screens/checkout/routes";
+import { inboxScreens } from "../screens/inbox/routes";
+import { customerPaymentScreens } from "../screens/payments/routes";
+import { customerProfileScreens, shopScreens } from "../screens/storefront/routes";
+import { customerSubscriptionScreens } from "../screens/subscriptions/routes";
+import { trackingScreens } from "../screens/tracking/routes";
+import { useIsSignedIn } from "../state/session";
+import { PaletteContext, StoreContext, useStore } from "../state/store";
+import { palettes } from "../theme";
+
+/** Makes each of `screens` ask a signed-out visitor, such as one who followed a link, to sign in first. */
+function requireSignIn(screens) {
+  const guardScreen = (GuardedScreen) =>
+    function SignInGuard(props) {
+      return useIsSignedIn() ? <GuardedScreen {...props} /> : <SignInScreen {...props} />;
+    };
+  return Object.fromEntries(Object.entries(screens).map(([name, component]) => [name, guardScreen(component)]));
+}
+
+const FALLBACK_SCREENS = { StorefrontFallback: StorefrontFallbackScreen, ...findStoreScreens };
+
+const SCREENS = {
+  Tabs: StorefrontTabs,
+  ...authScreens,
+  ...findStoreScreens,
+  ...shopScreens,
+  ...requireSignIn({
+    ...accountScreens,
+    ...checkoutScreens,
+    ...customerChatScreens,
+    ...customerPaymentScreens,
+    ...customerProfileScreens,
+    ...customerSubscriptionScreens,
+    ...inboxScreens,
+    ...trackingScreens,
+  }),
+};
+
+function StorefrontStack() {
+  const { data: profile } = useProfile();
+  useStorefrontLanguage();
+  useLiveConnection({ storeId: useStore().id, principalType: "customer", enabled: Boolean(profile?.id) });
+  useLiveEvent("order.updated", applyCustomerOrderUpdate);
+  return <StackHost screens={SCREENS} />;
+}
+
+export default function StorefrontNavigator({ slug }) {
+  const { store, query } = useStorefront(slug);
+
+  if (!store || query.error?.status === 404) {
+    return (
+      <StorefrontQueryContext value={query}>
+        <StackHost screens={FALLBACK_SCREENS} />
+      </StorefrontQueryContext>
+    );
+  }
+
+  return (
+    <StoreContext value={store}>
+      <PaletteContext value={palettes[store.palette]}>
+        <StorefrontStack />
+      </PaletteContext>
+    </StoreContext>
+  );
 }

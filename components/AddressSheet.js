@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import Button from "./Button";
+import ChoiceRow from "./ChoiceRow";
+import IconButton from "./IconButton";
+import PlaceSearch from "./PlaceSearch";
+import Sheet from "./Sheet";
+import { useAddresses, useSelectedAddress } from "../hooks/useAddresses";
+import { selectAddress, selectPlace } from "../state/destination";
+import { useIsSignedIn } from "../state/session";
+import { useStore } from "../state/store";
+import { layout } from "../theme";
+
+function SavedAddresses({ onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { slug } = useStore();
+  const { data: addresses = [] } = useAddresses();
+  const selectedAddress = useSelectedAddress();
+
+  function chooseAddress(addressId) {
+    onClose();
+    selectAddress(slug, addressId);
+  }
+
+  function openEditor(addressId) {
+    onClose();
+    navigation.navigate("AddressEditor", { addressId });
+  }
+
+  return (
+    <>
+      <View>
+        {addresses.map(({ id, label, line }) => (
+          <View key={id} style={layout.tightRow}>
+            <ChoiceRow
+              icon="location-outline"
+              title={label}
+              subtitle={line}
+              selected={id === selectedAddress?.id}
+              onPress={() => chooseAddress(id)}
+              style={layout.fill}
+            />
+            <IconButton
+              icon="create-outline"
+              variant="plain"
+              label={`${t("common.edit")}: ${label}`}
+              onPress={() => openEditor(id)}
+            />
+          </View>
+        ))}
+      </View>
+      <Button variant="tint" icon="add" label={t("checkout.addAddress")} onPress={() => openEditor()} />
+    </>
+  );
+}
+
+function VisitorLocation({ onClose }) {
+  const { slug, outlets } = useStore();
+  const { height } = useWindowDimensions();
+
+  function choosePlace(place) {
+    onClose();
+    selectPlace(slug, place);
+  }
+
+  return (
+    // The minimum height stops the sheet from resizing with each typed character.
+    <View style={{ minHeight: height * 0.75 }}>
+      <PlaceSearch nearPosition={outlets[0]} onSelect={choosePlace} />
+    </View>
+  );
+}
+
+/** Changes the address that `useSelectedAddress` returns. A signed-out visitor chooses a location instead. */
+export default function AddressSheet({ visible, onClose }) {
+  const { t } = useTranslation();
+  const Content = useIsSignedIn() ? SavedAddresses : VisitorLocation;
+
+  return (
+    <Sheet visible={visible} title={t("checkout.chooseAddress")} onClose={onClose}>
+      <Content onClose={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+
+import { showAlertSheet } from "../state/alertSheet";
+import { addCartLine, clearCart, getCart } from "../state/cart";
+import { useStore } from "../state/store";
+import { buildCartLine, calculateUnitPrice, findOwningOutletId } from "../utils/cartLines";
+import { playTapHaptic } from "../utils/haptics";
+
+export function confirmNewCart(t, message) {
+  return showAlertSheet({
+    illustration: "retail",
+    title: t("shop.replaceCartTitle"),
+    message,
+    confirmLabel: t("shop.replaceCart"),
+  });
+}
+
+/** Returns a function that adds a catalog item with `{qty, options, note}`, and resolves to whether it was added. */
+export function useAddToCart() {
+  const { t, i18n } = useTranslation();
+  const { slug } = useStore();
+
+  return async (item, choices = {}) => {
+    const cartOutletId = findOwningOutletId(getCart(slug).lines);
+    if (item.outletId && cartOutletId && item.outletId !== cartOutletId) {
+      if (!(await confirmNewCart(t, t("errors.mixed_vendors")))) return false;
+      clearCart(slug);
+    }
+    const names = { [i18n.language]: item.name };
+    const priceMinor = calculateUnitPrice(item, choices.options ?? []);
+    addCartLine(slug, buildCartLine({ ...item, ...choices, itemId: item.id, names, priceMinor }));
+    playTapHaptic();
+    return true;
+  };
+}

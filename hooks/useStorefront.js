@@ -1,0 +1,21 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
+import { useDestination } from "./useAddresses";
+import { useApiQuery } from "./useApi";
+
+const OPENING_STATUS_REFRESH_MS = 60_000;
+
+/**
+ * Returns `store`, with its outlets ranked for the customer's destination, and the `query` that first loads it.
+ * That query has no position, so the store stays open when the request for a new destination fails.
+ */
+export function useStorefront(slug) {
+  const { place } = useDestination(slug);
+  const query = useApiQuery("getStorefront", { slug }, { persist: true });
+  const rankedQuery = useApiQuery(
+    "getStorefront",
+    { slug, lat: place?.lat, lon: place?.lon },
+    { persist: true, placeholderData: keepPreviousData, refetchInterval: OPENING_STATUS_REFRESH_MS },
+  );
+  return { store: rankedQuery.data ?? query.data, query };
+}

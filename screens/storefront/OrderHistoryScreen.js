@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+
+import OrderHistoryCard from "./OrderHistory/OrderHistoryCard";
+import EmptyState from "../../components/EmptyState";
+import PagedList from "../../components/PagedList";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { useCustomerOrders } from "../../hooks/useCustomerOrders";
+import { useIsSignedIn } from "../../state/session";
+import { useStore } from "../../state/store";
+
+export default function OrderHistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const context = useStore().fulfillmentType;
+  const isSignedIn = useIsSignedIn();
+  const query = useCustomerOrders();
+  const title = t("shop.orders", { context });
+
+  if (!isSignedIn) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          illustration="orders"
+          title={t("shop.signInTitle")}
+          message={t("shop.signInMessage")}
+          actionLabel={t("auth.signIn")}
+          onAction={() => navigation.navigate("SignIn")}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={title} scrollable={false}>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <OrderHistoryCard order={item} />}
+        skeleton={<Skeleton cardHeights={[136, 136, 136]} />}
+        empty={
+          <EmptyState
+            illustration="orders"
+            title={t("shop.noOrders", { context })}
+            message={t("shop.browseHint")}
+            actionLabel={t("shop.browse")}
+            onAction={() => navigation.navigate("Shop")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export const shopScreens = {};
+
+export const customerProfileScreens = {};
