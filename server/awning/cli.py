@@ -44,4 +44,5 @@ def run_migrations() -> None:
 @cli.command("serve")
 def run_server(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the API and the store websites."""
-    uvicorn.run(create_app(create_services(load_settings())), host=host, port=port)
+    settings = load_settings()
+    uvicorn.run(create_app(create_services(settings, Database(settings))), host=host, port=port)

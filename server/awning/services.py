@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from awning.core.database import Database
 from awning.core.settings import Settings
+from awning.features.inbox.push_sender import InboxPushSender, PushSender
 from awning.integrations.file_storage import FileStorage
 from awning.integrations.mailer import Mailer, SmtpMailer
 from awning.integrations.publisher import Publisher
@@ -17,15 +18,18 @@ class Services:
     publisher: Publisher
     public_files: FileStorage
     private_files: FileStorage
+    push_sender: PushSender
 
 
-def create_services(settings: Settings) -> Services:
+def create_services(settings: Settings, database: Database) -> Services:
     """Return the production services. Other entry points swap fields with `dataclasses.replace`."""
+    publisher = Publisher()
     return Services(
         settings=settings,
-        database=Database(settings),
+        database=database,
         mailer=SmtpMailer(settings),
-        publisher=Publisher(),
+        publisher=publisher,
+        push_sender=InboxPushSender(database, publisher),
         public_files=FileStorage(settings.upload_directory / "public"),
         private_files=FileStorage(settings.upload_directory / "private"),
     )

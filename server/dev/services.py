@@ -1,9 +1,16 @@
 from dataclasses import replace
 
+from awning.core.database import Database
 from awning.core.settings import Settings
 from awning.services import Services, create_services
 from dev.stand_ins.mailer import RecordingMailer
+from dev.stand_ins.push_sender import LoggingPushSender
 
 
-def create_dev_services(settings: Settings) -> Services:
-    return replace(create_services(settings), mailer=RecordingMailer())
+def create_dev_services(settings: Settings, database: Database | None = None) -> Services:
+    services = create_services(settings, database or Database(settings))
+    return replace(
+        services,
+        mailer=RecordingMailer(),
+        push_sender=LoggingPushSender(services.push_sender),
+    )

@@ -1,5 +1,3 @@
-from dataclasses import replace
-
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import insert
@@ -43,7 +41,7 @@ def database(shared_app):
 @pytest.fixture
 def services(settings, database):
     """New stand-ins on an empty database. A test module overrides this fixture to hand in its own."""
-    yield replace(create_dev_services(settings), database=database)
+    yield create_dev_services(settings, database)
     with database.owner_engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             if table is not Place.__table__:

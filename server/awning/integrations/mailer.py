@@ -11,6 +11,7 @@ from awning.core.errors import ServiceUnavailableError, UnprocessableError
 from awning.core.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
+MIN_PERMANENT_REPLY_CODE = 500
 # Python 3.11 corrupts header values that it has to fold, such as a long List-Unsubscribe URL.
 MESSAGE_POLICY = email.policy.SMTP.clone(max_line_length=998)
 
@@ -70,7 +71,10 @@ class SmtpMailer:
                     connection.login(self.settings.smtp_username, self.settings.smtp_password.get_secret_value())
                 connection.send_message(build_message(outgoing_email, self.settings.mail_from_address))
         except smtplib.SMTPRecipientsRefused as error:
-            raise RecipientRefusedError("SMTP server refused the recipient address") from error
+            reply_code = max(code for code, _ in error.recipients.values())
+            if reply_code < MIN_PERMANENT_REPLY_CODE:
+                raise MailUnavailableError(f"SMTP server deferred the recipient; reply_code={reply_code}") from error
+            raise RecipientRefusedError(f"SMTP server refused the recipient; reply_code={reply_code}") from error
         except OSError as error:
             raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from error
 

@@ -50,7 +50,7 @@ class OrderLine(OrderEntity):
     """A copy of an item at placement. `item_id` and `category_id` may refer to deleted rows."""
 
     __tablename__ = "order_lines"
-    __table_args__ = (build_order_foreign_key(),)
+    __table_args__ = (build_order_foreign_key(), Index(None, "store_id", "category_id", "customer_id", "order_id"))
 
     position: Mapped[int]
     item_id: Mapped[UUID]
@@ -88,7 +88,18 @@ class Order(StoreEntity):
         Index(None, "store_id", "status", "id"),
         Index(None, "store_id", "outlet_id", "id"),
         Index(None, "store_id", "outlet_id", "status", "id"),
-        Index(None, "store_id", "customer_id", "id"),
+        # The columns after `id` let segments total every customer's sales from the index alone.
+        Index(
+            "ix_orders_customer_sales",
+            "store_id",
+            "customer_id",
+            "id",
+            "status",
+            "outlet_id",
+            "created_at",
+            "total_minor",
+            "refunded_minor",
+        ),
         Index(None, "store_id", "created_at"),
         Index(None, "status", "created_at"),
         build_store_foreign_key("outlet_id", "outlets"),

@@ -532,11 +532,14 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("store_id", "number", name=op.f("uq_orders_store_id_number")),
     )
+    op.create_index(
+        "ix_orders_customer_sales",
+        "orders",
+        ["store_id", "customer_id", "id", "status", "outlet_id", "created_at", "total_minor", "refunded_minor"],
+        unique=False,
+    )
     op.create_index(op.f("ix_orders_status_created_at"), "orders", ["status", "created_at"], unique=False)
     op.create_index(op.f("ix_orders_store_id_created_at"), "orders", ["store_id", "created_at"], unique=False)
-    op.create_index(
-        op.f("ix_orders_store_id_customer_id_id"), "orders", ["store_id", "customer_id", "id"], unique=False
-    )
     op.create_index(op.f("ix_orders_store_id_id"), "orders", ["store_id", "id"], unique=False)
     op.create_index(op.f("ix_orders_store_id_outlet_id_id"), "orders", ["store_id", "outlet_id", "id"], unique=False)
     op.create_index(
@@ -797,6 +800,12 @@ def upgrade() -> None:
             name=op.f("fk_order_lines_order_id_store_id_outlet_id_customer_id"),
         ),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_order_lines_store_id_category_id_customer_id_order_id"),
+        "order_lines",
+        ["store_id", "category_id", "customer_id", "order_id"],
+        unique=False,
     )
     op.create_table(
         "order_ratings",
