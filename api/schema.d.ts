@@ -286,6 +286,590 @@ declare namespace Components {
             note?: string;
         }
         /**
+         * CatalogSummary
+         */
+        export interface CatalogSummary {
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+            /**
+             * Uncategorizedcount
+             */
+            uncategorizedCount: number;
+            /**
+             * Lowstockcount
+             */
+            lowStockCount: number;
+        }
+        /**
+         * CategoryDetail
+         */
+        export interface CategoryDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Sort
+             */
+            sort: number;
+        }
+        /**
+         * CategoryInput
+         */
+        export interface CategoryInput {
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+        }
+        /**
+         * CategoryOrder
+         */
+        export interface CategoryOrder {
+            /**
+             * Categoryids
+             */
+            categoryIds: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+        }
+        /**
+         * CategorySummary
+         */
+        export interface CategorySummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Sort
+             */
+            sort: number;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+        }
+        /**
          * ChatMessageDetail
          */
         export interface ChatMessageDetail {
@@ -744,95 +1328,6 @@ declare namespace Components {
             unreadCount: number;
         }
         /**
-         * ItemCreate
-         */
-        export interface ItemCreate {
-            /**
-             * Names
-             */
-            names: {
-                [name: string]: string;
-            };
-            /**
-             * Priceminor
-             */
-            priceMinor: number;
-            /**
-             * Categoryid
-             */
-            categoryId?: /* Categoryid */ string /* uuid */ | null;
-            /**
-             * Outletid
-             */
-            outletId?: /* Outletid */ string /* uuid */ | null;
-            /**
-             * Description
-             */
-            description?: string;
-            /**
-             * Packsize
-             */
-            packSize?: string;
-            /**
-             * Sku
-             */
-            sku?: /* Sku */ string | null;
-            /**
-             * Taxratebps
-             */
-            taxRateBps?: /* Taxratebps */ number | null;
-            /**
-             * Photos
-             */
-            photos?: [
-                string?,
-                string?,
-                string?,
-                string?,
-                string?,
-                string?,
-                string?,
-                string?
-            ];
-            /**
-             * Optiongroups
-             */
-            optionGroups?: [
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?,
-                /* OptionGroup */ OptionGroup?
-            ];
-            /**
-             * Durationmin
-             */
-            durationMin?: /* Durationmin */ number | null;
-            /**
-             * Trackstock
-             */
-            trackStock?: boolean;
-            /**
-             * Active
-             */
-            active?: boolean;
-        }
-        /**
          * ItemDetail
          */
         export interface ItemDetail {
@@ -924,6 +1419,689 @@ declare namespace Components {
              * Id
              */
             id: string; // uuid
+            /**
+             * Stock
+             */
+            stock: /* OutletStock */ OutletStock[];
+        }
+        /**
+         * ItemPage
+         */
+        export interface ItemPage {
+            /**
+             * Items
+             */
+            items: /* ItemSummary */ ItemSummary[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * ItemSummary
+         */
+        export interface ItemSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Outletid
+             */
+            outletId: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Categoryid
+             */
+            categoryId: /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Packsize
+             */
+            packSize: string;
+            /**
+             * Sku
+             */
+            sku: /* Sku */ string | null;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Photourl
+             */
+            photoUrl: /* Photourl */ string | null;
+            /**
+             * Durationmin
+             */
+            durationMin: /* Durationmin */ number | null;
+            /**
+             * Hasoptions
+             */
+            hasOptions: boolean;
+            /**
+             * Trackstock
+             */
+            trackStock: boolean;
+            /**
+             * Active
+             */
+            active: boolean;
+            /**
+             * Stock
+             */
+            stock: /* OutletStock */ OutletStock[];
+        }
+        /**
+         * ItemUpdate
+         */
+        export interface ItemUpdate {
+            /**
+             * Names
+             */
+            names?: {
+                [name: string]: string;
+            };
+            /**
+             * Priceminor
+             */
+            priceMinor?: number;
+            /**
+             * Categoryid
+             */
+            categoryId?: /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Description
+             */
+            description?: string;
+            /**
+             * Packsize
+             */
+            packSize?: string;
+            /**
+             * Sku
+             */
+            sku?: /* Sku */ string | null;
+            /**
+             * Taxratebps
+             */
+            taxRateBps?: /* Taxratebps */ number | null;
+            /**
+             * Photos
+             */
+            photos?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Optiongroups
+             */
+            optionGroups?: [
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?
+            ];
+            /**
+             * Durationmin
+             */
+            durationMin?: /* Durationmin */ number | null;
+            /**
+             * Trackstock
+             */
+            trackStock?: boolean;
+            /**
+             * Active
+             */
+            active?: boolean;
+            /**
+             * Stock
+             */
+            stock?: [
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?
+            ];
+        }
+        /**
+         * LanguageCoverage
+         */
+        export interface LanguageCoverage {
+            /**
+             * Lang
+             */
+            lang: string;
+            /**
+             * Missingitemcount
+             */
+            missingItemCount: number;
         }
         /**
          * Membership
@@ -1727,6 +2905,27 @@ declare namespace Components {
             autoDispatch: boolean;
         }
         /**
+         * OutletStock
+         */
+        export interface OutletStock {
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Qty
+             */
+            qty: number;
+            /**
+             * Reservedqty
+             */
+            reservedQty: number;
+            /**
+             * Markedsoldout
+             */
+            markedSoldOut: boolean;
+        }
+        /**
          * Page[AddressDetail]
          */
         export interface PageAddressDetail {
@@ -1747,6 +2946,19 @@ declare namespace Components {
              * Items
              */
             items: /* AlertDetail */ AlertDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[CategorySummary]
+         */
+        export interface PageCategorySummary {
+            /**
+             * Items
+             */
+            items: /* CategorySummary */ CategorySummary[];
             /**
              * Nextcursor
              */
@@ -1799,6 +3011,19 @@ declare namespace Components {
              * Items
              */
             items: /* InboxMessageDetail */ InboxMessageDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[LanguageCoverage]
+         */
+        export interface PageLanguageCoverage {
+            /**
+             * Items
+             */
+            items: /* LanguageCoverage */ LanguageCoverage[];
             /**
              * Nextcursor
              */
@@ -1868,6 +3093,19 @@ declare namespace Components {
              * Items
              */
             items: /* Slot */ Slot[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[StockDetail]
+         */
+        export interface PageStockDetail {
+            /**
+             * Items
+             */
+            items: /* StockDetail */ StockDetail[];
             /**
              * Nextcursor
              */
@@ -2495,6 +3733,671 @@ declare namespace Components {
              * End
              */
             end: string; // date-time
+        }
+        /**
+         * StockChange
+         */
+        export interface StockChange {
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Qty
+             */
+            qty?: /* Qty */ number | null;
+            /**
+             * Expectedqty
+             */
+            expectedQty?: /* Expectedqty */ number | null;
+            /**
+             * Markedsoldout
+             */
+            markedSoldOut?: /* Markedsoldout */ boolean | null;
+        }
+        /**
+         * StockDetail
+         */
+        export interface StockDetail {
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Qty
+             */
+            qty: number;
+            /**
+             * Reservedqty
+             */
+            reservedQty: number;
+            /**
+             * Markedsoldout
+             */
+            markedSoldOut: boolean;
+            /**
+             * Itemid
+             */
+            itemId: string; // uuid
+        }
+        /**
+         * StockUpdate
+         */
+        export interface StockUpdate {
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Qty
+             */
+            qty?: /* Qty */ number | null;
+            /**
+             * Expectedqty
+             */
+            expectedQty?: /* Expectedqty */ number | null;
+            /**
+             * Markedsoldout
+             */
+            markedSoldOut?: /* Markedsoldout */ boolean | null;
+            /**
+             * Itemid
+             */
+            itemId: string; // uuid
+        }
+        /**
+         * StockedItemCreate
+         */
+        export interface StockedItemCreate {
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Categoryid
+             */
+            categoryId?: /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Description
+             */
+            description?: string;
+            /**
+             * Packsize
+             */
+            packSize?: string;
+            /**
+             * Sku
+             */
+            sku?: /* Sku */ string | null;
+            /**
+             * Taxratebps
+             */
+            taxRateBps?: /* Taxratebps */ number | null;
+            /**
+             * Photos
+             */
+            photos?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Optiongroups
+             */
+            optionGroups?: [
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?,
+                /* OptionGroup */ OptionGroup?
+            ];
+            /**
+             * Durationmin
+             */
+            durationMin?: /* Durationmin */ number | null;
+            /**
+             * Trackstock
+             */
+            trackStock?: boolean;
+            /**
+             * Active
+             */
+            active?: boolean;
+            /**
+             * Stock
+             */
+            stock?: [
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?,
+                /* StockChange */ StockChange?
+            ];
         }
         /**
          * StoreCreate
@@ -3345,7 +5248,7 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
-    namespace CreateItem {
+    namespace CreateCategory {
         namespace Parameters {
             /**
              * Storeid
@@ -3355,7 +5258,30 @@ declare namespace Paths {
         export interface PathParameters {
             storeId: /* Storeid */ Parameters.StoreId /* uuid */;
         }
-        export type RequestBody = /* ItemCreate */ Components.Schemas.ItemCreate;
+        export type RequestBody = /* CategoryInput */ Components.Schemas.CategoryInput;
+        namespace Responses {
+            export type $201 = /* CategoryDetail */ Components.Schemas.CategoryDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateItem {
+        export interface HeaderParameters {
+            "Idempotency-Key"?: /* Idempotency-Key */ Parameters.IdempotencyKey;
+        }
+        namespace Parameters {
+            /**
+             * Idempotency-Key
+             */
+            export type IdempotencyKey = /* Idempotency-Key */ string | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* StockedItemCreate */ Components.Schemas.StockedItemCreate;
         namespace Responses {
             export type $201 = /* ItemDetail */ Components.Schemas.ItemDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
@@ -3382,6 +5308,48 @@ declare namespace Paths {
         export interface PathParameters {
             id: /* Id */ Parameters.Id /* uuid */;
             slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DeleteCategory {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DeleteItem {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
         }
         namespace Responses {
             export interface $204 {
@@ -3481,6 +5449,28 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetCatalogSummary {
+        namespace Parameters {
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = /* CatalogSummary */ Components.Schemas.CatalogSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetChatUnreadCount {
         namespace Parameters {
             /**
@@ -3570,6 +5560,26 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* InboxSummary */ Components.Schemas.InboxSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetItem {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* ItemDetail */ Components.Schemas.ItemDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -3799,6 +5809,28 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListCategories {
+        namespace Parameters {
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = /* Page[CategorySummary] */ Components.Schemas.PageCategorySummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListChatMessages {
         namespace Parameters {
             /**
@@ -3988,6 +6020,78 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListItems {
+        namespace Parameters {
+            /**
+             * Active
+             */
+            export type Active = /* Active */ boolean | null;
+            /**
+             * Categoryid
+             */
+            export type CategoryId = /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* ^[0-9]{1,10}-[0-9a-f]{32}$ */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Lowstock
+             */
+            export type LowStock = boolean;
+            /**
+             * Missinglang
+             */
+            export type MissingLang = /* Missinglang */ string | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            categoryId?: /* Categoryid */ Parameters.CategoryId;
+            active?: /* Active */ Parameters.Active;
+            lowStock?: /* Lowstock */ Parameters.LowStock;
+            missingLang?: /* Missinglang */ Parameters.MissingLang;
+        }
+        namespace Responses {
+            export type $200 = /* ItemPage */ Components.Schemas.ItemPage;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListLanguageCoverage {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* Page[LanguageCoverage] */ Components.Schemas.PageLanguageCoverage;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListOrders {
         namespace Parameters {
             /**
@@ -4134,6 +6238,43 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[Slot] */ Components.Schemas.PageSlot;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListStock {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Itemid
+             */
+            export type ItemId = /* Itemid */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            itemId?: /* Itemid */ Parameters.ItemId;
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = /* Page[StockDetail] */ Components.Schemas.PageStockDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -4410,6 +6551,44 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace RenameCategory {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* CategoryInput */ Components.Schemas.CategoryInput;
+        namespace Responses {
+            export type $200 = /* CategoryDetail */ Components.Schemas.CategoryDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ReorderCategories {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* CategoryOrder */ Components.Schemas.CategoryOrder;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace RetryTask {
         namespace Parameters {
             /**
@@ -4556,6 +6735,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace UpdateItem {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ItemUpdate */ Components.Schemas.ItemUpdate;
+        namespace Responses {
+            export type $200 = /* ItemDetail */ Components.Schemas.ItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace UpdateProfile {
         namespace Parameters {
             /**
@@ -4569,6 +6769,22 @@ declare namespace Paths {
         export type RequestBody = /* ProfileUpdate */ Components.Schemas.ProfileUpdate;
         namespace Responses {
             export type $200 = /* Profile */ Components.Schemas.Profile;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateStock {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* StockUpdate */ Components.Schemas.StockUpdate;
+        namespace Responses {
+            export type $200 = /* StockDetail */ Components.Schemas.StockDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -4662,6 +6878,62 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetAccount.Responses.$200>
+  /**
+   * getCatalogSummary - Get Catalog Summary
+   */
+  'getCatalogSummary'(
+    parameters: Parameters<Paths.GetCatalogSummary.QueryParameters & Paths.GetCatalogSummary.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetCatalogSummary.Responses.$200>
+  /**
+   * listLanguageCoverage - List Language Coverage
+   */
+  'listLanguageCoverage'(
+    parameters: Parameters<Paths.ListLanguageCoverage.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListLanguageCoverage.Responses.$200>
+  /**
+   * listCategories - List Categories
+   */
+  'listCategories'(
+    parameters: Parameters<Paths.ListCategories.QueryParameters & Paths.ListCategories.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListCategories.Responses.$200>
+  /**
+   * createCategory - Create Category
+   */
+  'createCategory'(
+    parameters: Parameters<Paths.CreateCategory.PathParameters>,
+    data?: Paths.CreateCategory.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateCategory.Responses.$201>
+  /**
+   * reorderCategories - Reorder Categories
+   */
+  'reorderCategories'(
+    parameters: Parameters<Paths.ReorderCategories.PathParameters>,
+    data?: Paths.ReorderCategories.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ReorderCategories.Responses.$204>
+  /**
+   * renameCategory - Rename Category
+   */
+  'renameCategory'(
+    parameters: Parameters<Paths.RenameCategory.PathParameters>,
+    data?: Paths.RenameCategory.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RenameCategory.Responses.$200>
+  /**
+   * deleteCategory - Delete Category
+   */
+  'deleteCategory'(
+    parameters: Parameters<Paths.DeleteCategory.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteCategory.Responses.$204>
   /**
    * listChatThreads - List Chat Threads
    */
@@ -4855,13 +7127,45 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.MarkInboxRead.Responses.$204>
   /**
+   * listItems - List Items
+   */
+  'listItems'(
+    parameters: Parameters<Paths.ListItems.QueryParameters & Paths.ListItems.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListItems.Responses.$200>
+  /**
    * createItem - Create Item
    */
   'createItem'(
-    parameters: Parameters<Paths.CreateItem.PathParameters>,
+    parameters: Parameters<Paths.CreateItem.HeaderParameters & Paths.CreateItem.PathParameters>,
     data?: Paths.CreateItem.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.CreateItem.Responses.$201>
+  /**
+   * getItem - Get Item
+   */
+  'getItem'(
+    parameters: Parameters<Paths.GetItem.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetItem.Responses.$200>
+  /**
+   * updateItem - Update Item
+   */
+  'updateItem'(
+    parameters: Parameters<Paths.UpdateItem.PathParameters>,
+    data?: Paths.UpdateItem.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateItem.Responses.$200>
+  /**
+   * deleteItem - Delete Item
+   */
+  'deleteItem'(
+    parameters: Parameters<Paths.DeleteItem.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteItem.Responses.$204>
   /**
    * getOrderTracking - Get Order Tracking
    */
@@ -4974,6 +7278,22 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
+  /**
+   * listStock - List Stock
+   */
+  'listStock'(
+    parameters: Parameters<Paths.ListStock.QueryParameters & Paths.ListStock.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListStock.Responses.$200>
+  /**
+   * updateStock - Update Stock
+   */
+  'updateStock'(
+    parameters: Parameters<Paths.UpdateStock.PathParameters>,
+    data?: Paths.UpdateStock.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateStock.Responses.$200>
   /**
    * getStorefront - Get Storefront
    */
@@ -5166,6 +7486,72 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetAccount.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/catalog']: {
+    /**
+     * getCatalogSummary - Get Catalog Summary
+     */
+    'get'(
+      parameters: Parameters<Paths.GetCatalogSummary.QueryParameters & Paths.GetCatalogSummary.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetCatalogSummary.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/catalog/languages']: {
+    /**
+     * listLanguageCoverage - List Language Coverage
+     */
+    'get'(
+      parameters: Parameters<Paths.ListLanguageCoverage.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListLanguageCoverage.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/categories']: {
+    /**
+     * listCategories - List Categories
+     */
+    'get'(
+      parameters: Parameters<Paths.ListCategories.QueryParameters & Paths.ListCategories.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListCategories.Responses.$200>
+    /**
+     * createCategory - Create Category
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateCategory.PathParameters>,
+      data?: Paths.CreateCategory.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateCategory.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/categories/order']: {
+    /**
+     * reorderCategories - Reorder Categories
+     */
+    'put'(
+      parameters: Parameters<Paths.ReorderCategories.PathParameters>,
+      data?: Paths.ReorderCategories.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ReorderCategories.Responses.$204>
+  }
+  ['/api/v1/stores/{storeId}/categories/{id}']: {
+    /**
+     * renameCategory - Rename Category
+     */
+    'patch'(
+      parameters: Parameters<Paths.RenameCategory.PathParameters>,
+      data?: Paths.RenameCategory.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RenameCategory.Responses.$200>
+    /**
+     * deleteCategory - Delete Category
+     */
+    'delete'(
+      parameters: Parameters<Paths.DeleteCategory.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteCategory.Responses.$204>
   }
   ['/api/v1/stores/{storeId}/chat-threads']: {
     /**
@@ -5397,13 +7783,47 @@ export interface PathsDictionary {
   }
   ['/api/v1/stores/{storeId}/items']: {
     /**
+     * listItems - List Items
+     */
+    'get'(
+      parameters: Parameters<Paths.ListItems.QueryParameters & Paths.ListItems.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListItems.Responses.$200>
+    /**
      * createItem - Create Item
      */
     'post'(
-      parameters: Parameters<Paths.CreateItem.PathParameters>,
+      parameters: Parameters<Paths.CreateItem.HeaderParameters & Paths.CreateItem.PathParameters>,
       data?: Paths.CreateItem.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CreateItem.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/items/{id}']: {
+    /**
+     * getItem - Get Item
+     */
+    'get'(
+      parameters: Parameters<Paths.GetItem.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetItem.Responses.$200>
+    /**
+     * updateItem - Update Item
+     */
+    'patch'(
+      parameters: Parameters<Paths.UpdateItem.PathParameters>,
+      data?: Paths.UpdateItem.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateItem.Responses.$200>
+    /**
+     * deleteItem - Delete Item
+     */
+    'delete'(
+      parameters: Parameters<Paths.DeleteItem.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteItem.Responses.$204>
   }
   ['/api/v1/storefronts/{slug}/orders/{id}/tracking']: {
     /**
@@ -5542,6 +7962,24 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/stock']: {
+    /**
+     * listStock - List Stock
+     */
+    'get'(
+      parameters: Parameters<Paths.ListStock.QueryParameters & Paths.ListStock.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListStock.Responses.$200>
+    /**
+     * updateStock - Update Stock
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdateStock.PathParameters>,
+      data?: Paths.UpdateStock.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateStock.Responses.$200>
   }
   ['/api/v1/storefronts/{slug}']: {
     /**

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, String, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from awning.models.base import Base, StoreEntity, build_store_foreign_key
+from awning.models.base import Base, StoreEntity, build_exact_string_type, build_store_foreign_key
 
 
 class Category(StoreEntity):
@@ -19,6 +19,7 @@ class Item(StoreEntity):
     __tablename__ = "items"
     __table_args__ = (
         UniqueConstraint("store_id", "id"),
+        UniqueConstraint("store_id", "idempotency_key"),
         Index(None, "store_id", "sku"),
         build_store_foreign_key("category_id", "categories"),
         build_store_foreign_key("outlet_id", "outlets"),
@@ -40,6 +41,7 @@ class Item(StoreEntity):
     duration_min: Mapped[int | None]
     track_stock: Mapped[bool] = mapped_column(default=True)
     active: Mapped[bool] = mapped_column(default=True)
+    idempotency_key: Mapped[str | None] = mapped_column(build_exact_string_type(128))
 
 
 class Stock(Base):

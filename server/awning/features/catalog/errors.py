@@ -11,3 +11,27 @@ class ItemUnavailableError(ConflictError):
             f"item_id={item_id} is deleted or hidden, or option_ids do not satisfy its option groups",
             params={"itemId": str(item_id)},
         )
+
+
+class SkuTakenError(ConflictError):
+    code = "sku_taken"
+
+    def __init__(self, sku: str) -> None:
+        super().__init__(f"sku={sku!r} belongs to another item")
+
+
+class CategoryNameTakenError(ConflictError):
+    code = "category_name_taken"
+
+    def __init__(self, name: str) -> None:
+        super().__init__(f"name={name!r} belongs to another category", params={"name": name})
+
+
+class CategoryLimitReachedError(ConflictError):
+    code = "category_limit_reached"
+
+    def __init__(self, max_category_count: int) -> None:
+        super().__init__(
+            f"store would exceed max_category_count={max_category_count}",
+            params={"maxCategoryCount": max_category_count},
+        )

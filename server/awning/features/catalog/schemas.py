@@ -4,9 +4,24 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from awning.core.ids import generate_id
-from awning.core.pagination import IdentifiedSchema
-from awning.core.schemas import AmountMinor, BasisPoints, ImageUrl, LocalizedNames, LongText, Schema, ShortText
+from awning.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, IdentifiedSchema
+from awning.core.schemas import (
+    AmountMinor,
+    BasisPoints,
+    ImageUrl,
+    LanguageCode,
+    LocalizedNames,
+    LongText,
+    PatchSchema,
+    Schema,
+    ShortText,
+    define_patch_field,
+)
+from awning.features.inventory.schemas import OutletStock, StockChanges
 from awning.features.scheduling.schemas import MAX_BOOKING_MIN
+
+MAX_PHOTO_COUNT = 8
+MAX_CATEGORY_COUNT = 500
 
 
 class Option(Schema):
@@ -30,7 +45,7 @@ class OptionGroup(Schema):
 
 
 Sku = Annotated[str, Field(min_length=1, max_length=64)]
-Photos = Annotated[list[ImageUrl], Field(max_length=8)]
+Photos = Annotated[list[ImageUrl], Field(max_length=MAX_PHOTO_COUNT)]
 OptionGroups = Annotated[list[OptionGroup], Field(max_length=20)]
 DurationMin = Annotated[int, Field(ge=1, le=MAX_BOOKING_MIN)]
 
@@ -51,5 +66,89 @@ class ItemCreate(Schema):
     active: bool = True
 
 
+class StockedItemCreate(ItemCreate):
+    stock: StockChanges = Field(default=[], exclude=True)
+
+
+class ItemUpdate(PatchSchema):
+    names: LocalizedNames = define_patch_field()
+    price_minor: AmountMinor = define_patch_field()
+    category_id: UUID | None = define_patch_field()
+    description: LongText = define_patch_field()
+    pack_size: ShortText = define_patch_field()
+    sku: Sku | None = define_patch_field()
+    tax_rate_bps: BasisPoints | None = define_patch_field()
+    photos: Photos = define_patch_field()
+    option_groups: OptionGroups = define_patch_field()
+    duration_min: DurationMin | None = define_patch_field()
+    track_stock: bool = define_patch_field()
+    active: bool = define_patch_field()
+    stock: StockChanges = Field(default=[], exclude=True)
+
+
 class ItemDetail(IdentifiedSchema, ItemCreate):
-    pass
+    stock: list[OutletStock]
+
+
+class ItemSummary(IdentifiedSchema):
+    # The name in the store's default language.
+    name: str
+    names: dict[str, str]
+    outlet_id: UUID | None
+    category_id: UUID | None
+    pack_size: str
+    sku: str | None
+    price_minor: int
+    photo_url: str | None
+    duration_min: int | None
+    has_options: bool
+    track_stock: bool
+    active: bool
+    stock: list[OutletStock]
+
+
+class ItemQuery(Schema):
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+    # The category sort and the id of the previous page's last item.
+    cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,10}-[0-9a-f]{32}$")
+    q: ShortText = ""
+    outlet_id: UUID | None = None
+    category_id: UUID | None = None
+    active: bool | None = None
+    low_stock: bool = False
+    missing_lang: LanguageCode | None = None
+
+
+class ItemPage(Schema):
+    items: list[ItemSummary]
+    next_cursor: str | None
+
+
+class CatalogSummary(Schema):
+    item_count: int
+    uncategorized_count: int
+    low_stock_count: int
+
+
+class LanguageCoverage(Schema):
+    lang: str
+    missing_item_count: int
+
+
+class CategoryInput(Schema):
+    names: LocalizedNames
+
+
+class CategoryOrder(Schema):
+    category_ids: list[UUID] = Field(max_length=MAX_CATEGORY_COUNT)
+
+
+class CategoryDetail(IdentifiedSchema):
+    names: dict[str, str]
+    sort: int
+
+
+class CategorySummary(CategoryDetail):
+    # The name in the store's default language.
+    name: str
+    item_count: int

@@ -380,6 +380,7 @@ def upgrade() -> None:
         sa.Column("duration_min", sa.BigInteger(), nullable=True),
         sa.Column("track_stock", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=128, collation="utf8mb4_bin"), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["store_id", "category_id"],
@@ -392,6 +393,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_items_store_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("store_id", "id", name=op.f("uq_items_store_id_id")),
+        sa.UniqueConstraint("store_id", "idempotency_key", name=op.f("uq_items_store_id_idempotency_key")),
     )
     op.create_index(op.f("ix_items_store_id_sku"), "items", ["store_id", "sku"], unique=False)
     op.create_table(

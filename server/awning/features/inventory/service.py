@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from awning.core.pagination import Page, limit_to_page
+from awning.features.inventory.errors import StockChangedError
+from awning.features.inventory.schemas import StockChange, StockDetail, StockQuery
+from awning.models.catalog import Item, Stock
+
+
+def list_stock(session: Session, store_id: UUID, query: StockQuery) -> Page[StockDetail]:
+    conditions = [Stock.store_id == store_id]
+    if query.item_id:
+        conditions.append(Stock.item_id == query.item_id)
+    if query.outlet_id:
+        conditions.append(Stock.outlet_id == query.outlet_id)
+    item_ids = session.scalars(
+        limit_to_page(select(Stock.item_id).distinct().where(*conditions), Stock.item_id, query, newest_first=False)
+    ).all()
+    page_item_ids = item_ids[: query.limit]
+    stock_rows = session.scalars(
+        select(Stock).where(*conditions, Stock.item_id.in_(page_item_ids)).order_by(Stock.item_id, Stock.outlet_id)
+    )
+    return Page(
+        items=[StockDetail.model_validate(stock) for stock in stock_rows],
+        next_cursor=page_item_ids[-1] if len(item_ids) > query.limit else None,
+    )
+
+
+def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
+    """Apply `change`. The caller holds the lock of `item`, which keeps a missing stock row missing."""
+    stock = session.get(Stock, (item.id, change.outlet_id), with_for_update=True)
+    if stock is None:
+        stock = Stock(store_id=item.store_id, item_id=item.id, outlet_id=change.outlet_id)
+        session.add(stock)
+        session.flush()
+    # A repeated request finds its own quantity, and succeeds.
+    if change.qty is not None and change.qty != stock.qty:
+        if change.expected_qty is not None and change.expected_qty != stock.qty:
+            raise StockChangedError(change.outlet_id, change.expected_qty, stock.qty)
+        stock.qty = change.qty
+    if change.marked_sold_out is not None:
+        stock.marked_sold_out = change.marked_sold_out
+    return stock
