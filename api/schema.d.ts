@@ -1328,6 +1328,27 @@ declare namespace Components {
             unreadCount: number;
         }
         /**
+         * Invite
+         * What the invited person sees. `id` is the member's.
+         */
+        export interface Invite {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            store: /* StoreSummary */ StoreSummary;
+            /**
+             * Outletname
+             */
+            outletName: /* Outletname */ string | null;
+            /**
+             * Email
+             */
+            email: string;
+            role: /* Role */ Role;
+            status: /* MemberStatus */ MemberStatus;
+        }
+        /**
          * ItemDetail
          */
         export interface ItemDetail {
@@ -2104,6 +2125,150 @@ declare namespace Components {
             missingItemCount: number;
         }
         /**
+         * MemberDetail
+         */
+        export interface MemberDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Storeid
+             */
+            storeId: string; // uuid
+            /**
+             * Userid
+             */
+            userId: /* Userid */ string /* uuid */ | null;
+            /**
+             * Outletid
+             */
+            outletId: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Phone
+             */
+            phone: string;
+            role: /* Role */ Role;
+            /**
+             * Perms
+             */
+            perms: /* Permission */ Permission[];
+            status: /* MemberStatus */ MemberStatus;
+            /**
+             * Invitedat
+             */
+            invitedAt: /* Invitedat */ string /* date-time */ | null;
+        }
+        /**
+         * MemberInvite
+         * A manager needs `outlet_id`, and gets the default permissions unless `perms` is given.
+         */
+        export interface MemberInvite {
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Role
+             */
+            role: "admin" | "manager" | "agent";
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Name
+             */
+            name?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
+            /**
+             * Perms
+             */
+            perms?: /* Perms */ [
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?
+            ] | null;
+        }
+        /**
+         * MemberStatus
+         */
+        export type MemberStatus = "invited" | "active" | "removed";
+        /**
+         * MemberUpdate
+         */
+        export interface MemberUpdate {
+            /**
+             * Role
+             */
+            role?: "admin" | "manager" | "agent";
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Name
+             */
+            name?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
+            /**
+             * Perms
+             */
+            perms?: [
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?,
+                /* Permission */ Permission?
+            ];
+        }
+        /**
          * Membership
          */
         export interface Membership {
@@ -2645,6 +2810,26 @@ declare namespace Components {
              */
             minOrderMinor?: number;
             /**
+             * Freedeliverythresholdminor
+             */
+            freeDeliveryThresholdMinor?: /* Freedeliverythresholdminor */ number | null;
+            /**
+             * Autodispatch
+             */
+            autoDispatch?: boolean;
+            /**
+             * Description
+             */
+            description?: string;
+            /**
+             * Imageurl
+             */
+            imageUrl?: /* Imageurl */ string /* ^(/uploads/[0-9a-f]{32}\.webp|https://\S+)$ */ | null;
+            /**
+             * Commissionratebps
+             */
+            commissionRateBps?: number;
+            /**
              * Hours
              */
             hours?: /* Hours */ [
@@ -2905,6 +3090,15 @@ declare namespace Components {
             autoDispatch: boolean;
         }
         /**
+         * OutletPause
+         */
+        export interface OutletPause {
+            /**
+             * Paused
+             */
+            paused: boolean;
+        }
+        /**
          * OutletStock
          */
         export interface OutletStock {
@@ -2924,6 +3118,619 @@ declare namespace Components {
              * Markedsoldout
              */
             markedSoldOut: boolean;
+        }
+        /**
+         * OutletUpdate
+         */
+        export interface OutletUpdate {
+            /**
+             * Name
+             */
+            name?: string;
+            /**
+             * Address
+             */
+            address?: string;
+            /**
+             * Lat
+             */
+            lat?: number;
+            /**
+             * Lon
+             */
+            lon?: number;
+            /**
+             * Approximate
+             */
+            approximate?: boolean;
+            /**
+             * Instructions
+             */
+            instructions?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
+            /**
+             * Region
+             */
+            region?: string;
+            /**
+             * Timezone
+             */
+            timeZone?: string;
+            /**
+             * Active
+             */
+            active?: boolean;
+            /**
+             * Deliveryradiuskm
+             */
+            deliveryRadiusKm?: number;
+            /**
+             * Deliveryfeeminor
+             */
+            deliveryFeeMinor?: number;
+            /**
+             * Minorderminor
+             */
+            minOrderMinor?: number;
+            /**
+             * Freedeliverythresholdminor
+             */
+            freeDeliveryThresholdMinor?: /* Freedeliverythresholdminor */ number | null;
+            /**
+             * Autodispatch
+             */
+            autoDispatch?: boolean;
+            /**
+             * Description
+             */
+            description?: string;
+            /**
+             * Imageurl
+             */
+            imageUrl?: /* Imageurl */ string /* ^(/uploads/[0-9a-f]{32}\.webp|https://\S+)$ */ | null;
+            /**
+             * Commissionratebps
+             */
+            commissionRateBps?: number;
+            /**
+             * Hours
+             */
+            hours?: /* Hours */ [
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?,
+                /**
+                 * OpeningPeriod
+                 * Weekday 0 is Monday. A period whose `closes_at` is not after its `opens_at` ends on the next day.
+                 */
+                OpeningPeriod?
+            ] | null;
+            /**
+             * Closeddates
+             */
+            closedDates?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Paused
+             */
+            paused?: boolean;
+            /**
+             * Preparationmin
+             */
+            preparationMin?: number;
+            /**
+             * Slotlengthmin
+             */
+            slotLengthMin?: number;
+            /**
+             * Slotcapacity
+             */
+            slotCapacity?: /* Slotcapacity */ number | null;
+            /**
+             * Turnaroundhours
+             */
+            turnaroundHours?: number;
         }
         /**
          * Page[AddressDetail]
@@ -3017,6 +3824,23 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[Invite]
+         */
+        export interface PageInvite {
+            /**
+             * Items
+             */
+            items: /**
+             * Invite
+             * What the invited person sees. `id` is the member's.
+             */
+            Invite[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[LanguageCoverage]
          */
         export interface PageLanguageCoverage {
@@ -3024,6 +3848,19 @@ declare namespace Components {
              * Items
              */
             items: /* LanguageCoverage */ LanguageCoverage[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[MemberDetail]
+         */
+        export interface PageMemberDetail {
+            /**
+             * Items
+             */
+            items: /* MemberDetail */ MemberDetail[];
             /**
              * Nextcursor
              */
@@ -5171,6 +6008,25 @@ declare namespace Components {
     }
 }
 declare namespace Paths {
+    namespace AcceptInvite {
+        namespace Parameters {
+            /**
+             * Token
+             */
+            export type Token = string;
+        }
+        export interface PathParameters {
+            token: /* Token */ Parameters.Token;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * Invite
+             * What the invited person sees. `id` is the member's.
+             */
+            Components.Schemas.Invite;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace AcceptOrder {
         namespace Parameters {
             /**
@@ -5188,6 +6044,25 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace AcceptWaitingInvite {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * Invite
+             * What the invited person sees. `id` is the member's.
+             */
+            Components.Schemas.Invite;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -5284,6 +6159,26 @@ declare namespace Paths {
         export type RequestBody = /* StockedItemCreate */ Components.Schemas.StockedItemCreate;
         namespace Responses {
             export type $201 = /* ItemDetail */ Components.Schemas.ItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateOutlet {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /**
+         * OutletCreate
+         * `name`, `region` and `time_zone` default to those of the nearest place.
+         */
+        Components.Schemas.OutletCreate;
+        namespace Responses {
+            export type $201 = /* OutletDetail */ Components.Schemas.OutletDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -5563,6 +6458,25 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetInvite {
+        namespace Parameters {
+            /**
+             * Token
+             */
+            export type Token = string;
+        }
+        export interface PathParameters {
+            token: /* Token */ Parameters.Token;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * Invite
+             * What the invited person sees. `id` is the member's.
+             */
+            Components.Schemas.Invite;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetItem {
         namespace Parameters {
             /**
@@ -5580,6 +6494,26 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* ItemDetail */ Components.Schemas.ItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetMember {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* MemberDetail */ Components.Schemas.MemberDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -5764,6 +6698,26 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* StorefrontItemDetail */ Components.Schemas.StorefrontItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace InviteMember {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /**
+         * MemberInvite
+         * A manager needs `outlet_id`, and gets the default permissions unless `perms` is given.
+         */
+        Components.Schemas.MemberInvite;
+        namespace Responses {
+            export type $201 = /* MemberDetail */ Components.Schemas.MemberDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -6092,6 +7046,43 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListMembers {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Status
+             */
+            export type Status = /* Status */ ("invited" | "active") | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            status?: /* Status */ Parameters.Status;
+        }
+        namespace Responses {
+            export type $200 = /* Page[MemberDetail] */ Components.Schemas.PageMemberDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListOrders {
         namespace Parameters {
             /**
@@ -6352,6 +7343,12 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListWaitingInvites {
+        namespace Responses {
+            export type $200 = /* Page[Invite] */ Components.Schemas.PageInvite;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace MarkAlertsRead {
         namespace Parameters {
             /**
@@ -6551,6 +7548,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace RemoveMember {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace RenameCategory {
         namespace Parameters {
             /**
@@ -6586,6 +7604,26 @@ declare namespace Paths {
         namespace Responses {
             export interface $204 {
             }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ResendInvite {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* MemberDetail */ Components.Schemas.MemberDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -6714,6 +7752,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace SetOutletPaused {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* OutletPause */ Components.Schemas.OutletPause;
+        namespace Responses {
+            export type $200 = /* OutletDetail */ Components.Schemas.OutletDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace UpdateAddress {
         namespace Parameters {
             /**
@@ -6753,6 +7812,48 @@ declare namespace Paths {
         export type RequestBody = /* ItemUpdate */ Components.Schemas.ItemUpdate;
         namespace Responses {
             export type $200 = /* ItemDetail */ Components.Schemas.ItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateMember {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* MemberUpdate */ Components.Schemas.MemberUpdate;
+        namespace Responses {
+            export type $200 = /* MemberDetail */ Components.Schemas.MemberDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateOutlet {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* OutletUpdate */ Components.Schemas.OutletUpdate;
+        namespace Responses {
+            export type $200 = /* OutletDetail */ Components.Schemas.OutletDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -7127,6 +8228,38 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.MarkInboxRead.Responses.$204>
   /**
+   * getInvite - Get Invite
+   */
+  'getInvite'(
+    parameters: Parameters<Paths.GetInvite.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetInvite.Responses.$200>
+  /**
+   * acceptInvite - Accept Invite
+   */
+  'acceptInvite'(
+    parameters: Parameters<Paths.AcceptInvite.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.AcceptInvite.Responses.$200>
+  /**
+   * listWaitingInvites - List Waiting Invites
+   */
+  'listWaitingInvites'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListWaitingInvites.Responses.$200>
+  /**
+   * acceptWaitingInvite - Accept Waiting Invite
+   */
+  'acceptWaitingInvite'(
+    parameters: Parameters<Paths.AcceptWaitingInvite.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.AcceptWaitingInvite.Responses.$200>
+  /**
    * listItems - List Items
    */
   'listItems'(
@@ -7166,6 +8299,54 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.DeleteItem.Responses.$204>
+  /**
+   * listMembers - List Members
+   */
+  'listMembers'(
+    parameters: Parameters<Paths.ListMembers.QueryParameters & Paths.ListMembers.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListMembers.Responses.$200>
+  /**
+   * inviteMember - Invite Member
+   */
+  'inviteMember'(
+    parameters: Parameters<Paths.InviteMember.PathParameters>,
+    data?: Paths.InviteMember.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.InviteMember.Responses.$201>
+  /**
+   * getMember - Get Member
+   */
+  'getMember'(
+    parameters: Parameters<Paths.GetMember.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetMember.Responses.$200>
+  /**
+   * updateMember - Update Member
+   */
+  'updateMember'(
+    parameters: Parameters<Paths.UpdateMember.PathParameters>,
+    data?: Paths.UpdateMember.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateMember.Responses.$200>
+  /**
+   * removeMember - Remove Member
+   */
+  'removeMember'(
+    parameters: Parameters<Paths.RemoveMember.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RemoveMember.Responses.$204>
+  /**
+   * resendInvite - Resend Invite
+   */
+  'resendInvite'(
+    parameters: Parameters<Paths.ResendInvite.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ResendInvite.Responses.$200>
   /**
    * getOrderTracking - Get Order Tracking
    */
@@ -7230,6 +8411,30 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.ListOutlets.Responses.$200>
+  /**
+   * createOutlet - Create Outlet
+   */
+  'createOutlet'(
+    parameters: Parameters<Paths.CreateOutlet.PathParameters>,
+    data?: Paths.CreateOutlet.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateOutlet.Responses.$201>
+  /**
+   * updateOutlet - Update Outlet
+   */
+  'updateOutlet'(
+    parameters: Parameters<Paths.UpdateOutlet.PathParameters>,
+    data?: Paths.UpdateOutlet.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateOutlet.Responses.$200>
+  /**
+   * setOutletPaused - Set Outlet Paused
+   */
+  'setOutletPaused'(
+    parameters: Parameters<Paths.SetOutletPaused.PathParameters>,
+    data?: Paths.SetOutletPaused.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SetOutletPaused.Responses.$200>
   /**
    * searchPlaces - Search Places
    */
@@ -7781,6 +8986,46 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.MarkInboxRead.Responses.$204>
   }
+  ['/api/v1/invites/{token}']: {
+    /**
+     * getInvite - Get Invite
+     */
+    'get'(
+      parameters: Parameters<Paths.GetInvite.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetInvite.Responses.$200>
+  }
+  ['/api/v1/invites/{token}/accept']: {
+    /**
+     * acceptInvite - Accept Invite
+     */
+    'post'(
+      parameters: Parameters<Paths.AcceptInvite.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.AcceptInvite.Responses.$200>
+  }
+  ['/api/v1/account/invites']: {
+    /**
+     * listWaitingInvites - List Waiting Invites
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListWaitingInvites.Responses.$200>
+  }
+  ['/api/v1/account/invites/{id}/accept']: {
+    /**
+     * acceptWaitingInvite - Accept Waiting Invite
+     */
+    'post'(
+      parameters: Parameters<Paths.AcceptWaitingInvite.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.AcceptWaitingInvite.Responses.$200>
+  }
   ['/api/v1/stores/{storeId}/items']: {
     /**
      * listItems - List Items
@@ -7824,6 +9069,62 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.DeleteItem.Responses.$204>
+  }
+  ['/api/v1/stores/{storeId}/members']: {
+    /**
+     * listMembers - List Members
+     */
+    'get'(
+      parameters: Parameters<Paths.ListMembers.QueryParameters & Paths.ListMembers.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListMembers.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/members/invite']: {
+    /**
+     * inviteMember - Invite Member
+     */
+    'post'(
+      parameters: Parameters<Paths.InviteMember.PathParameters>,
+      data?: Paths.InviteMember.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.InviteMember.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/members/{id}']: {
+    /**
+     * getMember - Get Member
+     */
+    'get'(
+      parameters: Parameters<Paths.GetMember.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetMember.Responses.$200>
+    /**
+     * updateMember - Update Member
+     */
+    'patch'(
+      parameters: Parameters<Paths.UpdateMember.PathParameters>,
+      data?: Paths.UpdateMember.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateMember.Responses.$200>
+    /**
+     * removeMember - Remove Member
+     */
+    'delete'(
+      parameters: Parameters<Paths.RemoveMember.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RemoveMember.Responses.$204>
+  }
+  ['/api/v1/stores/{storeId}/members/{id}/resend']: {
+    /**
+     * resendInvite - Resend Invite
+     */
+    'post'(
+      parameters: Parameters<Paths.ResendInvite.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ResendInvite.Responses.$200>
   }
   ['/api/v1/storefronts/{slug}/orders/{id}/tracking']: {
     /**
@@ -7904,6 +9205,34 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.ListOutlets.Responses.$200>
+    /**
+     * createOutlet - Create Outlet
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateOutlet.PathParameters>,
+      data?: Paths.CreateOutlet.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateOutlet.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/outlets/{id}']: {
+    /**
+     * updateOutlet - Update Outlet
+     */
+    'patch'(
+      parameters: Parameters<Paths.UpdateOutlet.PathParameters>,
+      data?: Paths.UpdateOutlet.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateOutlet.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/outlets/{id}/pause']: {
+    /**
+     * setOutletPaused - Set Outlet Paused
+     */
+    'put'(
+      parameters: Parameters<Paths.SetOutletPaused.PathParameters>,
+      data?: Paths.SetOutletPaused.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SetOutletPaused.Responses.$200>
   }
   ['/api/v1/places']: {
     /**

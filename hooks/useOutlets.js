@@ -1,4 +1,9 @@
-import { useApiList } from "./useApi";
+import { useTranslation } from "react-i18next";
+
+import { useApiList, useApiMutation, useApiQuery } from "./useApi";
+import { useFormatters } from "./useFormatters";
+import { api } from "../api/client";
+import { queryClient } from "../api/queryClient";
 import { useStore } from "../state/store";
 
 const OPENING_STATUS_REFRESH_MS = 60_000;
@@ -6,4 +11,47 @@ const OPENING_STATUS_REFRESH_MS = 60_000;
 export function useOutlets() {
   const storeId = useStore().id;
   return useApiList("listOutlets", { storeId }, { persist: true, refetchInterval: OPENING_STATUS_REFRESH_MS });
+}
+
+export function useOutlet(outletId) {
+  const select = ({ items }) => items.find(({ id }) => id === outletId);
+  return useApiQuery("listOutlets", { storeId: useStore().id }, { persist: true, select });
+}
+
+function mergeOutlet(outlets, outlet) {
+  const isListed = outlets.some(({ id }) => id === outlet.id);
+  return isListed ? outlets.map((other) => (other.id === outlet.id ? outlet : other)) : [...outlets, outlet];
+}
+
+/** A mutation for an operation that takes `{outletId, ...body}` and returns the outlet, such as `updateOutlet`. */
+export function useOutletAction(operationId) {
+  const storeId = useStore().id;
+  return useApiMutation({
+    request: ({ outletId, ...body }) => api[operationId]({ storeId, id: outletId }, body),
+    invalidates: ["listOutlets", "getStorefront"],
+    onSuccess: (outlet) => {
+      queryClient.setQueryData(
+        ["listOutlets", { storeId }],
+        (page) => page && { ...page, items: mergeOutlet(page.items, outlet) },
+      );
+    },
+  });
+}
+
+/** Returns the `label` and `tone` of an outlet's badge, and a `description` that says when it next opens or closes. */
+export function useOutletStatus({ active, paused, openingStatus, timeZone }) {
+  const { t } = useTranslation("staff");
+  const { formatTime, formatDayAndTime } = useFormatters(timeZone);
+  const { open, opensAt, closesAt } = openingStatus;
+
+  if (!active) return { tone: "neutral", label: t("header.inactive"), description: t("outletStatus.inactive") };
+  if (paused) return { tone: "warning", label: t("header.paused"), description: t("outletStatus.paused") };
+  if (open) {
+    const description = closesAt ? t("outletStatus.openUntil", { time: formatTime(closesAt) }) : t("outletStatus.open");
+    return { tone: "success", label: t("header.open"), description };
+  }
+  const description = opensAt
+    ? t("outletStatus.opensAt", { time: formatDayAndTime(opensAt) })
+    : t("outletStatus.noHours");
+  return { tone: "neutral", label: t("header.closed"), description };
 }

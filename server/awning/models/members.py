@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -24,6 +25,8 @@ class Member(StoreEntity):
     )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # The user of a removed member, so that deleting their account also erases this row.
+    former_user_id: Mapped[UUID | None] = mapped_column(index=True)
     outlet_id: Mapped[UUID | None]
     email: Mapped[str | None] = mapped_column(build_exact_string_type(254))
     name: Mapped[str] = mapped_column(default="")
@@ -32,6 +35,7 @@ class Member(StoreEntity):
     perms: Mapped[list[str]] = mapped_column(default=list)
     status: Mapped[MemberStatus]
     invite_token_hash: Mapped[str | None] = mapped_column(build_exact_string_type(64), unique=True)
+    invited_at: Mapped[datetime | None]
     # Counters, because a manager's views hide an agent's tasks at other outlets.
     active_task_count: Mapped[int] = mapped_column(default=0)
     cash_in_hand_minor: Mapped[int] = mapped_column(default=0)

@@ -6,7 +6,7 @@ from awning.features.accounts import service as accounts
 from awning.features.accounts import sign_in_codes, tokens
 from awning.features.accounts.errors import InvalidSignInCodeError
 from awning.features.accounts.schemas import SignInCodeRequest, SignInCodeVerification, SignInResult
-from awning.features.members import service as members
+from awning.features.members import invites
 from awning.features.rate_limits.service import RateLimit, delete_expired_counters, record_hit
 from awning.features.stores import service as stores
 from awning.integrations import events
@@ -38,7 +38,7 @@ def send_sign_in_code(services: Services, body: SignInCodeRequest, client_addres
 
 
 def start_session(services: Services, session: Session, user: User) -> SignInResult:
-    members.activate_invites(session, user)
+    invites.accept_waiting_invites(session, user)
     token = tokens.issue_token(session, services.settings.secret_key, user.id, get_current_time())
     return SignInResult(token=token, user=user)
 

@@ -1,12 +1,34 @@
+from datetime import date
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Field, PlainSerializer
 
 from awning.core.pagination import IdentifiedSchema
-from awning.core.schemas import AddressLine, AmountMinor, Latitude, Longitude, Name, Note, Phone, Schema, TimeZone
-from awning.features.scheduling.schemas import OpeningPeriod, OpeningStatus, WeeklyHours
+from awning.core.schemas import (
+    AddressLine,
+    AmountMinor,
+    BasisPoints,
+    CalendarDate,
+    ImageUrl,
+    Latitude,
+    Longitude,
+    Name,
+    Note,
+    PatchSchema,
+    Phone,
+    Schema,
+    TimeZone,
+    define_patch_field,
+)
+from awning.features.scheduling.schemas import MAX_BOOKING_MIN, OpeningPeriod, OpeningStatus, WeeklyHours
+
+
+def serialize_dates(dates: list[date]) -> list[str]:
+    return sorted({value.isoformat() for value in dates})
+
 
 DeliveryRadiusKm = Annotated[float, Field(gt=0, le=500)]
+ClosedDates = Annotated[list[CalendarDate], Field(max_length=366), PlainSerializer(serialize_dates)]
 
 
 class OutletCreate(Schema):
@@ -24,7 +46,44 @@ class OutletCreate(Schema):
     delivery_radius_km: DeliveryRadiusKm = 5
     delivery_fee_minor: AmountMinor = 0
     min_order_minor: AmountMinor = 0
+    free_delivery_threshold_minor: AmountMinor | None = None
+    auto_dispatch: bool = True
+    description: Note = ""
+    image_url: ImageUrl | None = None
+    commission_rate_bps: BasisPoints = 0
     hours: WeeklyHours | None = None
+
+
+class OutletUpdate(PatchSchema):
+    name: Name = define_patch_field()
+    address: AddressLine = define_patch_field()
+    lat: Latitude = define_patch_field()
+    lon: Longitude = define_patch_field()
+    approximate: bool = define_patch_field()
+    instructions: Note = define_patch_field()
+    phone: Phone = define_patch_field()
+    region: Name = define_patch_field()
+    time_zone: TimeZone = define_patch_field()
+    active: bool = define_patch_field()
+    delivery_radius_km: DeliveryRadiusKm = define_patch_field()
+    delivery_fee_minor: AmountMinor = define_patch_field()
+    min_order_minor: AmountMinor = define_patch_field()
+    free_delivery_threshold_minor: AmountMinor | None = define_patch_field()
+    auto_dispatch: bool = define_patch_field()
+    description: Note = define_patch_field()
+    image_url: ImageUrl | None = define_patch_field()
+    commission_rate_bps: BasisPoints = define_patch_field()
+    hours: WeeklyHours | None = define_patch_field()
+    closed_dates: ClosedDates = define_patch_field()
+    paused: bool = define_patch_field()
+    preparation_min: Annotated[int, Field(ge=0, le=7 * 24 * 60)] = define_patch_field()
+    slot_length_min: Annotated[int, Field(ge=10, le=MAX_BOOKING_MIN)] = define_patch_field()
+    slot_capacity: Annotated[int, Field(ge=1, le=10_000)] | None = define_patch_field()
+    turnaround_hours: Annotated[int, Field(ge=1, le=30 * 24)] = define_patch_field()
+
+
+class OutletPause(Schema):
+    paused: bool
 
 
 class PublicOutlet(IdentifiedSchema):

@@ -2,17 +2,23 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from awning.core.errors import NotFoundError
-from awning.features.outlets.schemas import OutletCreate, OutletDetail
+from awning.features.outlets.errors import OutletHasOpenOrdersError, OutletLimitError
+from awning.features.outlets.schemas import OutletCreate, OutletDetail, OutletUpdate
 from awning.features.places.schemas import PlaceDetail
 from awning.features.scheduling.rules import get_opening_status
+from awning.models.orders import OPEN_STATUSES, Order
 from awning.models.stores import FulfillmentType, Outlet, Store
+
+MAX_OUTLET_COUNT = 500
 
 
 def create_outlet(session: Session, store: Store, body: OutletCreate, nearest_place: PlaceDetail | None) -> Outlet:
+    if session.scalars(select(func.count()).where(Outlet.store_id == store.id)).one() >= MAX_OUTLET_COUNT:
+        raise OutletLimitError(MAX_OUTLET_COUNT)
     defaults = {"name": store.name, "region": store.name, "time_zone": store.time_zone}
     if nearest_place:
         locality_name = nearest_place.label.partition(",")[0]
@@ -23,6 +29,18 @@ def create_outlet(session: Session, store: Store, body: OutletCreate, nearest_pl
     session.add(outlet)
     session.flush()
     return outlet
+
+
+def update_outlet(session: Session, outlet: Outlet, body: OutletUpdate) -> None:
+    if body.active is False:
+        open_order_count = session.scalar(
+            select(func.count()).where(
+                Order.store_id == outlet.store_id, Order.outlet_id == outlet.id, Order.status.in_(OPEN_STATUSES)
+            )
+        )
+        if open_order_count:
+            raise OutletHasOpenOrdersError(open_order_count)
+    body.apply_changes(outlet)
 
 
 def get_outlet(session: Session, store_id: UUID, outlet_id: UUID) -> Outlet:

@@ -401,6 +401,7 @@ def upgrade() -> None:
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
         sa.Column("user_id", sa.BINARY(16), nullable=True),
+        sa.Column("former_user_id", sa.BINARY(16), nullable=True),
         sa.Column("outlet_id", sa.BINARY(16), nullable=True),
         sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=True),
         sa.Column("name", sa.String(length=120), nullable=False),
@@ -417,6 +418,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("invite_token_hash", sa.String(length=64, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("invited_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("active_task_count", sa.BigInteger(), nullable=False),
         sa.Column("cash_in_hand_minor", sa.BigInteger(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -431,6 +433,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("store_id", "id", name=op.f("uq_members_store_id_id")),
         sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_members_user_id_store_id")),
     )
+    op.create_index(op.f("ix_members_former_user_id"), "members", ["former_user_id"], unique=False)
     op.create_table(
         "orders",
         sa.Column("id", sa.BINARY(16), nullable=False),
