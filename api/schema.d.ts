@@ -151,6 +151,71 @@ declare namespace Components {
             unreadCount: number;
         }
         /**
+         * BannerDetail
+         */
+        export interface BannerDetail {
+            /**
+             * Titles
+             */
+            titles?: {
+                [name: string]: string;
+            };
+            /**
+             * Imageurl
+             */
+            imageUrl?: /* Imageurl */ string /* ^(/uploads/[0-9a-f]{32}\.webp|https://\S+)$ */ | null;
+            theme?: /**
+             * BannerTheme
+             * A key of `BANNER_GRADIENTS`.
+             */
+            BannerTheme;
+            /**
+             * Linkitemid
+             */
+            linkItemId?: /* Linkitemid */ string /* uuid */ | null;
+            /**
+             * Active
+             */
+            active?: boolean;
+            /**
+             * Id
+             */
+            id: string; // uuid
+        }
+        /**
+         * BannerInput
+         */
+        export interface BannerInput {
+            /**
+             * Titles
+             */
+            titles?: {
+                [name: string]: string;
+            };
+            /**
+             * Imageurl
+             */
+            imageUrl?: /* Imageurl */ string /* ^(/uploads/[0-9a-f]{32}\.webp|https://\S+)$ */ | null;
+            theme?: /**
+             * BannerTheme
+             * A key of `BANNER_GRADIENTS`.
+             */
+            BannerTheme;
+            /**
+             * Linkitemid
+             */
+            linkItemId?: /* Linkitemid */ string /* uuid */ | null;
+            /**
+             * Active
+             */
+            active?: boolean;
+        }
+        /**
+         * BannerTheme
+         * A key of `BANNER_GRADIENTS`.
+         */
+        export type BannerTheme = "peach" | "lemon" | "mint" | "sky" | "lilac" | "rose";
+        /**
          * Body_uploadImage
          */
         export interface BodyUploadImage {
@@ -163,6 +228,97 @@ declare namespace Components {
          * BusinessType
          */
         export type BusinessType = "food" | "grocery" | "medicine" | "retail" | "clothing" | "appliance_repair" | "electronics" | "jewellery" | "watches" | "bags" | "sports" | "catering" | "mobile_phones" | "furniture" | "other" | "beauty" | "home_cleaning" | "tailoring" | "pets" | "dry_cleaning" | "laundry";
+        /**
+         * CampaignChannel
+         */
+        export type CampaignChannel = "push" | "email";
+        /**
+         * CampaignDetail
+         */
+        export interface CampaignDetail {
+            channel: /* CampaignChannel */ CampaignChannel;
+            /**
+             * Title
+             */
+            title: string;
+            /**
+             * Body
+             */
+            body: string;
+            segment?: /**
+             * SegmentFilters
+             * A customer belongs to a segment when every given filter matches. Orders and spend count sales only.
+             */
+            SegmentFilters;
+            /**
+             * Segmentname
+             */
+            segmentName?: string;
+            /**
+             * Linkitemid
+             */
+            linkItemId?: /* Linkitemid */ string /* uuid */ | null;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Storeid
+             */
+            storeId: string; // uuid
+            status: /* CampaignStatus */ CampaignStatus;
+            /**
+             * Sentat
+             */
+            sentAt: /* Sentat */ string /* date-time */ | null;
+            /**
+             * Recipientcount
+             */
+            recipientCount: number;
+            /**
+             * Sentcount
+             */
+            sentCount: number;
+            /**
+             * Failedcount
+             */
+            failedCount: number;
+            /**
+             * Skippedcount
+             */
+            skippedCount: number;
+        }
+        /**
+         * CampaignInput
+         */
+        export interface CampaignInput {
+            channel: /* CampaignChannel */ CampaignChannel;
+            /**
+             * Title
+             */
+            title: string;
+            /**
+             * Body
+             */
+            body: string;
+            segment?: /**
+             * SegmentFilters
+             * A customer belongs to a segment when every given filter matches. Orders and spend count sales only.
+             */
+            SegmentFilters;
+            /**
+             * Segmentname
+             */
+            segmentName?: string;
+            /**
+             * Linkitemid
+             */
+            linkItemId?: /* Linkitemid */ string /* uuid */ | null;
+        }
+        /**
+         * CampaignStatus
+         */
+        export type CampaignStatus = "draft" | "sending" | "sent" | "failed";
         /**
          * CartLine
          */
@@ -1218,6 +1374,114 @@ declare namespace Components {
             name: string;
         }
         /**
+         * CustomerCounts
+         */
+        export interface CustomerCounts {
+            /**
+             * Customercount
+             */
+            customerCount: number;
+            /**
+             * Optedincount
+             */
+            optedInCount: number;
+        }
+        /**
+         * CustomerDetail
+         */
+        export interface CustomerDetail {
+            /**
+             * Ordercount
+             */
+            orderCount?: number;
+            /**
+             * Spendminor
+             */
+            spendMinor?: number;
+            /**
+             * Lastorderat
+             */
+            lastOrderAt?: /* Lastorderat */ string /* date-time */ | null;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Phone
+             */
+            phone: string;
+            /**
+             * Marketingoptin
+             */
+            marketingOptIn: boolean;
+            /**
+             * Lang
+             */
+            lang: string;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Note
+             */
+            note: string;
+        }
+        /**
+         * CustomerNoteInput
+         */
+        export interface CustomerNoteInput {
+            /**
+             * Text
+             */
+            text: string;
+        }
+        /**
+         * CustomerSummary
+         */
+        export interface CustomerSummary {
+            /**
+             * Ordercount
+             */
+            orderCount?: number;
+            /**
+             * Spendminor
+             */
+            spendMinor?: number;
+            /**
+             * Lastorderat
+             */
+            lastOrderAt?: /* Lastorderat */ string /* date-time */ | null;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Email
+             */
+            email: string;
+            /**
+             * Phone
+             */
+            phone: string;
+            /**
+             * Marketingoptin
+             */
+            marketingOptIn: boolean;
+        }
+        /**
          * Dashboard
          */
         export interface Dashboard {
@@ -2123,6 +2387,35 @@ declare namespace Components {
              * Missingitemcount
              */
             missingItemCount: number;
+        }
+        /**
+         * MarketingSummary
+         */
+        export interface MarketingSummary {
+            /**
+             * Livepromocount
+             */
+            livePromoCount: number;
+            /**
+             * Promousecount
+             */
+            promoUseCount: number;
+            /**
+             * Giftcardbalanceminor
+             */
+            giftCardBalanceMinor: number;
+            /**
+             * Activebannercount
+             */
+            activeBannerCount: number;
+            /**
+             * Subscribercount
+             */
+            subscriberCount: number;
+            /**
+             * Segmentcount
+             */
+            segmentCount: number;
         }
         /**
          * MemberDetail
@@ -3759,6 +4052,32 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[BannerDetail]
+         */
+        export interface PageBannerDetail {
+            /**
+             * Items
+             */
+            items: /* BannerDetail */ BannerDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[CampaignDetail]
+         */
+        export interface PageCampaignDetail {
+            /**
+             * Items
+             */
+            items: /* CampaignDetail */ CampaignDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[CategorySummary]
          */
         export interface PageCategorySummary {
@@ -3805,6 +4124,19 @@ declare namespace Components {
              * Items
              */
             items: /* Currency */ Currency[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[CustomerSummary]
+         */
+        export interface PageCustomerSummary {
+            /**
+             * Items
+             */
+            items: /* CustomerSummary */ CustomerSummary[];
             /**
              * Nextcursor
              */
@@ -3923,6 +4255,19 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[SegmentDetail]
+         */
+        export interface PageSegmentDetail {
+            /**
+             * Items
+             */
+            items: /* SegmentDetail */ SegmentDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[Slot]
          */
         export interface PageSlot {
@@ -3956,6 +4301,19 @@ declare namespace Components {
              * Items
              */
             items: /* StoreListing */ StoreListing[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[StorefrontBanner]
+         */
+        export interface PageStorefrontBanner {
+            /**
+             * Items
+             */
+            items: /* StorefrontBanner */ StorefrontBanner[];
             /**
              * Nextcursor
              */
@@ -4518,6 +4876,80 @@ declare namespace Components {
          * Role
          */
         export type Role = "admin" | "manager" | "agent" | "customer" | "public";
+        /**
+         * SegmentDetail
+         */
+        export interface SegmentDetail {
+            /**
+             * Name
+             */
+            name: string;
+            filters?: /**
+             * SegmentFilters
+             * A customer belongs to a segment when every given filter matches. Orders and spend count sales only.
+             */
+            SegmentFilters;
+            /**
+             * Id
+             */
+            id: string; // uuid
+        }
+        /**
+         * SegmentFilters
+         * A customer belongs to a segment when every given filter matches. Orders and spend count sales only.
+         */
+        export interface SegmentFilters {
+            /**
+             * Minordercount
+             */
+            minOrderCount?: /* Minordercount */ number | null;
+            /**
+             * Maxordercount
+             */
+            maxOrderCount?: /* Maxordercount */ number | null;
+            /**
+             * Minspendminor
+             */
+            minSpendMinor?: /* Minspendminor */ number | null;
+            /**
+             * Maxspendminor
+             */
+            maxSpendMinor?: /* Maxspendminor */ number | null;
+            /**
+             * Mindayssinceorder
+             */
+            minDaysSinceOrder?: /* Mindayssinceorder */ number | null;
+            /**
+             * Maxdayssinceorder
+             */
+            maxDaysSinceOrder?: /* Maxdayssinceorder */ number | null;
+            /**
+             * Outletid
+             */
+            outletId?: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Categoryid
+             */
+            categoryId?: /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Lang
+             */
+            lang?: /* Lang */ string | null;
+        }
+        /**
+         * SegmentInput
+         */
+        export interface SegmentInput {
+            /**
+             * Name
+             */
+            name: string;
+            filters?: /**
+             * SegmentFilters
+             * A customer belongs to a segment when every given filter matches. Orders and spend count sales only.
+             */
+            SegmentFilters;
+        }
         /**
          * SignInCodeRequest
          */
@@ -5695,6 +6127,36 @@ declare namespace Components {
             outlets: /* StorefrontOutlet */ StorefrontOutlet[];
         }
         /**
+         * StorefrontBanner
+         */
+        export interface StorefrontBanner {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Title
+             */
+            title: string;
+            /**
+             * Imageurl
+             */
+            imageUrl: /* Imageurl */ string | null;
+            theme: /**
+             * BannerTheme
+             * A key of `BANNER_GRADIENTS`.
+             */
+            BannerTheme;
+            /**
+             * Linkitemid
+             */
+            linkItemId: /* Linkitemid */ string /* uuid */ | null;
+            /**
+             * Linkitemname
+             */
+            linkItemName: string;
+        }
+        /**
          * StorefrontCategory
          */
         export interface StorefrontCategory {
@@ -6123,6 +6585,38 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace CreateBanner {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* BannerInput */ Components.Schemas.BannerInput;
+        namespace Responses {
+            export type $201 = /* BannerDetail */ Components.Schemas.BannerDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateCampaign {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* CampaignInput */ Components.Schemas.CampaignInput;
+        namespace Responses {
+            export type $201 = /* CampaignDetail */ Components.Schemas.CampaignDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace CreateCategory {
         namespace Parameters {
             /**
@@ -6182,6 +6676,22 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace CreateSegment {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* SegmentInput */ Components.Schemas.SegmentInput;
+        namespace Responses {
+            export type $201 = /* SegmentDetail */ Components.Schemas.SegmentDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace CreateStore {
         export type RequestBody = /* StoreCreate */ Components.Schemas.StoreCreate;
         namespace Responses {
@@ -6203,6 +6713,48 @@ declare namespace Paths {
         export interface PathParameters {
             id: /* Id */ Parameters.Id /* uuid */;
             slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DeleteBanner {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DeleteCampaign {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
         }
         namespace Responses {
             export interface $204 {
@@ -6232,6 +6784,27 @@ declare namespace Paths {
         }
     }
     namespace DeleteItem {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DeleteSegment {
         namespace Parameters {
             /**
              * Id
@@ -6344,6 +6917,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetCampaign {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* CampaignDetail */ Components.Schemas.CampaignDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetCatalogSummary {
         namespace Parameters {
             /**
@@ -6378,6 +6971,26 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* ChatUnreadCount */ Components.Schemas.ChatUnreadCount;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetCustomer {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* CustomerDetail */ Components.Schemas.CustomerDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -6418,6 +7031,68 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetCustomerSummary {
+        namespace Parameters {
+            /**
+             * Categoryid
+             */
+            export type CategoryId = /* Categoryid */ string /* uuid */ | null;
+            /**
+             * Lang
+             */
+            export type Lang = /* Lang */ string | null;
+            /**
+             * Maxdayssinceorder
+             */
+            export type MaxDaysSinceOrder = /* Maxdayssinceorder */ number | null;
+            /**
+             * Maxordercount
+             */
+            export type MaxOrderCount = /* Maxordercount */ number | null;
+            /**
+             * Maxspendminor
+             */
+            export type MaxSpendMinor = /* Maxspendminor */ number | null;
+            /**
+             * Mindayssinceorder
+             */
+            export type MinDaysSinceOrder = /* Mindayssinceorder */ number | null;
+            /**
+             * Minordercount
+             */
+            export type MinOrderCount = /* Minordercount */ number | null;
+            /**
+             * Minspendminor
+             */
+            export type MinSpendMinor = /* Minspendminor */ number | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            minOrderCount?: /* Minordercount */ Parameters.MinOrderCount;
+            maxOrderCount?: /* Maxordercount */ Parameters.MaxOrderCount;
+            minSpendMinor?: /* Minspendminor */ Parameters.MinSpendMinor;
+            maxSpendMinor?: /* Maxspendminor */ Parameters.MaxSpendMinor;
+            minDaysSinceOrder?: /* Mindayssinceorder */ Parameters.MinDaysSinceOrder;
+            maxDaysSinceOrder?: /* Maxdayssinceorder */ Parameters.MaxDaysSinceOrder;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            categoryId?: /* Categoryid */ Parameters.CategoryId;
+            lang?: /* Lang */ Parameters.Lang;
+        }
+        namespace Responses {
+            export type $200 = /* CustomerCounts */ Components.Schemas.CustomerCounts;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -6494,6 +7169,21 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* ItemDetail */ Components.Schemas.ItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetMarketingSummary {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* MarketingSummary */ Components.Schemas.MarketingSummary;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -6763,6 +7453,48 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListBanners {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* Page[BannerDetail] */ Components.Schemas.PageBannerDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListCampaigns {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[CampaignDetail] */ Components.Schemas.PageCampaignDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListCategories {
         namespace Parameters {
             /**
@@ -6944,6 +7676,38 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[OrderSummary] */ Components.Schemas.PageOrderSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListCustomers {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+        }
+        namespace Responses {
+            export type $200 = /* Page[CustomerSummary] */ Components.Schemas.PageCustomerSummary;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -7200,6 +7964,21 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListSegments {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* Page[SegmentDetail] */ Components.Schemas.PageSegmentDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListSlots {
         namespace Parameters {
             /**
@@ -7266,6 +8045,28 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[StockDetail] */ Components.Schemas.PageStockDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListStorefrontBanners {
+        namespace Parameters {
+            /**
+             * Lang
+             */
+            export type Lang = /* Lang */ string | null;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            lang?: /* Lang */ Parameters.Lang;
+        }
+        namespace Responses {
+            export type $200 = /* Page[StorefrontBanner] */ Components.Schemas.PageStorefrontBanner;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -7702,6 +8503,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace SendCampaign {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* CampaignDetail */ Components.Schemas.CampaignDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace SendChatMessage {
         namespace Parameters {
             /**
@@ -7752,6 +8573,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace SendTestEmail {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace SetOutletPaused {
         namespace Parameters {
             /**
@@ -7791,6 +8633,69 @@ declare namespace Paths {
         export type RequestBody = /* AddressInput */ Components.Schemas.AddressInput;
         namespace Responses {
             export type $200 = /* AddressDetail */ Components.Schemas.AddressDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateBanner {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* BannerInput */ Components.Schemas.BannerInput;
+        namespace Responses {
+            export type $200 = /* BannerDetail */ Components.Schemas.BannerDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateCampaign {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* CampaignInput */ Components.Schemas.CampaignInput;
+        namespace Responses {
+            export type $200 = /* CampaignDetail */ Components.Schemas.CampaignDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateCustomerNote {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* CustomerNoteInput */ Components.Schemas.CustomerNoteInput;
+        namespace Responses {
+            export type $200 = /* CustomerDetail */ Components.Schemas.CustomerDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -7870,6 +8775,27 @@ declare namespace Paths {
         export type RequestBody = /* ProfileUpdate */ Components.Schemas.ProfileUpdate;
         namespace Responses {
             export type $200 = /* Profile */ Components.Schemas.Profile;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateSegment {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* SegmentInput */ Components.Schemas.SegmentInput;
+        namespace Responses {
+            export type $200 = /* SegmentDetail */ Components.Schemas.SegmentDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -7979,6 +8905,102 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetAccount.Responses.$200>
+  /**
+   * listBanners - List Banners
+   */
+  'listBanners'(
+    parameters: Parameters<Paths.ListBanners.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListBanners.Responses.$200>
+  /**
+   * createBanner - Create Banner
+   */
+  'createBanner'(
+    parameters: Parameters<Paths.CreateBanner.PathParameters>,
+    data?: Paths.CreateBanner.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateBanner.Responses.$201>
+  /**
+   * updateBanner - Update Banner
+   */
+  'updateBanner'(
+    parameters: Parameters<Paths.UpdateBanner.PathParameters>,
+    data?: Paths.UpdateBanner.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateBanner.Responses.$200>
+  /**
+   * deleteBanner - Delete Banner
+   */
+  'deleteBanner'(
+    parameters: Parameters<Paths.DeleteBanner.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteBanner.Responses.$204>
+  /**
+   * listStorefrontBanners - List Storefront Banners
+   */
+  'listStorefrontBanners'(
+    parameters: Parameters<Paths.ListStorefrontBanners.QueryParameters & Paths.ListStorefrontBanners.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListStorefrontBanners.Responses.$200>
+  /**
+   * listCampaigns - List Campaigns
+   */
+  'listCampaigns'(
+    parameters: Parameters<Paths.ListCampaigns.QueryParameters & Paths.ListCampaigns.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListCampaigns.Responses.$200>
+  /**
+   * createCampaign - Create Campaign
+   */
+  'createCampaign'(
+    parameters: Parameters<Paths.CreateCampaign.PathParameters>,
+    data?: Paths.CreateCampaign.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateCampaign.Responses.$201>
+  /**
+   * getCampaign - Get Campaign
+   */
+  'getCampaign'(
+    parameters: Parameters<Paths.GetCampaign.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetCampaign.Responses.$200>
+  /**
+   * updateCampaign - Update Campaign
+   */
+  'updateCampaign'(
+    parameters: Parameters<Paths.UpdateCampaign.PathParameters>,
+    data?: Paths.UpdateCampaign.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateCampaign.Responses.$200>
+  /**
+   * deleteCampaign - Delete Campaign
+   */
+  'deleteCampaign'(
+    parameters: Parameters<Paths.DeleteCampaign.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteCampaign.Responses.$204>
+  /**
+   * sendCampaign - Send Campaign
+   */
+  'sendCampaign'(
+    parameters: Parameters<Paths.SendCampaign.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SendCampaign.Responses.$200>
+  /**
+   * sendTestEmail - Send Test Email
+   */
+  'sendTestEmail'(
+    parameters: Parameters<Paths.SendTestEmail.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SendTestEmail.Responses.$204>
   /**
    * getCatalogSummary - Get Catalog Summary
    */
@@ -8107,6 +9129,38 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetCustomerChatUnreadCount.Responses.$200>
+  /**
+   * listCustomers - List Customers
+   */
+  'listCustomers'(
+    parameters: Parameters<Paths.ListCustomers.QueryParameters & Paths.ListCustomers.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListCustomers.Responses.$200>
+  /**
+   * getCustomerSummary - Get Customer Summary
+   */
+  'getCustomerSummary'(
+    parameters: Parameters<Paths.GetCustomerSummary.QueryParameters & Paths.GetCustomerSummary.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetCustomerSummary.Responses.$200>
+  /**
+   * getCustomer - Get Customer
+   */
+  'getCustomer'(
+    parameters: Parameters<Paths.GetCustomer.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetCustomer.Responses.$200>
+  /**
+   * updateCustomerNote - Update Customer Note
+   */
+  'updateCustomerNote'(
+    parameters: Parameters<Paths.UpdateCustomerNote.PathParameters>,
+    data?: Paths.UpdateCustomerNote.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateCustomerNote.Responses.$200>
   /**
    * listSlots - List Slots
    */
@@ -8300,6 +9354,14 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.DeleteItem.Responses.$204>
   /**
+   * getMarketingSummary - Get Marketing Summary
+   */
+  'getMarketingSummary'(
+    parameters: Parameters<Paths.GetMarketingSummary.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetMarketingSummary.Responses.$200>
+  /**
    * listMembers - List Members
    */
   'listMembers'(
@@ -8483,6 +9545,38 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
+  /**
+   * listSegments - List Segments
+   */
+  'listSegments'(
+    parameters: Parameters<Paths.ListSegments.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSegments.Responses.$200>
+  /**
+   * createSegment - Create Segment
+   */
+  'createSegment'(
+    parameters: Parameters<Paths.CreateSegment.PathParameters>,
+    data?: Paths.CreateSegment.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateSegment.Responses.$201>
+  /**
+   * updateSegment - Update Segment
+   */
+  'updateSegment'(
+    parameters: Parameters<Paths.UpdateSegment.PathParameters>,
+    data?: Paths.UpdateSegment.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateSegment.Responses.$200>
+  /**
+   * deleteSegment - Delete Segment
+   */
+  'deleteSegment'(
+    parameters: Parameters<Paths.DeleteSegment.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteSegment.Responses.$204>
   /**
    * listStock - List Stock
    */
@@ -8692,6 +9786,116 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetAccount.Responses.$200>
   }
+  ['/api/v1/stores/{storeId}/banners']: {
+    /**
+     * listBanners - List Banners
+     */
+    'get'(
+      parameters: Parameters<Paths.ListBanners.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListBanners.Responses.$200>
+    /**
+     * createBanner - Create Banner
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateBanner.PathParameters>,
+      data?: Paths.CreateBanner.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateBanner.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/banners/{id}']: {
+    /**
+     * updateBanner - Update Banner
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdateBanner.PathParameters>,
+      data?: Paths.UpdateBanner.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateBanner.Responses.$200>
+    /**
+     * deleteBanner - Delete Banner
+     */
+    'delete'(
+      parameters: Parameters<Paths.DeleteBanner.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteBanner.Responses.$204>
+  }
+  ['/api/v1/storefronts/{slug}/banners']: {
+    /**
+     * listStorefrontBanners - List Storefront Banners
+     */
+    'get'(
+      parameters: Parameters<Paths.ListStorefrontBanners.QueryParameters & Paths.ListStorefrontBanners.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListStorefrontBanners.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/campaigns']: {
+    /**
+     * listCampaigns - List Campaigns
+     */
+    'get'(
+      parameters: Parameters<Paths.ListCampaigns.QueryParameters & Paths.ListCampaigns.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListCampaigns.Responses.$200>
+    /**
+     * createCampaign - Create Campaign
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateCampaign.PathParameters>,
+      data?: Paths.CreateCampaign.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateCampaign.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/campaigns/{id}']: {
+    /**
+     * getCampaign - Get Campaign
+     */
+    'get'(
+      parameters: Parameters<Paths.GetCampaign.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetCampaign.Responses.$200>
+    /**
+     * updateCampaign - Update Campaign
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdateCampaign.PathParameters>,
+      data?: Paths.UpdateCampaign.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateCampaign.Responses.$200>
+    /**
+     * deleteCampaign - Delete Campaign
+     */
+    'delete'(
+      parameters: Parameters<Paths.DeleteCampaign.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteCampaign.Responses.$204>
+  }
+  ['/api/v1/stores/{storeId}/campaigns/{id}/send']: {
+    /**
+     * sendCampaign - Send Campaign
+     */
+    'post'(
+      parameters: Parameters<Paths.SendCampaign.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SendCampaign.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/campaigns/{id}/test-email']: {
+    /**
+     * sendTestEmail - Send Test Email
+     */
+    'post'(
+      parameters: Parameters<Paths.SendTestEmail.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SendTestEmail.Responses.$204>
+  }
   ['/api/v1/stores/{storeId}/catalog']: {
     /**
      * getCatalogSummary - Get Catalog Summary
@@ -8843,6 +10047,46 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetCustomerChatUnreadCount.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/customers']: {
+    /**
+     * listCustomers - List Customers
+     */
+    'get'(
+      parameters: Parameters<Paths.ListCustomers.QueryParameters & Paths.ListCustomers.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListCustomers.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/customers/summary']: {
+    /**
+     * getCustomerSummary - Get Customer Summary
+     */
+    'get'(
+      parameters: Parameters<Paths.GetCustomerSummary.QueryParameters & Paths.GetCustomerSummary.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetCustomerSummary.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/customers/{id}']: {
+    /**
+     * getCustomer - Get Customer
+     */
+    'get'(
+      parameters: Parameters<Paths.GetCustomer.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetCustomer.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/customers/{id}/note']: {
+    /**
+     * updateCustomerNote - Update Customer Note
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdateCustomerNote.PathParameters>,
+      data?: Paths.UpdateCustomerNote.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateCustomerNote.Responses.$200>
   }
   ['/api/v1/storefronts/{slug}/slots']: {
     /**
@@ -9070,6 +10314,16 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.DeleteItem.Responses.$204>
   }
+  ['/api/v1/stores/{storeId}/marketing/summary']: {
+    /**
+     * getMarketingSummary - Get Marketing Summary
+     */
+    'get'(
+      parameters: Parameters<Paths.GetMarketingSummary.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetMarketingSummary.Responses.$200>
+  }
   ['/api/v1/stores/{storeId}/members']: {
     /**
      * listMembers - List Members
@@ -9291,6 +10545,42 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/segments']: {
+    /**
+     * listSegments - List Segments
+     */
+    'get'(
+      parameters: Parameters<Paths.ListSegments.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSegments.Responses.$200>
+    /**
+     * createSegment - Create Segment
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateSegment.PathParameters>,
+      data?: Paths.CreateSegment.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateSegment.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/segments/{id}']: {
+    /**
+     * updateSegment - Update Segment
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdateSegment.PathParameters>,
+      data?: Paths.UpdateSegment.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateSegment.Responses.$200>
+    /**
+     * deleteSegment - Delete Segment
+     */
+    'delete'(
+      parameters: Parameters<Paths.DeleteSegment.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteSegment.Responses.$204>
   }
   ['/api/v1/stores/{storeId}/stock']: {
     /**

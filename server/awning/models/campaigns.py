@@ -48,6 +48,10 @@ class Campaign(StoreEntity):
     # Recipients who opted out or deleted their account after sending began.
     skipped_count: Mapped[int] = mapped_column(default=0)
 
+    @property
+    def completed_count(self) -> int:
+        return self.sent_count + self.failed_count + self.skipped_count
+
 
 class CampaignRecipient(Base):
     """A message that has not been sent yet."""

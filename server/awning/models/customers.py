@@ -11,8 +11,10 @@ class Customer(StoreEntity):
     __table_args__ = (
         UniqueConstraint("store_id", "id"),
         UniqueConstraint("user_id", "store_id"),
-        # Covers the staff search, which matches substrings and so scans the store's customers.
-        Index(None, "store_id", "id", "name", "email", "phone"),
+        # Covers the staff search and segment counts, which both scan the store's customers.
+        Index(
+            "ix_customers_directory", "store_id", "id", "user_id", "marketing_opt_in", "lang", "name", "email", "phone"
+        ),
     )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))

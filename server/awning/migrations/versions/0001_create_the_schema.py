@@ -201,9 +201,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_customers_user_id_store_id")),
     )
     op.create_index(
-        op.f("ix_customers_store_id_id_name_email_phone"),
+        "ix_customers_directory",
         "customers",
-        ["store_id", "id", "name", "email", "phone"],
+        ["store_id", "id", "user_id", "marketing_opt_in", "lang", "name", "email", "phone"],
         unique=False,
     )
     op.create_table(
@@ -574,8 +574,13 @@ def upgrade() -> None:
         "banners",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
-        sa.Column("title", sa.String(length=120), nullable=False),
-        sa.Column("image_url", sa.String(length=1000), nullable=False),
+        sa.Column("titles", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("image_url", sa.String(length=1000), nullable=True),
+        sa.Column(
+            "theme",
+            sa.Enum("peach", "lemon", "mint", "sky", "lilac", "rose", name="bannertheme", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("link_item_id", sa.BINARY(16), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),

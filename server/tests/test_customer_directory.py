@@ -1,0 +1,69 @@
+import pytest
+
+from awning.models.orders import Order
+
+
+def list_names(client, **params):
+    return [customer["name"] for customer in client.get("/customers", params=params).json()["items"]]
+
+
+def test_spend_counts_sales_net_of_refunds(factory, admin_client, customer):
+    item = factory.create_item(price_minor=1000)
+    refunded_order = factory.create_order(item, customer=customer, status="delivered")
+    factory.update_row(Order, refunded_order.id, refunded_minor=300)
+    factory.create_order(item, customer=customer, status="accepted")
+    factory.create_order(item, customer=customer, status="placed")
+
+    [listed_customer] = admin_client.get("/customers").json()["items"]
+
+    assert (listed_customer["orderCount"], listed_customer["spendMinor"]) == (2, 1700)
+
+
+@pytest.mark.parametrize("search_text", ["zoe", "reed zoë", "ZR@", "07700900456", "+44 7700-900456", "٩٠٠٤٥٦"])
+def test_search_matches_name_email_or_phone(factory, admin_client, search_text):
+    factory.create_customer(name="Zoë Reed", email="zr@example.com", phone="+44 7700 900456")
+    factory.create_customer(name="Maya Lin")
+
+    assert list_names(admin_client, q=search_text) == ["Zoë Reed"]
+
+
+def test_search_treats_wildcards_as_text(admin_client, customer):
+    assert list_names(admin_client, q="%") == []
+
+
+def test_manager_lists_only_customers_of_own_outlet(factory):
+    other_outlet = factory.create_outlet()
+    factory.create_order(customer=factory.create_customer(name="Maya Lin"), outlet=factory.outlet)
+    factory.create_order(customer=factory.create_customer(name="Tom Reed"), outlet=other_outlet)
+
+    assert list_names(factory.create_manager().client) == ["Maya Lin"]
+
+
+def test_manager_sees_only_spend_at_own_outlet(factory, customer):
+    other_outlet = factory.create_outlet()
+    item = factory.create_item(price_minor=1000)
+    factory.create_order(item, customer=customer, outlet=factory.outlet, status="accepted")
+    factory.create_order(item, customer=customer, outlet=other_outlet, status="accepted")
+
+    assert factory.create_manager().client.get(f"/customers/{customer.id}").json()["spendMinor"] == 1000
+
+
+def test_saving_a_note_replaces_the_previous_one(admin_client, customer):
+    admin_client.put(f"/customers/{customer.id}/note", json={"text": "Ring twice"})
+
+    admin_client.put(f"/customers/{customer.id}/note", json={"text": "Knock"})
+
+    assert admin_client.get(f"/customers/{customer.id}").json()["note"] == "Knock"
+
+
+def test_note_is_hidden_from_a_manager(factory, admin_client, customer):
+    factory.create_order(customer=customer)
+    admin_client.put(f"/customers/{customer.id}/note", json={"text": "Ring twice"})
+
+    assert factory.create_manager().client.get(f"/customers/{customer.id}").json()["note"] == ""
+
+
+def test_note_on_another_stores_customer_is_not_found(create_factory, customer):
+    response = create_factory().admin_client.put(f"/customers/{customer.id}/note", json={"text": "Ring twice"})
+
+    assert response.status_code == 404
