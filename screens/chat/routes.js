@@ -1,3 +1,8 @@
-export const staffChatScreens = {};
+import AlertsScreen from "./AlertsScreen";
+import ChatInboxScreen from "./ChatInboxScreen";
+import CustomerChatScreen from "./CustomerChatScreen";
+import StaffChatScreen from "./StaffChatScreen";
 
-export const customerChatScreens = {};
+export const staffChatScreens = { Alerts: AlertsScreen, Chat: StaffChatScreen, ChatInbox: ChatInboxScreen };
+
+export const customerChatScreens = { Chat: CustomerChatScreen };

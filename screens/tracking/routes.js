@@ -1,1 +1,3 @@
-export const trackingScreens = {};
+import OrderTrackingScreen from "./OrderTrackingScreen";
+
+export const trackingScreens = { OrderTracking: OrderTrackingScreen };

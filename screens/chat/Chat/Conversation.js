@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Composer from "./Composer";
+import MessageList from "./MessageList";
+import OfflineBanner from "../../../components/OfflineBanner";
+import QueryFallback from "../../../components/QueryFallback";
+import Screen from "../../../components/Screen";
+import Skeleton, { SkeletonBlock } from "../../../components/Skeleton";
+import { useChatMessages, useChatOutbox } from "../../../hooks/useChat";
+import { spacing } from "../../../theme";
+import { describeOrder } from "../describeOrder";
+
+function ConversationSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="62%" height={56} />
+      <SkeletonBlock width="48%" height={56} style={styles.ownBlock} />
+      <SkeletonBlock width="70%" height={76} />
+    </Skeleton>
+  );
+}
+
+/** The chat screen of both sides. `order` fills the subtitle once it has loaded. */
+export default function Conversation({ orderId, order, empty, quickReplies, ...headerProps }) {
+  const { t } = useTranslation();
+  const query = useChatMessages(orderId);
+  const savedMessages = query.data ?? [];
+  const { unsentMessages, sendMessage, resendMessage } = useChatOutbox(orderId, savedMessages);
+  const messages = [...unsentMessages, ...savedMessages];
+  const subtitle = order && describeOrder(t, order);
+
+  if (!query.data) {
+    return (
+      <Screen subtitle={subtitle} {...headerProps}>
+        <QueryFallback query={query} skeleton={<ConversationSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const isEmpty = messages.length === 0;
+  return (
+    <Screen
+      scrollable={isEmpty}
+      subtitle={subtitle}
+      footer={<Composer quickReplies={quickReplies} onSend={sendMessage} />}
+      {...headerProps}
+    >
+      <View style={!isEmpty && styles.banner}>
+        <OfflineBanner query={query} />
+      </View>
+      {isEmpty ? empty : <MessageList query={query} messages={messages} onResend={resendMessage} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  ownBlock: { alignSelf: "flex-end" },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "../../hooks/useFormatters";
+import { useStore } from "../../state/store";
+
+const KIND_APPEARANCES = {
+  no_agent_available: { icon: "bicycle-outline", tone: "warning" },
+  delivery_failed: { icon: "close-circle-outline", tone: "danger" },
+  refund_failed: { icon: "card-outline", tone: "danger" },
+  order_expired: { icon: "time-outline", tone: "neutral" },
+};
+
+/** Returns a function from an alert to its icon, tone and text. `detail` is its reason or amount, if it has one. */
+export function useAlertDescription() {
+  const { t } = useTranslation("staff");
+  const { formatMoney } = useFormatters();
+  const context = useStore().fulfillmentType;
+
+  return ({ kind, params }) => ({
+    ...KIND_APPEARANCES[kind],
+    title: t(`alerts.${kind}.title`, { context, orderNumber: params.orderNumber }),
+    detail: params.amountMinor ? formatMoney(params.amountMinor) : params.reason,
+    message: t(`alerts.${kind}.message`),
+  });
+}

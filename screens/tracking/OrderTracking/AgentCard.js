@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+
+import Avatar from "../../../components/Avatar";
+import IconButton from "../../../components/IconButton";
+import ListRow from "../../../components/ListRow";
+import RowGroup from "../../../components/RowGroup";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { callPhone } from "../../../utils/phone";
+
+/** The agent of the order's active task. It renders nothing when there is none. */
+export default function AgentCard({ order, tracking }) {
+  const { t } = useTranslation();
+  const { formatDistance, formatTime } = useFormatters(order.timeZone);
+  const { status, agentName, agentPhone } = order.task ?? {};
+
+  if (!agentName || !["assigned", "picked"].includes(status)) return null;
+
+  const positionDetails = tracking?.agent && [
+    t("tracking.distance", { distance: formatDistance(tracking.distanceKm) }),
+    t("tracking.updatedAt", { time: formatTime(tracking.agent.at) }),
+  ];
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={agentName} />}
+        title={agentName}
+        subtitle={positionDetails?.join(" · ")}
+        trailing={
+          agentPhone ? (
+            <IconButton
+              variant="tint"
+              icon="call-outline"
+              label={t("common.call")}
+              onPress={() => callPhone(agentPhone)}
+            />
+          ) : null
+        }
+      />
+    </RowGroup>
+  );
+}
