@@ -93,6 +93,150 @@ declare namespace Components {
             phone?: string;
         }
         /**
+         * AgentDetail
+         */
+        export interface AgentDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Storeid
+             */
+            storeId: string; // uuid
+            /**
+             * Outletid
+             */
+            outletId: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Email
+             */
+            email: /* Email */ string | null;
+            /**
+             * Phone
+             */
+            phone: string;
+            status: /* MemberStatus */ MemberStatus;
+            /**
+             * Onduty
+             */
+            onDuty: boolean;
+            /**
+             * Permissiongranted
+             */
+            permissionGranted: boolean;
+            position: /* TimedPosition */ TimedPosition | null;
+            /**
+             * Activetaskcount
+             */
+            activeTaskCount: number;
+            /**
+             * Cashinhandminor
+             */
+            cashInHandMinor: number;
+        }
+        /**
+         * AgentOverview
+         */
+        export interface AgentOverview {
+            /**
+             * Onduty
+             */
+            onDuty: boolean;
+            /**
+             * Taskstates
+             */
+            taskStates: /**
+             * TaskState
+             * What an agent's phone compares between responses to detect a new or a withdrawn task.
+             */
+            TaskState[];
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Storeid
+             */
+            storeId: string; // uuid
+            /**
+             * Outletid
+             */
+            outletId: /* Outletid */ string /* uuid */ | null;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Email
+             */
+            email: /* Email */ string | null;
+            /**
+             * Phone
+             */
+            phone: string;
+            status: /* MemberStatus */ MemberStatus;
+            /**
+             * Permissiongranted
+             */
+            permissionGranted: boolean;
+            position: /* TimedPosition */ TimedPosition | null;
+            /**
+             * Activetaskcount
+             */
+            activeTaskCount: number;
+            /**
+             * Cashinhandminor
+             */
+            cashInHandMinor: number;
+            /**
+             * Deliveredtodaycount
+             */
+            deliveredTodayCount: number;
+            /**
+             * Tasks
+             */
+            tasks: /* TaskDetail */ TaskDetail[];
+            /**
+             * Stops
+             */
+            stops: /* RouteStop */ RouteStop[];
+        }
+        /**
+         * AgentStatus
+         */
+        export interface AgentStatus {
+            /**
+             * Onduty
+             */
+            onDuty: boolean;
+            /**
+             * Taskstates
+             */
+            taskStates: /**
+             * TaskState
+             * What an agent's phone compares between responses to detect a new or a withdrawn task.
+             */
+            TaskState[];
+        }
+        /**
+         * AgentTrail
+         */
+        export interface AgentTrail {
+            /**
+             * Agentid
+             */
+            agentId: string; // uuid
+            /**
+             * Points
+             */
+            points: /* TimedPosition */ TimedPosition[];
+        }
+        /**
          * AlertDetail
          */
         export interface AlertDetail {
@@ -149,6 +293,15 @@ declare namespace Components {
              * Unreadcount
              */
             unreadCount: number;
+        }
+        /**
+         * AssignmentInput
+         */
+        export interface AssignmentInput {
+            /**
+             * Agentid
+             */
+            agentId: string; // uuid
         }
         /**
          * BannerDetail
@@ -215,6 +368,15 @@ declare namespace Components {
          * A key of `BANNER_GRADIENTS`.
          */
         export type BannerTheme = "peach" | "lemon" | "mint" | "sky" | "lilac" | "rose";
+        /**
+         * Body_deliverTask
+         */
+        export interface BodyDeliverTask {
+            /**
+             * File
+             */
+            file?: /* File */ string | null;
+        }
         /**
          * Body_uploadImage
          */
@@ -440,6 +602,15 @@ declare namespace Components {
              * Note
              */
             note?: string;
+        }
+        /**
+         * CashHandoverInput
+         */
+        export interface CashHandoverInput {
+            /**
+             * Amountminor
+             */
+            amountMinor: number;
         }
         /**
          * CatalogSummary
@@ -1522,6 +1693,15 @@ declare namespace Components {
             acceptsCards: boolean;
         }
         /**
+         * DutyInput
+         */
+        export interface DutyInput {
+            /**
+             * Onduty
+             */
+            onDuty: boolean;
+        }
+        /**
          * ErrorBody
          */
         export interface ErrorBody {
@@ -2387,6 +2567,525 @@ declare namespace Components {
              * Missingitemcount
              */
             missingItemCount: number;
+        }
+        /**
+         * LocationBatch
+         */
+        export interface LocationBatch {
+            /**
+             * Points
+             */
+            points: [
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?,
+                /* PointInput */ PointInput?
+            ];
+        }
+        /**
+         * LocationPermissionInput
+         */
+        export interface LocationPermissionInput {
+            /**
+             * Granted
+             */
+            granted: boolean;
         }
         /**
          * MarketingSummary
@@ -4039,6 +4738,32 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[AgentDetail]
+         */
+        export interface PageAgentDetail {
+            /**
+             * Items
+             */
+            items: /* AgentDetail */ AgentDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[AgentTrail]
+         */
+        export interface PageAgentTrail {
+            /**
+             * Items
+             */
+            items: /* AgentTrail */ AgentTrail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[AlertDetail]
          */
         export interface PageAlertDetail {
@@ -4346,6 +5071,19 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[TaskListItem]
+         */
+        export interface PageTaskListItem {
+            /**
+             * Items
+             */
+            items: /* TaskListItem */ TaskListItem[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Palette
          */
         export type Palette = "purple" | "green" | "teal" | "blue" | "pink" | "red" | "orange" | "charcoal";
@@ -4389,6 +5127,23 @@ declare namespace Components {
              * Currency
              */
             currency: /* Currency */ string | null;
+        }
+        /**
+         * PointInput
+         */
+        export interface PointInput {
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * At
+             */
+            at: string; // date-time
         }
         /**
          * Position
@@ -4876,6 +5631,28 @@ declare namespace Components {
          * Role
          */
         export type Role = "admin" | "manager" | "agent" | "customer" | "public";
+        /**
+         * RouteStop
+         */
+        export interface RouteStop {
+            /**
+             * Taskid
+             */
+            taskId: string; // uuid
+            type: /* StopType */ StopType;
+            /**
+             * Atcustomer
+             */
+            atCustomer: boolean;
+            /**
+             * Distancekm
+             */
+            distanceKm: /* Distancekm */ number | null;
+            /**
+             * Etamin
+             */
+            etaMin: number;
+        }
         /**
          * SegmentDetail
          */
@@ -5669,6 +6446,10 @@ declare namespace Components {
             ];
         }
         /**
+         * StopType
+         */
+        export type StopType = "pickup" | "dropoff";
+        /**
          * StoreCreate
          */
         export interface StoreCreate {
@@ -6366,9 +7147,275 @@ declare namespace Components {
             deliveryEstimateMin: number;
         }
         /**
+         * TaskContact
+         */
+        export interface TaskContact {
+            /**
+             * Lat
+             */
+            lat: number;
+            /**
+             * Lon
+             */
+            lon: number;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Phone
+             */
+            phone: string;
+            /**
+             * Address
+             */
+            address: string;
+            /**
+             * Approximate
+             */
+            approximate: boolean;
+            /**
+             * Instructions
+             */
+            instructions: string;
+        }
+        /**
+         * TaskDetail
+         */
+        export interface TaskDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            kind: /* TaskKind */ TaskKind;
+            status: /* TaskStatus */ TaskStatus;
+            /**
+             * Agentid
+             */
+            agentId: /* Agentid */ string /* uuid */ | null;
+            /**
+             * Agentname
+             */
+            agentName: /* Agentname */ string | null;
+            /**
+             * Agentphone
+             */
+            agentPhone: /* Agentphone */ string | null;
+            /**
+             * Etamin
+             */
+            etaMin: /* Etamin */ number | null;
+            /**
+             * Proofphotourl
+             */
+            proofPhotoUrl: /* Proofphotourl */ string | null;
+            /**
+             * Failurereason
+             */
+            failureReason: /* Failurereason */ string | null;
+            /**
+             * Pickedat
+             */
+            pickedAt: /* Pickedat */ string /* date-time */ | null;
+            /**
+             * Completedat
+             */
+            completedAt: /* Completedat */ string /* date-time */ | null;
+            /**
+             * Ordernumber
+             */
+            orderNumber: number;
+            orderStatus: /* OrderStatus */ OrderStatus;
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Outletname
+             */
+            outletName: string;
+            /**
+             * Customername
+             */
+            customerName: string;
+            outlet: /* TaskContact */ TaskContact | null;
+            customer: /* TaskContact */ TaskContact | null;
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+            /**
+             * Photourls
+             */
+            photoUrls: string[];
+            /**
+             * Cashdueminor
+             */
+            cashDueMinor: number;
+            /**
+             * Cashcollectedminor
+             */
+            cashCollectedMinor: number;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Slotstart
+             */
+            slotStart: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Dueat
+             */
+            dueAt: string; // date-time
+            /**
+             * Readyat
+             */
+            readyAt: /* Readyat */ string /* date-time */ | null;
+            /**
+             * Lines
+             */
+            lines: /* OrderLineDetail */ OrderLineDetail[];
+            /**
+             * Note
+             */
+            note: string;
+            /**
+             * Actions
+             */
+            actions: /* OrderAction */ OrderAction[];
+        }
+        /**
          * TaskKind
          */
         export type TaskKind = "delivery" | "collection";
+        /**
+         * TaskListItem
+         */
+        export interface TaskListItem {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            kind: /* TaskKind */ TaskKind;
+            status: /* TaskStatus */ TaskStatus;
+            /**
+             * Agentid
+             */
+            agentId: /* Agentid */ string /* uuid */ | null;
+            /**
+             * Agentname
+             */
+            agentName: /* Agentname */ string | null;
+            /**
+             * Agentphone
+             */
+            agentPhone: /* Agentphone */ string | null;
+            /**
+             * Etamin
+             */
+            etaMin: /* Etamin */ number | null;
+            /**
+             * Proofphotourl
+             */
+            proofPhotoUrl: /* Proofphotourl */ string | null;
+            /**
+             * Failurereason
+             */
+            failureReason: /* Failurereason */ string | null;
+            /**
+             * Pickedat
+             */
+            pickedAt: /* Pickedat */ string /* date-time */ | null;
+            /**
+             * Completedat
+             */
+            completedAt: /* Completedat */ string /* date-time */ | null;
+            /**
+             * Ordernumber
+             */
+            orderNumber: number;
+            orderStatus: /* OrderStatus */ OrderStatus;
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            /**
+             * Outletname
+             */
+            outletName: string;
+            /**
+             * Customername
+             */
+            customerName: string;
+            outlet: /* TaskContact */ TaskContact | null;
+            customer: /* TaskContact */ TaskContact | null;
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+            /**
+             * Photourls
+             */
+            photoUrls: string[];
+            /**
+             * Cashdueminor
+             */
+            cashDueMinor: number;
+            /**
+             * Cashcollectedminor
+             */
+            cashCollectedMinor: number;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Slotstart
+             */
+            slotStart: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Dueat
+             */
+            dueAt: string; // date-time
+            /**
+             * Readyat
+             */
+            readyAt: /* Readyat */ string /* date-time */ | null;
+        }
+        /**
+         * TaskState
+         * What an agent's phone compares between responses to detect a new or a withdrawn task.
+         */
+        export interface TaskState {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Ordernumber
+             */
+            orderNumber: number;
+            status: /* TaskStatus */ TaskStatus;
+            /**
+             * Cancelled
+             */
+            cancelled: boolean;
+            /**
+             * Returnrequired
+             */
+            returnRequired: boolean;
+        }
         /**
          * TaskStatus
          */
@@ -6528,6 +7575,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace AssignOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* AssignmentInput */ Components.Schemas.AssignmentInput;
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace CancelCustomerOrder {
         namespace Parameters {
             /**
@@ -6566,6 +7634,27 @@ declare namespace Paths {
         export type RequestBody = /* ReasonInput */ Components.Schemas.ReasonInput;
         namespace Responses {
             export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ConfirmCashHandover {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* CashHandoverInput */ Components.Schemas.CashHandoverInput;
+        namespace Responses {
+            export type $201 = /* AgentDetail */ Components.Schemas.AgentDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -6840,8 +7929,29 @@ declare namespace Paths {
             id: /* Id */ Parameters.Id /* uuid */;
             storeId: /* Storeid */ Parameters.StoreId /* uuid */;
         }
+        export type RequestBody = /* Body_deliverTask */ Components.Schemas.BodyDeliverTask;
         namespace Responses {
             export type $200 = /* TaskSummary */ Components.Schemas.TaskSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DispatchOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -6899,6 +8009,21 @@ declare namespace Paths {
     namespace GetAccount {
         namespace Responses {
             export type $200 = /* Account */ Components.Schemas.Account;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetAgentOverview {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* AgentOverview */ Components.Schemas.AgentOverview;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -7285,6 +8410,32 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetProofPhoto {
+        namespace Parameters {
+            /**
+             * Filename
+             */
+            export type FileName = string;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            fileName: /* Filename */ Parameters.FileName;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export interface $200 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetRatingSummary {
         namespace Parameters {
             /**
@@ -7423,6 +8574,50 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[AddressDetail] */ Components.Schemas.PageAddressDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListAgentTrails {
+        namespace Parameters {
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = /* Page[AgentTrail] */ Components.Schemas.PageAgentTrail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListAgents {
+        namespace Parameters {
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = /* Page[AgentDetail] */ Components.Schemas.PageAgentDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -8144,6 +9339,54 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListTasks {
+        namespace Parameters {
+            /**
+             * Agentid
+             */
+            export type AgentId = /* Agentid */ string /* uuid */ | null;
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Status
+             */
+            export type Status = [
+                /* TaskStatus */ Components.Schemas.TaskStatus?,
+                /* TaskStatus */ Components.Schemas.TaskStatus?,
+                /* TaskStatus */ Components.Schemas.TaskStatus?,
+                /* TaskStatus */ Components.Schemas.TaskStatus?,
+                /* TaskStatus */ Components.Schemas.TaskStatus?
+            ];
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            status?: /* Status */ Parameters.Status;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            agentId?: /* Agentid */ Parameters.AgentId;
+        }
+        namespace Responses {
+            export type $200 = /* Page[TaskListItem] */ Components.Schemas.PageTaskListItem;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListWaitingInvites {
         namespace Responses {
             export type $200 = /* Page[Invite] */ Components.Schemas.PageInvite;
@@ -8408,6 +9651,22 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ReportLocationPermission {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* LocationPermissionInput */ Components.Schemas.LocationPermissionInput;
+        namespace Responses {
+            export type $200 = /* AgentDetail */ Components.Schemas.AgentDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ResendInvite {
         namespace Parameters {
             /**
@@ -8594,6 +9853,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace SetAgentDuty {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* DutyInput */ Components.Schemas.DutyInput;
+        namespace Responses {
+            export type $200 = /* AgentDetail */ Components.Schemas.AgentDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace SetOutletPaused {
         namespace Parameters {
             /**
@@ -8612,6 +9892,22 @@ declare namespace Paths {
         export type RequestBody = /* OutletPause */ Components.Schemas.OutletPause;
         namespace Responses {
             export type $200 = /* OutletDetail */ Components.Schemas.OutletDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace SetOwnDuty {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* DutyInput */ Components.Schemas.DutyInput;
+        namespace Responses {
+            export type $200 = /* AgentDetail */ Components.Schemas.AgentDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -8838,6 +10134,22 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace UploadLocations {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* LocationBatch */ Components.Schemas.LocationBatch;
+        namespace Responses {
+            export type $200 = /* AgentStatus */ Components.Schemas.AgentStatus;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace VerifySignInCode {
         export type RequestBody = /* SignInCodeVerification */ Components.Schemas.SignInCodeVerification;
         namespace Responses {
@@ -8849,6 +10161,72 @@ declare namespace Paths {
  
 
 export interface OperationMethods {
+  /**
+   * getAgentOverview - Get Agent Overview
+   */
+  'getAgentOverview'(
+    parameters: Parameters<Paths.GetAgentOverview.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetAgentOverview.Responses.$200>
+  /**
+   * setOwnDuty - Set Own Duty
+   */
+  'setOwnDuty'(
+    parameters: Parameters<Paths.SetOwnDuty.PathParameters>,
+    data?: Paths.SetOwnDuty.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SetOwnDuty.Responses.$200>
+  /**
+   * reportLocationPermission - Report Location Permission
+   */
+  'reportLocationPermission'(
+    parameters: Parameters<Paths.ReportLocationPermission.PathParameters>,
+    data?: Paths.ReportLocationPermission.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ReportLocationPermission.Responses.$200>
+  /**
+   * uploadLocations - Upload Locations
+   * 
+   * A batch with an invalid point is refused whole, and `params.fields` names the point, as in `points.3.at`.
+   */
+  'uploadLocations'(
+    parameters: Parameters<Paths.UploadLocations.PathParameters>,
+    data?: Paths.UploadLocations.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UploadLocations.Responses.$200>
+  /**
+   * listAgents - List Agents
+   */
+  'listAgents'(
+    parameters: Parameters<Paths.ListAgents.QueryParameters & Paths.ListAgents.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListAgents.Responses.$200>
+  /**
+   * listAgentTrails - List Agent Trails
+   */
+  'listAgentTrails'(
+    parameters: Parameters<Paths.ListAgentTrails.QueryParameters & Paths.ListAgentTrails.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListAgentTrails.Responses.$200>
+  /**
+   * setAgentDuty - Set Agent Duty
+   */
+  'setAgentDuty'(
+    parameters: Parameters<Paths.SetAgentDuty.PathParameters>,
+    data?: Paths.SetAgentDuty.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SetAgentDuty.Responses.$200>
+  /**
+   * confirmCashHandover - Confirm Cash Handover
+   */
+  'confirmCashHandover'(
+    parameters: Parameters<Paths.ConfirmCashHandover.PathParameters>,
+    data?: Paths.ConfirmCashHandover.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ConfirmCashHandover.Responses.$201>
   /**
    * listAlerts - List Alerts
    */
@@ -9257,6 +10635,24 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.DeleteAddress.Responses.$204>
+  /**
+   * assignOrder - Assign Order
+   */
+  'assignOrder'(
+    parameters: Parameters<Paths.AssignOrder.PathParameters>,
+    data?: Paths.AssignOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.AssignOrder.Responses.$200>
+  /**
+   * dispatchOrder - Dispatch Order
+   * 
+   * Assign the nearest eligible agent. With none, the task stays unassigned and staff get an alert.
+   */
+  'dispatchOrder'(
+    parameters: Parameters<Paths.DispatchOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DispatchOrder.Responses.$200>
   /**
    * listInboxMessages - List Inbox Messages
    */
@@ -9674,6 +11070,14 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetDashboard.Responses.$200>
   /**
+   * listTasks - List Tasks
+   */
+  'listTasks'(
+    parameters: Parameters<Paths.ListTasks.QueryParameters & Paths.ListTasks.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListTasks.Responses.$200>
+  /**
    * pickUpTask - Pick Up Task
    */
   'pickUpTask'(
@@ -9683,10 +11087,12 @@ export interface OperationMethods {
   ): OperationResponse<Paths.PickUpTask.Responses.$200>
   /**
    * deliverTask - Deliver Task
+   * 
+   * Complete the task. `file` is the proof photo, which an agent must send.
    */
   'deliverTask'(
     parameters: Parameters<Paths.DeliverTask.PathParameters>,
-    data?: any,
+    data?: Paths.DeliverTask.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.DeliverTask.Responses.$200>
   /**
@@ -9706,6 +11112,16 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.RetryTask.Responses.$200>
   /**
+   * getProofPhoto - Get Proof Photo
+   * 
+   * Serve a task's `proofPhotoUrl`, to staff and to the order's customer alike.
+   */
+  'getProofPhoto'(
+    parameters: Parameters<Paths.GetProofPhoto.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetProofPhoto.Responses.$200>
+  /**
    * uploadImage - Upload Image
    */
   'uploadImage'(
@@ -9716,6 +11132,88 @@ export interface OperationMethods {
 }
 
 export interface PathsDictionary {
+  ['/api/v1/stores/{storeId}/agent']: {
+    /**
+     * getAgentOverview - Get Agent Overview
+     */
+    'get'(
+      parameters: Parameters<Paths.GetAgentOverview.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetAgentOverview.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/agent/duty']: {
+    /**
+     * setOwnDuty - Set Own Duty
+     */
+    'put'(
+      parameters: Parameters<Paths.SetOwnDuty.PathParameters>,
+      data?: Paths.SetOwnDuty.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SetOwnDuty.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/agent/location-permission']: {
+    /**
+     * reportLocationPermission - Report Location Permission
+     */
+    'put'(
+      parameters: Parameters<Paths.ReportLocationPermission.PathParameters>,
+      data?: Paths.ReportLocationPermission.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ReportLocationPermission.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/agent/locations']: {
+    /**
+     * uploadLocations - Upload Locations
+     * 
+     * A batch with an invalid point is refused whole, and `params.fields` names the point, as in `points.3.at`.
+     */
+    'post'(
+      parameters: Parameters<Paths.UploadLocations.PathParameters>,
+      data?: Paths.UploadLocations.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UploadLocations.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/agents']: {
+    /**
+     * listAgents - List Agents
+     */
+    'get'(
+      parameters: Parameters<Paths.ListAgents.QueryParameters & Paths.ListAgents.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListAgents.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/agents/trails']: {
+    /**
+     * listAgentTrails - List Agent Trails
+     */
+    'get'(
+      parameters: Parameters<Paths.ListAgentTrails.QueryParameters & Paths.ListAgentTrails.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListAgentTrails.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/agents/{id}/duty']: {
+    /**
+     * setAgentDuty - Set Agent Duty
+     */
+    'put'(
+      parameters: Parameters<Paths.SetAgentDuty.PathParameters>,
+      data?: Paths.SetAgentDuty.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SetAgentDuty.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/agents/{id}/cash-handovers']: {
+    /**
+     * confirmCashHandover - Confirm Cash Handover
+     */
+    'post'(
+      parameters: Parameters<Paths.ConfirmCashHandover.PathParameters>,
+      data?: Paths.ConfirmCashHandover.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ConfirmCashHandover.Responses.$201>
+  }
   ['/api/v1/stores/{storeId}/alerts']: {
     /**
      * listAlerts - List Alerts
@@ -10199,6 +11697,28 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.DeleteAddress.Responses.$204>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/assign']: {
+    /**
+     * assignOrder - Assign Order
+     */
+    'post'(
+      parameters: Parameters<Paths.AssignOrder.PathParameters>,
+      data?: Paths.AssignOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.AssignOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/dispatch']: {
+    /**
+     * dispatchOrder - Dispatch Order
+     * 
+     * Assign the nearest eligible agent. With none, the task stays unassigned and staff get an alert.
+     */
+    'post'(
+      parameters: Parameters<Paths.DispatchOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DispatchOrder.Responses.$200>
   }
   ['/api/v1/storefronts/{slug}/inbox']: {
     /**
@@ -10698,6 +12218,16 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetDashboard.Responses.$200>
   }
+  ['/api/v1/stores/{storeId}/tasks']: {
+    /**
+     * listTasks - List Tasks
+     */
+    'get'(
+      parameters: Parameters<Paths.ListTasks.QueryParameters & Paths.ListTasks.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListTasks.Responses.$200>
+  }
   ['/api/v1/stores/{storeId}/tasks/{id}/pickup']: {
     /**
      * pickUpTask - Pick Up Task
@@ -10711,10 +12241,12 @@ export interface PathsDictionary {
   ['/api/v1/stores/{storeId}/tasks/{id}/deliver']: {
     /**
      * deliverTask - Deliver Task
+     * 
+     * Complete the task. `file` is the proof photo, which an agent must send.
      */
     'post'(
       parameters: Parameters<Paths.DeliverTask.PathParameters>,
-      data?: any,
+      data?: Paths.DeliverTask.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.DeliverTask.Responses.$200>
   }
@@ -10737,6 +12269,18 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.RetryTask.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/tasks/{id}/proof/{fileName}']: {
+    /**
+     * getProofPhoto - Get Proof Photo
+     * 
+     * Serve a task's `proofPhotoUrl`, to staff and to the order's customer alike.
+     */
+    'get'(
+      parameters: Parameters<Paths.GetProofPhoto.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetProofPhoto.Responses.$200>
   }
   ['/api/v1/uploads']: {
     /**

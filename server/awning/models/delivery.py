@@ -23,13 +23,17 @@ class TaskStatus(StrEnum):
     FAILED = auto()
 
 
+ACTIVE_TASK_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.PICKED)
+
+
 class DeliveryTask(OrderEntity):
     __tablename__ = "delivery_tasks"
     __table_args__ = (
         build_order_foreign_key(),
         build_store_foreign_key("agent_id", "members"),
         Index(None, "status", "store_id", "id"),
-        Index(None, "agent_id", "status"),
+        Index(None, "store_id", "id"),
+        Index(None, "agent_id", "completed_at"),
     )
 
     sequence_number: Mapped[int]
@@ -39,7 +43,11 @@ class DeliveryTask(OrderEntity):
     # Copied at assignment, because a customer cannot read members.
     agent_name: Mapped[str | None]
     agent_phone: Mapped[str | None] = mapped_column(String(32))
+    # Minutes until the agent reaches the customer, or the outlet once a collection is picked up.
     eta_min: Mapped[int | None]
+    # Whether staff have been alerted that dispatch found no agent.
+    dispatch_alerted: Mapped[bool] = mapped_column(default=False)
+    cash_collected_minor: Mapped[int] = mapped_column(default=0)
     proof_photo_url: Mapped[str | None] = mapped_column(String(255))
     failure_reason: Mapped[str | None] = mapped_column(String(500))
     picked_at: Mapped[datetime | None]
@@ -47,7 +55,7 @@ class DeliveryTask(OrderEntity):
 
 
 class AgentLocation(Base):
-    """An agent's duty state and latest position."""
+    """An agent's duty state, latest position and route."""
 
     __tablename__ = "agent_locations"
     __table_args__ = (build_store_foreign_key("agent_id", "members"),)
@@ -59,6 +67,8 @@ class AgentLocation(Base):
     lat: Mapped[float | None]
     lon: Mapped[float | None]
     captured_at: Mapped[datetime | None]
+    # The key of each remaining stop, in route order.
+    stop_keys: Mapped[list[str]] = mapped_column(default=list)
 
 
 class LocationPoint(Base):

@@ -5,7 +5,7 @@ from itertools import groupby
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from awning.core.distance import Point, calculate_distance_km
@@ -50,6 +50,16 @@ def list_trails(session: Session, agent_ids: list[UUID], now: datetime) -> list[
 
 def delete_expired_points(session: Session, now: datetime) -> None:
     session.execute(delete(LocationPoint).where(LocationPoint.captured_at < now - POINT_RETENTION))
+
+
+def erase_positions(session: Session, agent_id: UUID) -> None:
+    """End the agent's duty, and remove every position that they reported."""
+    session.execute(
+        update(AgentLocation)
+        .where(AgentLocation.agent_id == agent_id)
+        .values(on_duty=False, permission_granted=False, lat=None, lon=None, captured_at=None, stop_keys=[])
+    )
+    session.execute(delete(LocationPoint).where(LocationPoint.agent_id == agent_id))
 
 
 def build_order_tracking(session: Session, order: Order) -> OrderTracking:

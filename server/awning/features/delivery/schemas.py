@@ -2,7 +2,12 @@ from datetime import datetime
 from uuid import UUID
 
 from awning.core.pagination import IdentifiedSchema
+from awning.core.schemas import Schema
 from awning.models.delivery import TaskKind, TaskStatus
+
+
+class AssignmentInput(Schema):
+    agent_id: UUID
 
 
 class TaskSummary(IdentifiedSchema):

@@ -563,6 +563,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lon", sa.Double(), nullable=True),
         sa.Column("captured_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("stop_keys", sa.JSON(none_as_null=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["store_id", "agent_id"],
             ["members.store_id", "members.id"],
@@ -717,6 +718,8 @@ def upgrade() -> None:
         sa.Column("agent_name", sa.String(length=120), nullable=True),
         sa.Column("agent_phone", sa.String(length=32), nullable=True),
         sa.Column("eta_min", sa.BigInteger(), nullable=True),
+        sa.Column("dispatch_alerted", sa.Boolean(), nullable=False),
+        sa.Column("cash_collected_minor", sa.BigInteger(), nullable=False),
         sa.Column("proof_photo_url", sa.String(length=255), nullable=True),
         sa.Column("failure_reason", sa.String(length=500), nullable=True),
         sa.Column("picked_at", mysql.DATETIME(fsp=6), nullable=True),
@@ -734,10 +737,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_delivery_tasks_agent_id_status"), "delivery_tasks", ["agent_id", "status"], unique=False)
+    op.create_index(
+        op.f("ix_delivery_tasks_agent_id_completed_at"), "delivery_tasks", ["agent_id", "completed_at"], unique=False
+    )
     op.create_index(
         op.f("ix_delivery_tasks_status_store_id_id"), "delivery_tasks", ["status", "store_id", "id"], unique=False
     )
+    op.create_index(op.f("ix_delivery_tasks_store_id_id"), "delivery_tasks", ["store_id", "id"], unique=False)
     op.create_table(
         "location_points",
         sa.Column("agent_id", sa.BINARY(16), nullable=False),

@@ -1,0 +1,182 @@
+import pytest
+
+from awning.core.access import Permission
+from tests.support.delivery import (
+    assign_order,
+    create_agent,
+    create_assigned_order,
+    create_picked_order,
+    deliver_order,
+    get_member,
+    list_alert_kinds,
+)
+from tests.support.places import build_position
+
+REASON = {"reason": "Nobody was home"}
+
+
+@pytest.fixture
+def agent(factory):
+    return create_agent(factory)
+
+
+@pytest.fixture
+def photo_url(factory, agent, customer):
+    task = deliver_order(agent, create_picked_order(factory, agent, customer=customer)).json()
+    return f"http://testserver{task['proofPhotoUrl']}"
+
+
+def test_pickup_by_the_agent_sends_the_order_out(factory, agent):
+    assert create_picked_order(factory, agent).status == "out_for_delivery"
+
+
+def test_agent_cannot_pick_up_another_agents_task(factory, agent):
+    order = create_assigned_order(factory, create_agent(factory))
+
+    assert agent.client.post(f"/tasks/{order.task.id}/pickup").status_code == 404
+
+
+def test_delivery_with_a_photo_completes_the_order(factory, agent):
+    order = create_picked_order(factory, agent)
+
+    deliver_order(agent, order)
+
+    assert factory.get_order(order).status == "delivered"
+
+
+def test_agent_needs_a_photo_to_deliver(factory, agent):
+    order = create_picked_order(factory, agent)
+
+    assert agent.client.post(f"/tasks/{order.task.id}/deliver").json()["code"] == "proof_photo_required"
+
+
+def test_proof_that_is_not_an_image_is_refused(factory, agent):
+    order = create_picked_order(factory, agent)
+
+    response = agent.client.post(f"/tasks/{order.task.id}/deliver", files={"file": ("proof.jpg", b"text")})
+
+    assert response.json()["code"] == "invalid_image"
+
+
+def test_repeated_delivery_counts_the_cash_and_frees_the_agent_once(factory, agent):
+    order = create_picked_order(factory, agent, qty=2)
+
+    deliver_order(agent, order)
+    deliver_order(agent, order)
+
+    member = get_member(factory, agent)
+    assert (member.cash_in_hand_minor, member.active_task_count) == (500, 0)
+
+
+def test_overview_counts_the_days_deliveries(factory, agent):
+    deliver_order(agent, create_picked_order(factory, agent))
+
+    assert agent.client.get("/agent").json()["deliveredTodayCount"] == 1
+
+
+def test_proof_photo_is_served_to_the_parties_of_the_order(factory, agent, customer, photo_url):
+    actors = [factory.admin, factory.create_manager(), agent, customer]
+
+    assert {actor.client.get(photo_url).headers["content-type"] for actor in actors} == {"image/webp"}
+
+
+def test_proof_photo_is_hidden_from_everyone_else(factory, create_factory, photo_url):
+    actors = [
+        factory.create_customer(),
+        create_agent(factory),
+        factory.create_manager(factory.create_outlet()),
+        factory.create_manager(perms=[Permission.MANAGE_STOCK]),
+        create_factory().admin,
+    ]
+
+    assert {actor.client.get(photo_url).status_code for actor in actors} == {404}
+
+
+def test_proof_photo_needs_a_token(client, photo_url):
+    assert client.get(photo_url).status_code == 401
+
+
+def test_failure_by_the_agent_alerts_staff(factory, agent):
+    order = create_picked_order(factory, agent)
+
+    agent.client.post(f"/tasks/{order.task.id}/fail", json=REASON)
+
+    assert list_alert_kinds(factory) == ["delivery_failed"]
+
+
+def test_failure_needs_a_reason(factory, agent):
+    order = create_picked_order(factory, agent)
+
+    assert agent.client.post(f"/tasks/{order.task.id}/fail", json={"reason": " "}).status_code == 422
+
+
+def test_retry_dispatches_a_new_task(factory, admin_client, agent):
+    order = create_picked_order(factory, agent)
+    agent.client.post(f"/tasks/{order.task.id}/fail", json=REASON)
+
+    task = admin_client.post(f"/tasks/{order.task.id}/retry").json()
+
+    assert task["id"] != str(order.task.id)
+    assert task["status"] == "assigned"
+
+
+def test_agent_cannot_retry_a_task(factory, agent):
+    order = create_picked_order(factory, agent)
+    agent.client.post(f"/tasks/{order.task.id}/fail", json=REASON)
+
+    assert agent.client.post(f"/tasks/{order.task.id}/retry").status_code == 403
+
+
+def test_cancellation_frees_the_agent(factory, admin_client, agent):
+    admin_client.post(f"/orders/{create_picked_order(factory, agent).id}/cancel", json=REASON)
+
+    assert get_member(factory, agent).active_task_count == 0
+
+
+@pytest.mark.parametrize(("create_order", "expected"), [(create_assigned_order, False), (create_picked_order, True)])
+def test_cancellation_requires_a_return_only_after_pickup(factory, admin_client, agent, create_order, expected):
+    admin_client.post(f"/orders/{create_order(factory, agent).id}/cancel", json=REASON)
+
+    [state] = agent.client.get("/agent").json()["taskStates"]
+
+    assert (state["cancelled"], state["returnRequired"]) == (True, expected)
+
+
+def test_agent_sees_the_customers_contact_on_an_active_task(factory, agent):
+    create_assigned_order(factory, agent)
+
+    [task] = agent.client.get("/agent").json()["tasks"]
+
+    assert (task["customer"]["address"], task["customer"]["phone"]) == ("22 Cedar Lane", "07700 900123")
+
+
+def test_agent_history_omits_the_customers_contact(factory, agent):
+    deliver_order(agent, create_picked_order(factory, agent))
+
+    [task] = agent.client.get("/tasks").json()["items"]
+
+    assert task["customer"] is None
+
+
+def test_reassigned_task_leaves_the_previous_agents_list(factory, agent):
+    assign_order(factory, create_assigned_order(factory, agent), create_agent(factory))
+
+    assert agent.client.get("/tasks").json()["items"] == []
+
+
+def test_manager_lists_only_their_outlets_tasks(factory):
+    own_order = factory.create_order(status="accepted")
+    factory.create_order(status="accepted", outlet=factory.create_outlet(**build_position(2)))
+
+    tasks = factory.create_manager().client.get("/tasks").json()["items"]
+
+    assert [task["orderId"] for task in tasks] == [str(own_order.id)]
+
+
+def test_task_list_filters_by_status(factory, admin_client):
+    factory.create_order(status="delivered")
+    open_order = factory.create_order(status="accepted")
+
+    tasks = admin_client.get("/tasks", params={"status": ["unassigned", "assigned"]}).json()["items"]
+
+    assert [task["orderId"] for task in tasks] == [str(open_order.id)]
