@@ -4,6 +4,7 @@ import { OpenAPIClientAxios } from "openapi-client-axios";
 
 import definition from "./openapi.json";
 import { setToken, useSessionStore } from "../state/session";
+import { usePendingRouteStore } from "../state/workspace";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -59,6 +60,9 @@ api.interceptors.response.use(undefined, (error) => {
   if (!isAxiosError(error)) throw error;
   // A late 401 for a previous token must not end the current session.
   const usedCurrentToken = error.config?.headers.Authorization === getAuthorizationHeaders().Authorization;
-  if (error.response?.status === 401 && usedCurrentToken) setToken(null);
+  if (error.response?.status === 401 && usedCurrentToken) {
+    setToken(null);
+    usePendingRouteStore.setState({ route: { name: "SignIn" } });
+  }
   throw convertAxiosError(error);
 });

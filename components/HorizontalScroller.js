@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet } from "react-native";
 import { spacing } from "../theme";
 
 /** A row of chips or tiles that scrolls through the screen's margins. */
-export default function HorizontalScroller({ children }) {
+export default function HorizontalScroller({ ref, children }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

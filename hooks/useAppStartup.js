@@ -14,7 +14,10 @@ import { fontFiles } from "../theme";
 SplashScreen.preventAutoHideAsync();
 
 function clearUserData() {
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== "getStorefront" });
+  // An open storefront keeps its public profile, unless that was fetched for the customer's address.
+  const isPersonal = ({ queryKey: [operationId, params] }) =>
+    operationId !== "getStorefront" || params.lat !== undefined;
+  queryClient.removeQueries({ predicate: isPersonal });
   persistOptions.persister.removeClient();
   if (useWorkspaceStore.getState().workspace?.type !== "storefront") closeWorkspace();
 }
