@@ -1532,6 +1532,71 @@ declare namespace Components {
             expectedAmountDueMinor?: /* Expectedamountdueminor */ number | null;
         }
         /**
+         * ConnectionDetail
+         */
+        export interface ConnectionDetail {
+            /**
+             * Gateway
+             */
+            gateway: string;
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Publiccredentials
+             */
+            publicCredentials: {
+                [name: string]: string;
+            };
+        }
+        /**
+         * ConnectionInput
+         */
+        export interface ConnectionInput {
+            /**
+             * Gateway
+             */
+            gateway: string;
+            /**
+             * Credentials
+             */
+            credentials: {
+                [name: string]: string;
+            };
+        }
+        /**
+         * CredentialFieldDetail
+         */
+        export interface CredentialFieldDetail {
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Hint
+             */
+            hint: string;
+            /**
+             * Secret
+             */
+            secret: boolean;
+            /**
+             * Pattern
+             */
+            pattern: string;
+            /**
+             * Choices
+             */
+            choices: {
+                [name: string]: string;
+            };
+        }
+        /**
          * Currency
          */
         export interface Currency {
@@ -1724,6 +1789,35 @@ declare namespace Components {
          * FulfillmentType
          */
         export type FulfillmentType = "delivery" | "visit" | "round_trip";
+        /**
+         * GatewayDetail
+         */
+        export interface GatewayDetail {
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Description
+             */
+            description: string;
+            /**
+             * Credentialfields
+             */
+            credentialFields: /* CredentialFieldDetail */ CredentialFieldDetail[];
+            /**
+             * Webhookurl
+             */
+            webhookUrl: string;
+            /**
+             * Webhookevents
+             */
+            webhookEvents: string[];
+        }
         /**
          * InboxMessageDetail
          */
@@ -3545,6 +3639,10 @@ declare namespace Components {
              */
             lastPaymentStatus: /* Lastpaymentstatus */ string | null;
             /**
+             * Paymentdeadline
+             */
+            paymentDeadline: /* Paymentdeadline */ string /* date-time */ | null;
+            /**
              * Gatewayref
              */
             gatewayRef: /* Gatewayref */ string | null;
@@ -4980,6 +5078,19 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[RefundDetail]
+         */
+        export interface PageRefundDetail {
+            /**
+             * Items
+             */
+            items: /* RefundDetail */ RefundDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[SegmentDetail]
          */
         export interface PageSegmentDetail {
@@ -5091,6 +5202,30 @@ declare namespace Components {
          * PaymentMethod
          */
         export type PaymentMethod = "card" | "cash";
+        /**
+         * PaymentSettings
+         */
+        export interface PaymentSettings {
+            /**
+             * Gateways
+             */
+            gateways: /* GatewayDetail */ GatewayDetail[];
+            connection: /* ConnectionDetail */ ConnectionDetail | null;
+        }
+        /**
+         * PaymentStart
+         */
+        export interface PaymentStart {
+            order: /* OrderDetail */ OrderDetail;
+            /**
+             * Paymenturl
+             */
+            paymentUrl?: /* Paymenturl */ string | null;
+            /**
+             * Returnurl
+             */
+            returnUrl?: /* Returnurl */ string | null;
+        }
         /**
          * PaymentState
          */
@@ -5627,6 +5762,68 @@ declare namespace Components {
              */
             reason: string;
         }
+        /**
+         * Receipt
+         */
+        export interface Receipt {
+            /**
+             * Html
+             */
+            html: string;
+        }
+        /**
+         * RefundCause
+         */
+        export type RefundCause = "staff_request" | "order_ended" | "line_edit" | "surplus_payment";
+        /**
+         * RefundDestination
+         */
+        export type RefundDestination = "card" | "cash" | "gift_card";
+        /**
+         * RefundDetail
+         */
+        export interface RefundDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Ordernumber
+             */
+            orderNumber: number;
+            destination: /* RefundDestination */ RefundDestination;
+            cause: /* RefundCause */ RefundCause;
+            status: /* RefundStatus */ RefundStatus;
+            /**
+             * Amountminor
+             */
+            amountMinor: number;
+            /**
+             * Failurereason
+             */
+            failureReason: string;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * RefundInput
+         */
+        export interface RefundInput {
+            /**
+             * Amountminor
+             */
+            amountMinor: number;
+            /**
+             * Expectedrefundedminor
+             */
+            expectedRefundedMinor?: /* Expectedrefundedminor */ number | null;
+        }
+        /**
+         * RefundStatus
+         */
+        export type RefundStatus = "pending" | "succeeded" | "failed";
         /**
          * Role
          */
@@ -7658,6 +7855,22 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ConnectGateway {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* ConnectionInput */ Components.Schemas.ConnectionInput;
+        namespace Responses {
+            export type $200 = /* PaymentSettings */ Components.Schemas.PaymentSettings;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace CreateAddress {
         namespace Parameters {
             /**
@@ -7932,6 +8145,21 @@ declare namespace Paths {
         export type RequestBody = /* Body_deliverTask */ Components.Schemas.BodyDeliverTask;
         namespace Responses {
             export type $200 = /* TaskSummary */ Components.Schemas.TaskSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace DisconnectGateway {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* PaymentSettings */ Components.Schemas.PaymentSettings;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -8395,6 +8623,21 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetPaymentSettings {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* PaymentSettings */ Components.Schemas.PaymentSettings;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetProfile {
         namespace Parameters {
             /**
@@ -8465,6 +8708,26 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* RatingSummary */ Components.Schemas.RatingSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetReceipt {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* Receipt */ Components.Schemas.Receipt;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -8906,6 +9169,33 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListFailedRefunds {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[RefundDetail] */ Components.Schemas.PageRefundDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListInboxMessages {
         namespace Parameters {
             /**
@@ -9039,6 +9329,26 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[MemberDetail] */ Components.Schemas.PageMemberDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListOrderRefunds {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* Page[RefundDetail] */ Components.Schemas.PageRefundDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -9491,6 +9801,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace PayOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* PaymentStart */ Components.Schemas.PaymentStart;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace PickUpTask {
         namespace Parameters {
             /**
@@ -9568,6 +9898,47 @@ declare namespace Paths {
         export type RequestBody = /* RatingInput */ Components.Schemas.RatingInput;
         namespace Responses {
             export type $201 = /* RatingDetail */ Components.Schemas.RatingDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace RefreshOrderPayment {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace RefundOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* RefundInput */ Components.Schemas.RefundInput;
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -9684,6 +10055,26 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* MemberDetail */ Components.Schemas.MemberDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace RetryRefund {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* RefundDetail */ Components.Schemas.RefundDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -9908,6 +10299,46 @@ declare namespace Paths {
         export type RequestBody = /* DutyInput */ Components.Schemas.DutyInput;
         namespace Responses {
             export type $200 = /* AgentDetail */ Components.Schemas.AgentDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace SettleRefundInCash {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* RefundDetail */ Components.Schemas.RefundDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace SwitchToCash {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -10894,6 +11325,54 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.SetOutletPaused.Responses.$200>
   /**
+   * getPaymentSettings - Get Payment Settings
+   */
+  'getPaymentSettings'(
+    parameters: Parameters<Paths.GetPaymentSettings.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetPaymentSettings.Responses.$200>
+  /**
+   * connectGateway - Connect Gateway
+   */
+  'connectGateway'(
+    parameters: Parameters<Paths.ConnectGateway.PathParameters>,
+    data?: Paths.ConnectGateway.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ConnectGateway.Responses.$200>
+  /**
+   * disconnectGateway - Disconnect Gateway
+   */
+  'disconnectGateway'(
+    parameters: Parameters<Paths.DisconnectGateway.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DisconnectGateway.Responses.$200>
+  /**
+   * payOrder - Pay Order
+   */
+  'payOrder'(
+    parameters: Parameters<Paths.PayOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.PayOrder.Responses.$200>
+  /**
+   * refreshOrderPayment - Refresh Order Payment
+   */
+  'refreshOrderPayment'(
+    parameters: Parameters<Paths.RefreshOrderPayment.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RefreshOrderPayment.Responses.$200>
+  /**
+   * switchToCash - Switch To Cash
+   */
+  'switchToCash'(
+    parameters: Parameters<Paths.SwitchToCash.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SwitchToCash.Responses.$200>
+  /**
    * searchPlaces - Search Places
    */
   'searchPlaces'(
@@ -10941,6 +11420,54 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
+  /**
+   * refundOrder - Refund Order
+   */
+  'refundOrder'(
+    parameters: Parameters<Paths.RefundOrder.PathParameters>,
+    data?: Paths.RefundOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RefundOrder.Responses.$200>
+  /**
+   * listOrderRefunds - List Order Refunds
+   */
+  'listOrderRefunds'(
+    parameters: Parameters<Paths.ListOrderRefunds.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListOrderRefunds.Responses.$200>
+  /**
+   * listFailedRefunds - List Failed Refunds
+   */
+  'listFailedRefunds'(
+    parameters: Parameters<Paths.ListFailedRefunds.QueryParameters & Paths.ListFailedRefunds.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListFailedRefunds.Responses.$200>
+  /**
+   * retryRefund - Retry Refund
+   */
+  'retryRefund'(
+    parameters: Parameters<Paths.RetryRefund.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RetryRefund.Responses.$200>
+  /**
+   * settleRefundInCash - Settle Refund In Cash
+   */
+  'settleRefundInCash'(
+    parameters: Parameters<Paths.SettleRefundInCash.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SettleRefundInCash.Responses.$200>
+  /**
+   * getReceipt - Get Receipt
+   */
+  'getReceipt'(
+    parameters: Parameters<Paths.GetReceipt.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetReceipt.Responses.$200>
   /**
    * listSegments - List Segments
    */
@@ -12008,6 +12535,64 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.SetOutletPaused.Responses.$200>
   }
+  ['/api/v1/stores/{storeId}/payment-settings']: {
+    /**
+     * getPaymentSettings - Get Payment Settings
+     */
+    'get'(
+      parameters: Parameters<Paths.GetPaymentSettings.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetPaymentSettings.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/gateway-connection']: {
+    /**
+     * connectGateway - Connect Gateway
+     */
+    'put'(
+      parameters: Parameters<Paths.ConnectGateway.PathParameters>,
+      data?: Paths.ConnectGateway.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ConnectGateway.Responses.$200>
+    /**
+     * disconnectGateway - Disconnect Gateway
+     */
+    'delete'(
+      parameters: Parameters<Paths.DisconnectGateway.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DisconnectGateway.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/pay']: {
+    /**
+     * payOrder - Pay Order
+     */
+    'post'(
+      parameters: Parameters<Paths.PayOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.PayOrder.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/refresh-payment']: {
+    /**
+     * refreshOrderPayment - Refresh Order Payment
+     */
+    'post'(
+      parameters: Parameters<Paths.RefreshOrderPayment.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RefreshOrderPayment.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/switch-to-cash']: {
+    /**
+     * switchToCash - Switch To Cash
+     */
+    'post'(
+      parameters: Parameters<Paths.SwitchToCash.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SwitchToCash.Responses.$200>
+  }
   ['/api/v1/places']: {
     /**
      * searchPlaces - Search Places
@@ -12065,6 +12650,66 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetRatingSummary.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/refund']: {
+    /**
+     * refundOrder - Refund Order
+     */
+    'post'(
+      parameters: Parameters<Paths.RefundOrder.PathParameters>,
+      data?: Paths.RefundOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RefundOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/refunds']: {
+    /**
+     * listOrderRefunds - List Order Refunds
+     */
+    'get'(
+      parameters: Parameters<Paths.ListOrderRefunds.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListOrderRefunds.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/refunds/failed']: {
+    /**
+     * listFailedRefunds - List Failed Refunds
+     */
+    'get'(
+      parameters: Parameters<Paths.ListFailedRefunds.QueryParameters & Paths.ListFailedRefunds.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListFailedRefunds.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/refunds/{id}/retry']: {
+    /**
+     * retryRefund - Retry Refund
+     */
+    'post'(
+      parameters: Parameters<Paths.RetryRefund.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RetryRefund.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/refunds/{id}/settle-in-cash']: {
+    /**
+     * settleRefundInCash - Settle Refund In Cash
+     */
+    'post'(
+      parameters: Parameters<Paths.SettleRefundInCash.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SettleRefundInCash.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/receipt']: {
+    /**
+     * getReceipt - Get Receipt
+     */
+    'get'(
+      parameters: Parameters<Paths.GetReceipt.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetReceipt.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/segments']: {
     /**

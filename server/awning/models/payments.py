@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, String, Text
+from sqlalchemy import ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.core.ids import generate_id
@@ -82,8 +82,10 @@ class Refund(OrderEntity):
     """Money returned to one destination. Only a card refund can be pending or failed."""
 
     __tablename__ = "refunds"
-    __table_args__ = (build_order_foreign_key(),)
+    __table_args__ = (build_order_foreign_key(), Index(None, "store_id", "status", "id"))
 
+    # A copy of the order's, so that a refund can be shown after its order was removed.
+    order_number: Mapped[int]
     payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
     destination: Mapped[RefundDestination]
     cause: Mapped[RefundCause]

@@ -5,11 +5,13 @@ from typing import NamedTuple
 
 from awning.core.money import allocate_amount
 from awning.models.orders import Order, PaymentState
-from awning.models.payments import PAYABLE_STATUSES, Payment
+from awning.models.payments import PAYABLE_STATUSES, Payment, PaymentStatus
 
 PAYMENT_TIMEOUT = timedelta(minutes=30)
 # Stripe's shortest page lifetime is 30 minutes from the request, which may be a retry.
 PAGE_LIFETIME = timedelta(hours=1)
+# Stripe repeats a server error for as long as the same idempotency key is sent.
+PAGE_REQUEST_TIMEOUT = timedelta(seconds=30)
 OPEN_PAYMENT_CHECK_INTERVAL = timedelta(minutes=1)
 # Razorpay can capture a timed-out payment 3 days later.
 LATE_PAYMENT_WINDOW = timedelta(days=7)
@@ -22,6 +24,13 @@ class RefundSplit(NamedTuple):
 
 def get_payment_deadline(order: Order) -> datetime | None:
     return order.created_at + PAYMENT_TIMEOUT if order.awaiting_payment else None
+
+
+def is_payment_reusable(payment: Payment, now: datetime) -> bool:
+    """Return whether a retry continues `payment`. A decline or an old unanswered request gets a new page."""
+    if payment.gateway_ref is None:
+        return now - payment.created_at < PAGE_REQUEST_TIMEOUT
+    return payment.status is PaymentStatus.OPEN
 
 
 def calculate_next_check(payment: Payment, now: datetime) -> datetime | None:

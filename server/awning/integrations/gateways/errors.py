@@ -1,3 +1,5 @@
+from typing import Any
+
 from awning.core.errors import ForbiddenError, ServiceUnavailableError, UnprocessableError
 
 
@@ -8,11 +10,11 @@ class GatewayUnavailableError(ServiceUnavailableError):
 
 
 class GatewayRequestRefusedError(GatewayUnavailableError):
-    """The gateway refused the call, which had no effect."""
+    """The gateway refused the call, which had no effect. `details` is the gateway's error object."""
 
-    def __init__(self, status_code: int, reason: str) -> None:
+    def __init__(self, status_code: int, details: dict[str, Any]) -> None:
         super().__init__(f"gateway refused the request with status_code={status_code}")
-        self.reason = reason
+        self.details = details
 
 
 class GatewayCredentialsRefusedError(GatewayUnavailableError):

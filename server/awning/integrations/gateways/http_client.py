@@ -1,3 +1,4 @@
+from functools import cached_property
 from http import HTTPStatus
 from typing import Any
 
@@ -16,11 +17,15 @@ RETRYABLE_STATUS_CODES = (HTTPStatus.REQUEST_TIMEOUT, HTTPStatus.CONFLICT, HTTPS
 
 
 class GatewayHttpClient:
-    """Calls a JSON API whose error bodies are `{"error": {reason_key: ...}}`."""
+    """Calls a JSON API whose error bodies are `{"error": {...}}`."""
 
-    def __init__(self, base_url: str, reason_key: str, transport: httpx2.BaseTransport | None) -> None:
-        self.client = httpx2.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, transport=transport)
-        self.reason_key = reason_key
+    def __init__(self, base_url: str, transport: httpx2.BaseTransport | None) -> None:
+        self.base_url = base_url
+        self.transport = transport
+
+    @cached_property
+    def client(self) -> httpx2.Client:
+        return httpx2.Client(base_url=self.base_url, timeout=TIMEOUT_SECONDS, transport=self.transport)
 
     def send_request(self, method: str, path: str, **options: Any) -> dict[str, Any]:
         try:
@@ -33,5 +38,5 @@ class GatewayHttpClient:
         if response.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN):
             raise GatewayCredentialsRefusedError(response.status_code)
         if response.is_client_error and response.status_code not in RETRYABLE_STATUS_CODES:
-            raise GatewayRequestRefusedError(response.status_code, body.get("error", {}).get(self.reason_key, ""))
+            raise GatewayRequestRefusedError(response.status_code, body.get("error", {}))
         raise GatewayUnavailableError(f"{method} {path} failed with status_code={response.status_code}")

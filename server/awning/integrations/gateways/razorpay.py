@@ -57,7 +57,7 @@ class RazorpayGateway:
     )
 
     def __init__(self, transport: httpx2.BaseTransport | None = None) -> None:
-        self.http_client = GatewayHttpClient("https://api.razorpay.com/v1", "description", transport)
+        self.http_client = GatewayHttpClient("https://api.razorpay.com/v1", transport)
 
     def send_request(self, credentials: Credentials, method: str, path: str, **options: Any) -> dict[str, Any]:
         return self.http_client.send_request(
@@ -101,7 +101,10 @@ class RazorpayGateway:
         }
         try:
             link = self.send_request(credentials, "POST", "/payment_links", json=body)
-        except GatewayRequestRefusedError:
+        except GatewayRequestRefusedError as error:
+            # Every refusal has the code BAD_REQUEST_ERROR; only the description names the field.
+            if "amount" in error.details.get("description", "").lower():
+                raise AmountNotPayableError(request.amount_minor, request.currency) from error
             # A repeated reference_id is refused instead of being answered with the existing link.
             query = {"reference_id": request.reference}
             existing_links = self.send_request(credentials, "GET", "/payment_links", params=query)["payment_links"]
@@ -134,7 +137,7 @@ class RazorpayGateway:
         try:
             refund = self.send_request(credentials, "POST", f"{payment_path}/refund", json=body, headers=headers)
         except GatewayRequestRefusedError as error:
-            return RefundResult(RefundStatus.FAILED, error.reason)
+            return RefundResult(RefundStatus.FAILED, error.details.get("description", ""))
         return parse_refund(refund)
 
     def verify_webhook(self, credentials: Credentials, headers: Mapping[str, str], body: bytes) -> str | None:

@@ -104,7 +104,7 @@ class StripeGateway:
     )
 
     def __init__(self, transport: httpx2.BaseTransport | None = None) -> None:
-        self.http_client = GatewayHttpClient("https://api.stripe.com/v1", "message", transport)
+        self.http_client = GatewayHttpClient("https://api.stripe.com/v1", transport)
 
     def send_request(
         self, credentials: Credentials, method: str, path: str, fields: dict[str, Any], idempotency_key: str = ""
@@ -142,7 +142,13 @@ class StripeGateway:
             "payment_intent_data[metadata][awning_reference]": request.reference,
             "expand[0]": "payment_intent",
         }
-        return parse_session(self.send_request(credentials, "POST", "/checkout/sessions", fields, request.reference))
+        try:
+            session = self.send_request(credentials, "POST", "/checkout/sessions", fields, request.reference)
+        except GatewayRequestRefusedError as error:
+            if error.details.get("code") in ("amount_too_small", "amount_too_large"):
+                raise AmountNotPayableError(request.amount_minor, request.currency) from error
+            raise
+        return parse_session(session)
 
     def get_payment(self, credentials: Credentials, gateway_ref: str) -> PaymentResult:
         path = f"/checkout/sessions/{gateway_ref}"
@@ -160,7 +166,9 @@ class StripeGateway:
         if request.amount_minor % self.get_amount_step(request.currency):
             return RefundResult(RefundStatus.FAILED, "Stripe can’t refund this exact amount")
         # Stripe forgets an idempotency key after 24 hours, so a later retry has to find the refund itself.
-        refunds = self.send_request(credentials, "GET", "/refunds", {"payment_intent": request.charge_ref, "limit": 100})
+        refunds = self.send_request(
+            credentials, "GET", "/refunds", {"payment_intent": request.charge_ref, "limit": 100}
+        )
         for refund in refunds["data"]:
             if get_reference(refund) == request.reference:
                 return parse_refund(refund)
@@ -172,7 +180,7 @@ class StripeGateway:
         try:
             return parse_refund(self.send_request(credentials, "POST", "/refunds", fields, request.reference))
         except GatewayRequestRefusedError as error:
-            return RefundResult(RefundStatus.FAILED, error.reason)
+            return RefundResult(RefundStatus.FAILED, error.details.get("message", ""))
 
     def verify_webhook(self, credentials: Credentials, headers: Mapping[str, str], body: bytes) -> str | None:
         header_fields = parse_qs(headers.get("stripe-signature", ""), separator=",")

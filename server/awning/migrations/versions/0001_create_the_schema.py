@@ -769,10 +769,18 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "receipt", "rejected", "cancelled", "refunded", name="orderemailkind", native_enum=False, length=32
+                "receipt",
+                "rejected",
+                "cancelled",
+                "refunded",
+                "unanswered",
+                name="orderemailkind",
+                native_enum=False,
+                length=32,
             ),
             nullable=False,
         ),
+        sa.Column("member_id", sa.BINARY(16), nullable=True),
         sa.Column("refund_minor", sa.BigInteger(), nullable=False),
         sa.Column("attempt_count", sa.BigInteger(), nullable=False),
         sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -999,6 +1007,7 @@ def upgrade() -> None:
         sa.Column("outlet_id", sa.BINARY(16), nullable=False),
         sa.Column("customer_id", sa.BINARY(16), nullable=False),
         sa.Column("order_id", sa.BINARY(16), nullable=False),
+        sa.Column("order_number", sa.BigInteger(), nullable=False),
         sa.Column("payment_id", sa.BINARY(16), nullable=True),
         sa.Column(
             "destination",
@@ -1039,6 +1048,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_refunds_reference")),
     )
     op.create_index(op.f("ix_refunds_next_attempt_at"), "refunds", ["next_attempt_at"], unique=False)
+    op.create_index(op.f("ix_refunds_store_id_status_id"), "refunds", ["store_id", "status", "id"], unique=False)
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.BINARY(16), nullable=False),

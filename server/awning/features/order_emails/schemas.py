@@ -1,0 +1,5 @@
+from awning.core.schemas import Schema
+
+
+class Receipt(Schema):
+    html: str

@@ -1,0 +1,16 @@
+import logging
+from collections.abc import Callable, Iterable
+from uuid import UUID
+
+from awning.services import Services
+
+logger = logging.getLogger(__name__)
+
+
+def process_each(services: Services, process_row: Callable[[Services, UUID], None], row_ids: Iterable[UUID]) -> None:
+    """Call `process_row` for each of `row_ids`. A failure is logged and does not block the remaining rows."""
+    for row_id in row_ids:
+        try:
+            process_row(services, row_id)
+        except Exception:
+            logger.exception("%s failed for row_id=%s", process_row.__name__, row_id)

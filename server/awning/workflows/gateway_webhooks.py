@@ -1,0 +1,35 @@
+"""A webhook only schedules a query to the gateway, so a late, repeated or reordered event is harmless."""
+
+from collections.abc import Mapping
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from awning.core.clock import get_current_time
+from awning.features.payments import connections, payment_records, refund_records
+from awning.integrations.gateways.errors import InvalidWebhookSignatureError
+from awning.services import Services
+from awning.workflows.gateway_setup import get_gateway
+
+
+def verify_event(
+    services: Services, session: Session, store_id: UUID, gateway_name: str, headers: Mapping[str, str], body: bytes
+) -> str | None:
+    """Return the event's reference if any of the store's connections, replaced ones included, signed it."""
+    gateway = get_gateway(services, gateway_name)
+    for connection in connections.list_connections(session, store_id, gateway_name):
+        credentials = connections.decrypt_credentials(services.settings.secret_key, connection)
+        with suppress(InvalidWebhookSignatureError):
+            return gateway.verify_webhook(credentials, headers, body)
+    raise InvalidWebhookSignatureError
+
+
+def receive_webhook(
+    services: Services, store_id: UUID, gateway_name: str, headers: Mapping[str, str], body: bytes
+) -> None:
+    now = get_current_time()
+    with services.database.begin_system_transaction() as session:
+        if reference := verify_event(services, session, store_id, gateway_name, headers, body):
+            payment_records.schedule_check(session, store_id, UUID(reference), now)
+            refund_records.schedule_attempt(session, store_id, UUID(reference), now)
