@@ -6,9 +6,10 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from awning.services import Services
-from awning.workflows import sign_in
+from awning.workflows import campaign_sending, sign_in
 
 JOB_INTERVALS: dict[Callable[[Services], None], timedelta] = {
+    campaign_sending.send_queued_messages: timedelta(seconds=2),
     sign_in.delete_expired_credentials: timedelta(hours=1),
 }
 

@@ -10,6 +10,7 @@ from dev.services import create_dev_services
 from dev.settings import build_local_settings, get_database_url
 from tests.support.factory import Factory
 from tests.support.places import PLACE_ROWS
+from tests.support.smtp import run_smtp_server
 
 
 @pytest.fixture(scope="session")
@@ -46,6 +47,12 @@ def services(settings, database):
         for table in reversed(Base.metadata.sorted_tables):
             if table is not Place.__table__:
                 connection.execute(table.delete())
+
+
+@pytest.fixture
+def smtp_server(tmp_path):
+    with run_smtp_server(tmp_path) as server:
+        yield server
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from awning.models.catalog import Stock
 from awning.services import Services
 from dev.demo.grocer_catalog import CATEGORIES
 from dev.demo.images import create_photo
+from dev.demo.marketing import add_marketing
 from dev.demo.orders import add_open_orders, add_order_history
 from dev.demo.stores import DemoStore, add_category, add_customers, create_demo_store
 
@@ -46,6 +47,7 @@ def seed_grocer(services: Services) -> DemoStore:
         add_category(demo, {"en": category_name}, demo_items)
     add_customers(demo, customer_count=60)
     add_order_history(demo, order_count=700)
+    add_marketing(demo)
     add_open_orders(demo)
     lower_stock(demo)
     return demo

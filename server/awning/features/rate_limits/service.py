@@ -34,7 +34,7 @@ def record_hit(session: Session, limit: RateLimit, subject: str, now: datetime) 
     key_hash = build_key_hash(limit, subject, now)
     session.execute(
         insert(RateLimitCounter)
-        .values(key_hash=key_hash, hit_count=1, expires_at=window_end)
+        .values(key_hash=key_hash, hit_count=1, expires_at=get_window_end(limit, now))
         .on_duplicate_key_update(hit_count=RateLimitCounter.hit_count + 1)
     )
     hit_count = session.scalars(select(RateLimitCounter.hit_count).where(RateLimitCounter.key_hash == key_hash)).one()
