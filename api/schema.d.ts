@@ -387,10 +387,6 @@ declare namespace Components {
             file: string;
         }
         /**
-         * BucketUnit
-         */
-        export type BucketUnit = "hour" | "day" | "month";
-        /**
          * BusinessType
          */
         export type BusinessType = "food" | "grocery" | "medicine" | "retail" | "clothing" | "appliance_repair" | "electronics" | "jewellery" | "watches" | "bags" | "sports" | "catering" | "mobile_phones" | "furniture" | "other" | "beauty" | "home_cleaning" | "tailoring" | "pets" | "dry_cleaning" | "laundry";
@@ -1823,10 +1819,6 @@ declare namespace Components {
             webhookEvents: string[];
         }
         /**
-         * Grouping
-         */
-        export type Grouping = "line" | "day" | "item" | "category" | "region";
-        /**
          * InboxMessageDetail
          */
         export interface InboxMessageDetail {
@@ -2669,23 +2661,6 @@ declare namespace Components {
              * Missingitemcount
              */
             missingItemCount: number;
-        }
-        /**
-         * LineEdit
-         */
-        export interface LineEdit {
-            /**
-             * Lineid
-             */
-            lineId: string; // uuid
-            /**
-             * Qty
-             */
-            qty: number;
-            /**
-             * Replacementitemid
-             */
-            replacementItemId?: /* Replacementitemid */ string /* uuid */ | null;
         }
         /**
          * LocationBatch
@@ -5112,19 +5087,6 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
-         * Page[ScheduleEntry]
-         */
-        export interface PageScheduleEntry {
-            /**
-             * Items
-             */
-            items: /* ScheduleEntry */ ScheduleEntry[];
-            /**
-             * Nextcursor
-             */
-            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
-        }
-        /**
          * Page[SegmentDetail]
          */
         export interface PageSegmentDetail {
@@ -5223,6 +5185,23 @@ declare namespace Components {
              * Items
              */
             items: /* TaskListItem */ TaskListItem[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[VendorPreview]
+         */
+        export interface PageVendorPreview {
+            /**
+             * Items
+             */
+            items: /**
+             * VendorPreview
+             * An outlet that has items to sell, with the photos of its first ones.
+             */
+            VendorPreview[];
             /**
              * Nextcursor
              */
@@ -5883,129 +5862,6 @@ declare namespace Components {
              * Etamin
              */
             etaMin: number;
-        }
-        /**
-         * SalesBucket
-         */
-        export interface SalesBucket {
-            /**
-             * Start
-             */
-            start: string; // date-time
-            /**
-             * Amountminor
-             */
-            amountMinor: number;
-        }
-        /**
-         * SalesGroup
-         */
-        export interface SalesGroup {
-            /**
-             * Name
-             */
-            name: string;
-            /**
-             * Amountminor
-             */
-            amountMinor: number;
-            /**
-             * Qty
-             */
-            qty?: /* Qty */ number | null;
-        }
-        /**
-         * SalesReport
-         */
-        export interface SalesReport {
-            /**
-             * Totalminor
-             */
-            totalMinor: number;
-            /**
-             * Previoustotalminor
-             */
-            previousTotalMinor: number;
-            /**
-             * Ordercount
-             */
-            orderCount: number;
-            /**
-             * Averageorderminor
-             */
-            averageOrderMinor: number;
-            /**
-             * Ontimepercent
-             */
-            onTimePercent: /* Ontimepercent */ number | null;
-            /**
-             * Deliveryfeesminor
-             */
-            deliveryFeesMinor: number;
-            bucketUnit: /* BucketUnit */ BucketUnit;
-            /**
-             * Buckets
-             */
-            buckets: /* SalesBucket */ SalesBucket[];
-            /**
-             * Regions
-             */
-            regions: /* SalesGroup */ SalesGroup[];
-            /**
-             * Categories
-             */
-            categories: /* SalesGroup */ SalesGroup[];
-            /**
-             * Topitems
-             */
-            topItems: /* SalesGroup */ SalesGroup[];
-        }
-        /**
-         * ScheduleEntry
-         */
-        export interface ScheduleEntry {
-            /**
-             * Id
-             */
-            id: string; // uuid
-            /**
-             * Orderid
-             */
-            orderId: string; // uuid
-            kind: /* TaskKind */ TaskKind;
-            /**
-             * Startsat
-             */
-            startsAt: string; // date-time
-            /**
-             * Endsat
-             */
-            endsAt: string; // date-time
-            /**
-             * Number
-             */
-            number: number;
-            status: /* OrderStatus */ OrderStatus;
-            /**
-             * Timezone
-             */
-            timeZone: string;
-            /**
-             * Customername
-             */
-            customerName: string;
-            /**
-             * Addressline
-             */
-            addressLine: string;
-            /**
-             * Itemnames
-             */
-            itemNames: string[];
-            /**
-             * Agentname
-             */
-            agentName: /* Agentname */ string | null;
         }
         /**
          * SegmentDetail
@@ -7868,6 +7724,20 @@ declare namespace Components {
              */
             phone: string;
         }
+        /**
+         * VendorPreview
+         * An outlet that has items to sell, with the photos of its first ones.
+         */
+        export interface VendorPreview {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Photourls
+             */
+            photoUrls: string[];
+        }
     }
 }
 declare namespace Paths {
@@ -8340,112 +8210,10 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
-    namespace EditOrderLine {
-        namespace Parameters {
-            /**
-             * Id
-             */
-            export type Id = string; // uuid
-            /**
-             * Storeid
-             */
-            export type StoreId = string; // uuid
-        }
-        export interface PathParameters {
-            id: /* Id */ Parameters.Id /* uuid */;
-            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
-        }
-        export type RequestBody = /* LineEdit */ Components.Schemas.LineEdit;
-        namespace Responses {
-            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
-            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
-        }
-    }
     namespace EndSession {
         namespace Responses {
             export interface $204 {
             }
-            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
-        }
-    }
-    namespace ExportSales {
-        namespace Parameters {
-            /**
-             * Categoryid
-             */
-            export type CategoryId = /* Categoryid */ string /* uuid */ | null;
-            /**
-             * From
-             */
-            export type From = /* From */ string /* date */ | null;
-            export type GroupBy = /* Grouping */ Components.Schemas.Grouping;
-            /**
-             * Outletid
-             */
-            export type OutletId = /* Outletid */ string /* uuid */ | null;
-            /**
-             * Region
-             */
-            export type Region = /* Region */ string | null;
-            /**
-             * Storeid
-             */
-            export type StoreId = string; // uuid
-            /**
-             * To
-             */
-            export type To = /* To */ string /* date */ | null;
-        }
-        export interface PathParameters {
-            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
-        }
-        export interface QueryParameters {
-            from?: /* From */ Parameters.From;
-            to?: /* To */ Parameters.To;
-            region?: /* Region */ Parameters.Region;
-            outletId?: /* Outletid */ Parameters.OutletId;
-            categoryId?: /* Categoryid */ Parameters.CategoryId;
-            groupBy?: Parameters.GroupBy;
-        }
-        namespace Responses {
-            export type $200 = string;
-            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
-        }
-    }
-    namespace ExportVendorStatement {
-        namespace Parameters {
-            /**
-             * From
-             */
-            export type From = /* From */ string /* date */ | null;
-            /**
-             * Outletid
-             */
-            export type OutletId = /* Outletid */ string /* uuid */ | null;
-            /**
-             * Region
-             */
-            export type Region = /* Region */ string | null;
-            /**
-             * Storeid
-             */
-            export type StoreId = string; // uuid
-            /**
-             * To
-             */
-            export type To = /* To */ string /* date */ | null;
-        }
-        export interface PathParameters {
-            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
-        }
-        export interface QueryParameters {
-            from?: /* From */ Parameters.From;
-            to?: /* To */ Parameters.To;
-            region?: /* Region */ Parameters.Region;
-            outletId?: /* Outletid */ Parameters.OutletId;
-        }
-        namespace Responses {
-            export type $200 = string;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -8987,48 +8755,6 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Receipt */ Components.Schemas.Receipt;
-            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
-        }
-    }
-    namespace GetSalesReport {
-        namespace Parameters {
-            /**
-             * Categoryid
-             */
-            export type CategoryId = /* Categoryid */ string /* uuid */ | null;
-            /**
-             * From
-             */
-            export type From = /* From */ string /* date */ | null;
-            /**
-             * Outletid
-             */
-            export type OutletId = /* Outletid */ string /* uuid */ | null;
-            /**
-             * Region
-             */
-            export type Region = /* Region */ string | null;
-            /**
-             * Storeid
-             */
-            export type StoreId = string; // uuid
-            /**
-             * To
-             */
-            export type To = /* To */ string /* date */ | null;
-        }
-        export interface PathParameters {
-            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
-        }
-        export interface QueryParameters {
-            from?: /* From */ Parameters.From;
-            to?: /* To */ Parameters.To;
-            region?: /* Region */ Parameters.Region;
-            outletId?: /* Outletid */ Parameters.OutletId;
-            categoryId?: /* Categoryid */ Parameters.CategoryId;
-        }
-        namespace Responses {
-            export type $200 = /* SalesReport */ Components.Schemas.SalesReport;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -9653,6 +9379,33 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListOrderedItems {
+        namespace Parameters {
+            /**
+             * Lang
+             */
+            export type Lang = /* Lang */ string | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            outletId?: /* Outletid */ Parameters.OutletId;
+            lang?: /* Lang */ Parameters.Lang;
+        }
+        namespace Responses {
+            export type $200 = /* Page[StorefrontItem] */ Components.Schemas.PageStorefrontItem;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListOrders {
         namespace Parameters {
             /**
@@ -9767,33 +9520,6 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[RatingDetail] */ Components.Schemas.PageRatingDetail;
-            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
-        }
-    }
-    namespace ListScheduleEntries {
-        namespace Parameters {
-            /**
-             * Date
-             */
-            export type Date = string; // date
-            /**
-             * Outletid
-             */
-            export type OutletId = /* Outletid */ string /* uuid */ | null;
-            /**
-             * Storeid
-             */
-            export type StoreId = string; // uuid
-        }
-        export interface PathParameters {
-            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
-        }
-        export interface QueryParameters {
-            date: /* Date */ Parameters.Date /* date */;
-            outletId?: /* Outletid */ Parameters.OutletId;
-        }
-        namespace Responses {
-            export type $200 = /* Page[ScheduleEntry] */ Components.Schemas.PageScheduleEntry;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -10022,6 +9748,21 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[TaskListItem] */ Components.Schemas.PageTaskListItem;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListVendorPreviews {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* Page[VendorPreview] */ Components.Schemas.PageVendorPreview;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -11621,14 +11362,6 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.CancelOrder.Responses.$200>
   /**
-   * editOrderLine - Edit Order Line
-   */
-  'editOrderLine'(
-    parameters: Parameters<Paths.EditOrderLine.PathParameters>,
-    data?: Paths.EditOrderLine.RequestBody,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.EditOrderLine.Responses.$200>
-  /**
    * listOutlets - List Outlets
    */
   'listOutlets'(
@@ -11805,38 +11538,6 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetReceipt.Responses.$200>
   /**
-   * getSalesReport - Get Sales Report
-   */
-  'getSalesReport'(
-    parameters: Parameters<Paths.GetSalesReport.QueryParameters & Paths.GetSalesReport.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetSalesReport.Responses.$200>
-  /**
-   * exportSales - Export Sales
-   */
-  'exportSales'(
-    parameters: Parameters<Paths.ExportSales.QueryParameters & Paths.ExportSales.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ExportSales.Responses.$200>
-  /**
-   * exportVendorStatement - Export Vendor Statement
-   */
-  'exportVendorStatement'(
-    parameters: Parameters<Paths.ExportVendorStatement.QueryParameters & Paths.ExportVendorStatement.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ExportVendorStatement.Responses.$200>
-  /**
-   * listScheduleEntries - List Schedule Entries
-   */
-  'listScheduleEntries'(
-    parameters: Parameters<Paths.ListScheduleEntries.QueryParameters & Paths.ListScheduleEntries.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListScheduleEntries.Responses.$200>
-  /**
    * listSegments - List Segments
    */
   'listSegments'(
@@ -11916,6 +11617,22 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  /**
+   * listOrderedItems - List Ordered Items
+   */
+  'listOrderedItems'(
+    parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
+  /**
+   * listVendorPreviews - List Vendor Previews
+   */
+  'listVendorPreviews'(
+    parameters: Parameters<Paths.ListVendorPreviews.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListVendorPreviews.Responses.$200>
   /**
    * listCurrencies - List Currencies
    */
@@ -12865,16 +12582,6 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CancelOrder.Responses.$200>
   }
-  ['/api/v1/stores/{storeId}/orders/{id}/edit-line']: {
-    /**
-     * editOrderLine - Edit Order Line
-     */
-    'post'(
-      parameters: Parameters<Paths.EditOrderLine.PathParameters>,
-      data?: Paths.EditOrderLine.RequestBody,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.EditOrderLine.Responses.$200>
-  }
   ['/api/v1/stores/{storeId}/outlets']: {
     /**
      * listOutlets - List Outlets
@@ -13089,46 +12796,6 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetReceipt.Responses.$200>
   }
-  ['/api/v1/stores/{storeId}/reports/sales']: {
-    /**
-     * getSalesReport - Get Sales Report
-     */
-    'get'(
-      parameters: Parameters<Paths.GetSalesReport.QueryParameters & Paths.GetSalesReport.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetSalesReport.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/reports/sales.csv']: {
-    /**
-     * exportSales - Export Sales
-     */
-    'get'(
-      parameters: Parameters<Paths.ExportSales.QueryParameters & Paths.ExportSales.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ExportSales.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/reports/vendors.csv']: {
-    /**
-     * exportVendorStatement - Export Vendor Statement
-     */
-    'get'(
-      parameters: Parameters<Paths.ExportVendorStatement.QueryParameters & Paths.ExportVendorStatement.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ExportVendorStatement.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/schedule']: {
-    /**
-     * listScheduleEntries - List Schedule Entries
-     */
-    'get'(
-      parameters: Parameters<Paths.ListScheduleEntries.QueryParameters & Paths.ListScheduleEntries.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListScheduleEntries.Responses.$200>
-  }
   ['/api/v1/stores/{storeId}/segments']: {
     /**
      * listSegments - List Segments
@@ -13222,6 +12889,26 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/ordered-items']: {
+    /**
+     * listOrderedItems - List Ordered Items
+     */
+    'get'(
+      parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/vendors']: {
+    /**
+     * listVendorPreviews - List Vendor Previews
+     */
+    'get'(
+      parameters: Parameters<Paths.ListVendorPreviews.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListVendorPreviews.Responses.$200>
   }
   ['/api/v1/currencies']: {
     /**

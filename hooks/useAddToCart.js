@@ -15,20 +15,24 @@ export function confirmNewCart(t, message) {
   });
 }
 
-/** Returns a function that adds a catalog item with `{qty, options, note}`, and resolves to whether it was added. */
-export function useAddToCart() {
+/**
+ * Returns a function that adds a catalog item with `{qty, options, note}`, and resolves to whether it was added.
+ * `vendorId` supplies an item that every vendor sells.
+ */
+export function useAddToCart(vendorId) {
   const { t, i18n } = useTranslation();
   const { slug } = useStore();
 
   return async (item, choices = {}) => {
+    const outletId = item.outletId ?? vendorId ?? null;
     const cartOutletId = findOwningOutletId(getCart(slug).lines);
-    if (item.outletId && cartOutletId && item.outletId !== cartOutletId) {
+    if (outletId && cartOutletId && outletId !== cartOutletId) {
       if (!(await confirmNewCart(t, t("errors.mixed_vendors")))) return false;
       clearCart(slug);
     }
     const names = { [i18n.language]: item.name };
     const priceMinor = calculateUnitPrice(item, choices.options ?? []);
-    addCartLine(slug, buildCartLine({ ...item, ...choices, itemId: item.id, names, priceMinor }));
+    addCartLine(slug, buildCartLine({ ...item, ...choices, itemId: item.id, outletId, names, priceMinor }));
     playTapHaptic();
     return true;
   };

@@ -2,12 +2,12 @@ import { useApiList } from "./useApi";
 import { useStore } from "../state/store";
 
 // The first slot stops being bookable through time alone.
-export const SLOT_REFRESH_MS = 60_000;
+const SLOT_REFRESH_MS = 60_000;
 
-export function useSlots({ outletId, durationMin, collectionEnd }) {
+export function useSlots({ outletId, durationMin, collectionEnd }, options) {
   return useApiList(
     "listSlots",
     { slug: useStore().slug, outletId, durationMin: durationMin ?? undefined, collectionEnd },
-    { refetchInterval: SLOT_REFRESH_MS },
+    { refetchInterval: SLOT_REFRESH_MS, gcTime: 0, ...options },
   );
 }

@@ -2,6 +2,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 
 import { useDestination } from "./useAddresses";
 import { useApiQuery } from "./useApi";
+import { useStore } from "../state/store";
 
 const OPENING_STATUS_REFRESH_MS = 60_000;
 
@@ -18,4 +19,11 @@ export function useStorefront(slug) {
     { persist: true, placeholderData: keepPreviousData, refetchInterval: OPENING_STATUS_REFRESH_MS },
   );
   return { store: rankedQuery.data ?? query.data, query };
+}
+
+/** Returns whether no outlet covers `place`. It is false while `place` is null or the answer is unknown. */
+export function useIsOutsideDeliveryArea(place) {
+  const params = { slug: useStore().slug, lat: place?.lat, lon: place?.lon };
+  const { data: store } = useApiQuery("getStorefront", params, { enabled: Boolean(place), persist: true });
+  return store?.outlets[0]?.coversAddress === false;
 }

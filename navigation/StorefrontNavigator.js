@@ -10,10 +10,10 @@ import { accountScreens } from "../screens/account/routes";
 import { authScreens, findStoreScreens } from "../screens/auth/routes";
 import SignInScreen from "../screens/auth/SignInScreen";
 import { customerChatScreens } from "../screens/chat/routes";
-import { checkoutScreens } from "../screens/checkout/routes";
+import { cartScreens, checkoutScreens } from "../screens/checkout/routes";
 import { inboxScreens } from "../screens/inbox/routes";
 import { customerPaymentScreens } from "../screens/payments/routes";
-import { customerProfileScreens, shopScreens } from "../screens/storefront/routes";
+import { addressScreens, shopScreens } from "../screens/storefront/routes";
 import { customerSubscriptionScreens } from "../screens/subscriptions/routes";
 import { trackingScreens } from "../screens/tracking/routes";
 import { useIsSignedIn } from "../state/session";
@@ -34,14 +34,15 @@ const FALLBACK_SCREENS = { StorefrontFallback: StorefrontFallbackScreen, ...find
 const SCREENS = {
   Tabs: StorefrontTabs,
   ...authScreens,
+  ...cartScreens,
   ...findStoreScreens,
   ...shopScreens,
   ...requireSignIn({
     ...accountScreens,
+    ...addressScreens,
     ...checkoutScreens,
     ...customerChatScreens,
     ...customerPaymentScreens,
-    ...customerProfileScreens,
     ...customerSubscriptionScreens,
     ...inboxScreens,
     ...trackingScreens,

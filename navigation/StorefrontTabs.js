@@ -2,20 +2,38 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import TabHost from "./TabHost";
+import { useUnreadInboxCount } from "../hooks/useInbox";
+import CustomerAccountScreen from "../screens/storefront/CustomerAccountScreen";
+import MarketplaceScreen from "../screens/storefront/MarketplaceScreen";
 import OrderHistoryScreen from "../screens/storefront/OrderHistoryScreen";
+import SearchScreen from "../screens/storefront/SearchScreen";
+import ShopScreen from "../screens/storefront/ShopScreen";
 import { subscribeToSignOut } from "../state/session";
 import { useStore } from "../state/store";
 
 export default function StorefrontTabs({ navigation }) {
   const { t } = useTranslation();
-  const context = useStore().fulfillmentType;
+  const { mode, fulfillmentType: context } = useStore();
+  const unreadCount = useUnreadInboxCount();
+  const HomeScreen = mode === "multi" ? MarketplaceScreen : ShopScreen;
 
   // Open screens hold the previous user's data, so a sign-out starts again from the shop.
   useEffect(() => subscribeToSignOut(() => navigation.reset({ index: 0, routes: [{ name: "Tabs" }] })), [navigation]);
 
   return (
     <TabHost
-      tabs={[{ name: "Orders", label: t("shop.orders", { context }), icon: "receipt", component: OrderHistoryScreen }]}
+      tabs={[
+        { name: "Shop", label: t("shop.shop"), icon: "storefront", component: HomeScreen },
+        { name: "Search", label: t("common.search"), icon: "search", component: SearchScreen },
+        { name: "Orders", label: t("shop.orders", { context }), icon: "receipt", component: OrderHistoryScreen },
+        {
+          name: "CustomerAccount",
+          label: t("shop.account"),
+          icon: "person",
+          component: CustomerAccountScreen,
+          badgeCount: unreadCount,
+        },
+      ]}
     />
   );
 }

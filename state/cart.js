@@ -4,7 +4,7 @@ import { createPersistedStore } from "./persistence";
 import { subscribeToSignOut } from "./session";
 import { useStore } from "./store";
 
-export const MAX_LINE_QTY = 999;
+const MAX_LINE_QTY = 999;
 
 // `id` is new for each cart, so that ordering the same lines again gets another idempotency key.
 const EMPTY_CART = { id: null, lines: [], note: "", promoCode: null };
@@ -48,4 +48,10 @@ export function addCartLine(slug, line) {
   const matchingLine = lines.find(({ key }) => key === line.key);
   if (matchingLine) setCartLineQty(slug, line.key, matchingLine.qty + line.qty);
   else updateCart(slug, { lines: [...lines, line] });
+}
+
+/** Removes one unit from the most recently added line of `itemId`. */
+export function removeCartUnit(slug, itemId) {
+  const line = getCart(slug).lines.findLast((cartLine) => cartLine.itemId === itemId);
+  if (line) setCartLineQty(slug, line.key, line.qty - 1);
 }

@@ -28,3 +28,20 @@ export function findOwningOutletId(lines) {
 export function buildRequestLines(lines) {
   return lines.map(({ itemId, qty, options, note }) => ({ itemId, qty, optionIds: options.map(({ id }) => id), note }));
 }
+
+/** Returns how many units of each of `lines` can be ordered. Lines of one item share its stock, earlier lines first. */
+export function listOrderableQuantities(lines, quoteLines) {
+  const allocatedQuantities = {};
+  return lines.map(({ itemId, qty }, index) => {
+    const availableQty = quoteLines[index]?.itemId === itemId ? quoteLines[index].availableQty : null;
+    if (availableQty === null) return qty;
+    const allocatedQty = allocatedQuantities[itemId] ?? 0;
+    const orderableQty = Math.min(qty, Math.max(0, availableQty - allocatedQty));
+    allocatedQuantities[itemId] = allocatedQty + orderableQty;
+    return orderableQty;
+  });
+}
+
+export function describeItemSize(t, { packSize, durationMin }) {
+  return [packSize, durationMin && t("common.minutes", { minutes: durationMin })].filter(Boolean).join(" · ");
+}

@@ -1,1 +1,6 @@
-export const checkoutScreens = {};
+import CartScreen from "./CartScreen";
+import CheckoutScreen from "./CheckoutScreen";
+
+export const cartScreens = { Cart: CartScreen };
+
+export const checkoutScreens = { Checkout: CheckoutScreen };

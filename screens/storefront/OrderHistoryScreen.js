@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import OrderHistoryCard from "./OrderHistory/OrderHistoryCard";
+import SignInPrompt from "./SignInPrompt";
 import EmptyState from "../../components/EmptyState";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
@@ -19,13 +20,7 @@ export default function OrderHistoryScreen({ navigation }) {
   if (!isSignedIn) {
     return (
       <Screen title={title}>
-        <EmptyState
-          illustration="orders"
-          title={t("shop.signInTitle")}
-          message={t("shop.signInMessage")}
-          actionLabel={t("auth.signIn")}
-          onAction={() => navigation.navigate("SignIn")}
-        />
+        <SignInPrompt illustration="orders" />
       </Screen>
     );
   }

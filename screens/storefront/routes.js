@@ -1,3 +1,8 @@
-export const shopScreens = {};
+import AddressEditorScreen from "./AddressEditorScreen";
+import CategoryScreen from "./CategoryScreen";
+import ItemScreen from "./ItemScreen";
+import VendorScreen from "./VendorScreen";
 
-export const customerProfileScreens = {};
+export const shopScreens = { Category: CategoryScreen, Item: ItemScreen, Vendor: VendorScreen };
+
+export const addressScreens = { AddressEditor: AddressEditorScreen };

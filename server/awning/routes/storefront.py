@@ -12,9 +12,10 @@ from awning.features.storefront.schemas import (
     StorefrontItemDetail,
     StorefrontItemQuery,
     StorefrontQuery,
+    VendorPreview,
 )
 from awning.features.stores import service as stores
-from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, PathId, VisitorCaller
+from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerCaller, PathId, VisitorCaller
 from awning.workflows import storefront
 
 router = APIRouter(prefix=STOREFRONT_PREFIX, tags=["storefront"])
@@ -51,3 +52,18 @@ def get_storefront_item(
 ) -> StorefrontItemDetail:
     with services.database.begin_scoped_read(caller) as session:
         return storefront_catalog.get_item(session, stores.get_store(session, caller.store_id), item_id, query)
+
+
+@router.get("/ordered-items")
+def list_ordered_items(
+    services: AppServices, caller: CustomerCaller, query: Annotated[CatalogQuery, Query()]
+) -> Page[StorefrontItem]:
+    with services.database.begin_scoped_read(caller) as session:
+        store = stores.get_store(session, caller.store_id)
+        return Page(items=storefront_catalog.list_ordered_items(session, store, session.scope.customer_id, query))
+
+
+@router.get("/vendors")
+def list_vendor_previews(services: AppServices, caller: VisitorCaller) -> Page[VendorPreview]:
+    with services.database.begin_scoped_read(caller) as session:
+        return Page(items=storefront_catalog.list_vendor_previews(session, caller.store_id))

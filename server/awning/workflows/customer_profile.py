@@ -19,6 +19,8 @@ def update_profile(services: Services, caller: Caller, body: ProfileUpdate) -> P
         user = tokens.get_token_user(session, caller.token_hash)
         customer = customers.lock_or_create_customer(session, stores.get_store(session, caller.store_id), user)
         body.apply_changes(customer)
+        # The account keeps the first name given at any checkout, so that no other screen or store asks for it again.
+        user.name = user.name or customer.name
         return Profile.model_validate(customer)
 
 

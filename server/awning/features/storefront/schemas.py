@@ -62,3 +62,9 @@ class StorefrontItemDetail(StorefrontItem):
     description: str
     photos: list[str]
     option_groups: list[OptionGroup]
+
+
+class VendorPreview(IdentifiedSchema):
+    """An outlet that has items to sell, with the photos of its first ones."""
+
+    photo_urls: list[str]

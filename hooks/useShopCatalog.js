@@ -1,0 +1,49 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
+import { useApiList, useApiPages, useApiQuery } from "./useApi";
+import { useStoreLanguage } from "../state/language";
+import { useIsSignedIn } from "../state/session";
+import { useStore } from "../state/store";
+
+const ITEM_PAGE_SIZE = 50;
+
+/** Returns the outlet whose catalog is shown: the vendor `vendorId` in a marketplace, else the serving outlet. */
+export function useCatalogOutlet(vendorId) {
+  const { mode, outlets } = useStore();
+  return mode === "multi" ? outlets.find(({ id }) => id === vendorId) : outlets[0];
+}
+
+function useCatalogParams(vendorId) {
+  const store = useStore();
+  return { slug: store.slug, outletId: useCatalogOutlet(vendorId)?.id, lang: useStoreLanguage(store) };
+}
+
+export function useShopCategories(vendorId) {
+  const params = useCatalogParams(vendorId);
+  return useApiList("listStorefrontCategories", params, { persist: true, placeholderData: keepPreviousData });
+}
+
+export function useShopItems({ vendorId, categoryId } = {}) {
+  const params = { ...useCatalogParams(vendorId), categoryId, limit: ITEM_PAGE_SIZE };
+  // Items stay on screen while another outlet's stock or another language loads, but not for another category.
+  const placeholderData = (data, previousQuery) =>
+    previousQuery?.queryKey[1].categoryId === categoryId ? data : undefined;
+  return useApiPages("listStorefrontItems", params, { persist: true, placeholderData });
+}
+
+export function useShopSearch(searchText) {
+  const params = { ...useCatalogParams(), q: searchText };
+  return useApiPages("listStorefrontItems", params, { placeholderData: keepPreviousData });
+}
+
+export function useShopItem(itemId, vendorId) {
+  return useApiQuery("getStorefrontItem", { ...useCatalogParams(vendorId), id: itemId }, { persist: true });
+}
+
+export function useOrderedItems() {
+  return useApiList("listOrderedItems", useCatalogParams(), { enabled: useIsSignedIn(), persist: true });
+}
+
+export function useVendorPreviews() {
+  return useApiList("listVendorPreviews", { slug: useStore().slug }, { persist: true });
+}

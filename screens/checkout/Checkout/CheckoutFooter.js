@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+
+import Button from "../../../components/Button";
+import Notice from "../../../components/Notice";
+import { useErrorMessage } from "../../../hooks/useErrorMessage";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useStore } from "../../../state/store";
+import QuoteErrorNotice from "../QuoteErrorNotice";
+
+/** The button that places the order, under the reason why it cannot be placed, if there is one. */
+export default function CheckoutFooter({ query, paymentMethod, isComplete, isPlacing, onSubmit }) {
+  const { t } = useTranslation();
+  const context = useStore().fulfillmentType;
+  const { formatMoney } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const quote = query.isError ? undefined : query.data;
+  // To the customer, a store that offers no payment method is one that takes no orders.
+  const blocker = quote?.blocker ?? (!paymentMethod && { code: "outlet_paused" });
+  const paysByCard = quote?.amountDueMinor > 0 && paymentMethod === "card";
+  const amount = quote && formatMoney(quote.amountDueMinor);
+  const placeLabel = [t("checkout.placeOrder", { context }), amount].filter(Boolean).join(" · ");
+
+  return (
+    <>
+      <QuoteErrorNotice query={query} />
+      {blocker && <Notice tone="danger" message={getErrorMessage(blocker)} />}
+      <Button
+        label={paysByCard ? t("checkout.pay", { amount }) : placeLabel}
+        icon={paysByCard ? "lock-closed" : undefined}
+        disabled={!quote || !isComplete || Boolean(blocker)}
+        loading={isPlacing || (query.isPlaceholderData && !query.isPaused)}
+        onPress={onSubmit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+
+import CheckoutForm from "./Checkout/CheckoutForm";
+import EmptyCart from "./EmptyCart";
+import OutletNotice from "../../components/OutletNotice";
+import QueryFallback from "../../components/QueryFallback";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { useAddresses } from "../../hooks/useAddresses";
+import { useProfile } from "../../hooks/useProfile";
+import { useCartOutlet, useCartQuote } from "../../hooks/useQuote";
+import { useCart } from "../../state/cart";
+
+export default function CheckoutScreen() {
+  const { t } = useTranslation();
+  const isCartEmpty = useCart(({ lines }) => lines.length === 0);
+  const outlet = useCartOutlet();
+  const profileQuery = useProfile();
+  // The cart's quote gives a visit's duration, on which its slots depend.
+  const cartQuery = useCartQuote();
+  const pendingQuery = [profileQuery, useAddresses()].find(({ data }) => !data) ?? (cartQuery.isPending && cartQuery);
+
+  if (isCartEmpty) return <EmptyCart />;
+  if (pendingQuery) {
+    return (
+      <Screen title={t("checkout.title")}>
+        <QueryFallback query={pendingQuery} skeleton={<Skeleton cardHeights={[74, 120, 96, 96]} />} />
+      </Screen>
+    );
+  }
+  if (!outlet) {
+    return (
+      <Screen title={t("checkout.title")}>
+        <OutletNotice />
+      </Screen>
+    );
+  }
+  return <CheckoutForm profile={profileQuery.data} outlet={outlet} durationMin={cartQuery.data?.durationMin} />;
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+
+import Notice from "../../components/Notice";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+
+/** Says why a quote `query` failed or is waiting. It offers a retry unless the server refused the request. */
+export default function QuoteErrorNotice({ query }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+
+  if (query.isPaused) return <Notice icon="cloud-offline-outline" message={t("common.offlineTitle")} />;
+  if (!query.error) return null;
+
+  const isRefused = query.error.status < 500;
+  return (
+    <Notice
+      tone="danger"
+      message={getErrorMessage(query.error)}
+      actionLabel={t("common.retry")}
+      onPress={isRefused ? undefined : () => query.refetch()}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import AddressFields from "./AddressEditor/AddressFields";
+import Button from "../../components/Button";
+import FormPlaceField from "../../components/form/FormPlaceField";
+import IconButton from "../../components/IconButton";
+import Notice from "../../components/Notice";
+import QueryFallback from "../../components/QueryFallback";
+import Screen from "../../components/Screen";
+import { useAddresses, useDeleteAddress, useDestination, useSaveAddress } from "../../hooks/useAddresses";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useProfile } from "../../hooks/useProfile";
+import { useIsOutsideDeliveryArea } from "../../hooks/useStorefront";
+import { showAlertSheet } from "../../state/alertSheet";
+import { useStore } from "../../state/store";
+import { appendLocality } from "../../utils/addresses";
+
+/** Returns the form's first values. A first address starts at the location that the customer browsed with. */
+function useDefaultValues(addressId) {
+  const { t } = useTranslation();
+  const { address: selectedAddress, place } = useDestination(useStore().slug);
+  const profilePhone = useProfile().data?.phone;
+  const address = useAddresses().data.find(({ id }) => id === addressId);
+
+  if (address) {
+    const { label, line, instructions, phone, lat, lon, approximate } = address;
+    return { label, line, instructions, phone: phone || profilePhone, place: { label: line, lat, lon, approximate } };
+  }
+  const emptyValues = { line: "", instructions: "", phone: profilePhone || selectedAddress?.phone || "" };
+  if (selectedAddress) return { ...emptyValues, label: "", place: null };
+  return { ...emptyValues, label: t("checkout.home"), place: place ?? null };
+}
+
+function AddressForm({ addressId }) {
+  const { t } = useTranslation();
+  const { outlets } = useStore();
+  const { control, handleSubmit, setValue, formState } = useForm({ defaultValues: useDefaultValues(addressId) });
+  const currentPlace = useWatch({ control, name: "place" });
+  // A saved address has no locality name until another place is chosen for it.
+  const [hasLocality, setHasLocality] = useState(!addressId);
+  const isOutsideArea = useIsOutsideDeliveryArea(currentPlace);
+  const saveAddress = useSaveAddress(addressId);
+  const deleteAddress = useDeleteAddress(addressId);
+  const closeScreen = useDiscardGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(({ place, line, ...fields }) => {
+    const { lat, lon, approximate } = place;
+    const body = { ...fields, line: hasLocality ? appendLocality(line, place) : line, lat, lon, approximate };
+    saveAddress.mutate(body, { onSuccess: closeScreen });
+  });
+
+  async function confirmDeletion() {
+    const alert = { title: t("checkout.deleteAddressTitle"), confirmLabel: t("common.delete"), destructive: true };
+    if (await showAlertSheet(alert)) deleteAddress.mutate(undefined, { onSuccess: closeScreen });
+  }
+
+  return (
+    <Screen
+      title={t(addressId ? "checkout.editAddress" : "checkout.addAddress")}
+      action={
+        addressId && (
+          <IconButton
+            icon="trash-outline"
+            label={t("common.delete")}
+            disabled={deleteAddress.isPending}
+            onPress={confirmDeletion}
+          />
+        )
+      }
+      footer={<Button label={t("common.save")} loading={saveAddress.isPending} onPress={submitForm} />}
+    >
+      <FormPlaceField
+        control={control}
+        name="place"
+        nearPosition={outlets[0]}
+        onPlaceSelected={() => setHasLocality(true)}
+      />
+      {isOutsideArea && <Notice tone="danger" icon="location-outline" message={t("errors.outside_delivery_area")} />}
+      {currentPlace && <AddressFields control={control} setValue={setValue} />}
+    </Screen>
+  );
+}
+
+export default function AddressEditorScreen({ route }) {
+  const query = useAddresses();
+
+  if (!query.data) {
+    return (
+      <Screen>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  return <AddressForm addressId={route.params?.addressId} />;
+}

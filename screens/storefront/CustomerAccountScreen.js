@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import CustomerSections from "./CustomerAccount/CustomerSections";
+import LeaveStoreRow from "./CustomerAccount/LeaveStoreRow";
+import LanguageSheet from "./LanguageSheet";
+import SignInPrompt from "./SignInPrompt";
+import Button from "../../components/Button";
+import ListRow from "../../components/ListRow";
+import RowGroup from "../../components/RowGroup";
+import Screen from "../../components/Screen";
+import { useSignOut } from "../../hooks/useAccount";
+import { useStoreLanguage } from "../../state/language";
+import { useIsSignedIn } from "../../state/session";
+import { useStore } from "../../state/store";
+import { languages } from "../../utils/languages";
+
+export default function CustomerAccountScreen({ navigation }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const language = useStoreLanguage(store);
+  const isSignedIn = useIsSignedIn();
+  const signOut = useSignOut();
+  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+
+  return (
+    <Screen title={t("shop.account")}>
+      {isSignedIn ? <CustomerSections /> : <SignInPrompt illustration={store.businessType} />}
+      <RowGroup>
+        {store.langs.length > 1 && (
+          <ListRow
+            icon="language-outline"
+            title={t("shop.language")}
+            subtitle={languages.find(({ code }) => code === language).nativeName}
+            onPress={() => setIsLanguageSheetOpen(true)}
+          />
+        )}
+        {isSignedIn && (
+          <ListRow
+            icon="settings-outline"
+            title={t("shop.manageAccount")}
+            onPress={() => navigation.navigate("Account")}
+          />
+        )}
+        <LeaveStoreRow />
+      </RowGroup>
+      {isSignedIn && (
+        <Button
+          variant="mutedLink"
+          icon="log-out-outline"
+          label={t("auth.signOut")}
+          loading={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
+      )}
+      <LanguageSheet visible={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />
+    </Screen>
+  );
+}

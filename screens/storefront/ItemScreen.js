@@ -1,0 +1,154 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { toast } from "sonner-native";
+
+import ItemPhotos from "./Item/ItemPhotos";
+import ItemSummary from "./Item/ItemSummary";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import IconButton from "../../components/IconButton";
+import NoteField from "../../components/NoteField";
+import OptionGroups from "../../components/OptionGroups";
+import QueryFallback from "../../components/QueryFallback";
+import Screen from "../../components/Screen";
+import ScreenHeader from "../../components/ScreenHeader";
+import Skeleton, { SkeletonBlock } from "../../components/Skeleton";
+import Stepper from "../../components/Stepper";
+import SubscriptionOffer from "../../components/SubscriptionOffer";
+import { useAddToCart } from "../../hooks/useAddToCart";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useShopItem } from "../../hooks/useShopCatalog";
+import { useAdapters } from "../../state/adapters";
+import { useStore } from "../../state/store";
+import { colors, layout, radii, sizes, spacing } from "../../theme";
+import { calculateUnitPrice } from "../../utils/cartLines";
+import { hasRequiredOptions, listSelectedOptions } from "../../utils/itemOptions";
+
+function FloatingHeader({ item }) {
+  const { t } = useTranslation();
+  const { shareLink } = useAdapters();
+  const store = useStore();
+  const shareItem = () => shareLink({ url: `${store.url}/items/${item.id}`, message: `${item.name} · ${store.name}` });
+
+  return (
+    <View style={styles.header}>
+      <ScreenHeader action={<IconButton icon="share-outline" label={t("common.share")} onPress={shareItem} />} />
+    </View>
+  );
+}
+
+function ItemDetail({ item, vendorId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const addToCart = useAddToCart(vendorId);
+  const [qty, setQty] = useState(1);
+  const [optionIds, setOptionIds] = useState([]);
+  const [note, setNote] = useState("");
+  const [showsErrors, setShowsErrors] = useState(false);
+  const closeScreen = useDiscardGuard(note.trim() !== "");
+  const options = listSelectedOptions(item.optionGroups, optionIds);
+  const addLabel = `${t("shop.add")} · ${formatMoney(calculateUnitPrice(item, options) * qty)}`;
+
+  async function submitItem() {
+    // A second tap can land while the screen slides away.
+    if (!navigation.isFocused()) return;
+    if (!hasRequiredOptions(item.optionGroups, optionIds)) {
+      setShowsErrors(true);
+      toast.error(t("shop.choiceRequired"), { id: "choiceRequired" });
+      return;
+    }
+    toast.dismiss("choiceRequired");
+    if (await addToCart(item, { qty, options, note: note.trim() })) closeScreen();
+  }
+
+  return (
+    <Screen
+      header={<FloatingHeader item={item} />}
+      footer={
+        item.soldOut ? (
+          <Button disabled label={t("shop.soldOut")} />
+        ) : (
+          <View style={layout.row}>
+            <Stepper label={item.name} min={1} value={qty} onChange={setQty} style={styles.stepper} />
+            <Button label={addLabel} onPress={submitItem} style={layout.fill} />
+          </View>
+        )
+      }
+    >
+      <View style={styles.page}>
+        <ItemPhotos photos={item.photos} />
+        <View style={styles.details}>
+          <ItemSummary item={item} />
+          <OptionGroups
+            groups={item.optionGroups}
+            value={optionIds}
+            onChange={setOptionIds}
+            showsErrors={showsErrors}
+          />
+          <SubscriptionOffer item={item} />
+          {!item.soldOut && <NoteField value={note} onChangeText={setNote} />}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+function ItemSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={260} />
+      <SkeletonBlock width="60%" height={28} />
+      <SkeletonBlock />
+      <SkeletonBlock width="75%" />
+    </Skeleton>
+  );
+}
+
+export default function ItemScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { itemId, vendorId } = route.params;
+  const query = useShopItem(itemId, vendorId);
+
+  if (query.error?.status === 404) {
+    return (
+      <Screen>
+        <EmptyState
+          illustration="search"
+          title={t("shop.unavailable")}
+          message={t("shop.browseHint")}
+          actionLabel={t("shop.browse")}
+          onAction={() => navigation.popTo("Tabs", { screen: "Shop" })}
+        />
+      </Screen>
+    );
+  }
+  if (!query.data) {
+    return (
+      <Screen>
+        <QueryFallback query={query} skeleton={<ItemSkeleton />} />
+      </Screen>
+    );
+  }
+  return <ItemDetail key={itemId} item={query.data} vendorId={vendorId} />;
+}
+
+const styles = StyleSheet.create({
+  header: { position: "absolute", zIndex: 1, width: "100%" },
+  // The negative margins cancel the screen's padding.
+  page: { flexGrow: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm, marginBottom: -spacing.xl },
+  details: {
+    flexGrow: 1,
+    gap: spacing.md,
+    marginTop: -radii.sheet,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  stepper: { minHeight: sizes.control, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ITEM_PHOTO_ASPECT_RATIO } from "./ItemGridSkeleton";
+import Badge from "../../components/Badge";
+import Icon from "../../components/Icon";
+import Photo from "../../components/Photo";
+import Stepper from "../../components/Stepper";
+import Text from "../../components/Text";
+import Touchable from "../../components/Touchable";
+import { useAddToCart } from "../../hooks/useAddToCart";
+import { useFormatters } from "../../hooks/useFormatters";
+import { removeCartUnit, useCart } from "../../state/cart";
+import { useStore } from "../../state/store";
+import { colors, layout, radii, shadows, sizes, spacing } from "../../theme";
+import { countUnits, describeItemSize } from "../../utils/cartLines";
+
+function QuantityControl({ item, vendorId, onChooseOptions }) {
+  const { t } = useTranslation();
+  const { slug } = useStore();
+  const addToCart = useAddToCart(vendorId);
+  const qty = useCart(({ lines }) => countUnits(lines.filter(({ itemId }) => itemId === item.id)));
+  const addUnit = () => (item.hasOptions ? onChooseOptions() : addToCart(item));
+
+  if (qty === 0) {
+    return (
+      <Touchable
+        aria-label={`${t("shop.add")}: ${item.name}`}
+        hitSlop={spacing.sm}
+        onPress={addUnit}
+        style={[styles.addButton, layout.center, shadows.raised]}
+      >
+        <Icon name="add" size={24} color="primary" />
+      </Touchable>
+    );
+  }
+  return (
+    <Stepper
+      filled
+      label={item.name}
+      value={qty}
+      onChange={(nextQty) => (nextQty > qty ? addUnit() : removeCartUnit(slug, item.id))}
+    />
+  );
+}
+
+function ItemTile({ item, vendorId, style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const price = formatMoney(item.priceMinor);
+  const size = describeItemSize(t, item);
+  const textColor = item.soldOut ? "textMuted" : "text";
+  const openItem = () => navigation.navigate("Item", { itemId: item.id, vendorId });
+
+  return (
+    <View style={style}>
+      <Touchable aria-label={[item.name, size, price].filter(Boolean).join(", ")} onPress={openItem}>
+        <Photo url={item.photoUrl} style={[styles.photo, item.soldOut && styles.soldOutPhoto]} />
+        <Text variant="heading" color={textColor}>
+          {price}
+        </Text>
+        <View style={styles.caption}>
+          <Text color={textColor} numberOfLines={2} style={styles.name}>
+            {item.name}
+          </Text>
+          {size ? (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {size}
+            </Text>
+          ) : null}
+        </View>
+      </Touchable>
+      <View style={styles.overlay}>
+        {item.soldOut ? (
+          <Badge label={t("shop.soldOut")} style={styles.soldOutBadge} />
+        ) : (
+          <QuantityControl item={item} vendorId={vendorId} onChooseOptions={openItem} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export default memo(ItemTile);
+
+const styles = StyleSheet.create({
+  photo: { width: "100%", aspectRatio: ITEM_PHOTO_ASPECT_RATIO, marginBottom: 6, borderRadius: radii.card },
+  soldOutPhoto: { opacity: 0.45 },
+  soldOutBadge: { backgroundColor: colors.surface },
+  caption: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
+  name: { maxWidth: "100%" },
+  overlay: {
+    position: "absolute",
+    width: "100%",
+    aspectRatio: ITEM_PHOTO_ASPECT_RATIO,
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    padding: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  addButton: { width: sizes.chip, height: sizes.chip, borderRadius: radii.full, backgroundColor: colors.surface },
+});

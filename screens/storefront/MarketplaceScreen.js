@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+
+import CartBar, { CART_BAR_CLEARANCE } from "./CartBar";
+import { EmptyCatalog } from "./ItemGrid";
+import CategoryRail from "./Shop/CategoryRail";
+import OpenOrderNotice from "./Shop/OpenOrderNotice";
+import OrderAgainRail from "./Shop/OrderAgainRail";
+import ShopHeader from "./Shop/ShopHeader";
+import VendorCard from "./Vendor/VendorCard";
+import BannerCarousel from "../../components/BannerCarousel";
+import { OutsideAreaNotice } from "../../components/OutletNotice";
+import PagedList from "../../components/PagedList";
+import Screen from "../../components/Screen";
+import SectionHeader from "../../components/SectionHeader";
+import { useVendorPreviews } from "../../hooks/useShopCatalog";
+import { useStore } from "../../state/store";
+
+/** The Shop tab of a multi-vendor store: the vendors that have items and cover the customer's address. */
+export default function MarketplaceScreen() {
+  const { t } = useTranslation();
+  const { outlets } = useStore();
+  const query = useVendorPreviews();
+  const previewsById = new Map(query.data?.map((preview) => [preview.id, preview]));
+  const vendors = outlets
+    .filter(({ id, coversAddress }) => coversAddress && previewsById.has(id))
+    .map((outlet) => ({ ...outlet, ...previewsById.get(outlet.id) }));
+
+  return (
+    <Screen header={<ShopHeader />} scrollable={false}>
+      <PagedList
+        query={query}
+        data={vendors}
+        header={
+          <>
+            {outlets[0]?.coversAddress === false && <OutsideAreaNotice />}
+            <OpenOrderNotice />
+            <BannerCarousel />
+            <CategoryRail />
+            <OrderAgainRail />
+            {vendors.length > 0 && <SectionHeader title={t("shop.vendors")} />}
+          </>
+        }
+        renderItem={({ item }) => <VendorCard vendor={item} />}
+        empty={<EmptyCatalog />}
+        bottomPadding={CART_BAR_CLEARANCE}
+      />
+      <CartBar />
+    </Screen>
+  );
+}

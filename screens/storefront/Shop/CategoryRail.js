@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import HorizontalScroller from "../../../components/HorizontalScroller";
+import Photo from "../../../components/Photo";
+import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
+import { useShopCategories } from "../../../hooks/useShopCatalog";
+import { fonts, radii, spacing } from "../../../theme";
+
+const PHOTO_SIZE = 66;
+
+export default function CategoryRail() {
+  const navigation = useNavigation();
+  const { data: categories = [] } = useShopCategories();
+
+  if (categories.length === 0) return null;
+
+  return (
+    <HorizontalScroller>
+      {categories.map(({ id, name, photoUrl }) => (
+        <Touchable key={id} onPress={() => navigation.navigate("Category", { categoryId: id })} style={styles.tile}>
+          <Photo url={photoUrl} size={PHOTO_SIZE} style={styles.photo} />
+          <Text variant="caption" align="center" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+        </Touchable>
+      ))}
+    </HorizontalScroller>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: "center", gap: spacing.xs, minWidth: PHOTO_SIZE + spacing.xs, maxWidth: 96 },
+  photo: { borderRadius: radii.card },
+  name: { fontFamily: fonts.medium },
+});

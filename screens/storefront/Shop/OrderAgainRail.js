@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import HorizontalScroller from "../../../components/HorizontalScroller";
+import SectionHeader from "../../../components/SectionHeader";
+import { useOrderedItems } from "../../../hooks/useShopCatalog";
+import { useStore } from "../../../state/store";
+import { spacing } from "../../../theme";
+import ItemTile from "../ItemTile";
+
+export default function OrderAgainRail() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = useStore().fulfillmentType;
+  const { data: items = [] } = useOrderedItems();
+
+  if (items.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t("shop.orderAgain", { context })}
+        actionLabel={t("shop.seeAll")}
+        onAction={() => navigation.navigate("Orders")}
+      />
+      <HorizontalScroller>
+        {items.map((item) => (
+          <ItemTile key={item.id} item={item} style={styles.tile} />
+        ))}
+      </HorizontalScroller>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 156, marginEnd: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import CategoryChips from "./CategoryChips";
+import ItemGrid from "./ItemGrid";
+import VendorFacts from "./Vendor/VendorFacts";
+import OutletNotice from "../../components/OutletNotice";
+import Screen from "../../components/Screen";
+import { useCatalogOutlet, useShopItems } from "../../hooks/useShopCatalog";
+
+export default function VendorScreen({ route }) {
+  const { vendorId } = route.params;
+  const vendor = useCatalogOutlet(vendorId);
+  const [categoryId, setCategoryId] = useState();
+  const query = useShopItems({ vendorId, categoryId });
+
+  if (!vendor) {
+    return (
+      <Screen>
+        <OutletNotice />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={vendor.name} subtitle={vendor.description || vendor.address} scrollable={false}>
+      <ItemGrid
+        query={query}
+        vendorId={vendorId}
+        header={
+          <>
+            <VendorFacts vendor={vendor} style={styles.facts} />
+            <OutletNotice outlet={vendor} />
+            <CategoryChips vendorId={vendorId} value={categoryId} onChange={setCategoryId} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { justifyContent: "center" },
+});

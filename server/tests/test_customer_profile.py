@@ -1,0 +1,45 @@
+ADDRESS_BODY = {"label": "Work", "line": "5 Pine Street", "lat": 51.54, "lon": -0.1}
+
+
+def test_reading_the_profile_creates_no_customer(factory):
+    _, token = factory.create_user()
+
+    profile = factory.build_client(token).get(f"/storefronts/{factory.store.slug}/profile").json()
+
+    assert profile["id"] is None
+
+
+def test_name_given_at_checkout_names_an_unnamed_account(factory):
+    _, token = factory.create_user()
+    client = factory.build_client(token)
+
+    client.put(f"/storefronts/{factory.store.slug}/profile", json={"name": "Maya Lin"})
+
+    assert client.get("/account").json()["name"] == "Maya Lin"
+
+
+def test_saving_the_language_keeps_the_name(customer):
+    profile = customer.client.put("/profile", json={"lang": "hi"}).json()
+
+    assert (profile["lang"], profile["name"]) == ("hi", "Maya Lin")
+
+
+def test_customer_edits_their_address(customer):
+    customer.client.put(f"/addresses/{customer.address.id}", json=ADDRESS_BODY)
+
+    assert [address["line"] for address in customer.client.get("/addresses").json()["items"]] == ["5 Pine Street"]
+
+
+def test_another_customers_address_is_not_found(factory, customer):
+    response = factory.create_customer().client.put(f"/addresses/{customer.address.id}", json=ADDRESS_BODY)
+
+    assert response.status_code == 404
+
+
+def test_deleting_an_address_leaves_its_order_unchanged(factory, customer):
+    order = factory.create_order(customer=customer)
+
+    response = customer.client.delete(f"/addresses/{customer.address.id}")
+
+    assert response.status_code == 204
+    assert factory.get_order(order).address_line == customer.address.line
