@@ -86,7 +86,7 @@ export default function MapView({
           <Polyline
             key={line.id}
             coordinates={line.points.map(convertToCoordinate)}
-            strokeColor={palette.primary}
+            strokeColor={line.dotted ? palette.primary : `${palette.primary}73`}
             strokeWidth={4}
             lineDashPattern={line.dotted ? [2, 10] : undefined}
           />

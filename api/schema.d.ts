@@ -156,6 +156,10 @@ declare namespace Components {
              */
             TaskState[];
             /**
+             * Checkedat
+             */
+            checkedAt: string; // date-time
+            /**
              * Id
              */
             id: string; // uuid
@@ -222,6 +226,10 @@ declare namespace Components {
              * What an agent's phone compares between responses to detect a new or a withdrawn task.
              */
             TaskState[];
+            /**
+             * Checkedat
+             */
+            checkedAt: string; // date-time
         }
         /**
          * AgentTrail

@@ -7,8 +7,11 @@ import { colors, layout, radii, shadows } from "../theme";
 
 export const MAP_PIN_SIZE = 68;
 
-/** A round marker with an `icon` or `initials`. `label` names it for screen readers; `highlighted` adds a halo. */
-export default function MapPin({ icon, initials, label, color = "primary", highlighted }) {
+/**
+ * A round marker with an `icon` or `initials`, and a short `caption` below it.
+ * `label` names it for screen readers; `highlighted` adds a halo.
+ */
+export default function MapPin({ icon, initials, caption, label, color = "primary", highlighted }) {
   const fillColor = usePalette()[color];
   return (
     <View
@@ -25,6 +28,13 @@ export default function MapPin({ icon, initials, label, color = "primary", highl
           </Text>
         )}
       </View>
+      {caption ? (
+        <View style={[styles.caption, shadows.raised]}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {caption}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -32,4 +42,5 @@ export default function MapPin({ icon, initials, label, color = "primary", highl
 const styles = StyleSheet.create({
   halo: { width: MAP_PIN_SIZE, height: MAP_PIN_SIZE, borderRadius: radii.full },
   pin: { width: 40, height: 40, borderRadius: radii.full, borderWidth: 3, borderColor: colors.surface },
+  caption: { position: "absolute", bottom: 0, paddingHorizontal: 6, borderRadius: radii.full, backgroundColor: colors.surface },
 });

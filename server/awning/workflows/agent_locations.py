@@ -53,9 +53,11 @@ def upload_locations(services: Services, caller: Caller, batch: LocationBatch) -
         if location and location.on_duty and points:
             locations.record_points(session, location, points)
             position = locations.build_position(location)
+        now = get_current_time()
         status = AgentStatus(
             on_duty=location is not None and location.on_duty,
-            task_states=listing.list_task_states(session, agent_id, get_current_time()),
+            task_states=listing.list_task_states(session, agent_id, now),
+            checked_at=now,
         )
     if position:
         publish_to_staff(services.publisher, scope, position, points)

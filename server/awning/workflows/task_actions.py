@@ -9,6 +9,7 @@ from awning.features.alerts import service as alerts
 from awning.features.delivery import service as delivery
 from awning.features.delivery.errors import ProofPhotoRequiredError
 from awning.features.delivery.schemas import TaskSummary
+from awning.features.order_emails import outbox
 from awning.features.orders import service as orders
 from awning.features.orders.errors import OrderActionNotAllowedError
 from awning.features.orders.schemas import OrderAction
@@ -64,6 +65,7 @@ def deliver_task(services: Services, caller: Caller, task_id: UUID, proof_photo_
         delivery.mark_delivered(session, task, order, proof_photo_url, now)
         if task.kind is TaskKind.DELIVERY:
             orders.change_status(order, OrderStatus.DELIVERED, now)
+            outbox.queue_delivery_receipt(session, order, now)
         order_detail = orders.build_order_detail(order)
     publish_task_change(services, order_detail)
     return TaskSummary.model_validate(order_detail.task)

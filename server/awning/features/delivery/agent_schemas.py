@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -57,6 +58,8 @@ class AgentStatus(Schema):
     on_duty: bool
     # Active tasks, and those that ended recently.
     task_states: list[TaskState]
+    # Lets the phone discard a response that arrives after a newer one.
+    checked_at: datetime
 
 
 class AgentOverview(AgentDetail, AgentStatus):

@@ -119,6 +119,7 @@ def build_agent_overview(session: ScopedSession, now: datetime) -> AgentOverview
     return AgentOverview.build_from_row(
         agents.get_agent_detail(session, agent_id),
         task_states=list_task_states(session, agent_id, now),
+        checked_at=now,
         delivered_today_count=count_delivered_today(session, agent_id, now),
         tasks=[build_task_detail(*active_task) for active_task in active_tasks],
         stops=estimate_arrivals(routing.get_origin(location), routing.plan_route(location, active_tasks), now),
