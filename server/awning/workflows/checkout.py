@@ -15,7 +15,18 @@ from awning.features.scheduling import service as scheduling
 from awning.features.stores import service as stores
 from awning.services import Services
 from awning.workflows import notifications
+from awning.workflows.code_guessing import verify_codes
 from awning.workflows.quote import Draft, build_draft, build_quote, find_blocker
+
+
+def require_expected_total(draft: Draft, expected_total_minor: int | None) -> None:
+    if expected_total_minor is not None and expected_total_minor != draft.order.total_minor:
+        raise find_blocker(draft) or TotalChangedError(expected_total_minor, build_quote(draft))
+
+
+def require_payment_method(draft: Draft) -> None:
+    if draft.order.amount_due_minor > 0 and draft.order.payment_method not in draft.payment_methods:
+        raise PaymentMethodUnavailableError(draft.order.payment_method)
 
 
 def save_draft(session: Session, draft: Draft) -> None:
@@ -27,13 +38,15 @@ def save_draft(session: Session, draft: Draft) -> None:
     today = get_local_date(order.created_at, draft.store.time_zone)
     redemption.consume_promo(session, order, today)
     redemption.debit_gift_card(session, order, today)
-    if order.amount_due_minor > 0 and order.payment_method not in draft.payment_methods:
-        raise PaymentMethodUnavailableError(order.payment_method)
+    require_payment_method(draft)
     orders.insert_order(session, order)
     scheduling.book_slots(session, draft.outlet, order)
 
 
-def place_order(services: Services, caller: Caller, body: CheckoutRequest, idempotency_key: str | None) -> OrderDetail:
+def place_order(
+    services: Services, caller: Caller, body: CheckoutRequest, idempotency_key: str | None, client_address: str
+) -> OrderDetail:
+    verify_codes(services, caller, body, client_address)
     with services.database.begin_system_transaction() as session:
         store = stores.get_store(session, caller.store_id)
         customer = customers.lock_or_create_customer(session, store, tokens.get_token_user(session, caller.token_hash))
@@ -43,8 +56,7 @@ def place_order(services: Services, caller: Caller, body: CheckoutRequest, idemp
             return orders.build_order_detail(existing_order)
 
         draft = build_draft(session, store, customer, body, get_current_time())
-        if body.expected_total_minor is not None and body.expected_total_minor != draft.order.total_minor:
-            raise find_blocker(draft) or TotalChangedError(body.expected_total_minor, build_quote(draft))
+        require_expected_total(draft, body.expected_total_minor)
         draft.order.note = body.note
         draft.order.idempotency_key = idempotency_key
         save_draft(session, draft)

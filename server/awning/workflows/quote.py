@@ -34,6 +34,7 @@ from awning.models.customers import Address, Customer
 from awning.models.orders import Order, PaymentMethod
 from awning.models.stores import FulfillmentType, Outlet, Store
 from awning.services import Services
+from awning.workflows.code_guessing import verify_codes
 
 
 @dataclass(frozen=True)
@@ -152,7 +153,7 @@ def find_blocker(draft: Draft) -> AppError | None:
 
 def build_quote(draft: Draft) -> Quote:
     quote_lines = [
-        QuoteLine.build_from_row(cart_line, price_minor=0, total_minor=0, available_qty=0)
+        QuoteLine.build_from_row(cart_line, names={}, price_minor=0, total_minor=0, available_qty=0)
         for cart_line in draft.cart_lines
     ]
     for line in draft.order.lines:
@@ -166,10 +167,16 @@ def build_quote(draft: Draft) -> Quote:
     )
 
 
-def quote_cart(services: Services, caller: Caller, body: QuoteRequest) -> Quote:
+def find_caller_customer(session: Session, caller: Caller) -> Customer | None:
+    if caller.token_hash is None:
+        return None
+    store = stores.get_store(session, caller.store_id)
+    return customers.find_customer(session, store, tokens.get_token_user(session, caller.token_hash))
+
+
+def quote_cart(services: Services, caller: Caller, body: QuoteRequest, client_address: str) -> Quote:
+    verify_codes(services, caller, body, client_address)
     with services.database.begin_system_transaction() as session:
         store = stores.get_store(session, caller.store_id)
-        customer = None
-        if caller.token_hash:
-            customer = customers.find_customer(session, store, tokens.get_token_user(session, caller.token_hash))
+        customer = find_caller_customer(session, caller)
         return build_quote(build_draft(session, store, customer, body, get_current_time()))

@@ -41,6 +41,8 @@ class QuoteLine(Schema):
     """The result for the request's line of the same index."""
 
     item_id: UUID
+    # Empty for a line that cannot be ordered.
+    names: dict[str, str]
     qty: int
     price_minor: int
     total_minor: int

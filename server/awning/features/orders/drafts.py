@@ -93,7 +93,6 @@ def build_order(store: Store, outlet: Outlet, lines: list[OrderLine], address: A
 
 
 def copy_recipient(order: Order, customer: Customer, address: Address) -> None:
-    order.customer_id = customer.id
     order.customer_name = customer.name or customer.email.partition("@")[0]
     order.customer_phone = address.phone or customer.phone
     order.address_id = address.id

@@ -7,21 +7,24 @@ from sqlalchemy.orm import Session
 from awning.core.clock import get_local_date
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
-from awning.core.pagination import Page, SearchRequest, build_page, limit_to_page
+from awning.core.pagination import Page, PageRequest, SearchRequest, build_page, limit_to_page
 from awning.features.promotions.codes import generate_gift_card_code, normalize_code, normalize_gift_card_code
+from awning.features.promotions.queries import get_store_date, list_redemptions
 from awning.features.promotions.rules import get_gift_card_status
-from awning.features.promotions.schemas import GiftCardCreate, GiftCardDetail
+from awning.features.promotions.schemas import GiftCardCreate, GiftCardDetail, Redemption
+from awning.models.orders import Order
 from awning.models.promotions import GiftCard
 from awning.models.stores import Store
 
 MIN_VALIDITY_AFTER_CREDIT = timedelta(days=30)
 
 
-def build_gift_card_detail(gift_card: GiftCard, today: date) -> GiftCardDetail:
-    return GiftCardDetail.build_from_row(gift_card, status=get_gift_card_status(gift_card, today))
+def build_gift_card_detail(session: ScopedSession, gift_card: GiftCard) -> GiftCardDetail:
+    return GiftCardDetail.build_from_row(gift_card, status=get_gift_card_status(gift_card, get_store_date(session)))
 
 
-def list_gift_cards(session: ScopedSession, query: SearchRequest, today: date) -> Page[GiftCardDetail]:
+def list_gift_cards(session: ScopedSession, query: SearchRequest) -> Page[GiftCardDetail]:
+    today = get_store_date(session)
     statement = select(GiftCard).where(GiftCard.store_id == session.scope.store_id)
     if query.q:
         statement = statement.where(
@@ -30,7 +33,8 @@ def list_gift_cards(session: ScopedSession, query: SearchRequest, today: date) -
             | (GiftCard.code == normalize_gift_card_code(query.q))
         )
     gift_cards = session.scalars(limit_to_page(statement, GiftCard.id, query))
-    return build_page([build_gift_card_detail(gift_card, today) for gift_card in gift_cards], query)
+    details = [GiftCardDetail.build_from_row(card, status=get_gift_card_status(card, today)) for card in gift_cards]
+    return build_page(details, query)
 
 
 def get_gift_card(session: ScopedSession, gift_card_id: UUID) -> GiftCard:
@@ -49,8 +53,14 @@ def create_gift_card(session: Session, store_id: UUID, body: GiftCardCreate) -> 
     return gift_card
 
 
-def expire_gift_card(gift_card: GiftCard, today: date) -> None:
-    gift_card.expires_at = min(gift_card.expires_at or date.max, today - timedelta(days=1))
+def expire_gift_card(session: ScopedSession, gift_card_id: UUID) -> GiftCardDetail:
+    gift_card = get_gift_card(session, gift_card_id)
+    gift_card.expires_at = min(gift_card.expires_at or date.max, get_store_date(session) - timedelta(days=1))
+    return build_gift_card_detail(session, gift_card)
+
+
+def list_gift_card_redemptions(session: ScopedSession, gift_card_id: UUID, query: PageRequest) -> Page[Redemption]:
+    return list_redemptions(session, Order.gift_card_id == gift_card_id, Order.gift_card_minor, query)
 
 
 def credit_gift_card(session: Session, gift_card_id: UUID, amount_minor: int, now: datetime) -> None:
@@ -61,4 +71,4 @@ def credit_gift_card(session: Session, gift_card_id: UUID, amount_minor: int, no
     gift_card.balance_minor += amount_minor
     if gift_card.expires_at:
         time_zone = session.get_one(Store, gift_card.store_id).time_zone
-        gift_card.expires_at = max(gift_card.expires_at, get_local_date(now + MIN_VALIDITY_AFTER_CREDIT, time_zone))
+        gift_card.expires_at = max(gift_card.expires_at, get_local_date(now, time_zone) + MIN_VALIDITY_AFTER_CREDIT)

@@ -1,4 +1,3 @@
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -7,17 +6,18 @@ from sqlalchemy.orm import Session
 
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
-from awning.core.pagination import Page, SearchRequest, build_page, limit_to_page
+from awning.core.pagination import Page, PageRequest, SearchRequest, build_page, limit_to_page
 from awning.features.promotions.codes import normalize_code
 from awning.features.promotions.errors import PromoCodeTakenError
-from awning.features.promotions.redemption import ORDER_HOLDS_REDEMPTION
+from awning.features.promotions.queries import ORDER_HOLDS_REDEMPTION, get_store_date, list_redemptions
 from awning.features.promotions.rules import get_promo_status
-from awning.features.promotions.schemas import PromoDetail, PromoInput, PromoSummary
+from awning.features.promotions.schemas import PromoDetail, PromoInput, PromoSummary, Redemption
 from awning.models.orders import Order
 from awning.models.promotions import Promo
 
 
-def list_promos(session: ScopedSession, query: SearchRequest, today: date) -> Page[PromoSummary]:
+def list_promos(session: ScopedSession, query: SearchRequest) -> Page[PromoSummary]:
+    today = get_store_date(session)
     statement = select(Promo).where(Promo.store_id == session.scope.store_id)
     if query.q:
         statement = statement.where(Promo.code.contains(normalize_code(query.q), autoescape=True))
@@ -44,7 +44,7 @@ def save_promo(session: Session, promo: Promo, body: PromoInput) -> Promo:
     return promo
 
 
-def build_promo_detail(session: Session, promo: Promo, today: date) -> PromoDetail:
+def build_promo_detail(session: ScopedSession, promo: Promo) -> PromoDetail:
     order_total_minor, discount_total_minor = session.execute(
         select(func.sum(Order.total_minor - Order.refunded_minor), func.sum(Order.discount_minor)).where(
             Order.promo_id == promo.id, ORDER_HOLDS_REDEMPTION
@@ -52,7 +52,17 @@ def build_promo_detail(session: Session, promo: Promo, today: date) -> PromoDeta
     ).one()
     return PromoDetail.build_from_row(
         promo,
-        status=get_promo_status(promo, today),
+        status=get_promo_status(promo, get_store_date(session)),
         order_total_minor=order_total_minor or 0,
         discount_total_minor=discount_total_minor or 0,
     )
+
+
+def set_promo_active(session: ScopedSession, promo_id: UUID, *, active: bool) -> PromoDetail:
+    promo = get_promo(session, promo_id)
+    promo.active = active
+    return build_promo_detail(session, promo)
+
+
+def list_promo_redemptions(session: ScopedSession, promo_id: UUID, query: PageRequest) -> Page[Redemption]:
+    return list_redemptions(session, Order.promo_id == promo_id, Order.discount_minor, query)

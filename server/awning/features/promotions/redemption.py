@@ -9,11 +9,10 @@ from sqlalchemy.orm import Session
 from awning.features.orders.rules import recalculate_totals
 from awning.features.promotions.codes import normalize_code, normalize_gift_card_code
 from awning.features.promotions.errors import GiftCardNotFoundError, PromoAlreadyUsedError, PromoNotFoundError
+from awning.features.promotions.queries import ORDER_HOLDS_REDEMPTION
 from awning.features.promotions.rules import calculate_gift_card_amount, require_applicable_promo
-from awning.models.orders import Order, OrderStatus
+from awning.models.orders import Order
 from awning.models.promotions import GiftCard, Promo, PromoType
-
-ORDER_HOLDS_REDEMPTION = Order.status.not_in((OrderStatus.REJECTED, OrderStatus.CANCELLED))
 
 
 def get_promo_by_code(session: Session, store_id: UUID, code: str) -> Promo:
