@@ -1726,6 +1726,15 @@ declare namespace Components {
             marketingOptIn: boolean;
         }
         /**
+         * CycleSkip
+         */
+        export interface CycleSkip {
+            /**
+             * Slotstart
+             */
+            slotStart: string; // date-time
+        }
+        /**
          * Dashboard
          */
         export interface Dashboard {
@@ -1825,6 +1834,74 @@ declare namespace Components {
              * Webhookevents
              */
             webhookEvents: string[];
+        }
+        /**
+         * GiftCardCreate
+         */
+        export interface GiftCardCreate {
+            /**
+             * Balanceminor
+             */
+            balanceMinor: number;
+            /**
+             * Recipientname
+             */
+            recipientName?: string;
+            /**
+             * Expiresat
+             */
+            expiresAt?: /* Expiresat */ string /* date */ | null;
+        }
+        /**
+         * GiftCardDetail
+         */
+        export interface GiftCardDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Code
+             */
+            code: string;
+            /**
+             * Recipientname
+             */
+            recipientName: string;
+            /**
+             * Initialbalanceminor
+             */
+            initialBalanceMinor: number;
+            /**
+             * Balanceminor
+             */
+            balanceMinor: number;
+            /**
+             * Expiresat
+             */
+            expiresAt: /* Expiresat */ string /* date */ | null;
+            status: /* GiftCardStatus */ GiftCardStatus;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * GiftCardStatus
+         */
+        export type GiftCardStatus = "active" | "empty" | "expired";
+        /**
+         * GiftCardUpdate
+         */
+        export interface GiftCardUpdate {
+            /**
+             * Recipientname
+             */
+            recipientName?: string;
+            /**
+             * Expiresat
+             */
+            expiresAt?: /* Expiresat */ string /* date */ | null;
         }
         /**
          * InboxMessageDetail
@@ -4970,6 +5047,19 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[GiftCardDetail]
+         */
+        export interface PageGiftCardDetail {
+            /**
+             * Items
+             */
+            items: /* GiftCardDetail */ GiftCardDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[InboxMessageDetail]
          */
         export interface PageInboxMessageDetail {
@@ -5069,6 +5159,45 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[PlanDetail]
+         */
+        export interface PagePlanDetail {
+            /**
+             * Items
+             */
+            items: /* PlanDetail */ PlanDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[PlanSummary]
+         */
+        export interface PagePlanSummary {
+            /**
+             * Items
+             */
+            items: /* PlanSummary */ PlanSummary[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[PromoSummary]
+         */
+        export interface PagePromoSummary {
+            /**
+             * Items
+             */
+            items: /* PromoSummary */ PromoSummary[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[RatingDetail]
          */
         export interface PageRatingDetail {
@@ -5076,6 +5205,23 @@ declare namespace Components {
              * Items
              */
             items: /* RatingDetail */ RatingDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[Redemption]
+         */
+        export interface PageRedemption {
+            /**
+             * Items
+             */
+            items: /**
+             * Redemption
+             * An order that used a promo or a gift card. `id` is the order's.
+             */
+            Redemption[];
             /**
              * Nextcursor
              */
@@ -5186,6 +5332,36 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[Subscriber]
+         */
+        export interface PageSubscriber {
+            /**
+             * Items
+             */
+            items: /**
+             * Subscriber
+             * A subscription as staff see it.
+             */
+            Subscriber[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[SubscriptionDetail]
+         */
+        export interface PageSubscriptionDetail {
+            /**
+             * Items
+             */
+            items: /* SubscriptionDetail */ SubscriptionDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[TaskListItem]
          */
         export interface PageTaskListItem {
@@ -5285,6 +5461,110 @@ declare namespace Components {
             currency: /* Currency */ string | null;
         }
         /**
+         * PlanCreate
+         */
+        export interface PlanCreate {
+            /**
+             * Itemid
+             */
+            itemId: string; // uuid
+            /**
+             * Intervaldays
+             */
+            intervalDays: number;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+        }
+        /**
+         * PlanDetail
+         */
+        export interface PlanDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Itemid
+             */
+            itemId: /* Itemid */ string /* uuid */ | null;
+            /**
+             * Itemnames
+             */
+            itemNames: {
+                [name: string]: string;
+            };
+            /**
+             * Photourl
+             */
+            photoUrl: /* Photourl */ string | null;
+            /**
+             * Intervaldays
+             */
+            intervalDays: number;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Active
+             */
+            active: boolean;
+            /**
+             * Itempriceminor
+             */
+            itemPriceMinor: /* Itempriceminor */ number | null;
+            /**
+             * Subscribercount
+             */
+            subscriberCount: number;
+        }
+        /**
+         * PlanSummary
+         */
+        export interface PlanSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Itemid
+             */
+            itemId: /* Itemid */ string /* uuid */ | null;
+            /**
+             * Itemnames
+             */
+            itemNames: {
+                [name: string]: string;
+            };
+            /**
+             * Photourl
+             */
+            photoUrl: /* Photourl */ string | null;
+            /**
+             * Intervaldays
+             */
+            intervalDays: number;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+        }
+        /**
+         * PlanUpdate
+         */
+        export interface PlanUpdate {
+            /**
+             * Priceminor
+             */
+            priceMinor?: number;
+            /**
+             * Active
+             */
+            active?: boolean;
+        }
+        /**
          * PointInput
          */
         export interface PointInput {
@@ -5368,6 +5648,150 @@ declare namespace Components {
              */
             lang?: string;
         }
+        /**
+         * PromoDetail
+         */
+        export interface PromoDetail {
+            /**
+             * Code
+             */
+            code: string;
+            type: /* PromoType */ PromoType;
+            /**
+             * Value
+             */
+            value: number;
+            /**
+             * Minorderminor
+             */
+            minOrderMinor?: number;
+            /**
+             * Startsat
+             */
+            startsAt?: /* Startsat */ string /* date */ | null;
+            /**
+             * Endsat
+             */
+            endsAt?: /* Endsat */ string /* date */ | null;
+            /**
+             * Maxuses
+             */
+            maxUses?: /* Maxuses */ number | null;
+            /**
+             * Oncepercustomer
+             */
+            oncePerCustomer?: boolean;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Used
+             */
+            used: number;
+            /**
+             * Active
+             */
+            active: boolean;
+            status: /* PromoStatus */ PromoStatus;
+            /**
+             * Ordertotalminor
+             */
+            orderTotalMinor: number;
+            /**
+             * Discounttotalminor
+             */
+            discountTotalMinor: number;
+        }
+        /**
+         * PromoInput
+         */
+        export interface PromoInput {
+            /**
+             * Code
+             */
+            code: string;
+            type: /* PromoType */ PromoType;
+            /**
+             * Value
+             */
+            value: number;
+            /**
+             * Minorderminor
+             */
+            minOrderMinor?: number;
+            /**
+             * Startsat
+             */
+            startsAt?: /* Startsat */ string /* date */ | null;
+            /**
+             * Endsat
+             */
+            endsAt?: /* Endsat */ string /* date */ | null;
+            /**
+             * Maxuses
+             */
+            maxUses?: /* Maxuses */ number | null;
+            /**
+             * Oncepercustomer
+             */
+            oncePerCustomer?: boolean;
+        }
+        /**
+         * PromoStatus
+         */
+        export type PromoStatus = "scheduled" | "live" | "exhausted" | "ended";
+        /**
+         * PromoSummary
+         */
+        export interface PromoSummary {
+            /**
+             * Code
+             */
+            code: string;
+            type: /* PromoType */ PromoType;
+            /**
+             * Value
+             */
+            value: number;
+            /**
+             * Minorderminor
+             */
+            minOrderMinor?: number;
+            /**
+             * Startsat
+             */
+            startsAt?: /* Startsat */ string /* date */ | null;
+            /**
+             * Endsat
+             */
+            endsAt?: /* Endsat */ string /* date */ | null;
+            /**
+             * Maxuses
+             */
+            maxUses?: /* Maxuses */ number | null;
+            /**
+             * Oncepercustomer
+             */
+            oncePerCustomer?: boolean;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Used
+             */
+            used: number;
+            /**
+             * Active
+             */
+            active: boolean;
+            status: /* PromoStatus */ PromoStatus;
+        }
+        /**
+         * PromoType
+         */
+        export type PromoType = "percent" | "fixed";
         /**
          * Quote
          */
@@ -5459,6 +5883,12 @@ declare namespace Components {
              * Itemid
              */
             itemId: string; // uuid
+            /**
+             * Names
+             */
+            names: {
+                [name: string]: string;
+            };
             /**
              * Qty
              */
@@ -5791,6 +6221,32 @@ declare namespace Components {
              * Html
              */
             html: string;
+        }
+        /**
+         * Redemption
+         * An order that used a promo or a gift card. `id` is the order's.
+         */
+        export interface Redemption {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Number
+             */
+            number: number;
+            /**
+             * Customername
+             */
+            customerName: string;
+            /**
+             * Amountminor
+             */
+            amountMinor: number;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
         }
         /**
          * RefundCause
@@ -7365,6 +7821,360 @@ declare namespace Components {
             deliveryEstimateMin: number;
         }
         /**
+         * Subscriber
+         * A subscription as staff see it.
+         */
+        export interface Subscriber {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Customerid
+             */
+            customerId: string; // uuid
+            /**
+             * Customername
+             */
+            customerName: string;
+            status: /* SubscriptionStatus */ SubscriptionStatus;
+            /**
+             * Qty
+             */
+            qty: number;
+            paymentMethod: /* PaymentMethod */ PaymentMethod;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Currentslotstart
+             */
+            currentSlotStart: /* Currentslotstart */ string /* date-time */ | null;
+            /**
+             * Nextslotstart
+             */
+            nextSlotStart: string; // date-time
+        }
+        /**
+         * SubscriptionCreate
+         */
+        export interface SubscriptionCreate {
+            /**
+             * Planid
+             */
+            planId: string; // uuid
+            /**
+             * Qty
+             */
+            qty?: number;
+            /**
+             * Optionids
+             */
+            optionIds?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Addressid
+             */
+            addressId: string; // uuid
+            /**
+             * Slotstart
+             */
+            slotStart: string; // date-time
+            paymentMethod: /* PaymentMethod */ PaymentMethod;
+            /**
+             * Expectedtotalminor
+             */
+            expectedTotalMinor?: /* Expectedtotalminor */ number | null;
+        }
+        /**
+         * SubscriptionDetail
+         */
+        export interface SubscriptionDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            plan: /* PlanSummary */ PlanSummary;
+            status: /* SubscriptionStatus */ SubscriptionStatus;
+            /**
+             * Qty
+             */
+            qty: number;
+            /**
+             * Options
+             */
+            options: /* Option */ Option[];
+            /**
+             * Subtotalminor
+             */
+            subtotalMinor: number;
+            address: /* AddressDetail */ AddressDetail | null;
+            paymentMethod: /* PaymentMethod */ PaymentMethod;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Upcomingslotstart
+             */
+            upcomingSlotStart: string; // date-time
+            /**
+             * Payable
+             */
+            payable: boolean;
+            currentOrder: /**
+             * OrderSummary
+             * A row of an order list. Each field is a column of `orders`.
+             */
+            OrderSummary | null;
+        }
+        /**
+         * SubscriptionQuoteRequest
+         */
+        export interface SubscriptionQuoteRequest {
+            /**
+             * Planid
+             */
+            planId: string; // uuid
+            /**
+             * Qty
+             */
+            qty?: number;
+            /**
+             * Optionids
+             */
+            optionIds?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Addressid
+             */
+            addressId?: /* Addressid */ string /* uuid */ | null;
+            /**
+             * Slotstart
+             */
+            slotStart?: /* Slotstart */ string /* date-time */ | null;
+            paymentMethod?: /* PaymentMethod */ PaymentMethod;
+        }
+        /**
+         * SubscriptionStatus
+         */
+        export type SubscriptionStatus = "active" | "paused" | "cancelled";
+        /**
+         * SubscriptionUpdate
+         */
+        export interface SubscriptionUpdate {
+            /**
+             * Qty
+             */
+            qty?: number;
+            /**
+             * Addressid
+             */
+            addressId?: string; // uuid
+            paymentMethod?: /* PaymentMethod */ PaymentMethod;
+        }
+        /**
          * TaskContact
          */
         export interface TaskContact {
@@ -7869,6 +8679,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace CancelSubscription {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* SubscriptionDetail */ Components.Schemas.SubscriptionDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ConfirmCashHandover {
         namespace Parameters {
             /**
@@ -7970,6 +8800,22 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace CreateGiftCard {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* GiftCardCreate */ Components.Schemas.GiftCardCreate;
+        namespace Responses {
+            export type $201 = /* GiftCardDetail */ Components.Schemas.GiftCardDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace CreateItem {
         export interface HeaderParameters {
             "Idempotency-Key"?: /* Idempotency-Key */ Parameters.IdempotencyKey;
@@ -8013,6 +8859,22 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace CreatePromo {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* PromoInput */ Components.Schemas.PromoInput;
+        namespace Responses {
+            export type $201 = /* PromoDetail */ Components.Schemas.PromoDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace CreateSegment {
         namespace Parameters {
             /**
@@ -8033,6 +8895,45 @@ declare namespace Paths {
         export type RequestBody = /* StoreCreate */ Components.Schemas.StoreCreate;
         namespace Responses {
             export type $201 = /* StoreDetail */ Components.Schemas.StoreDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateSubscription {
+        export interface HeaderParameters {
+            "Idempotency-Key"?: /* Idempotency-Key */ Parameters.IdempotencyKey;
+        }
+        namespace Parameters {
+            /**
+             * Idempotency-Key
+             */
+            export type IdempotencyKey = /* Idempotency-Key */ string | null;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* SubscriptionCreate */ Components.Schemas.SubscriptionCreate;
+        namespace Responses {
+            export type $201 = /* SubscriptionDetail */ Components.Schemas.SubscriptionDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace CreateSubscriptionPlan {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* PlanCreate */ Components.Schemas.PlanCreate;
+        namespace Responses {
+            export type $201 = /* PlanDetail */ Components.Schemas.PlanDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -8218,7 +9119,89 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace EndGiftCard {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* GiftCardDetail */ Components.Schemas.GiftCardDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace EndPromo {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* PromoDetail */ Components.Schemas.PromoDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace EndSession {
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace EndSubscription {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace EndSubscriptionPlan {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
         namespace Responses {
             export interface $204 {
             }
@@ -8506,6 +9489,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetGiftCard {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* GiftCardDetail */ Components.Schemas.GiftCardDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetInboxSummary {
         namespace Parameters {
             /**
@@ -8688,6 +9691,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetPromo {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* PromoDetail */ Components.Schemas.PromoDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetProofPhoto {
         namespace Parameters {
             /**
@@ -8837,6 +9860,46 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* StorefrontItemDetail */ Components.Schemas.StorefrontItemDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetSubscription {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* SubscriptionDetail */ Components.Schemas.SubscriptionDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetSubscriptionPlan {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* PlanDetail */ Components.Schemas.PlanDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -9231,6 +10294,70 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListGiftCardRedemptions {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[Redemption] */ Components.Schemas.PageRedemption;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListGiftCards {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+        }
+        namespace Responses {
+            export type $200 = /* Page[GiftCardDetail] */ Components.Schemas.PageGiftCardDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListInboxMessages {
         namespace Parameters {
             /**
@@ -9489,6 +10616,70 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListPromoRedemptions {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[Redemption] */ Components.Schemas.PageRedemption;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListPromos {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Q
+             */
+            export type Q = string;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+            q?: /* Q */ Parameters.Q;
+        }
+        namespace Responses {
+            export type $200 = /* Page[PromoSummary] */ Components.Schemas.PagePromoSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListRatings {
         namespace Parameters {
             /**
@@ -9711,6 +10902,112 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListSubscribers {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[Subscriber] */ Components.Schemas.PageSubscriber;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListSubscriptionOffers {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* Page[PlanSummary] */ Components.Schemas.PagePlanSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListSubscriptionPlans {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[PlanDetail] */ Components.Schemas.PagePlanDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListSubscriptions {
+        namespace Parameters {
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string /* uuid */ | null;
+            /**
+             * Limit
+             */
+            export type Limit = number;
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            limit?: /* Limit */ Parameters.Limit;
+            cursor?: /* Cursor */ Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[SubscriptionDetail] */ Components.Schemas.PageSubscriptionDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListTasks {
         namespace Parameters {
             /**
@@ -9878,6 +11175,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace PauseSubscription {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* SubscriptionDetail */ Components.Schemas.SubscriptionDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace PayOrder {
         namespace Parameters {
             /**
@@ -9941,6 +11258,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace PlaceSubscriptionOrder {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace QuoteCart {
         namespace Parameters {
             /**
@@ -9952,6 +11289,22 @@ declare namespace Paths {
             slug: /* Slug */ Parameters.Slug;
         }
         export type RequestBody = /* QuoteRequest */ Components.Schemas.QuoteRequest;
+        namespace Responses {
+            export type $200 = /* Quote */ Components.Schemas.Quote;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace QuoteSubscription {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* SubscriptionQuoteRequest */ Components.Schemas.SubscriptionQuoteRequest;
         namespace Responses {
             export type $200 = /* Quote */ Components.Schemas.Quote;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
@@ -10132,6 +11485,46 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* MemberDetail */ Components.Schemas.MemberDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace RestartPromo {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* PromoDetail */ Components.Schemas.PromoDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ResumeSubscription {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* SubscriptionDetail */ Components.Schemas.SubscriptionDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -10399,6 +11792,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace SkipSubscriptionCycle {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* CycleSkip */ Components.Schemas.CycleSkip;
+        namespace Responses {
+            export type $200 = /* SubscriptionDetail */ Components.Schemas.SubscriptionDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace SwitchToCash {
         namespace Parameters {
             /**
@@ -10503,6 +11917,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace UpdateGiftCard {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* GiftCardUpdate */ Components.Schemas.GiftCardUpdate;
+        namespace Responses {
+            export type $200 = /* GiftCardDetail */ Components.Schemas.GiftCardDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace UpdateItem {
         namespace Parameters {
             /**
@@ -10582,6 +12017,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace UpdatePromo {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* PromoInput */ Components.Schemas.PromoInput;
+        namespace Responses {
+            export type $200 = /* PromoDetail */ Components.Schemas.PromoDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace UpdateSegment {
         namespace Parameters {
             /**
@@ -10632,6 +12088,48 @@ declare namespace Paths {
         export type RequestBody = /* StoreUpdate */ Components.Schemas.StoreUpdate;
         namespace Responses {
             export type $200 = /* StoreDetail */ Components.Schemas.StoreDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateSubscription {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            slug: /* Slug */ Parameters.Slug;
+        }
+        export type RequestBody = /* SubscriptionUpdate */ Components.Schemas.SubscriptionUpdate;
+        namespace Responses {
+            export type $200 = /* SubscriptionDetail */ Components.Schemas.SubscriptionDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateSubscriptionPlan {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* PlanUpdate */ Components.Schemas.PlanUpdate;
+        namespace Responses {
+            export type $200 = /* PlanDetail */ Components.Schemas.PlanDetail;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -11162,6 +12660,54 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.DispatchOrder.Responses.$200>
   /**
+   * listGiftCards - List Gift Cards
+   */
+  'listGiftCards'(
+    parameters: Parameters<Paths.ListGiftCards.QueryParameters & Paths.ListGiftCards.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListGiftCards.Responses.$200>
+  /**
+   * createGiftCard - Create Gift Card
+   */
+  'createGiftCard'(
+    parameters: Parameters<Paths.CreateGiftCard.PathParameters>,
+    data?: Paths.CreateGiftCard.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateGiftCard.Responses.$201>
+  /**
+   * getGiftCard - Get Gift Card
+   */
+  'getGiftCard'(
+    parameters: Parameters<Paths.GetGiftCard.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetGiftCard.Responses.$200>
+  /**
+   * updateGiftCard - Update Gift Card
+   */
+  'updateGiftCard'(
+    parameters: Parameters<Paths.UpdateGiftCard.PathParameters>,
+    data?: Paths.UpdateGiftCard.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateGiftCard.Responses.$200>
+  /**
+   * endGiftCard - End Gift Card
+   */
+  'endGiftCard'(
+    parameters: Parameters<Paths.EndGiftCard.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.EndGiftCard.Responses.$200>
+  /**
+   * listGiftCardRedemptions - List Gift Card Redemptions
+   */
+  'listGiftCardRedemptions'(
+    parameters: Parameters<Paths.ListGiftCardRedemptions.QueryParameters & Paths.ListGiftCardRedemptions.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListGiftCardRedemptions.Responses.$200>
+  /**
    * listInboxMessages - List Inbox Messages
    */
   'listInboxMessages'(
@@ -11466,6 +13012,62 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.FindNearestPlace.Responses.$200>
   /**
+   * listPromos - List Promos
+   */
+  'listPromos'(
+    parameters: Parameters<Paths.ListPromos.QueryParameters & Paths.ListPromos.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListPromos.Responses.$200>
+  /**
+   * createPromo - Create Promo
+   */
+  'createPromo'(
+    parameters: Parameters<Paths.CreatePromo.PathParameters>,
+    data?: Paths.CreatePromo.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreatePromo.Responses.$201>
+  /**
+   * getPromo - Get Promo
+   */
+  'getPromo'(
+    parameters: Parameters<Paths.GetPromo.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetPromo.Responses.$200>
+  /**
+   * updatePromo - Update Promo
+   */
+  'updatePromo'(
+    parameters: Parameters<Paths.UpdatePromo.PathParameters>,
+    data?: Paths.UpdatePromo.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdatePromo.Responses.$200>
+  /**
+   * endPromo - End Promo
+   */
+  'endPromo'(
+    parameters: Parameters<Paths.EndPromo.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.EndPromo.Responses.$200>
+  /**
+   * restartPromo - Restart Promo
+   */
+  'restartPromo'(
+    parameters: Parameters<Paths.RestartPromo.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RestartPromo.Responses.$200>
+  /**
+   * listPromoRedemptions - List Promo Redemptions
+   */
+  'listPromoRedemptions'(
+    parameters: Parameters<Paths.ListPromoRedemptions.QueryParameters & Paths.ListPromoRedemptions.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListPromoRedemptions.Responses.$200>
+  /**
    * getOrderRating - Get Order Rating
    */
   'getOrderRating'(
@@ -11689,6 +13291,150 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetDashboard.Responses.$200>
+  /**
+   * listSubscriptionPlans - List Subscription Plans
+   */
+  'listSubscriptionPlans'(
+    parameters: Parameters<Paths.ListSubscriptionPlans.QueryParameters & Paths.ListSubscriptionPlans.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSubscriptionPlans.Responses.$200>
+  /**
+   * createSubscriptionPlan - Create Subscription Plan
+   */
+  'createSubscriptionPlan'(
+    parameters: Parameters<Paths.CreateSubscriptionPlan.PathParameters>,
+    data?: Paths.CreateSubscriptionPlan.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateSubscriptionPlan.Responses.$201>
+  /**
+   * getSubscriptionPlan - Get Subscription Plan
+   */
+  'getSubscriptionPlan'(
+    parameters: Parameters<Paths.GetSubscriptionPlan.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetSubscriptionPlan.Responses.$200>
+  /**
+   * updateSubscriptionPlan - Update Subscription Plan
+   */
+  'updateSubscriptionPlan'(
+    parameters: Parameters<Paths.UpdateSubscriptionPlan.PathParameters>,
+    data?: Paths.UpdateSubscriptionPlan.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateSubscriptionPlan.Responses.$200>
+  /**
+   * endSubscriptionPlan - End Subscription Plan
+   */
+  'endSubscriptionPlan'(
+    parameters: Parameters<Paths.EndSubscriptionPlan.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.EndSubscriptionPlan.Responses.$204>
+  /**
+   * listSubscribers - List Subscribers
+   */
+  'listSubscribers'(
+    parameters: Parameters<Paths.ListSubscribers.QueryParameters & Paths.ListSubscribers.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSubscribers.Responses.$200>
+  /**
+   * endSubscription - End Subscription
+   */
+  'endSubscription'(
+    parameters: Parameters<Paths.EndSubscription.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.EndSubscription.Responses.$204>
+  /**
+   * listSubscriptionOffers - List Subscription Offers
+   */
+  'listSubscriptionOffers'(
+    parameters: Parameters<Paths.ListSubscriptionOffers.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSubscriptionOffers.Responses.$200>
+  /**
+   * quoteSubscription - Quote Subscription
+   */
+  'quoteSubscription'(
+    parameters: Parameters<Paths.QuoteSubscription.PathParameters>,
+    data?: Paths.QuoteSubscription.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.QuoteSubscription.Responses.$200>
+  /**
+   * listSubscriptions - List Subscriptions
+   */
+  'listSubscriptions'(
+    parameters: Parameters<Paths.ListSubscriptions.QueryParameters & Paths.ListSubscriptions.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSubscriptions.Responses.$200>
+  /**
+   * createSubscription - Create Subscription
+   */
+  'createSubscription'(
+    parameters: Parameters<Paths.CreateSubscription.HeaderParameters & Paths.CreateSubscription.PathParameters>,
+    data?: Paths.CreateSubscription.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateSubscription.Responses.$201>
+  /**
+   * getSubscription - Get Subscription
+   */
+  'getSubscription'(
+    parameters: Parameters<Paths.GetSubscription.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetSubscription.Responses.$200>
+  /**
+   * updateSubscription - Update Subscription
+   */
+  'updateSubscription'(
+    parameters: Parameters<Paths.UpdateSubscription.PathParameters>,
+    data?: Paths.UpdateSubscription.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateSubscription.Responses.$200>
+  /**
+   * skipSubscriptionCycle - Skip Subscription Cycle
+   */
+  'skipSubscriptionCycle'(
+    parameters: Parameters<Paths.SkipSubscriptionCycle.PathParameters>,
+    data?: Paths.SkipSubscriptionCycle.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SkipSubscriptionCycle.Responses.$200>
+  /**
+   * pauseSubscription - Pause Subscription
+   */
+  'pauseSubscription'(
+    parameters: Parameters<Paths.PauseSubscription.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.PauseSubscription.Responses.$200>
+  /**
+   * resumeSubscription - Resume Subscription
+   */
+  'resumeSubscription'(
+    parameters: Parameters<Paths.ResumeSubscription.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ResumeSubscription.Responses.$200>
+  /**
+   * cancelSubscription - Cancel Subscription
+   */
+  'cancelSubscription'(
+    parameters: Parameters<Paths.CancelSubscription.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CancelSubscription.Responses.$200>
+  /**
+   * placeSubscriptionOrder - Place Subscription Order
+   */
+  'placeSubscriptionOrder'(
+    parameters: Parameters<Paths.PlaceSubscriptionOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.PlaceSubscriptionOrder.Responses.$200>
   /**
    * listTasks - List Tasks
    */
@@ -12340,6 +14086,62 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.DispatchOrder.Responses.$200>
   }
+  ['/api/v1/stores/{storeId}/gift-cards']: {
+    /**
+     * listGiftCards - List Gift Cards
+     */
+    'get'(
+      parameters: Parameters<Paths.ListGiftCards.QueryParameters & Paths.ListGiftCards.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListGiftCards.Responses.$200>
+    /**
+     * createGiftCard - Create Gift Card
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateGiftCard.PathParameters>,
+      data?: Paths.CreateGiftCard.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateGiftCard.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/gift-cards/{id}']: {
+    /**
+     * getGiftCard - Get Gift Card
+     */
+    'get'(
+      parameters: Parameters<Paths.GetGiftCard.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetGiftCard.Responses.$200>
+    /**
+     * updateGiftCard - Update Gift Card
+     */
+    'patch'(
+      parameters: Parameters<Paths.UpdateGiftCard.PathParameters>,
+      data?: Paths.UpdateGiftCard.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateGiftCard.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/gift-cards/{id}/end']: {
+    /**
+     * endGiftCard - End Gift Card
+     */
+    'post'(
+      parameters: Parameters<Paths.EndGiftCard.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.EndGiftCard.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/gift-cards/{id}/redemptions']: {
+    /**
+     * listGiftCardRedemptions - List Gift Card Redemptions
+     */
+    'get'(
+      parameters: Parameters<Paths.ListGiftCardRedemptions.QueryParameters & Paths.ListGiftCardRedemptions.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListGiftCardRedemptions.Responses.$200>
+  }
   ['/api/v1/storefronts/{slug}/inbox']: {
     /**
      * listInboxMessages - List Inbox Messages
@@ -12706,6 +14508,72 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.FindNearestPlace.Responses.$200>
   }
+  ['/api/v1/stores/{storeId}/promos']: {
+    /**
+     * listPromos - List Promos
+     */
+    'get'(
+      parameters: Parameters<Paths.ListPromos.QueryParameters & Paths.ListPromos.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListPromos.Responses.$200>
+    /**
+     * createPromo - Create Promo
+     */
+    'post'(
+      parameters: Parameters<Paths.CreatePromo.PathParameters>,
+      data?: Paths.CreatePromo.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreatePromo.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/promos/{id}']: {
+    /**
+     * getPromo - Get Promo
+     */
+    'get'(
+      parameters: Parameters<Paths.GetPromo.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetPromo.Responses.$200>
+    /**
+     * updatePromo - Update Promo
+     */
+    'put'(
+      parameters: Parameters<Paths.UpdatePromo.PathParameters>,
+      data?: Paths.UpdatePromo.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdatePromo.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/promos/{id}/end']: {
+    /**
+     * endPromo - End Promo
+     */
+    'post'(
+      parameters: Parameters<Paths.EndPromo.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.EndPromo.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/promos/{id}/restart']: {
+    /**
+     * restartPromo - Restart Promo
+     */
+    'post'(
+      parameters: Parameters<Paths.RestartPromo.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RestartPromo.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/promos/{id}/redemptions']: {
+    /**
+     * listPromoRedemptions - List Promo Redemptions
+     */
+    'get'(
+      parameters: Parameters<Paths.ListPromoRedemptions.QueryParameters & Paths.ListPromoRedemptions.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListPromoRedemptions.Responses.$200>
+  }
   ['/api/v1/storefronts/{slug}/orders/{id}/rating']: {
     /**
      * getOrderRating - Get Order Rating
@@ -12975,6 +14843,176 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetDashboard.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/subscription-plans']: {
+    /**
+     * listSubscriptionPlans - List Subscription Plans
+     */
+    'get'(
+      parameters: Parameters<Paths.ListSubscriptionPlans.QueryParameters & Paths.ListSubscriptionPlans.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSubscriptionPlans.Responses.$200>
+    /**
+     * createSubscriptionPlan - Create Subscription Plan
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateSubscriptionPlan.PathParameters>,
+      data?: Paths.CreateSubscriptionPlan.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateSubscriptionPlan.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/subscription-plans/{id}']: {
+    /**
+     * getSubscriptionPlan - Get Subscription Plan
+     */
+    'get'(
+      parameters: Parameters<Paths.GetSubscriptionPlan.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetSubscriptionPlan.Responses.$200>
+    /**
+     * updateSubscriptionPlan - Update Subscription Plan
+     */
+    'patch'(
+      parameters: Parameters<Paths.UpdateSubscriptionPlan.PathParameters>,
+      data?: Paths.UpdateSubscriptionPlan.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateSubscriptionPlan.Responses.$200>
+    /**
+     * endSubscriptionPlan - End Subscription Plan
+     */
+    'delete'(
+      parameters: Parameters<Paths.EndSubscriptionPlan.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.EndSubscriptionPlan.Responses.$204>
+  }
+  ['/api/v1/stores/{storeId}/subscription-plans/{id}/subscribers']: {
+    /**
+     * listSubscribers - List Subscribers
+     */
+    'get'(
+      parameters: Parameters<Paths.ListSubscribers.QueryParameters & Paths.ListSubscribers.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSubscribers.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/subscriptions/{id}']: {
+    /**
+     * endSubscription - End Subscription
+     */
+    'delete'(
+      parameters: Parameters<Paths.EndSubscription.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.EndSubscription.Responses.$204>
+  }
+  ['/api/v1/storefronts/{slug}/items/{id}/subscription-plans']: {
+    /**
+     * listSubscriptionOffers - List Subscription Offers
+     */
+    'get'(
+      parameters: Parameters<Paths.ListSubscriptionOffers.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSubscriptionOffers.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions/quote']: {
+    /**
+     * quoteSubscription - Quote Subscription
+     */
+    'post'(
+      parameters: Parameters<Paths.QuoteSubscription.PathParameters>,
+      data?: Paths.QuoteSubscription.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.QuoteSubscription.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions']: {
+    /**
+     * createSubscription - Create Subscription
+     */
+    'post'(
+      parameters: Parameters<Paths.CreateSubscription.HeaderParameters & Paths.CreateSubscription.PathParameters>,
+      data?: Paths.CreateSubscription.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateSubscription.Responses.$201>
+    /**
+     * listSubscriptions - List Subscriptions
+     */
+    'get'(
+      parameters: Parameters<Paths.ListSubscriptions.QueryParameters & Paths.ListSubscriptions.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSubscriptions.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions/{id}']: {
+    /**
+     * getSubscription - Get Subscription
+     */
+    'get'(
+      parameters: Parameters<Paths.GetSubscription.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetSubscription.Responses.$200>
+    /**
+     * updateSubscription - Update Subscription
+     */
+    'patch'(
+      parameters: Parameters<Paths.UpdateSubscription.PathParameters>,
+      data?: Paths.UpdateSubscription.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateSubscription.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions/{id}/skip']: {
+    /**
+     * skipSubscriptionCycle - Skip Subscription Cycle
+     */
+    'post'(
+      parameters: Parameters<Paths.SkipSubscriptionCycle.PathParameters>,
+      data?: Paths.SkipSubscriptionCycle.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SkipSubscriptionCycle.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions/{id}/pause']: {
+    /**
+     * pauseSubscription - Pause Subscription
+     */
+    'post'(
+      parameters: Parameters<Paths.PauseSubscription.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.PauseSubscription.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions/{id}/resume']: {
+    /**
+     * resumeSubscription - Resume Subscription
+     */
+    'post'(
+      parameters: Parameters<Paths.ResumeSubscription.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ResumeSubscription.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions/{id}/cancel']: {
+    /**
+     * cancelSubscription - Cancel Subscription
+     */
+    'post'(
+      parameters: Parameters<Paths.CancelSubscription.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CancelSubscription.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/subscriptions/{id}/order']: {
+    /**
+     * placeSubscriptionOrder - Place Subscription Order
+     */
+    'post'(
+      parameters: Parameters<Paths.PlaceSubscriptionOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.PlaceSubscriptionOrder.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/tasks']: {
     /**

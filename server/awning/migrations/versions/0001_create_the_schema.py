@@ -769,18 +769,10 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "receipt",
-                "rejected",
-                "cancelled",
-                "refunded",
-                "unanswered",
-                name="orderemailkind",
-                native_enum=False,
-                length=32,
+                "receipt", "rejected", "cancelled", "refunded", name="orderemailkind", native_enum=False, length=32
             ),
             nullable=False,
         ),
-        sa.Column("member_id", sa.BINARY(16), nullable=True),
         sa.Column("refund_minor", sa.BigInteger(), nullable=False),
         sa.Column("attempt_count", sa.BigInteger(), nullable=False),
         sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -972,9 +964,11 @@ def upgrade() -> None:
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
         sa.Column("item_id", sa.BINARY(16), nullable=True),
+        sa.Column("original_item_names", sa.JSON(none_as_null=True), nullable=False),
         sa.Column("interval_days", sa.BigInteger(), nullable=False),
         sa.Column("price_minor", sa.BigInteger(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("ended", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["item_id"], ["items.id"], name=op.f("fk_subscription_plans_item_id"), ondelete="SET NULL"
@@ -1056,6 +1050,8 @@ def upgrade() -> None:
         sa.Column("customer_id", sa.BINARY(16), nullable=False),
         sa.Column("plan_id", sa.BINARY(16), nullable=False),
         sa.Column("address_id", sa.BINARY(16), nullable=True),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("option_ids", sa.JSON(none_as_null=True), nullable=False),
         sa.Column(
             "payment_method",
             sa.Enum("card", "cash", name="paymentmethod", native_enum=False, length=32),
@@ -1066,11 +1062,16 @@ def upgrade() -> None:
             sa.Enum("active", "paused", "cancelled", name="subscriptionstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("time_zone", sa.String(length=64), nullable=False),
+        sa.Column("slot_minute_offset", sa.BigInteger(), nullable=False),
+        sa.Column("current_slot_start", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("current_order_id", sa.BINARY(16), nullable=True),
         sa.Column("next_slot_start", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["address_id"], ["addresses.id"], name=op.f("fk_subscriptions_address_id"), ondelete="SET NULL"
         ),
+        sa.ForeignKeyConstraint(["current_order_id"], ["orders.id"], name=op.f("fk_subscriptions_current_order_id")),
         sa.ForeignKeyConstraint(["plan_id"], ["subscription_plans.id"], name=op.f("fk_subscriptions_plan_id")),
         sa.ForeignKeyConstraint(
             ["store_id", "customer_id"],
@@ -1082,4 +1083,36 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_subscriptions_status_next_slot_start"), "subscriptions", ["status", "next_slot_start"], unique=False
+    )
+    op.create_table(
+        "subscription_notices",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("subscription_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "payment_due",
+                "skipped",
+                "price_changed",
+                "ended",
+                name="subscriptionnoticekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("slot_start", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("in_inbox", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_subscription_notices_store_id")),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"], ["subscriptions.id"], name=op.f("fk_subscription_notices_subscription_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_subscription_notices_next_attempt_at"), "subscription_notices", ["next_attempt_at"], unique=False
     )
