@@ -3,12 +3,14 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from awning.core.access import Caller, Permission
-from awning.core.clock import convert_local_time, get_current_time, get_local_date
+from awning.core.clock import get_current_time, get_local_date
 from awning.core.schemas import Schema
 from awning.features.orders import listing
 from awning.features.orders.schemas import OrderSummary
 from awning.features.payments.methods import list_payment_methods
 from awning.features.reports import service as reports
+from awning.features.reports.rules import build_sales_filter
+from awning.features.reports.schemas import PeriodQuery
 from awning.features.stores import service as stores
 from awning.models.catalog import Item
 from awning.models.orders import OPEN_STATUSES, Order, OrderStatus, PaymentMethod
@@ -30,7 +32,8 @@ def get_dashboard(services: Services, caller: Caller, outlet_id: UUID | None) ->
     now = get_current_time()
     with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
         store = stores.get_store(session, caller.store_id)
-        day_start = convert_local_time(get_local_date(now, store.time_zone), store.time_zone)
+        today_query = PeriodQuery(from_date=get_local_date(now, store.time_zone), outlet_id=outlet_id)
+        sales_filter = build_sales_filter(store, today_query, now)
         conditions = listing.list_scope_conditions(session.scope, outlet_id)
         is_late = listing.build_late_condition(now)
         count_rows = session.execute(
@@ -39,7 +42,7 @@ def get_dashboard(services: Services, caller: Caller, outlet_id: UUID | None) ->
             .group_by(Order.status)
         ).all()
         return Dashboard(
-            sales_today_minor=reports.calculate_sales_since(session, outlet_id, day_start),
+            sales_today_minor=reports.calculate_total(session, sales_filter),
             open_order_count=sum(order_count for _, order_count, _ in count_rows),
             open_order_counts_by_status={status: order_count for status, order_count, _ in count_rows},
             late_order_count=sum(late_count for _, _, late_count in count_rows),

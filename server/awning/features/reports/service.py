@@ -1,16 +1,60 @@
+from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import Row
+from sqlalchemy.orm import Session
 
-from awning.core.database import ScopedSession
-from awning.models.orders import SALES_STATUSES, Order
+from awning.core.money import divide_half_up
+from awning.features.reports import queries
+from awning.features.reports.rules import SalesFilter, build_previous_filter, list_bucket_starts
+from awning.features.reports.schemas import SalesBucket, SalesGroup, SalesReport
+
+TOP_ITEM_COUNT = 5
+
+Rows = Sequence[Row[*tuple[Any, ...]]]
 
 
-def calculate_sales_since(session: ScopedSession, outlet_id: UUID | None, start: datetime) -> int:
-    statement = select(func.sum(Order.total_minor - Order.refunded_minor)).where(
-        Order.store_id == session.scope.store_id, Order.status.in_(SALES_STATUSES), Order.created_at >= start
+def calculate_total(session: Session, sales_filter: SalesFilter) -> int:
+    return session.scalars(queries.select_total(sales_filter)).one()
+
+
+def sum_by_group(rows: Rows, key_column: str, name_column: str) -> list[SalesGroup]:
+    """Sum `amount_minor` over the rows with the same `key_column`, highest amount first."""
+    groups: dict[object, SalesGroup] = {}
+    for row in rows:
+        key = getattr(row, key_column)
+        if key not in groups:
+            groups[key] = SalesGroup(name=getattr(row, name_column), amount_minor=0)
+        groups[key].amount_minor += row.amount_minor
+    return sorted(groups.values(), key=lambda group: -group.amount_minor)
+
+
+def sum_by_bucket(bucket_rows: Rows, bucket_starts: list[datetime]) -> list[SalesBucket]:
+    buckets = [SalesBucket(start=start, amount_minor=0) for start in bucket_starts]
+    for row in bucket_rows:
+        buckets[row.bucket_index].amount_minor += row.amount_minor
+    return buckets
+
+
+def build_sales_report(session: Session, sales_filter: SalesFilter, now: datetime) -> SalesReport:
+    bucket_unit, bucket_starts = list_bucket_starts(sales_filter)
+    bucket_rows = session.execute(queries.select_bucket_totals(sales_filter, bucket_starts)).all()
+    item_rows = session.execute(queries.select_item_totals(sales_filter)).all()
+    total_minor = sum(row.amount_minor for row in bucket_rows)
+    order_count = sum(row.order_count for row in bucket_rows)
+    delivered_count = sum(row.delivered_count for row in bucket_rows)
+    on_time_count = sum(row.on_time_count for row in bucket_rows)
+    return SalesReport(
+        total_minor=total_minor,
+        previous_total_minor=calculate_total(session, build_previous_filter(sales_filter, now)),
+        order_count=order_count,
+        average_order_minor=divide_half_up(total_minor, order_count) if order_count else 0,
+        on_time_percent=divide_half_up(100 * on_time_count, delivered_count) if delivered_count else None,
+        delivery_fees_minor=sum(row.fee_minor for row in bucket_rows),
+        bucket_unit=bucket_unit,
+        buckets=sum_by_bucket(bucket_rows, bucket_starts),
+        regions=sum_by_group(bucket_rows, "region", "region"),
+        categories=sum_by_group(item_rows, "category_id", "category_name"),
+        top_items=item_rows[:TOP_ITEM_COUNT],
     )
-    if outlet_id:
-        statement = statement.where(Order.outlet_id == outlet_id)
-    return int(session.scalar(statement) or 0)

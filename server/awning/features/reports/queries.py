@@ -1,0 +1,96 @@
+"""The one definition of sales, from which the dashboard, the chart and every export select.
+
+An order's amount equals its line amounts plus its fee amount, because discounts and refunds are allocated when they
+are written. So a total is the same whether it is summed over orders or over lines.
+"""
+
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import BigInteger, ColumnElement, Select, SQLColumnExpression, cast, func, literal, select
+
+from awning.core.column_types import UtcDateTime
+from awning.features.reports.rules import SalesFilter
+from awning.models.orders import SALES_STATUSES, Order, OrderLine
+
+AnySelect = Select[*tuple[Any, ...]]
+
+ORDER_AMOUNT = Order.total_minor - Order.refunded_minor
+FEE_AMOUNT = Order.delivery_fee_minor - Order.refunded_delivery_fee_minor
+LINE_AMOUNT = OrderLine.price_minor * OrderLine.qty - OrderLine.discount_minor - OrderLine.refunded_minor
+
+
+def build_sum(expression: SQLColumnExpression[Any]) -> ColumnElement[int]:
+    """Return a sum that is an integer, where MySQL's own is a decimal, or NULL for no rows."""
+    return cast(func.coalesce(func.sum(expression), 0), BigInteger)
+
+
+def select_from_orders(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
+    statement = (
+        select(*columns)
+        .select_from(Order)
+        .where(
+            Order.store_id == sales_filter.store.id,
+            Order.created_at >= sales_filter.start,
+            Order.created_at < sales_filter.end,
+            Order.status.in_(SALES_STATUSES),
+        )
+    )
+    if sales_filter.region:
+        statement = statement.where(Order.region == sales_filter.region)
+    if sales_filter.outlet_id:
+        statement = statement.where(Order.outlet_id == sales_filter.outlet_id)
+    return statement
+
+
+def select_from_lines(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
+    statement = select_from_orders(sales_filter, *columns).join(OrderLine, OrderLine.order_id == Order.id)
+    if sales_filter.category_id:
+        statement = statement.where(OrderLine.category_id == sales_filter.category_id)
+    return statement
+
+
+def select_order_sales(sales_filter: SalesFilter) -> AnySelect:
+    """Select one row per order. With a category filter, `amount_minor` covers only that category's lines."""
+    columns = (Order.created_at, Order.region, (Order.delivered_at <= Order.promised_at).label("on_time"))
+    if sales_filter.category_id:
+        statement = select_from_lines(
+            sales_filter, *columns, func.sum(LINE_AMOUNT).label("amount_minor"), literal(0).label("fee_minor")
+        )
+        return statement.group_by(Order.id, *columns)
+    return select_from_orders(sales_filter, *columns, ORDER_AMOUNT.label("amount_minor"), FEE_AMOUNT.label("fee_minor"))
+
+
+def select_total(sales_filter: SalesFilter) -> Select[int]:
+    return select(build_sum(select_order_sales(sales_filter).subquery().c.amount_minor))
+
+
+def select_bucket_totals(sales_filter: SalesFilter, bucket_starts: list[datetime]) -> AnySelect:
+    """Select one row per bucket and region."""
+    sales = select_order_sales(sales_filter).subquery()
+    # INTERVAL() counts the boundaries that a value has reached, and needs none of MySQL's time zone tables.
+    boundaries = [func.to_seconds(literal(start, UtcDateTime)) for start in bucket_starts]
+    bucket_index = (func.interval(func.to_seconds(sales.c.created_at), *boundaries) - 1).label("bucket_index")
+    return select(
+        bucket_index,
+        sales.c.region,
+        build_sum(sales.c.amount_minor).label("amount_minor"),
+        build_sum(sales.c.fee_minor).label("fee_minor"),
+        func.count().label("order_count"),
+        func.count(sales.c.on_time).label("delivered_count"),
+        build_sum(sales.c.on_time).label("on_time_count"),
+    ).group_by("bucket_index", sales.c.region)
+
+
+def select_item_totals(sales_filter: SalesFilter) -> AnySelect:
+    """Select one row per item and category, highest amount first."""
+    amount_minor = build_sum(LINE_AMOUNT).label("amount_minor")
+    statement = select_from_lines(
+        sales_filter,
+        OrderLine.category_id,
+        func.max(OrderLine.name).label("name"),
+        func.max(OrderLine.category_name).label("category_name"),
+        build_sum(OrderLine.qty).label("qty"),
+        amount_minor,
+    )
+    return statement.group_by(OrderLine.item_id, OrderLine.category_id).order_by(amount_minor.desc())

@@ -1,0 +1,60 @@
+"""What a marketplace's operator owes each vendor. The operator funds promos and gift cards."""
+
+from sqlalchemy import case, exists, func, select
+from sqlalchemy.orm import Session
+
+from awning.core.csv_export import Cell, convert_to_decimal
+from awning.core.money import BASIS_POINTS_PER_UNIT
+from awning.features.reports.queries import build_sum, select_from_orders
+from awning.features.reports.rules import SalesFilter
+from awning.models.delivery import DeliveryTask, TaskKind, TaskStatus
+from awning.models.members import Member
+from awning.models.orders import Order, OrderStatus, PaymentMethod
+from awning.models.payments import Refund, RefundDestination
+
+HEADER = (
+    "Vendor",
+    "Orders",
+    "Item sales",
+    "Delivery fees",
+    "Refunds",
+    "Commission",
+    "Cash collected",
+    "Payable",
+    "Currency",
+)
+
+COMMISSION = (Order.subtotal_minor * Order.commission_rate_bps + BASIS_POINTS_PER_UNIT // 2) // BASIS_POINTS_PER_UNIT
+IS_DELIVERED_BY_OPERATOR = exists().where(
+    DeliveryTask.order_id == Order.id,
+    DeliveryTask.kind == TaskKind.DELIVERY,
+    DeliveryTask.status == TaskStatus.DELIVERED,
+    Member.id == DeliveryTask.agent_id,
+    Member.outlet_id.is_(None),
+)
+CASH_HANDED_BACK = (
+    select(build_sum(Refund.amount_minor))
+    .where(Refund.order_id == Order.id, Refund.destination == RefundDestination.CASH)
+    .scalar_subquery()
+)
+IS_PAID_IN_CASH = (Order.payment_method == PaymentMethod.CASH) & (Order.status == OrderStatus.DELIVERED)
+VENDOR_CASH = case(
+    (IS_PAID_IN_CASH & ~IS_DELIVERED_BY_OPERATOR, Order.total_minor - Order.gift_card_minor - CASH_HANDED_BACK), else_=0
+)
+
+
+def list_statement_rows(session: Session, sales_filter: SalesFilter) -> list[list[Cell]]:
+    store = sales_filter.store
+    amount_columns = (Order.subtotal_minor, Order.delivery_fee_minor, Order.refunded_minor, COMMISSION, VENDOR_CASH)
+    statement = select_from_orders(
+        sales_filter, func.max(Order.outlet_name), func.count(), *map(build_sum, amount_columns)
+    )
+    rows: list[list[Cell]] = []
+    for vendor_name, order_count, *amounts_minor in session.execute(
+        statement.group_by(Order.outlet_id).order_by(Order.outlet_id)
+    ):
+        sales_minor, fees_minor, refunds_minor, commission_minor, cash_minor = amounts_minor
+        payable_minor = sales_minor + fees_minor - refunds_minor - commission_minor - cash_minor
+        amounts = [convert_to_decimal(amount, store.currency_exponent) for amount in (*amounts_minor, payable_minor)]
+        rows.append([vendor_name, order_count, *amounts, store.currency])
+    return rows
