@@ -7,9 +7,9 @@ from awning.core.clock import get_current_time
 from awning.core.pagination import Page
 from awning.features.orders import listing
 from awning.features.orders import service as orders
-from awning.features.orders.schemas import OrderAction, OrderDetail, OrderQuery, OrderSummary, ReasonInput
+from awning.features.orders.schemas import LineEdit, OrderAction, OrderDetail, OrderQuery, OrderSummary, ReasonInput
 from awning.routes.dependencies import STAFF_PREFIX, AppServices, PathId, StaffCaller
-from awning.workflows import order_actions, order_ending
+from awning.workflows import line_edits, order_actions, order_ending
 from awning.workflows.notifications import ORDER_READ_PERMISSIONS
 
 router = APIRouter(prefix=STAFF_PREFIX + "/orders", tags=["orders"])
@@ -47,3 +47,8 @@ def reject_order(services: AppServices, caller: StaffCaller, order_id: PathId, b
 @router.post("/{id}/cancel")
 def cancel_order(services: AppServices, caller: StaffCaller, order_id: PathId, body: ReasonInput) -> OrderDetail:
     return order_ending.end_order_as_staff(services, caller, order_id, OrderAction.CANCEL, body.reason)
+
+
+@router.post("/{id}/edit-line")
+def edit_order_line(services: AppServices, caller: StaffCaller, order_id: PathId, body: LineEdit) -> OrderDetail:
+    return line_edits.edit_order_line(services, caller, order_id, body)

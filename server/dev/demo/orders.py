@@ -5,13 +5,12 @@ from datetime import datetime, timedelta
 from sqlalchemy.orm import Session
 
 from awning.core.clock import get_current_time
-from awning.features.catalog.schemas import OptionGroup
 from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import CartLine, QuoteRequest
+from awning.features.orders.line_edits import list_default_option_ids
 from awning.features.orders.schemas import OrderDetail
 from awning.features.scheduling import service as scheduling
 from awning.features.scheduling.rules import get_earliest_start, get_opening_status
-from awning.models.catalog import Item
 from awning.models.delivery import DeliveryTask, TaskKind, TaskStatus
 from awning.models.orders import Order, OrderStatus
 from awning.models.stores import FulfillmentType
@@ -33,11 +32,6 @@ OPEN_ORDERS = (
 )
 
 
-def list_required_option_ids(item: Item) -> list[object]:
-    groups = map(OptionGroup.model_validate, item.option_groups)
-    return [option.id for group in groups for option in group.options[: group.min_selections]]
-
-
 def build_random_draft(session: Session, demo: DemoStore, demo_customer: DemoCustomer, placed_at: datetime) -> Draft:
     is_visit = demo.store.fulfillment_type is FulfillmentType.VISIT
     vendor_id = demo.random.choice(demo.items).outlet_id
@@ -47,7 +41,7 @@ def build_random_draft(session: Session, demo: DemoStore, demo_customer: DemoCus
         CartLine(
             item_id=item.id,
             qty=1 if is_visit else demo.random.choice((1, 1, 2, 2, 3)),
-            option_ids=list_required_option_ids(item),
+            option_ids=list_default_option_ids(item),
         )
         for item in demo.random.sample(vendor_items, line_count)
     ]

@@ -55,3 +55,17 @@ class TotalChangedError(ConflictError):
             f"expected_total_minor={expected_total_minor} differs from total_minor={quote.total_minor}",
             params={"totalMinor": quote.total_minor, "quote": quote.model_dump(mode="json", by_alias=True)},
         )
+
+
+class LineQtyError(ConflictError):
+    code = "invalid_line_qty"
+
+    def __init__(self, qty: int, allowed_quantities: range) -> None:
+        super().__init__(f"qty={qty} is outside {allowed_quantities.start} to {allowed_quantities.stop - 1}")
+
+
+class LastLineError(ConflictError):
+    code = "last_line"
+
+    def __init__(self) -> None:
+        super().__init__("the only line of an order cannot be removed; reject or cancel the order")

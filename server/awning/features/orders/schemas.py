@@ -31,6 +31,13 @@ class ReasonInput(Schema):
     reason: Reason
 
 
+class LineEdit(Schema):
+    line_id: UUID
+    # The quantity that remains of the line, or the quantity of its replacement.
+    qty: int = Field(ge=0)
+    replacement_item_id: UUID | None = None
+
+
 class OrderQuery(SearchRequest):
     status: list[OrderStatus] = Field(default=[], max_length=len(OrderStatus))
     outlet_id: UUID | None = None
