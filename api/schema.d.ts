@@ -395,6 +395,10 @@ declare namespace Components {
             file: string;
         }
         /**
+         * BucketUnit
+         */
+        export type BucketUnit = "hour" | "day" | "month";
+        /**
          * BusinessType
          */
         export type BusinessType = "food" | "grocery" | "medicine" | "retail" | "clothing" | "appliance_repair" | "electronics" | "jewellery" | "watches" | "bags" | "sports" | "catering" | "mobile_phones" | "furniture" | "other" | "beauty" | "home_cleaning" | "tailoring" | "pets" | "dry_cleaning" | "laundry";
@@ -1904,6 +1908,10 @@ declare namespace Components {
             expiresAt?: /* Expiresat */ string /* date */ | null;
         }
         /**
+         * Grouping
+         */
+        export type Grouping = "line" | "day" | "item" | "category" | "region";
+        /**
          * InboxMessageDetail
          */
         export interface InboxMessageDetail {
@@ -2746,6 +2754,23 @@ declare namespace Components {
              * Missingitemcount
              */
             missingItemCount: number;
+        }
+        /**
+         * LineEdit
+         */
+        export interface LineEdit {
+            /**
+             * Lineid
+             */
+            lineId: string; // uuid
+            /**
+             * Qty
+             */
+            qty: number;
+            /**
+             * Replacementitemid
+             */
+            replacementItemId?: /* Replacementitemid */ string /* uuid */ | null;
         }
         /**
          * LocationBatch
@@ -3723,6 +3748,10 @@ declare namespace Components {
              * Lastpaymentstatus
              */
             lastPaymentStatus: /* Lastpaymentstatus */ string | null;
+            /**
+             * Paymentdeadline
+             */
+            paymentDeadline: /* Paymentdeadline */ string /* date-time */ | null;
             /**
              * Gatewayref
              */
@@ -5241,6 +5270,19 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[ScheduleEntry]
+         */
+        export interface PageScheduleEntry {
+            /**
+             * Items
+             */
+            items: /* ScheduleEntry */ ScheduleEntry[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[SegmentDetail]
          */
         export interface PageSegmentDetail {
@@ -6326,6 +6368,129 @@ declare namespace Components {
              * Etamin
              */
             etaMin: number;
+        }
+        /**
+         * SalesBucket
+         */
+        export interface SalesBucket {
+            /**
+             * Start
+             */
+            start: string; // date-time
+            /**
+             * Amountminor
+             */
+            amountMinor: number;
+        }
+        /**
+         * SalesGroup
+         */
+        export interface SalesGroup {
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Amountminor
+             */
+            amountMinor: number;
+            /**
+             * Qty
+             */
+            qty?: /* Qty */ number | null;
+        }
+        /**
+         * SalesReport
+         */
+        export interface SalesReport {
+            /**
+             * Totalminor
+             */
+            totalMinor: number;
+            /**
+             * Previoustotalminor
+             */
+            previousTotalMinor: number;
+            /**
+             * Ordercount
+             */
+            orderCount: number;
+            /**
+             * Averageorderminor
+             */
+            averageOrderMinor: number;
+            /**
+             * Ontimepercent
+             */
+            onTimePercent: /* Ontimepercent */ number | null;
+            /**
+             * Deliveryfeesminor
+             */
+            deliveryFeesMinor: number;
+            bucketUnit: /* BucketUnit */ BucketUnit;
+            /**
+             * Buckets
+             */
+            buckets: /* SalesBucket */ SalesBucket[];
+            /**
+             * Regions
+             */
+            regions: /* SalesGroup */ SalesGroup[];
+            /**
+             * Categories
+             */
+            categories: /* SalesGroup */ SalesGroup[];
+            /**
+             * Topitems
+             */
+            topItems: /* SalesGroup */ SalesGroup[];
+        }
+        /**
+         * ScheduleEntry
+         */
+        export interface ScheduleEntry {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            kind: /* TaskKind */ TaskKind;
+            /**
+             * Startsat
+             */
+            startsAt: string; // date-time
+            /**
+             * Endsat
+             */
+            endsAt: string; // date-time
+            /**
+             * Number
+             */
+            number: number;
+            status: /* OrderStatus */ OrderStatus;
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Customername
+             */
+            customerName: string;
+            /**
+             * Addressline
+             */
+            addressLine: string;
+            /**
+             * Itemnames
+             */
+            itemNames: string[];
+            /**
+             * Agentname
+             */
+            agentName: /* Agentname */ string | null;
         }
         /**
          * SegmentDetail
@@ -9119,6 +9284,27 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace EditOrderLine {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export type RequestBody = /* LineEdit */ Components.Schemas.LineEdit;
+        namespace Responses {
+            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace EndGiftCard {
         namespace Parameters {
             /**
@@ -9205,6 +9391,87 @@ declare namespace Paths {
         namespace Responses {
             export interface $204 {
             }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ExportSales {
+        namespace Parameters {
+            /**
+             * Categoryid
+             */
+            export type CategoryId = /* Categoryid */ string /* uuid */ | null;
+            /**
+             * From
+             */
+            export type From = /* From */ string /* date */ | null;
+            export type GroupBy = /* Grouping */ Components.Schemas.Grouping;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Region
+             */
+            export type Region = /* Region */ string | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+            /**
+             * To
+             */
+            export type To = /* To */ string /* date */ | null;
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            from?: /* From */ Parameters.From;
+            to?: /* To */ Parameters.To;
+            region?: /* Region */ Parameters.Region;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            categoryId?: /* Categoryid */ Parameters.CategoryId;
+            groupBy?: Parameters.GroupBy;
+        }
+        namespace Responses {
+            export type $200 = string;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ExportVendorStatement {
+        namespace Parameters {
+            /**
+             * From
+             */
+            export type From = /* From */ string /* date */ | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Region
+             */
+            export type Region = /* Region */ string | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+            /**
+             * To
+             */
+            export type To = /* To */ string /* date */ | null;
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            from?: /* From */ Parameters.From;
+            to?: /* To */ Parameters.To;
+            region?: /* Region */ Parameters.Region;
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = string;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -9786,6 +10053,48 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Receipt */ Components.Schemas.Receipt;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace GetSalesReport {
+        namespace Parameters {
+            /**
+             * Categoryid
+             */
+            export type CategoryId = /* Categoryid */ string /* uuid */ | null;
+            /**
+             * From
+             */
+            export type From = /* From */ string /* date */ | null;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Region
+             */
+            export type Region = /* Region */ string | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+            /**
+             * To
+             */
+            export type To = /* To */ string /* date */ | null;
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            from?: /* From */ Parameters.From;
+            to?: /* To */ Parameters.To;
+            region?: /* Region */ Parameters.Region;
+            outletId?: /* Outletid */ Parameters.OutletId;
+            categoryId?: /* Categoryid */ Parameters.CategoryId;
+        }
+        namespace Responses {
+            export type $200 = /* SalesReport */ Components.Schemas.SalesReport;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -10719,6 +11028,33 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[RatingDetail] */ Components.Schemas.PageRatingDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListScheduleEntries {
+        namespace Parameters {
+            /**
+             * Date
+             */
+            export type Date = string; // date
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            date: /* Date */ Parameters.Date /* date */;
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        namespace Responses {
+            export type $200 = /* Page[ScheduleEntry] */ Components.Schemas.PageScheduleEntry;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -12916,6 +13252,14 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.CancelOrder.Responses.$200>
   /**
+   * editOrderLine - Edit Order Line
+   */
+  'editOrderLine'(
+    parameters: Parameters<Paths.EditOrderLine.PathParameters>,
+    data?: Paths.EditOrderLine.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.EditOrderLine.Responses.$200>
+  /**
    * listOutlets - List Outlets
    */
   'listOutlets'(
@@ -13147,6 +13491,38 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetReceipt.Responses.$200>
+  /**
+   * getSalesReport - Get Sales Report
+   */
+  'getSalesReport'(
+    parameters: Parameters<Paths.GetSalesReport.QueryParameters & Paths.GetSalesReport.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetSalesReport.Responses.$200>
+  /**
+   * exportSales - Export Sales
+   */
+  'exportSales'(
+    parameters: Parameters<Paths.ExportSales.QueryParameters & Paths.ExportSales.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ExportSales.Responses.$200>
+  /**
+   * exportVendorStatement - Export Vendor Statement
+   */
+  'exportVendorStatement'(
+    parameters: Parameters<Paths.ExportVendorStatement.QueryParameters & Paths.ExportVendorStatement.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ExportVendorStatement.Responses.$200>
+  /**
+   * listScheduleEntries - List Schedule Entries
+   */
+  'listScheduleEntries'(
+    parameters: Parameters<Paths.ListScheduleEntries.QueryParameters & Paths.ListScheduleEntries.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListScheduleEntries.Responses.$200>
   /**
    * listSegments - List Segments
    */
@@ -14392,6 +14768,16 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CancelOrder.Responses.$200>
   }
+  ['/api/v1/stores/{storeId}/orders/{id}/edit-line']: {
+    /**
+     * editOrderLine - Edit Order Line
+     */
+    'post'(
+      parameters: Parameters<Paths.EditOrderLine.PathParameters>,
+      data?: Paths.EditOrderLine.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.EditOrderLine.Responses.$200>
+  }
   ['/api/v1/stores/{storeId}/outlets']: {
     /**
      * listOutlets - List Outlets
@@ -14671,6 +15057,46 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetReceipt.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/reports/sales']: {
+    /**
+     * getSalesReport - Get Sales Report
+     */
+    'get'(
+      parameters: Parameters<Paths.GetSalesReport.QueryParameters & Paths.GetSalesReport.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetSalesReport.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/reports/sales.csv']: {
+    /**
+     * exportSales - Export Sales
+     */
+    'get'(
+      parameters: Parameters<Paths.ExportSales.QueryParameters & Paths.ExportSales.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ExportSales.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/reports/vendors.csv']: {
+    /**
+     * exportVendorStatement - Export Vendor Statement
+     */
+    'get'(
+      parameters: Parameters<Paths.ExportVendorStatement.QueryParameters & Paths.ExportVendorStatement.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ExportVendorStatement.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/schedule']: {
+    /**
+     * listScheduleEntries - List Schedule Entries
+     */
+    'get'(
+      parameters: Parameters<Paths.ListScheduleEntries.QueryParameters & Paths.ListScheduleEntries.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListScheduleEntries.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/segments']: {
     /**

@@ -3,11 +3,12 @@ import { useEffect } from "react";
 
 import { openStorefront } from "../state/workspace";
 
-// Matches both awning://s/{slug} and https://host/s/{slug}, optionally followed by an item or an order.
-const STORE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders)\/([\da-f-]{36}))?/;
+// Matches both awning://s/{slug} and https://host/s/{slug}, optionally followed by an item, an order or its payment.
+const STORE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders|payments)\/([\da-f-]{36}))?/;
 const ROUTE_BUILDERS = {
   items: (itemId) => ({ name: "Item", params: { itemId } }),
   orders: (orderId) => ({ name: "OrderTracking", params: { orderId } }),
+  payments: (orderId) => ({ name: "Payment", params: { orderId } }),
 };
 
 function openLink(url) {

@@ -1,6 +1,7 @@
 import DateTimePicker from "./DateTimePicker";
 import { files } from "./files";
 import MapView from "./MapView";
+import { printer } from "./printer";
 import { installShims } from "./shims";
 
 const TOKEN_KEY = "awning.token";
@@ -17,5 +18,13 @@ async function shareLink({ url, message }) {
 /** Prepares the page for the preview, and returns stand-ins for the adapters that need a phone. */
 export function prepareBrowser() {
   installShims();
-  return { crashReporter: { recordError: console.error }, DateTimePicker, files, MapView, shareLink, tokenStorage };
+  return {
+    crashReporter: { recordError: console.error },
+    DateTimePicker,
+    files,
+    MapView,
+    printer,
+    shareLink,
+    tokenStorage,
+  };
 }

@@ -6,10 +6,15 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from awning.services import Services
-from awning.workflows import campaign_sending, sign_in
+from awning.workflows import campaign_sending, order_deadlines, order_emails, payment_sync, refund_sending, sign_in
 
 JOB_INTERVALS: dict[Callable[[Services], None], timedelta] = {
     campaign_sending.send_queued_messages: timedelta(seconds=2),
+    order_deadlines.process_unanswered_orders: timedelta(seconds=30),
+    order_deadlines.remove_unpaid_orders: timedelta(seconds=15),
+    order_emails.send_due_order_emails: timedelta(seconds=5),
+    payment_sync.check_due_payments: timedelta(seconds=3),
+    refund_sending.send_due_refunds: timedelta(seconds=3),
     sign_in.delete_expired_credentials: timedelta(hours=1),
 }
 

@@ -6,6 +6,8 @@ from awning.core.database import Database
 from awning.core.settings import Settings
 from awning.features.inbox.push_sender import InboxPushSender, PushSender
 from awning.integrations.file_storage import FileStorage
+from awning.integrations.gateways.interface import Gateway
+from awning.integrations.gateways.registry import create_gateways
 from awning.integrations.mailer import Mailer, SmtpMailer
 from awning.integrations.publisher import Publisher
 
@@ -14,6 +16,7 @@ from awning.integrations.publisher import Publisher
 class Services:
     settings: Settings
     database: Database
+    gateways: dict[str, Gateway]
     mailer: Mailer
     publisher: Publisher
     public_files: FileStorage
@@ -27,6 +30,7 @@ def create_services(settings: Settings, database: Database) -> Services:
     return Services(
         settings=settings,
         database=database,
+        gateways=create_gateways(),
         mailer=SmtpMailer(settings),
         publisher=publisher,
         push_sender=InboxPushSender(database, publisher),

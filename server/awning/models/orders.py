@@ -214,15 +214,17 @@ class OrderEmailKind(StrEnum):
     REJECTED = auto()
     CANCELLED = auto()
     REFUNDED = auto()
+    UNANSWERED = auto()
 
 
 class OrderEmail(OrderEntity):
-    """An email to the order's customer that has not been sent yet."""
+    """An email that has not been sent yet, to `member_id` or else to the order's customer."""
 
     __tablename__ = "order_emails"
     __table_args__ = (build_order_foreign_key(),)
 
     kind: Mapped[OrderEmailKind]
+    member_id: Mapped[UUID | None]
     refund_minor: Mapped[int] = mapped_column(default=0)
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)

@@ -104,6 +104,8 @@ class OrderDetail(OrderSummary, OrderTotals):
     cancel_reason: str | None
     refunded_minor: int
     last_payment_status: str | None
+    # When an unpaid card order is removed.
+    payment_deadline: datetime | None
     gateway_ref: str | None
     outlet_name: str
     customer_phone: str

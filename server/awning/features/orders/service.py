@@ -10,6 +10,7 @@ from awning.core.errors import ForbiddenError, NotFoundError
 from awning.features.orders.errors import OpenOrderLimitError, OrderActionNotAllowedError
 from awning.features.orders.rules import list_customer_actions, list_staff_actions
 from awning.features.orders.schemas import OrderAction, OrderDetail
+from awning.features.payments.rules import get_payment_deadline
 from awning.models.orders import Order, OrderCounter, OrderStatus, PaymentMethod, PaymentState
 
 MAX_PLACED_ORDER_COUNT = 10
@@ -110,5 +111,8 @@ def change_status(order: Order, status: OrderStatus, now: datetime, reason: str 
 
 def build_order_detail(order: Order) -> OrderDetail:
     return OrderDetail.build_from_row(
-        order, staff_actions=list_staff_actions(order), customer_actions=list_customer_actions(order)
+        order,
+        staff_actions=list_staff_actions(order),
+        customer_actions=list_customer_actions(order),
+        payment_deadline=get_payment_deadline(order),
     )

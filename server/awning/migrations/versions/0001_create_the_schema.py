@@ -769,10 +769,18 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "receipt", "rejected", "cancelled", "refunded", name="orderemailkind", native_enum=False, length=32
+                "receipt",
+                "rejected",
+                "cancelled",
+                "refunded",
+                "unanswered",
+                name="orderemailkind",
+                native_enum=False,
+                length=32,
             ),
             nullable=False,
         ),
+        sa.Column("member_id", sa.BINARY(16), nullable=True),
         sa.Column("refund_minor", sa.BigInteger(), nullable=False),
         sa.Column("attempt_count", sa.BigInteger(), nullable=False),
         sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
