@@ -38,9 +38,16 @@ class SignInCode(Base):
 class AppleSignInAttempt(Entity):
     __tablename__ = "apple_sign_in_attempts"
 
-    state: Mapped[str] = mapped_column(build_exact_string_type(64), unique=True)
+    # Sent to Apple. `state` is cleared when Apple's callback uses it.
+    state: Mapped[str | None] = mapped_column(build_exact_string_type(64), unique=True)
     nonce: Mapped[str] = mapped_column(String(64))
+    # Received from the app.
+    app_state: Mapped[str]
     code_challenge: Mapped[str] = mapped_column(String(64))
+    return_url: Mapped[str]
+    # Set once Apple has identified the user.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    code_hash: Mapped[bytes | None] = mapped_column(BINARY(32), unique=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 

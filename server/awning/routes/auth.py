@@ -1,12 +1,15 @@
 from fastapi import APIRouter
 
-from awning.features.accounts import service as accounts
-from awning.features.accounts import tokens
-from awning.features.accounts.schemas import Account, SignInCodeRequest, SignInCodeVerification, SignInResult
+from awning.features.accounts.schemas import SignInCodeRequest, SignInCodeVerification, SignInMethods, SignInResult
 from awning.routes.dependencies import AppServices, ClientAddress, TokenHash
 from awning.workflows import sign_in
 
 router = APIRouter(tags=["accounts"])
+
+
+@router.get("/auth/methods")
+def get_sign_in_methods(services: AppServices) -> SignInMethods:
+    return SignInMethods(apple=services.apple_client is not None)
 
 
 @router.post("/auth/code", status_code=204)
@@ -22,9 +25,3 @@ def verify_sign_in_code(services: AppServices, body: SignInCodeVerification) -> 
 @router.post("/auth/sign-out", status_code=204)
 def end_session(services: AppServices, token_hash: TokenHash) -> None:
     sign_in.end_session(services, token_hash)
-
-
-@router.get("/account")
-def get_account(services: AppServices, token_hash: TokenHash) -> Account:
-    with services.database.begin_system_transaction() as session:
-        return accounts.build_account(session, tokens.get_token_user(session, token_hash))

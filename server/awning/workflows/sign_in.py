@@ -2,8 +2,8 @@ from sqlalchemy.orm import Session
 
 from awning.core.clock import get_current_time
 from awning.core.translation import translate_text
+from awning.features.accounts import apple_attempts, sign_in_codes, tokens
 from awning.features.accounts import service as accounts
-from awning.features.accounts import sign_in_codes, tokens
 from awning.features.accounts.errors import InvalidSignInCodeError
 from awning.features.accounts.schemas import SignInCodeRequest, SignInCodeVerification, SignInResult
 from awning.features.members import invites
@@ -63,3 +63,4 @@ def delete_expired_credentials(services: Services) -> None:
         delete_expired_counters(session, now)
         sign_in_codes.delete_expired_codes(session, now)
         tokens.delete_expired_tokens(session, now)
+        apple_attempts.delete_expired_attempts(session, now)

@@ -1,4 +1,5 @@
-from awning.core.errors import UnprocessableError
+from awning.core.errors import ConflictError, UnprocessableError
+from awning.features.accounts.schemas import DeletionBlocker
 
 
 class InvalidSignInCodeError(UnprocessableError):
@@ -6,3 +7,12 @@ class InvalidSignInCodeError(UnprocessableError):
 
     def __init__(self) -> None:
         super().__init__("sign-in code is incorrect, expired, already used or out of attempts")
+
+
+class DeletionBlockedError(ConflictError):
+    code = "account_deletion_blocked"
+
+    def __init__(self, blocker: DeletionBlocker) -> None:
+        super().__init__(
+            f"account cannot be deleted because of kind={blocker.kind}", params=blocker.model_dump(by_alias=True)
+        )

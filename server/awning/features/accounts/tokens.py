@@ -2,6 +2,7 @@
 
 import hashlib
 import secrets
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -45,6 +46,17 @@ def get_token_user(session: Session, token_hash: bytes | None) -> User:
     if user is None:
         raise UnauthenticatedError
     return user
+
+
+def lock_token_user(session: Session, token_hash: bytes) -> User:
+    user = session.get(User, get_token_user(session, token_hash).id, with_for_update=True)
+    if user is None:
+        raise UnauthenticatedError
+    return user
+
+
+def list_token_hashes(session: Session, user_id: UUID) -> Sequence[bytes]:
+    return session.scalars(select(AuthSession.token_hash).where(AuthSession.user_id == user_id)).all()
 
 
 def revoke_token(session: Session, token_hash: bytes) -> None:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select, update
+from sqlalchemy import Select, exists, select
 from sqlalchemy.orm import Session
 
 from awning.core.access import Role
@@ -93,7 +93,3 @@ def remove_member(session: Session, member: Member) -> None:
     if is_last_admin(session, member):
         raise LastAdminError(member.id)
     detach_member(member)
-
-
-def copy_user_details(session: Session, user: User) -> None:
-    session.execute(update(Member).where(Member.user_id == user.id).values(name=user.name, phone=user.phone))

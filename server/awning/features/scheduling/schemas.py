@@ -38,3 +38,10 @@ class SlotQuery(Schema):
 class Slot(Schema):
     start: datetime
     end: datetime
+
+
+class TimeZoneOption(Schema):
+    name: str
+    country_name: str
+    # The current offset from UTC, such as GMT+05:30.
+    offset: str

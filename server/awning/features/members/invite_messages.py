@@ -1,0 +1,56 @@
+"""The email and the web page of an invite. Like every staff screen, they are in English."""
+
+from awning.core.access import Role
+from awning.core.settings import Settings
+from awning.features.members.invites import TOKEN_LIFETIME
+from awning.features.members.schemas import Invite
+from awning.integrations.branding import render_branded_html
+from awning.integrations.email_layout import EmailLink, build_branded_email
+from awning.integrations.mailer import OutgoingEmail
+from awning.models.stores import Palette, Store
+
+ROLE_DESCRIPTIONS = {Role.ADMIN: "an admin", Role.MANAGER: "a manager", Role.AGENT: "an agent"}
+
+
+def describe_invite(invite: Invite) -> list[str]:
+    outlet_clause = f" at {invite.outlet_name}" if invite.outlet_name else ""
+    return [
+        f"{invite.store.name} has invited you to be {ROLE_DESCRIPTIONS[invite.role]}{outlet_clause}.",
+        f"Install the Awning app on your phone and open this invite there, or sign in to it as {invite.email}.",
+    ]
+
+
+def build_email(settings: Settings, store: Store, invite: Invite, token: str) -> OutgoingEmail:
+    return build_branded_email(
+        settings,
+        store,
+        to=invite.email,
+        lang="en",
+        heading=f"Join {store.name}",
+        paragraphs=[*describe_invite(invite), f"The link works for {TOKEN_LIFETIME.days} days. Please don’t share it."],
+        button=EmailLink("Accept the invite", f"{settings.public_base_url}/invite/{token}"),
+    )
+
+
+def render_page(settings: Settings, store: Store, invite: Invite, token: str) -> str:
+    return render_branded_html(
+        "invite.html.jinja",
+        settings,
+        store,
+        "en",
+        heading=f"Join {store.name}",
+        paragraphs=describe_invite(invite),
+        app_url=f"{settings.app_scheme}://invite/{token}",
+    )
+
+
+def render_expired_page(settings: Settings) -> str:
+    return render_branded_html(
+        "invite.html.jinja",
+        settings,
+        Store(name="Awning", palette=Palette.PURPLE),
+        "en",
+        heading="This invite link no longer works",
+        paragraphs=["It has expired, or a newer one replaced it. Ask the store to send it again."],
+        app_url=None,
+    )
