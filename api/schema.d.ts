@@ -303,6 +303,59 @@ declare namespace Components {
             unreadCount: number;
         }
         /**
+         * AppleCallback
+         */
+        export interface AppleCallback {
+            /**
+             * State
+             */
+            state: string;
+            /**
+             * Code
+             */
+            code?: string;
+            /**
+             * Error
+             */
+            error?: string;
+            /**
+             * User
+             */
+            user?: /* User */ string | null;
+        }
+        /**
+         * AppleCodeExchange
+         */
+        export interface AppleCodeExchange {
+            /**
+             * Code
+             */
+            code: string;
+            /**
+             * Codeverifier
+             */
+            codeVerifier: string; // ^[A-Za-z0-9._~-]{43,128}$
+        }
+        /**
+         * AppleName
+         */
+        export interface AppleName {
+            /**
+             * Firstname
+             */
+            firstName?: /* Firstname */ string | null;
+            /**
+             * Lastname
+             */
+            lastName?: /* Lastname */ string | null;
+        }
+        /**
+         * AppleUser
+         */
+        export interface AppleUser {
+            name?: /* AppleName */ AppleName;
+        }
+        /**
          * AssignmentInput
          */
         export interface AssignmentInput {
@@ -376,6 +429,10 @@ declare namespace Components {
          * A key of `BANNER_GRADIENTS`.
          */
         export type BannerTheme = "peach" | "lemon" | "mint" | "sky" | "lilac" | "rose";
+        /**
+         * BlockerKind
+         */
+        export type BlockerKind = "open_orders" | "carrying_goods" | "cash_in_hand" | "last_admin";
         /**
          * Body_deliverTask
          */
@@ -1777,6 +1834,16 @@ declare namespace Components {
              * Acceptscards
              */
             acceptsCards: boolean;
+        }
+        /**
+         * DeletionBlocker
+         */
+        export interface DeletionBlocker {
+            kind: /* BlockerKind */ BlockerKind;
+            /**
+             * Storename
+             */
+            storeName: string;
         }
         /**
          * DutyInput
@@ -5076,6 +5143,19 @@ declare namespace Components {
             nextCursor?: /* Nextcursor */ string /* uuid */ | null;
         }
         /**
+         * Page[DeletionBlocker]
+         */
+        export interface PageDeletionBlocker {
+            /**
+             * Items
+             */
+            items: /* DeletionBlocker */ DeletionBlocker[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
          * Page[GiftCardDetail]
          */
         export interface PageGiftCardDetail {
@@ -5411,6 +5491,19 @@ declare namespace Components {
              * Items
              */
             items: /* TaskListItem */ TaskListItem[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[TimeZoneOption]
+         */
+        export interface PageTimeZoneOption {
+            /**
+             * Items
+             */
+            items: /* TimeZoneOption */ TimeZoneOption[];
             /**
              * Nextcursor
              */
@@ -6595,6 +6688,15 @@ declare namespace Components {
              * Code
              */
             code: string;
+        }
+        /**
+         * SignInMethods
+         */
+        export interface SignInMethods {
+            /**
+             * Apple
+             */
+            apple: boolean;
         }
         /**
          * SignInResult
@@ -8661,6 +8763,23 @@ declare namespace Components {
             completedAt: /* Completedat */ string /* date-time */ | null;
         }
         /**
+         * TimeZoneOption
+         */
+        export interface TimeZoneOption {
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Countryname
+             */
+            countryName: string;
+            /**
+             * Offset
+             */
+            offset: string;
+        }
+        /**
          * TimedPosition
          */
         export interface TimedPosition {
@@ -8706,6 +8825,19 @@ declare namespace Components {
              * Phone
              */
             phone: string;
+        }
+        /**
+         * UserUpdate
+         */
+        export interface UserUpdate {
+            /**
+             * Name
+             */
+            name?: string;
+            /**
+             * Phone
+             */
+            phone?: string;
         }
         /**
          * VendorPreview
@@ -9102,6 +9234,13 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace DeleteAccount {
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace DeleteAddress {
         namespace Parameters {
             /**
@@ -9391,6 +9530,13 @@ declare namespace Paths {
         namespace Responses {
             export interface $204 {
             }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ExchangeAppleCode {
+        export type RequestBody = /* AppleCodeExchange */ Components.Schemas.AppleCodeExchange;
+        namespace Responses {
+            export type $200 = /* SignInResult */ Components.Schemas.SignInResult;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -10098,6 +10244,12 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace GetSignInMethods {
+        namespace Responses {
+            export type $200 = /* SignInMethods */ Components.Schemas.SignInMethods;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace GetStore {
         namespace Parameters {
             /**
@@ -10573,6 +10725,12 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[CustomerSummary] */ Components.Schemas.PageCustomerSummary;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ListDeletionBlockers {
+        namespace Responses {
+            export type $200 = /* Page[DeletionBlocker] */ Components.Schemas.PageDeletionBlocker;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -11392,6 +11550,12 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListTimeZones {
+        namespace Responses {
+            export type $200 = /* Page[TimeZoneOption] */ Components.Schemas.PageTimeZoneOption;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListVendorPreviews {
         namespace Parameters {
             /**
@@ -11664,6 +11828,14 @@ declare namespace Paths {
         export type RequestBody = /* RatingInput */ Components.Schemas.RatingInput;
         namespace Responses {
             export type $201 = /* RatingDetail */ Components.Schemas.RatingDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ReceiveAppleCallback {
+        export type RequestBody = /* AppleCallback */ Components.Schemas.AppleCallback;
+        namespace Responses {
+            export interface $303 {
+            }
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -12149,6 +12321,32 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace StartAppleSignIn {
+        namespace Parameters {
+            /**
+             * Code Challenge
+             */
+            export type CodeChallenge = string; // ^[A-Za-z0-9_-]{43}$
+            /**
+             * Redirect Uri
+             */
+            export type RedirectUri = string;
+            /**
+             * State
+             */
+            export type State = string;
+        }
+        export interface QueryParameters {
+            state: /* State */ Parameters.State;
+            redirect_uri: /* Redirect Uri */ Parameters.RedirectUri;
+            code_challenge: /* Code Challenge */ Parameters.CodeChallenge /* ^[A-Za-z0-9_-]{43}$ */;
+        }
+        namespace Responses {
+            export interface $303 {
+            }
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace SwitchToCash {
         namespace Parameters {
             /**
@@ -12166,6 +12364,13 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace UpdateAccount {
+        export type RequestBody = /* UserUpdate */ Components.Schemas.UserUpdate;
+        namespace Responses {
+            export type $200 = /* Account */ Components.Schemas.Account;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -12504,6 +12709,38 @@ declare namespace Paths {
 
 export interface OperationMethods {
   /**
+   * getAccount - Get Account
+   */
+  'getAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetAccount.Responses.$200>
+  /**
+   * updateAccount - Update Account
+   */
+  'updateAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.UpdateAccount.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateAccount.Responses.$200>
+  /**
+   * deleteAccount - Delete Account
+   */
+  'deleteAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteAccount.Responses.$204>
+  /**
+   * listDeletionBlockers - List Deletion Blockers
+   */
+  'listDeletionBlockers'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListDeletionBlockers.Responses.$200>
+  /**
    * getAgentOverview - Get Agent Overview
    */
   'getAgentOverview'(
@@ -12594,6 +12831,38 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.MarkAlertsRead.Responses.$204>
   /**
+   * startAppleSignIn - Start Apple Sign In
+   */
+  'startAppleSignIn'(
+    parameters?: Parameters<Paths.StartAppleSignIn.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<any>
+  /**
+   * receiveAppleCallback - Receive Apple Callback
+   */
+  'receiveAppleCallback'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.ReceiveAppleCallback.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<any>
+  /**
+   * exchangeAppleCode - Exchange Apple Code
+   */
+  'exchangeAppleCode'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.ExchangeAppleCode.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ExchangeAppleCode.Responses.$200>
+  /**
+   * getSignInMethods - Get Sign In Methods
+   */
+  'getSignInMethods'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetSignInMethods.Responses.$200>
+  /**
    * sendSignInCode - Send Sign In Code
    */
   'sendSignInCode'(
@@ -12617,14 +12886,6 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.EndSession.Responses.$204>
-  /**
-   * getAccount - Get Account
-   */
-  'getAccount'(
-    parameters?: Parameters<UnknownParamsObject> | null,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetAccount.Responses.$200>
   /**
    * listBanners - List Banners
    */
@@ -13864,6 +14125,14 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetProofPhoto.Responses.$200>
   /**
+   * listTimeZones - List Time Zones
+   */
+  'listTimeZones'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListTimeZones.Responses.$200>
+  /**
    * uploadImage - Upload Image
    */
   'uploadImage'(
@@ -13874,6 +14143,42 @@ export interface OperationMethods {
 }
 
 export interface PathsDictionary {
+  ['/api/v1/account']: {
+    /**
+     * getAccount - Get Account
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetAccount.Responses.$200>
+    /**
+     * deleteAccount - Delete Account
+     */
+    'delete'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteAccount.Responses.$204>
+    /**
+     * updateAccount - Update Account
+     */
+    'patch'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.UpdateAccount.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateAccount.Responses.$200>
+  }
+  ['/api/v1/account/deletion-blockers']: {
+    /**
+     * listDeletionBlockers - List Deletion Blockers
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListDeletionBlockers.Responses.$200>
+  }
   ['/api/v1/stores/{storeId}/agent']: {
     /**
      * getAgentOverview - Get Agent Overview
@@ -13986,6 +14291,46 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.MarkAlertsRead.Responses.$204>
   }
+  ['/api/v1/auth/apple/authorize']: {
+    /**
+     * startAppleSignIn - Start Apple Sign In
+     */
+    'get'(
+      parameters?: Parameters<Paths.StartAppleSignIn.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<any>
+  }
+  ['/api/v1/auth/apple/callback']: {
+    /**
+     * receiveAppleCallback - Receive Apple Callback
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.ReceiveAppleCallback.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<any>
+  }
+  ['/api/v1/auth/apple/token']: {
+    /**
+     * exchangeAppleCode - Exchange Apple Code
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.ExchangeAppleCode.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ExchangeAppleCode.Responses.$200>
+  }
+  ['/api/v1/auth/methods']: {
+    /**
+     * getSignInMethods - Get Sign In Methods
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetSignInMethods.Responses.$200>
+  }
   ['/api/v1/auth/code']: {
     /**
      * sendSignInCode - Send Sign In Code
@@ -14015,16 +14360,6 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.EndSession.Responses.$204>
-  }
-  ['/api/v1/account']: {
-    /**
-     * getAccount - Get Account
-     */
-    'get'(
-      parameters?: Parameters<UnknownParamsObject> | null,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetAccount.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/banners']: {
     /**
@@ -15503,6 +15838,16 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetProofPhoto.Responses.$200>
+  }
+  ['/api/v1/time-zones']: {
+    /**
+     * listTimeZones - List Time Zones
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListTimeZones.Responses.$200>
   }
   ['/api/v1/uploads']: {
     /**

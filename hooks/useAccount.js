@@ -1,12 +1,39 @@
 import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
 
-import { useApiMutation, useApiQuery } from "./useApi";
+import { useApiList, useApiMutation, useApiQuery } from "./useApi";
 import { api } from "../api/client";
+import { queryClient } from "../api/queryClient";
 import { setToken, useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
 
 export function useAccount() {
   return useApiQuery("getAccount", {}, { enabled: useIsSignedIn(), persist: true });
+}
+
+export function useUpdateAccount() {
+  return useApiMutation({
+    request: (body) => api.updateAccount(null, body),
+    invalidates: ["getProfile", "listMembers"],
+    onSuccess: (account) => queryClient.setQueryData(["getAccount", {}], account),
+  });
+}
+
+export function useDeletionBlockers() {
+  return useApiList("listDeletionBlockers");
+}
+
+export function useDeleteAccount() {
+  const { t } = useTranslation();
+  return useApiMutation({
+    request: () => api.deleteAccount(),
+    inlineErrorCodes: ["account_deletion_blocked"],
+    invalidates: ["listDeletionBlockers"],
+    onSuccess: () => {
+      setToken(null);
+      toast.success(t("account.deleted"));
+    },
+  });
 }
 
 export function useSendSignInCode() {

@@ -15,7 +15,11 @@ export function useOutlets() {
 
 export function useOutlet(outletId) {
   const select = ({ items }) => items.find(({ id }) => id === outletId);
-  return useApiQuery("listOutlets", { storeId: useStore().id }, { persist: true, select });
+  return useApiQuery("listOutlets", { storeId: useStore().id }, { persist: true, refetchOnMount: false, select });
+}
+
+export function useTimeZones() {
+  return useApiList("listTimeZones", {}, { staleTime: Infinity });
 }
 
 function mergeOutlet(outlets, outlet) {

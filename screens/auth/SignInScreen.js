@@ -1,17 +1,21 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import AppleSignInButton from "./AppleSignInButton";
 import Button from "../../components/Button";
 import FormTextField from "../../components/form/FormTextField";
 import PageIntro from "../../components/PageIntro";
 import Screen from "../../components/Screen";
 import { useSendSignInCode } from "../../hooks/useAccount";
+import { useStore } from "../../state/store";
 
 /** In a storefront, `route.params.nextRoute` is the `{name, params}` to open after signing in. */
 export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: "" } });
+  const { control, handleSubmit } = useForm({ defaultValues: { email: route.params?.email ?? "" } });
   const sendCode = useSendSignInCode();
+  // Elsewhere, the previous screen has already offered Apple.
+  const isInStorefront = useStore() !== null;
 
   const submitForm = handleSubmit((values) => {
     const email = values.email.trim();
@@ -34,6 +38,7 @@ export default function SignInScreen({ navigation, route }) {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
+      {isInStorefront && <AppleSignInButton />}
     </Screen>
   );
 }

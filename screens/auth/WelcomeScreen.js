@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import AppleSignInButton from "./AppleSignInButton";
 import WelcomeHero from "./Welcome/WelcomeHero";
 import Button from "../../components/Button";
 import Text from "../../components/Text";
@@ -30,6 +31,7 @@ export default function WelcomeScreen({ navigation }) {
           label={t("welcome.continueWithEmail")}
           onPress={() => navigation.navigate("SignIn")}
         />
+        <AppleSignInButton />
         <View style={[styles.shopPrompt, layout.center]}>
           <Text color="textMuted">{t("welcome.hereToShop")}</Text>
           <Button variant="link" label={t("findStore.title")} onPress={() => navigation.navigate("FindStore")} />

@@ -20,7 +20,7 @@ export default function MoreScreen({ navigation }) {
   return (
     <Screen header={<StaffHeader />}>
       {permissions.includes("manage_orders") && <TakingOrders />}
-      {permissions.includes("view_reports") && <BusinessLinks />}
+      <BusinessLinks />
       {permissions.includes("manage_store") && <SettingsLinks />}
       <SectionHeader title={t("more.you")} />
       <RowGroup>

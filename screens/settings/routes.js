@@ -1,1 +1,3 @@
-export const settingsScreens = {};
+import BrandSettingsScreen from "./BrandSettingsScreen";
+
+export const settingsScreens = { BrandSettings: BrandSettingsScreen };

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
+import { useApiQuery } from "../../../hooks/useApi";
 import { useWaitingInviteCount } from "../../../hooks/useMembers";
 import { useOutlets } from "../../../hooks/useOutlets";
 import { usePermission, useStore } from "../../../state/store";
@@ -11,30 +12,37 @@ import { usePermission, useStore } from "../../../state/store";
 export default function BusinessLinks() {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const context = useStore().mode;
+  const { id: storeId, mode: context } = useStore();
+  const canViewReports = usePermission("view_reports");
+  const canViewCustomers = usePermission("manage_orders");
   const isAdmin = usePermission("manage_store");
   const { data: outlets } = useOutlets();
+  const { data: customers } = useApiQuery("getCustomerSummary", { storeId }, { enabled: canViewCustomers });
   const inviteCount = useWaitingInviteCount();
   const outletFacts = [
     outlets && t("more.outletCount", { context, count: outlets.length }),
     inviteCount > 0 && t("more.inviteCount", { count: inviteCount }),
   ];
 
+  if (!canViewReports && !canViewCustomers) return null;
+
   return (
     <>
       <SectionHeader title={t("more.business")} />
       <RowGroup>
-        <ListRow
-          icon="stats-chart-outline"
-          title={t("more.reports")}
-          subtitle={t("more.reportsHint")}
-          onPress={() => navigation.navigate("Reports")}
-        />
-        {isAdmin && (
+        {canViewReports && (
+          <ListRow
+            icon="stats-chart-outline"
+            title={t("more.reports")}
+            subtitle={t("more.reportsHint")}
+            onPress={() => navigation.navigate("Reports")}
+          />
+        )}
+        {canViewCustomers && (
           <ListRow
             icon="people-outline"
             title={t("more.customers")}
-            subtitle={t("more.customersHint")}
+            subtitle={customers ? t("more.customerCount", { count: customers.customerCount }) : t("more.customersHint")}
             onPress={() => navigation.navigate("Customers")}
           />
         )}

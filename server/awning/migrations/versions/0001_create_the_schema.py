@@ -10,20 +10,6 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
-        "apple_sign_in_attempts",
-        sa.Column("id", sa.BINARY(16), nullable=False),
-        sa.Column("state", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
-        sa.Column("nonce", sa.String(length=64), nullable=False),
-        sa.Column("code_challenge", sa.String(length=64), nullable=False),
-        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("state", name=op.f("uq_apple_sign_in_attempts_state")),
-    )
-    op.create_index(
-        op.f("ix_apple_sign_in_attempts_expires_at"), "apple_sign_in_attempts", ["expires_at"], unique=False
-    )
-    op.create_table(
         "connection_scopes",
         sa.Column("connection_id", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
@@ -88,6 +74,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("apple_subject", name=op.f("uq_users_apple_subject")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "apple_sign_in_attempts",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("state", sa.String(length=64, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("nonce", sa.String(length=64), nullable=False),
+        sa.Column("app_state", sa.String(length=120), nullable=False),
+        sa.Column("code_challenge", sa.String(length=64), nullable=False),
+        sa.Column("return_url", sa.String(length=120), nullable=False),
+        sa.Column("user_id", sa.BINARY(16), nullable=True),
+        sa.Column("code_hash", sa.BINARY(length=32), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_apple_sign_in_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_apple_sign_in_attempts_code_hash")),
+        sa.UniqueConstraint("state", name=op.f("uq_apple_sign_in_attempts_state")),
+    )
+    op.create_index(
+        op.f("ix_apple_sign_in_attempts_expires_at"), "apple_sign_in_attempts", ["expires_at"], unique=False
     )
     op.create_table(
         "auth_sessions",

@@ -1,0 +1,103 @@
+import { useController, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import AreaMap from "./AreaMap";
+import Card from "../../components/Card";
+import FormMoneyField from "../../components/form/FormMoneyField";
+import FormNumberField from "../../components/form/FormNumberField";
+import FormScreen from "../../components/form/FormScreen";
+import QueryScreen from "../../components/QueryScreen";
+import RowGroup from "../../components/RowGroup";
+import SwitchRow from "../../components/SwitchRow";
+import { useOutlet, useOutletAction } from "../../hooks/useOutlets";
+import { useStore } from "../../state/store";
+import { layout, spacing } from "../../theme";
+
+const MAX_RADIUS_KM = 500;
+
+function AreaForm({ outlet }) {
+  const { t } = useTranslation("staff");
+  const context = useStore().fulfillmentType;
+  const { deliveryRadiusKm, deliveryFeeMinor, minOrderMinor, freeDeliveryThresholdMinor, autoDispatch } = outlet;
+  const form = useForm({
+    defaultValues: {
+      radiusTenthsKm: Math.round(deliveryRadiusKm * 10),
+      deliveryFeeMinor,
+      minOrderMinor,
+      freeDeliveryThresholdMinor,
+      autoDispatch,
+    },
+  });
+  const { control } = form;
+  const { field: dispatchField } = useController({ control, name: "autoDispatch" });
+  const typedRadiusKm = useWatch({ control, name: "radiusTenthsKm" }) / 10;
+  const updateOutlet = useOutletAction("updateOutlet");
+
+  const buildVariables = ({ radiusTenthsKm, ...values }) => ({
+    ...values,
+    outletId: outlet.id,
+    deliveryRadiusKm: radiusTenthsKm / 10,
+    deliveryFeeMinor: values.deliveryFeeMinor ?? 0,
+    minOrderMinor: values.minOrderMinor ?? 0,
+  });
+
+  return (
+    <FormScreen
+      title={t("outlets.delivery")}
+      subtitle={outlet.name}
+      form={form}
+      mutation={updateOutlet}
+      buildVariables={buildVariables}
+    >
+      <AreaMap outlet={outlet} radiusKm={Math.min(typedRadiusKm || deliveryRadiusKm, MAX_RADIUS_KM)} />
+      <Card>
+        <FormNumberField
+          control={control}
+          name="radiusTenthsKm"
+          label={t("outlets.radius", { context })}
+          hint={t("outlets.radiusHint")}
+          suffix={t("outlets.kilometreUnit")}
+          exponent={1}
+          min={1}
+          max={MAX_RADIUS_KM * 10}
+          required
+        />
+      </Card>
+      <Card>
+        <View style={styles.fieldRow}>
+          <FormMoneyField
+            control={control}
+            name="deliveryFeeMinor"
+            label={t("outlets.fee", { context })}
+            style={layout.fill}
+          />
+          <FormMoneyField control={control} name="minOrderMinor" label={t("outlets.minimum")} style={layout.fill} />
+        </View>
+        <FormMoneyField
+          control={control}
+          name="freeDeliveryThresholdMinor"
+          label={t("outlets.freeThreshold")}
+          hint={t("outlets.freeThresholdHint")}
+        />
+      </Card>
+      <RowGroup>
+        <SwitchRow
+          title={t("outlets.autoDispatch")}
+          subtitle={t("outlets.autoDispatchHint")}
+          value={dispatchField.value}
+          onChange={dispatchField.onChange}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}
+
+export default function OutletAreaScreen({ route }) {
+  const query = useOutlet(route.params.outletId);
+  return query.data ? <AreaForm outlet={query.data} /> : <QueryScreen query={query} />;
+}
+
+const styles = StyleSheet.create({
+  fieldRow: { flexDirection: "row", gap: spacing.md },
+});
