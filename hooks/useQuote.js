@@ -41,7 +41,7 @@ export function useCartQuote() {
     if (!quoteLines) return;
     updateCartLines(slug, (line, index) => {
       const { itemId, names, priceMinor, availableQty } = quoteLines[index] ?? {};
-      return itemId === line.itemId && availableQty !== 0 ? { names, priceMinor } : {};
+      return itemId === line.itemId && availableQty !== 0 ? { names: { ...line.names, ...names }, priceMinor } : {};
     });
   }, [slug, quoteLines]);
 

@@ -15,7 +15,7 @@ def test_name_given_at_checkout_names_an_unnamed_account(factory):
 
     client.put(f"/storefronts/{factory.store.slug}/profile", json={"name": "Maya Lin"})
 
-    assert client.get("/account").json()["name"] == "Maya Lin"
+    assert client.get("/account").json()["user"]["name"] == "Maya Lin"
 
 
 def test_saving_the_language_keeps_the_name(customer):
