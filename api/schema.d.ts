@@ -443,6 +443,15 @@ declare namespace Components {
             file?: /* File */ string | null;
         }
         /**
+         * Body_importItems
+         */
+        export interface BodyImportItems {
+            /**
+             * File
+             */
+            file: string;
+        }
+        /**
          * Body_uploadImage
          */
         export interface BodyUploadImage {
@@ -1874,6 +1883,10 @@ declare namespace Components {
             };
         }
         /**
+         * FileFormat
+         */
+        export type FileFormat = "shopify" | "woocommerce" | "square" | "awning";
+        /**
          * FulfillmentType
          */
         export type FulfillmentType = "delivery" | "visit" | "round_trip";
@@ -1978,6 +1991,87 @@ declare namespace Components {
          * Grouping
          */
         export type Grouping = "line" | "day" | "item" | "category" | "region";
+        /**
+         * ImportProblem
+         */
+        export interface ImportProblem {
+            /**
+             * Row
+             */
+            row: number;
+            /**
+             * Column
+             */
+            column: string;
+            code: /* ProblemCode */ ProblemCode;
+            /**
+             * Value
+             */
+            value: string;
+            /**
+             * Otherrow
+             */
+            otherRow?: /* Otherrow */ number | null;
+        }
+        /**
+         * ImportResult
+         */
+        export interface ImportResult {
+            format: /* FileFormat */ FileFormat;
+            /**
+             * Createdcount
+             */
+            createdCount: number;
+            /**
+             * Updatedcount
+             */
+            updatedCount: number;
+            /**
+             * Skippedcount
+             */
+            skippedCount: number;
+            /**
+             * Warningcount
+             */
+            warningCount: number;
+            /**
+             * Errors
+             */
+            errors: /* ImportProblem */ ImportProblem[];
+            /**
+             * Warnings
+             */
+            warnings: /* ImportProblem */ ImportProblem[];
+            /**
+             * Sampleitems
+             */
+            sampleItems: /* ImportedItem */ ImportedItem[];
+            /**
+             * Ignoredcolumns
+             */
+            ignoredColumns: string[];
+        }
+        /**
+         * ImportedItem
+         */
+        export interface ImportedItem {
+            /**
+             * Row
+             */
+            row: number;
+            /**
+             * Name
+             */
+            name: string;
+            /**
+             * Priceminor
+             */
+            priceMinor: number;
+            /**
+             * Created
+             */
+            created: boolean;
+        }
         /**
          * InboxMessageDetail
          */
@@ -5733,6 +5827,10 @@ declare namespace Components {
          * PrincipalType
          */
         export type PrincipalType = "staff" | "customer";
+        /**
+         * ProblemCode
+         */
+        export type ProblemCode = "missing_value" | "invalid_value" | "invalid_number" | "ambiguous_number" | "too_precise" | "out_of_range" | "too_long" | "invalid_boolean" | "invalid_date" | "rounded_sku" | "too_many_cells" | "duplicate_row" | "ambiguous_item" | "sku_taken" | "unknown_vendor" | "vendor_changed" | "insecure_photo" | "too_many_photos" | "unknown_outlet" | "other_currency";
         /**
          * Profile
          */
@@ -9540,6 +9638,21 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ExportItems {
+        namespace Parameters {
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = string;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ExportSales {
         namespace Parameters {
             /**
@@ -10361,6 +10474,39 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* PlanDetail */ Components.Schemas.PlanDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
+    namespace ImportItems {
+        namespace Parameters {
+            /**
+             * Dryrun
+             */
+            export type DryRun = boolean;
+            /**
+             * Outletid
+             */
+            export type OutletId = /* Outletid */ string /* uuid */ | null;
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+            /**
+             * Updatestock
+             */
+            export type UpdateStock = boolean;
+        }
+        export interface PathParameters {
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        export interface QueryParameters {
+            dryRun?: /* Dryrun */ Parameters.DryRun;
+            updateStock?: /* Updatestock */ Parameters.UpdateStock;
+            outletId?: /* Outletid */ Parameters.OutletId;
+        }
+        export type RequestBody = /* Body_importItems */ Components.Schemas.BodyImportItems;
+        namespace Responses {
+            export type $200 = /* ImportResult */ Components.Schemas.ImportResult;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -13377,6 +13523,22 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.CreateItem.Responses.$201>
   /**
+   * importItems - Import Items
+   */
+  'importItems'(
+    parameters: Parameters<Paths.ImportItems.QueryParameters & Paths.ImportItems.PathParameters>,
+    data?: Paths.ImportItems.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ImportItems.Responses.$200>
+  /**
+   * exportItems - Export Items
+   */
+  'exportItems'(
+    parameters: Parameters<Paths.ExportItems.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ExportItems.Responses.$200>
+  /**
    * getItem - Get Item
    */
   'getItem'(
@@ -14940,6 +15102,26 @@ export interface PathsDictionary {
       data?: Paths.CreateItem.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CreateItem.Responses.$201>
+  }
+  ['/api/v1/stores/{storeId}/items/import']: {
+    /**
+     * importItems - Import Items
+     */
+    'post'(
+      parameters: Parameters<Paths.ImportItems.QueryParameters & Paths.ImportItems.PathParameters>,
+      data?: Paths.ImportItems.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ImportItems.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/items/export']: {
+    /**
+     * exportItems - Export Items
+     */
+    'get'(
+      parameters: Parameters<Paths.ExportItems.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ExportItems.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/items/{id}']: {
     /**

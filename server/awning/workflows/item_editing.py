@@ -45,7 +45,8 @@ def create_item(services: Services, caller: Caller, body: StockedItemCreate, ide
             body.outlet_id = resolve_outlet_id(session, body.outlet_id)
         if body.category_id:
             categories.lock_category(session, store.id, body.category_id)
-        item = items.create_or_replace_item(session, store, body, idempotency_key)
+        member_key = idempotency_key and f"{session.scope.member_id}:{idempotency_key}"
+        item = items.create_or_replace_item(session, store, body, member_key)
         items.require_unique_sku(session, item)
         return save_item(session, item, body.stock)
 

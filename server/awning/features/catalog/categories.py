@@ -13,22 +13,33 @@ from awning.models.catalog import Category, Item
 from awning.models.stores import Store
 
 
+def require_category_count(category_count: int) -> None:
+    if category_count > MAX_CATEGORY_COUNT:
+        raise CategoryLimitReachedError(MAX_CATEGORY_COUNT)
+
+
 def create_category(session: Session, store_id: UUID, names: dict[str, str]) -> Category:
     category_count, last_sort = session.execute(
         select(func.count(), func.coalesce(func.max(Category.sort), 0)).where(Category.store_id == store_id)
     ).one()
-    if category_count >= MAX_CATEGORY_COUNT:
-        raise CategoryLimitReachedError(MAX_CATEGORY_COUNT)
+    require_category_count(category_count + 1)
     category = Category(store_id=store_id, names=names, sort=last_sort + 1)
     session.add(category)
     session.flush()
     return category
 
 
-def list_categories(session: Session, store_id: UUID) -> Sequence[Category]:
-    return session.scalars(
-        select(Category).where(Category.store_id == store_id).order_by(Category.sort, Category.id)
-    ).all()
+def list_categories(session: Session, store_id: UUID, *, for_update: bool = False) -> Sequence[Category]:
+    statement = select(Category).where(Category.store_id == store_id).order_by(Category.sort, Category.id)
+    return session.scalars(statement.with_for_update() if for_update else statement).all()
+
+
+def get_category_names(session: Session, store: Store, *, for_update: bool = False) -> dict[UUID, str]:
+    """Return each category's name in the store's default language."""
+    return {
+        category.id: localize_name(category.names, None, store.default_lang)
+        for category in list_categories(session, store.id, for_update=for_update)
+    }
 
 
 def lock_category(session: Session, store_id: UUID, category_id: UUID) -> Category:
@@ -41,20 +52,16 @@ def lock_category(session: Session, store_id: UUID, category_id: UUID) -> Catego
 
 
 def require_unique_name(session: Session, store: Store, category: Category) -> None:
-    name = localize_name(category.names, None, store.default_lang)
-    other_names = {
-        normalize_name(localize_name(other.names, None, store.default_lang))
-        for other in list_categories(session, store.id)
-        if other is not category
-    }
-    if normalize_name(name) in other_names:
+    names = get_category_names(session, store)
+    name = names.pop(category.id)
+    if normalize_name(name) in map(normalize_name, names.values()):
         raise CategoryNameTakenError(name)
 
 
 def reorder_categories(session: Session, store_id: UUID, category_ids: list[UUID]) -> None:
     """Sort categories as in `category_ids`. Any that it omits keep their order, after the others."""
     indexes = {category_id: index for index, category_id in enumerate(category_ids)}
-    categories = session.scalars(select(Category).where(Category.store_id == store_id).with_for_update())
+    categories = list_categories(session, store_id, for_update=True)
     ordered = sorted(categories, key=lambda category: (indexes.get(category.id, len(category_ids)), category.sort))
     for sort, category in enumerate(ordered, start=1):
         category.sort = sort

@@ -35,3 +35,10 @@ class CategoryLimitReachedError(ConflictError):
             f"store would exceed max_category_count={max_category_count}",
             params={"maxCategoryCount": max_category_count},
         )
+
+
+class VendorFixedError(ConflictError):
+    code = "vendor_fixed"
+
+    def __init__(self, item_id: UUID) -> None:
+        super().__init__(f"item_id={item_id} already exists with another outlet_id, which cannot change")

@@ -1,12 +1,14 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import exists, select
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
-from awning.core.errors import ConflictError, NotFoundError
-from awning.features.catalog.errors import SkuTakenError
+from awning.core.database import ScopedSession
+from awning.core.errors import NotFoundError
+from awning.features.catalog.errors import SkuTakenError, VendorFixedError
 from awning.features.catalog.rules import build_search_text
 from awning.features.catalog.schemas import ItemCreate, ItemDetail, ItemUpdate
 from awning.models.catalog import Item, Stock
@@ -18,8 +20,8 @@ def derive_item_fields(store: Store, item: Item) -> None:
     item.search_text = build_search_text(item.names, item.sku)
 
 
-def create_item(session: Session, store: Store, body: ItemCreate, idempotency_key: str | None = None) -> Item:
-    item = Item(**body.model_dump(), store_id=store.id, idempotency_key=idempotency_key)
+def create_item(session: Session, store: Store, body: ItemCreate) -> Item:
+    item = Item(**body.model_dump(), store_id=store.id)
     derive_item_fields(store, item)
     session.add(item)
     session.flush()
@@ -28,20 +30,20 @@ def create_item(session: Session, store: Store, body: ItemCreate, idempotency_ke
 
 def create_or_replace_item(session: Session, store: Store, body: ItemCreate, idempotency_key: str | None) -> Item:
     """Create an item, or give `body` to the item that an earlier request with `idempotency_key` created."""
-    try:
-        with session.begin_nested():
-            return create_item(session, store, body, idempotency_key)
-    except IntegrityError as error:
-        if idempotency_key is None:
-            raise
-        item = session.scalar(
-            select(Item).where(Item.store_id == store.id, Item.idempotency_key == idempotency_key).with_for_update()
-        )
-        if item is None or item.outlet_id != body.outlet_id:
-            raise ConflictError(f"idempotency_key={idempotency_key!r} created an item of another outlet") from error
-        body.copy_to_row(item)
-        derive_item_fields(store, item)
-        return item
+    if idempotency_key is None:
+        return create_item(session, store, body)
+    # An upsert locks an existing row exclusively. Failed inserts would share its lock, then deadlock on the update.
+    session.execute(
+        insert(Item)
+        .values(**body.model_dump(), store_id=store.id, idempotency_key=idempotency_key, search_text="")
+        .on_duplicate_key_update(idempotency_key=idempotency_key)
+    )
+    item = session.scalars(select(Item).where(Item.store_id == store.id, Item.idempotency_key == idempotency_key)).one()
+    if item.outlet_id != body.outlet_id:
+        raise VendorFixedError(item.id)
+    body.copy_to_row(item)
+    derive_item_fields(store, item)
+    return item
 
 
 def update_item(store: Store, item: Item, body: ItemUpdate) -> None:
@@ -73,3 +75,22 @@ def get_active_items(session: Session, store_id: UUID, item_ids: Collection[UUID
 def build_item_detail(session: Session, item: Item) -> ItemDetail:
     stock_rows = session.scalars(select(Stock).where(Stock.item_id == item.id).order_by(Stock.outlet_id))
     return ItemDetail.build_from_row(item, stock=stock_rows.all())
+
+
+def list_editable_items(session: ScopedSession, *, for_update: bool = False) -> Sequence[Item]:
+    statement = select(Item).where(Item.store_id == session.scope.store_id).order_by(Item.id)
+    if session.scope.outlet_id:
+        statement = statement.where(Item.outlet_id == session.scope.outlet_id)
+    return session.scalars(statement.with_for_update() if for_update else statement).all()
+
+
+def upsert_items(session: Session, store_id: UUID, item_rows: list[dict[str, Any]]) -> None:
+    """Write `item_rows` in batches. Each has the fields of `ItemCreate`, and a new id or that of a locked item."""
+    if not item_rows:
+        return
+    statement = insert(Item)
+    updated_names = ItemCreate.model_fields.keys() - {"outlet_id"} | {"search_text"}
+    session.connection().execute(
+        statement.on_duplicate_key_update({name: statement.inserted[name] for name in updated_names}),
+        [row | {"store_id": store_id, "search_text": build_search_text(row["names"], row["sku"])} for row in item_rows],
+    )

@@ -1,7 +1,7 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from awning.core.ids import generate_id
 from awning.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, IdentifiedSchema
@@ -44,9 +44,16 @@ class OptionGroup(Schema):
         return self
 
 
+def validate_option_ids(groups: list[OptionGroup]) -> list[OptionGroup]:
+    ids = [entry.id for group in groups for entry in group.options] + [group.id for group in groups]
+    if len(set(ids)) < len(ids):
+        raise ValueError("option_groups repeat an id")
+    return groups
+
+
 Sku = Annotated[str, Field(min_length=1, max_length=64)]
 Photos = Annotated[list[ImageUrl], Field(max_length=MAX_PHOTO_COUNT)]
-OptionGroups = Annotated[list[OptionGroup], Field(max_length=20)]
+OptionGroups = Annotated[list[OptionGroup], Field(max_length=20), AfterValidator(validate_option_ids)]
 DurationMin = Annotated[int, Field(ge=1, le=MAX_BOOKING_MIN)]
 
 

@@ -1,7 +1,10 @@
+from collections.abc import Mapping
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from awning.core.pagination import Page, limit_to_page
 from awning.features.inventory.errors import StockChangedError
@@ -43,3 +46,25 @@ def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
     if change.marked_sold_out is not None:
         stock.marked_sold_out = change.marked_sold_out
     return stock
+
+
+def get_store_stock(session: Session, store_id: UUID) -> dict[tuple[UUID, UUID], Stock]:
+    """Return every stock row, keyed by item id and outlet id."""
+    stock_rows = session.scalars(select(Stock).where(Stock.store_id == store_id))
+    return {(stock.item_id, stock.outlet_id): stock for stock in stock_rows}
+
+
+def upsert_stock_column(
+    session: Session, store_id: UUID, column: InstrumentedAttribute[Any], values: Mapping[tuple[UUID, UUID], int]
+) -> None:
+    """Set `column` in batches. `values` is keyed by the ids of a locked item and of an outlet in the scope."""
+    if not values:
+        return
+    statement = insert(Stock)
+    session.connection().execute(
+        statement.on_duplicate_key_update({column.key: statement.inserted[column.key]}),
+        [
+            {"store_id": store_id, "item_id": item_id, "outlet_id": outlet_id, column.key: value}
+            for (item_id, outlet_id), value in sorted(values.items())
+        ],
+    )
