@@ -3,12 +3,13 @@ import { useEffect } from "react";
 
 import { openStorefront } from "../state/workspace";
 
-// Matches both awning://s/{slug} and https://host/s/{slug}, optionally followed by an item, an order or its payment.
-const STORE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders|payments)\/([\da-f-]{36}))?/;
+// Matches both awning://s/{slug} and https://host/s/{slug}, optionally followed by a resource and its id.
+const STORE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders|payments|subscriptions)\/([\da-f-]{36}))?/;
 const ROUTE_BUILDERS = {
   items: (itemId) => ({ name: "Item", params: { itemId } }),
   orders: (orderId) => ({ name: "OrderTracking", params: { orderId } }),
   payments: (orderId) => ({ name: "Payment", params: { orderId } }),
+  subscriptions: (subscriptionId) => ({ name: "Subscription", params: { subscriptionId, payImmediately: true } }),
 };
 
 function openLink(url) {

@@ -6,7 +6,16 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from awning.services import Services
-from awning.workflows import campaign_sending, order_deadlines, order_emails, payment_sync, refund_sending, sign_in
+from awning.workflows import (
+    campaign_sending,
+    order_deadlines,
+    order_emails,
+    payment_sync,
+    refund_sending,
+    sign_in,
+    subscription_notices,
+    subscription_renewal,
+)
 
 JOB_INTERVALS: dict[Callable[[Services], None], timedelta] = {
     campaign_sending.send_queued_messages: timedelta(seconds=2),
@@ -16,6 +25,8 @@ JOB_INTERVALS: dict[Callable[[Services], None], timedelta] = {
     payment_sync.check_due_payments: timedelta(seconds=3),
     refund_sending.send_due_refunds: timedelta(seconds=3),
     sign_in.delete_expired_credentials: timedelta(hours=1),
+    subscription_notices.send_subscription_notices: timedelta(seconds=15),
+    subscription_renewal.renew_subscriptions: timedelta(minutes=1),
 }
 
 

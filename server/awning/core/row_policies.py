@@ -100,6 +100,7 @@ POLICIES: dict[str, Policy] = {
     "campaigns": ADMIN_ONLY,
     "campaign_recipients": ADMIN_ONLY,
     "customer_notes": ADMIN_ONLY,
+    "subscription_notices": ADMIN_ONLY,
 }
 
 # Tables without a view, which only system transactions reach.
