@@ -8,6 +8,8 @@ import { accountScreens } from "../screens/account/routes";
 import { findStoreScreens } from "../screens/auth/routes";
 import CatalogScreen from "../screens/catalog/CatalogScreen";
 import { catalogScreens } from "../screens/catalog/routes";
+import AlertNotifier from "../screens/chat/AlertNotifier";
+import ChatNotifier from "../screens/chat/ChatNotifier";
 import { staffChatScreens } from "../screens/chat/routes";
 import { customerScreens } from "../screens/customers/routes";
 import DeliveryScreen from "../screens/delivery/DeliveryScreen";
@@ -86,5 +88,16 @@ const SCREENS = {
 
 export default function MerchantNavigator() {
   useLiveEvent("order.updated", applyOrderUpdate);
-  return <StackHost screens={SCREENS} overlay={<NewOrderOverlay />} />;
+  return (
+    <StackHost
+      screens={SCREENS}
+      overlay={
+        <>
+          <AlertNotifier />
+          <ChatNotifier />
+          <NewOrderOverlay />
+        </>
+      }
+    />
+  );
 }

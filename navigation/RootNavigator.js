@@ -5,6 +5,7 @@ import StorefrontNavigator from "./StorefrontNavigator";
 import { useIncomingLinks } from "./useIncomingLinks";
 import { useAccount } from "../hooks/useAccount";
 import { accountScreens } from "../screens/account/routes";
+import InviteScreen from "../screens/auth/InviteScreen";
 import { authScreens, findStoreScreens } from "../screens/auth/routes";
 import WelcomeScreen from "../screens/auth/WelcomeScreen";
 import StoreSetupScreen from "../screens/setup/StoreSetupScreen";
@@ -12,6 +13,7 @@ import { useIsSignedIn } from "../state/session";
 import { useWorkspaceStore } from "../state/workspace";
 
 const SIGNED_OUT_SCREENS = { Welcome: WelcomeScreen, ...authScreens, ...findStoreScreens };
+const INVITE_SCREENS = { Invite: InviteScreen, ...authScreens };
 const SETUP_SCREENS = { StoreSetup: StoreSetupScreen, ...accountScreens, ...findStoreScreens };
 
 /** Chooses the navigator from the saved workspace, the session and the account's roles. */
@@ -22,6 +24,7 @@ export default function RootNavigator() {
   useIncomingLinks();
 
   if (workspace?.type === "storefront") return <StorefrontNavigator key={workspace.slug} slug={workspace.slug} />;
+  if (workspace?.type === "invite") return <StackHost key={`invite:${isSignedIn}`} screens={INVITE_SCREENS} />;
   if (!isSignedIn) return <StackHost key="signedOut" screens={SIGNED_OUT_SCREENS} />;
   if (!account) return <StackHost key="loading" screens={{ AccountFallback: AccountFallbackScreen }} />;
 

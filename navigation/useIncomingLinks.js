@@ -1,10 +1,12 @@
 import { addEventListener, getInitialURL } from "expo-linking";
 import { useEffect } from "react";
 
-import { openStorefront } from "../state/workspace";
+import { openInvite, openStorefront } from "../state/workspace";
 
 // Matches both awning://s/{slug} and https://host/s/{slug}, optionally followed by a resource and its id.
-const STORE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders|payments|subscriptions)\/([\da-f-]{36}))?/;
+const STORE_LINK_PATTERN =
+  /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders|payments|subscriptions)\/([\da-f-]{36}))?/;
+const INVITE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?invite\/(\w+)/;
 const ROUTE_BUILDERS = {
   items: (itemId) => ({ name: "Item", params: { itemId } }),
   orders: (orderId) => ({ name: "OrderTracking", params: { orderId } }),
@@ -13,6 +15,8 @@ const ROUTE_BUILDERS = {
 };
 
 function openLink(url) {
+  const [, inviteToken] = url?.match(INVITE_LINK_PATTERN) ?? [];
+  if (inviteToken) openInvite(inviteToken);
   const [, slug, resource, resourceId] = url?.match(STORE_LINK_PATTERN) ?? [];
   if (slug) openStorefront(slug.toLowerCase(), ROUTE_BUILDERS[resource]?.(resourceId));
 }

@@ -3,8 +3,8 @@ import { create } from "zustand";
 import { createPersistedStore } from "./persistence";
 
 /**
- * `workspace` selects the navigator: `{type: "staff", storeId}`, `{type: "storefront", slug}` or `{type: "setup"}`.
- * When it is null, the account decides.
+ * `workspace` selects the navigator: `{type: "staff", storeId}`, `{type: "storefront", slug}`, `{type: "setup"}` or
+ * `{type: "invite", token}`. When it is null, the account decides.
  */
 export const useWorkspaceStore = createPersistedStore("workspace", { workspace: null });
 
@@ -26,6 +26,10 @@ export function openStorefront(slug, route) {
 
 export function openStoreSetup() {
   openWorkspace({ type: "setup" });
+}
+
+export function openInvite(token) {
+  openWorkspace({ type: "invite", token });
 }
 
 export function closeWorkspace() {

@@ -1,3 +1,4 @@
+import { maybeCompleteAuthSession } from "expo-web-browser";
 import { BackHandler, TextInput } from "react-native";
 
 import { usePendingRouteStore } from "../../state/workspace";
@@ -19,6 +20,9 @@ export function installShims() {
   HTMLMediaElement.prototype.play = function playIfAllowed() {
     return playMedia.call(this).catch((error) => console.info(`Sound was not played: ${error.message}`));
   };
+
+  // In a browser, a sign-in page returns to a second copy of the app in a popup, which must hand over its result.
+  maybeCompleteAuthSession();
 
   // A phone opens a link once. The address bar would open it again on every reload.
   usePendingRouteStore.subscribe(() => window.history.replaceState(null, "", "/"));

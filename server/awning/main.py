@@ -13,6 +13,7 @@ from awning.jobs import create_scheduler
 from awning.routes import API_PREFIX, list_routers
 from awning.routes.error_handlers import register_error_handlers
 from awning.routes.health import health_router
+from awning.routes.invite_page import invite_page_router
 from awning.routes.unsubscribe import unsubscribe_router
 from awning.services import Services
 
@@ -47,6 +48,7 @@ def create_app(services: Services) -> FastAPI:
     app.state.services = services
     app.state.scheduler = create_scheduler(services)
     app.include_router(health_router)
+    app.include_router(invite_page_router)
     app.include_router(unsubscribe_router)
     app.mount(PUBLIC_URL_PREFIX, StaticFiles(directory=services.public_files.directory))
     return app

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from awning.core.database import Database
 from awning.core.settings import Settings
 from awning.features.inbox.push_sender import InboxPushSender, PushSender
+from awning.integrations.apple import AppleClient, create_apple_client
 from awning.integrations.file_storage import FileStorage
 from awning.integrations.gateways.interface import Gateway
 from awning.integrations.gateways.registry import create_gateways
@@ -18,6 +19,8 @@ class Services:
     database: Database
     gateways: dict[str, Gateway]
     mailer: Mailer
+    # None when Sign in with Apple is not configured.
+    apple_client: AppleClient | None
     publisher: Publisher
     public_files: FileStorage
     private_files: FileStorage
@@ -32,6 +35,7 @@ def create_services(settings: Settings, database: Database) -> Services:
         database=database,
         gateways=create_gateways(),
         mailer=SmtpMailer(settings),
+        apple_client=create_apple_client(settings),
         publisher=publisher,
         push_sender=InboxPushSender(database, publisher),
         public_files=FileStorage(settings.upload_directory / "public"),

@@ -5,7 +5,7 @@ from awning.main import create_app
 from dev.demo import accounts
 from dev.services import create_dev_services
 from dev.settings import load_dev_settings
-from dev.stand_ins import gateway, mailer, push_sender
+from dev.stand_ins import apple, gateway, mailer, push_sender
 
 # The browser preview is served from another port of this computer. Other sites must not read sign-in codes.
 LOCAL_ORIGIN_PATTERN = r"http://(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2,3})(:\d+)?"
@@ -13,7 +13,7 @@ LOCAL_ORIGIN_PATTERN = r"http://(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[0
 
 def create_dev_app() -> FastAPI:
     app = create_app(create_dev_services(load_dev_settings()))
-    for router in (accounts.router, gateway.router, mailer.router, push_sender.router):
+    for router in (accounts.router, apple.router, gateway.router, mailer.router, push_sender.router):
         app.include_router(router, prefix="/dev", include_in_schema=False)
     app.add_middleware(
         CORSMiddleware, allow_origin_regex=LOCAL_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]

@@ -13,3 +13,6 @@ class FileStorage:
     async def save_file(self, file_name: str, content: bytes) -> None:
         async with aiofiles.open(self.directory / file_name, "wb") as file:
             await file.write(content)
+
+    def delete_file(self, file_name: str) -> None:
+        (self.directory / file_name).unlink(missing_ok=True)

@@ -50,3 +50,9 @@ async def store_image(storage: FileStorage, content: bytes) -> str:
     for suffix, variant in (await asyncio.to_thread(encode_variants, content)).items():
         await storage.save_file(stem + suffix, variant)
     return f"{stem}.webp"
+
+
+def delete_image(storage: FileStorage, file_name: str) -> None:
+    """Delete every variant of the image that `store_image` saved as `file_name`."""
+    for suffix in MAX_EDGE_PIXELS_BY_SUFFIX:
+        storage.delete_file(file_name.removesuffix(".webp") + suffix)
