@@ -9,6 +9,7 @@ from awning.features.payments import payment_records, refund_records
 from awning.integrations.gateways.errors import GatewayCredentialsRefusedError, GatewayRequestRefusedError
 from awning.integrations.gateways.interface import RefundRequest, RefundResult
 from awning.models.alerts import AlertKind
+from awning.models.orders import PaymentState
 from awning.models.payments import Payment, Refund, RefundStatus
 from awning.services import Services
 from awning.workflows import notifications
@@ -30,7 +31,11 @@ def record_result(services: Services, sent_refund: Refund, result: RefundResult)
         else:
             # Refused keys leave an earlier attempt's outcome unknown, so the retry has to keep its reference.
             refund_records.mark_failed(refund, result.failure_reason, keep_reference=result is KEYS_REFUSED_RESULT)
-            alert_params = {"amountMinor": refund.amount_minor, "reason": refund.failure_reason}
+            alert_params = {
+                "amountMinor": refund.amount_minor,
+                "reason": refund.failure_reason,
+                "orderRemoved": order.payment_state is PaymentState.FAILED,
+            }
             alert_event = alerts.create_alert(session, order, AlertKind.REFUND_FAILED, alert_params)
         order.revision += 1
         order_detail = orders.build_order_detail(order)

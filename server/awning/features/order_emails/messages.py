@@ -25,11 +25,11 @@ def list_paragraphs(order_email: OrderEmail, order: Order, store: Store, lang: s
     elif order_email.kind is OrderEmailKind.REJECTED:
         paragraphs.append(translate_text(lang, "payment.unanswered"))
     if order_email.refund_minor == 0:
-        return [*paragraphs, translate_text(lang, "payment.notCharged")]
+        return [*paragraphs, translate_text(lang, "tracking.notCharged")]
     amount = format_money(order_email.refund_minor, store.currency, lang)
-    paragraphs.append(translate_text(lang, "payment.refundNotice", amount=amount))
+    paragraphs.append(translate_text(lang, "tracking.refund", amount=amount))
     if order.gateway_ref:
-        paragraphs.append(translate_text(lang, "payment.cardRefundDelay"))
+        paragraphs.append(translate_text(lang, "tracking.refundDelay"))
     return paragraphs
 
 
