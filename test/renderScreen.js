@@ -3,7 +3,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { render } from "@testing-library/react-native";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import { buildMembership, buildStore } from "./builders";
 import { stubApi } from "./stubApi";
@@ -14,8 +14,16 @@ import { MembershipContext, StoreContext } from "../state/store";
 
 const Stack = createNativeStackNavigator();
 
-/** Renders `Screen` as an admin sees it. Pass `membership: null` for a customer. `responses` go to `stubApi`. */
-export function renderScreen(Screen, { params, responses = {}, store = buildStore(), membership, adapters } = {}) {
+const RouteName = ({ route }) => <Text>{`Route: ${route.name}`}</Text>;
+
+/**
+ * Renders `Screen` as an admin sees it. Pass `membership: null` for a customer. `responses` go to `stubApi`.
+ * Each of `otherRouteNames` can be navigated to, and shows "Route: " and its name.
+ */
+export function renderScreen(
+  Screen,
+  { params, responses = {}, store = buildStore(), membership, adapters, otherRouteNames = [] } = {},
+) {
   stubApi(responses);
   return render(
     <AdaptersContext value={{ MapView: View, DateTimePicker: () => null, ...adapters }}>
@@ -26,6 +34,9 @@ export function renderScreen(Screen, { params, responses = {}, store = buildStor
               <PortalProvider>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+                  {otherRouteNames.map((name) => (
+                    <Stack.Screen key={name} name={name} component={RouteName} />
+                  ))}
                 </Stack.Navigator>
                 <AlertSheet />
               </PortalProvider>

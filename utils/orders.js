@@ -14,3 +14,10 @@ export function isOrderLate(order, currentTime) {
     OPEN_STATUSES.includes(order.status) && !isAwaitingPayment(order) && Date.parse(order.promisedAt) < currentTime
   );
 }
+
+/** Returns the route that opens once the customer has placed an order. */
+export function buildOrderRoute({ id: orderId, customerActions }) {
+  return customerActions.includes("pay")
+    ? { name: "Payment", params: { orderId, startImmediately: true } }
+    : { name: "OrderTracking", params: { orderId } };
+}
