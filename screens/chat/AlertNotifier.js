@@ -11,14 +11,14 @@ export default function AlertNotifier() {
   const describeAlert = useAlertDescription();
 
   useLiveEvent("alert.created", (alert) => {
-    const { icon, title, detail } = describeAlert(alert);
+    const { icon, title, detail, route } = describeAlert(alert);
     invalidateOperations(["listAlerts", "getAlertUnreadCount"]);
     showLinkToast({
       id: `alert-${alert.orderId}`,
       icon,
       title,
       description: detail,
-      onOpen: () => navigation.dispatch(StackActions.push("OrderDetail", { orderId: alert.orderId })),
+      onOpen: () => navigation.dispatch(StackActions.push(route.name, route.params)),
     });
   });
 

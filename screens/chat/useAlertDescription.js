@@ -10,16 +10,17 @@ const KIND_APPEARANCES = {
   order_expired: { icon: "time-outline", tone: "neutral" },
 };
 
-/** Returns a function from an alert to its icon, tone and text. `detail` is its reason or amount, if it has one. */
+/** Returns a function from an alert to its icon, tone, text and the route that it opens. */
 export function useAlertDescription() {
   const { t } = useTranslation("staff");
   const { formatMoney } = useFormatters();
   const context = useStore().fulfillmentType;
 
-  return ({ kind, params }) => ({
+  return ({ kind, orderId, params }) => ({
     ...KIND_APPEARANCES[kind],
     title: t(`alerts.${kind}.title`, { context, orderNumber: params.orderNumber }),
-    detail: params.amountMinor ? formatMoney(params.amountMinor) : params.reason,
+    detail: [params.amountMinor && formatMoney(params.amountMinor), params.reason].filter(Boolean).join(" · "),
     message: t(`alerts.${kind}.message`),
+    route: params.orderRemoved ? { name: "FailedRefunds" } : { name: "OrderDetail", params: { orderId } },
   });
 }

@@ -16,10 +16,10 @@ export default function AlertCard({ alert }) {
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const describeAlert = useAlertDescription();
-  const { icon, tone, title, detail, message } = describeAlert(alert);
+  const { icon, tone, title, detail, message, route } = describeAlert(alert);
 
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate("OrderDetail", { orderId: alert.orderId })}>
+    <Card style={styles.card} onPress={() => navigation.navigate(route.name, route.params)}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.details}>
         <Text variant="label">{title}</Text>

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import HelpButton from "./HelpButton";
 import OrderOutcome from "./OrderOutcome";
 import OrderSummary from "./OrderSummary";
 import RatingCard from "./RatingCard";
@@ -8,7 +7,10 @@ import RefundNotice from "./RefundNotice";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import OfflineBanner from "../../../components/OfflineBanner";
+import HelpButton from "../../../components/order/HelpButton";
+import ProofPhoto from "../../../components/order/ProofPhoto";
 import Screen from "../../../components/Screen";
+import SectionHeader from "../../../components/SectionHeader";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useReorder } from "../../../hooks/useReorder";
 
@@ -19,6 +21,7 @@ export default function ClosedOrder({ order, query }) {
   const reorder = useReorder();
   const context = order.fulfillmentType;
   const isDelivered = order.status === "delivered";
+  const photoLabel = t("tracking.photo", { context });
 
   return (
     <Screen
@@ -38,6 +41,12 @@ export default function ClosedOrder({ order, query }) {
       <OrderOutcome order={order} />
       <RefundNotice order={order} />
       {isDelivered && <RatingCard orderId={order.id} />}
+      {isDelivered && order.task?.proofPhotoUrl && (
+        <Card>
+          <SectionHeader title={photoLabel} />
+          <ProofPhoto url={order.task.proofPhotoUrl} label={photoLabel} />
+        </Card>
+      )}
       <Card>
         <OrderSummary order={order} />
       </Card>

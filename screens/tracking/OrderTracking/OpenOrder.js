@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AgentCard from "./AgentCard";
-import CancelOrderButton from "./CancelOrderButton";
 import { describeProgress } from "./describeProgress";
-import HelpButton from "./HelpButton";
 import OrderSummaryRow from "./OrderSummaryRow";
 import TrackingMap from "./TrackingMap";
 import TripSlots from "./TripSlots";
 import OfflineBanner from "../../../components/OfflineBanner";
+import CancelOrderButton from "../../../components/order/CancelOrderButton";
+import HelpButton from "../../../components/order/HelpButton";
 import OrderProgress from "../../../components/order/OrderProgress";
 import ScreenHeader from "../../../components/ScreenHeader";
 import Text from "../../../components/Text";

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import CountBadge from "../../../components/CountBadge";
-import Icon from "../../../components/Icon";
-import IconButton from "../../../components/IconButton";
-import Text from "../../../components/Text";
-import Touchable from "../../../components/Touchable";
-import { useCustomerUnreadMessageCount } from "../../../hooks/useChat";
-import { colors, layout, radii, shadows, sizes, spacing } from "../../../theme";
+import { useCustomerUnreadMessageCount } from "../../hooks/useChat";
+import { colors, layout, radii, shadows, sizes, spacing } from "../../theme";
+import CountBadge from "../CountBadge";
+import Icon from "../Icon";
+import IconButton from "../IconButton";
+import Text from "../Text";
+import Touchable from "../Touchable";
 
 const ICON = "chatbubble-ellipses-outline";
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "../../../components/Button";
-import { useCancelCustomerOrder } from "../../../hooks/useOrderTracking";
-import { showAlertSheet } from "../../../state/alertSheet";
+import { useCancelCustomerOrder } from "../../hooks/useOrderTracking";
+import { showAlertSheet } from "../../state/alertSheet";
+import Button from "../Button";
 
 export default function CancelOrderButton({ order }) {
   const { t } = useTranslation();
