@@ -1,10 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
+import { toast } from "sonner-native";
 
 import { useApiPages, useApiQuery } from "./useApi";
 import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
 import { invalidateOperations } from "../api/queryClient";
-import { useSessionStore } from "../state/session";
+import { useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
 
 export function useInboxMessages() {
@@ -13,11 +14,13 @@ export function useInboxMessages() {
   return query;
 }
 
-/** Returns the customer's unread message count, kept live. It is 0 for a visitor. */
+/** Returns the customer's unread message count, which is 0 for a visitor. A new message updates it and shows a toast. */
 export function useUnreadInboxCount() {
-  const isSignedIn = useSessionStore((state) => Boolean(state.token));
-  const query = useApiQuery("getInboxSummary", { slug: useStore().slug }, { enabled: isSignedIn });
-  useLiveEvent("inbox.message", () => query.refetch());
+  const query = useApiQuery("getInboxSummary", { slug: useStore().slug }, { enabled: useIsSignedIn() });
+  useLiveEvent("inbox.message", ({ title }) => {
+    toast.info(title, { id: "inbox.message" });
+    query.refetch();
+  });
   return query.data?.unreadCount ?? 0;
 }
 

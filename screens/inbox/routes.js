@@ -1,1 +1,3 @@
-export const inboxScreens = {};
+import InboxScreen from "./InboxScreen";
+
+export const inboxScreens = { Inbox: InboxScreen };

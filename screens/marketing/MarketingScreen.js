@@ -1,6 +1,22 @@
+import AudienceSection from "./Marketing/AudienceSection";
+import MarketingTiles from "./Marketing/MarketingTiles";
+import RecentCampaigns from "./Marketing/RecentCampaigns";
+import ShareStoreCard from "./Marketing/ShareStoreCard";
+import OfflineBanner from "../../components/OfflineBanner";
 import Screen from "../../components/Screen";
 import StaffHeader from "../../components/StaffHeader";
+import { useMarketingSummary } from "../../hooks/useMarketingSummary";
 
 export default function MarketingScreen() {
-  return <Screen header={<StaffHeader />} />;
+  const query = useMarketingSummary();
+
+  return (
+    <Screen header={<StaffHeader />}>
+      <OfflineBanner query={query} />
+      <ShareStoreCard />
+      <MarketingTiles summary={query.data} />
+      <RecentCampaigns />
+      <AudienceSection summary={query.data} />
+    </Screen>
+  );
 }

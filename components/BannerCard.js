@@ -1,0 +1,69 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import Photo from "./Photo";
+import Text from "./Text";
+import { useStore } from "../state/store";
+import { colors, layout, radii, spacing } from "../theme";
+import { bannerGradients } from "../theme/bannerGradients";
+
+const BASE_HEIGHT = 124;
+const PICTURE_SIZE = 100;
+const MAX_FONT_SCALE = 1.4;
+const LONG_TITLE_LENGTH = 26;
+
+export function useBannerHeight() {
+  return BASE_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+}
+
+/** A headline beside a picture, on the theme's gradient. With no `title`, the picture fills the card. */
+export default function BannerCard({ title, imageUrl, theme, linkItemId }) {
+  const { t } = useTranslation();
+  const { fulfillmentType } = useStore();
+  const height = useBannerHeight();
+
+  if (!title) return <Photo url={imageUrl} large style={[styles.card, { height }]} />;
+
+  return (
+    <LinearGradient
+      colors={bannerGradients[theme]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[layout.tightRow, styles.card, styles.content, { height }]}
+    >
+      <View style={styles.text}>
+        <Text
+          variant={title.length > LONG_TITLE_LENGTH ? "heading" : "title"}
+          numberOfLines={3}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {linkItemId && (
+          <View style={styles.pill}>
+            <Text variant="captionStrong" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {t("inbox.shopNow", { context: fulfillmentType })}
+            </Text>
+          </View>
+        )}
+      </View>
+      {imageUrl && <Photo url={imageUrl} size={PICTURE_SIZE} style={styles.picture} />}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, overflow: "hidden" },
+  content: { paddingStart: 18, paddingEnd: spacing.md },
+  text: { flex: 1, alignItems: "flex-start", gap: spacing.sm },
+  pill: {
+    maxWidth: "100%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.text,
+  },
+  picture: { backgroundColor: "transparent" },
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+
+import CustomerNoteRow from "./Customer/CustomerNoteRow";
+import CustomerOrderRow from "./Customer/CustomerOrderRow";
+import CustomerProfileCard from "./Customer/CustomerProfileCard";
+import RatingsRow from "./RatingsRow";
+import EmptyState from "../../components/EmptyState";
+import PagedList from "../../components/PagedList";
+import QueryFallback from "../../components/QueryFallback";
+import RowGroup from "../../components/RowGroup";
+import Screen from "../../components/Screen";
+import SectionHeader from "../../components/SectionHeader";
+import Skeleton from "../../components/Skeleton";
+import { useCustomer } from "../../hooks/useCustomers";
+import { useOrders } from "../../hooks/useOrders";
+import { usePermission } from "../../state/store";
+
+export default function CustomerScreen({ route }) {
+  const { t } = useTranslation("staff");
+  const { customerId } = route.params;
+  const query = useCustomer(customerId);
+  const ordersQuery = useOrders({ customerId, outletId: undefined });
+  const canEditNote = usePermission("manage_store");
+  const customer = query.data;
+
+  if (!customer) {
+    return (
+      <Screen title={t("customers.profileTitle")}>
+        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[210, 138, 74]} />} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t("customers.profileTitle")} scrollable={false}>
+      <PagedList
+        query={ordersQuery}
+        header={
+          <>
+            <CustomerProfileCard customer={customer} />
+            <RowGroup>
+              {canEditNote && <CustomerNoteRow customer={customer} />}
+              <RatingsRow customerId={customerId} />
+            </RowGroup>
+            <SectionHeader title={t("customers.orderHistory")} />
+          </>
+        }
+        renderItem={({ item }) => <CustomerOrderRow order={item} />}
+        empty={<EmptyState illustration="orders" title={t("customers.orderSummary", { count: 0 })} />}
+      />
+    </Screen>
+  );
+}

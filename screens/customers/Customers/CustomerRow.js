@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Avatar from "../../../components/Avatar";
+import ListRow from "../../../components/ListRow";
+import RowGroup from "../../../components/RowGroup";
+import Text from "../../../components/Text";
+import { useFormatters } from "../../../hooks/useFormatters";
+
+export default function CustomerRow({ customer }) {
+  const { t } = useTranslation("staff");
+  const navigation = useNavigation();
+  const { formatDay, formatMoney } = useFormatters();
+  const displayName = customer.name || customer.email;
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={displayName} />}
+        title={displayName}
+        subtitle={t("customers.orderSummary", {
+          count: customer.orderCount,
+          day: customer.lastOrderAt && formatDay(customer.lastOrderAt),
+        })}
+        trailing={<Text variant="heading">{formatMoney(customer.spendMinor)}</Text>}
+        onPress={() => navigation.navigate("Customer", { customerId: customer.id })}
+      />
+    </RowGroup>
+  );
+}

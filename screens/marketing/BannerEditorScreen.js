@@ -1,0 +1,108 @@
+import { Controller, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { toast } from "sonner-native";
+
+import HeadlineFields from "./BannerEditor/HeadlineFields";
+import ThemeField from "./BannerEditor/ThemeField";
+import DeleteButton from "./DeleteButton";
+import BannerCard from "../../components/BannerCard";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import FormItemField from "../../components/form/FormItemField";
+import ImageTile from "../../components/ImageTile";
+import QueryFallback from "../../components/QueryFallback";
+import RowGroup from "../../components/RowGroup";
+import Screen from "../../components/Screen";
+import SwitchRow from "../../components/SwitchRow";
+import Text from "../../components/Text";
+import { useBanners, useDeleteBanner, useSaveBanner } from "../../hooks/useBanners";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useStore } from "../../state/store";
+import { layout } from "../../theme";
+
+function buildFormValues(store, banner) {
+  const emptyTitles = Object.fromEntries(store.langs.map((lang) => [lang, ""]));
+  const defaults = { imageUrl: null, theme: "peach", linkItemId: null, active: true };
+  return { ...defaults, ...banner, titles: { ...emptyTitles, ...banner?.titles } };
+}
+
+function BannerForm({ banner }) {
+  const { t } = useTranslation("staff");
+  const store = useStore();
+  const { control, handleSubmit, setValue, formState } = useForm({ defaultValues: buildFormValues(store, banner) });
+  const values = useWatch({ control });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const saveBanner = useSaveBanner();
+  const deleteBanner = useDeleteBanner();
+  const changeImage = (imageUrl) => setValue("imageUrl", imageUrl, { shouldDirty: true });
+  const title = [values.titles[store.defaultLang], ...Object.values(values.titles)].find((text) => text.trim());
+  const placeholderTitle = values.imageUrl ? "" : t("banners.previewPlaceholder");
+
+  function finishEditing() {
+    toast.success(t("banners.saved"));
+    leaveScreen();
+  }
+
+  return (
+    <Screen
+      title={t(banner ? "banners.edit" : "banners.new")}
+      action={
+        banner && (
+          <DeleteButton
+            question={t("banners.deleteQuestion")}
+            message={t("banners.deleteHint")}
+            disabled={deleteBanner.isPending}
+            onConfirm={() => deleteBanner.mutate(banner.id, { onSuccess: leaveScreen })}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t("banners.save")}
+          loading={saveBanner.isPending}
+          onPress={handleSubmit((body) => saveBanner.mutate(body, { onSuccess: finishEditing }))}
+        />
+      }
+    >
+      <BannerCard {...values} title={title ?? placeholderTitle} />
+      <Card>
+        <HeadlineFields control={control} required={!values.imageUrl} />
+        <ThemeField control={control} />
+        <View style={layout.row}>
+          <ImageTile url={values.imageUrl} addLabel={t("banners.addPicture")} onChange={changeImage} />
+          <Text variant="caption" color="textMuted" style={layout.fill}>
+            {t("banners.pictureHint")}
+          </Text>
+        </View>
+        <FormItemField
+          control={control}
+          name="linkItemId"
+          label={t("marketing.linkedItem")}
+          onSelect={(item) => changeImage(values.imageUrl ?? item.photoUrl)}
+        />
+      </Card>
+      <RowGroup>
+        <Controller
+          control={control}
+          name="active"
+          render={({ field }) => <SwitchRow title={t("banners.show")} value={field.value} onChange={field.onChange} />}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+export default function BannerEditorScreen({ route }) {
+  const bannerId = route.params?.bannerId;
+  const query = useBanners();
+
+  if (bannerId && !query.data) {
+    return (
+      <Screen>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  return <BannerForm banner={query.data?.find((banner) => banner.id === bannerId)} />;
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import ListRow from "../../../components/ListRow";
+import MetricRow from "../../../components/MetricRow";
+import Notice from "../../../components/Notice";
+import Text from "../../../components/Text";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { colors, radii } from "../../../theme";
+import { CAMPAIGN_CHANNELS } from "../campaignChannels";
+import CampaignStatusBadge from "../CampaignStatusBadge";
+import { useFilterLabels } from "../useSegmentFilters";
+
+function SendingProgress({ campaign }) {
+  const { t } = useTranslation("staff");
+  const completedCount = campaign.sentCount + campaign.failedCount + campaign.skippedCount;
+  const percent = Math.floor((100 * completedCount) / campaign.recipientCount);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("campaigns.status.sending")}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+function SendingResults({ campaign }) {
+  const { t } = useTranslation("staff");
+  const { formatNumber, formatDayAndTime } = useFormatters();
+  const { recipientCount, sentCount, failedCount, skippedCount } = campaign;
+  const isSending = campaign.status === "sending";
+
+  return (
+    <>
+      {isSending ? <SendingProgress campaign={campaign} /> : <Divider />}
+      <MetricRow
+        metrics={[
+          { label: t("campaigns.recipients"), value: formatNumber(recipientCount) },
+          { label: t("campaigns.status.sent"), value: formatNumber(sentCount), color: "success" },
+          {
+            label: t("campaigns.status.failed"),
+            value: formatNumber(failedCount),
+            color: failedCount ? "danger" : "text",
+          },
+        ]}
+      />
+      {failedCount > 0 && <Notice message={t("campaigns.failedHint")} />}
+      {skippedCount > 0 && <Notice tone="neutral" message={t("campaigns.skippedHint", { count: skippedCount })} />}
+      <Text variant="caption" color="textMuted" align="center">
+        {isSending ? t("campaigns.sendingHint") : formatDayAndTime(campaign.sentAt)}
+      </Text>
+    </>
+  );
+}
+
+export default function CampaignSummary({ campaign }) {
+  const { t } = useTranslation("staff");
+  const listFilterLabels = useFilterLabels();
+
+  return (
+    <Card>
+      <ListRow
+        icon={CAMPAIGN_CHANNELS[campaign.channel].icon}
+        title={campaign.segmentName || t("segments.allCustomers")}
+        subtitle={[t(`campaigns.channel.${campaign.channel}`), ...listFilterLabels(campaign.segment)].join(" · ")}
+        trailing={<CampaignStatusBadge status={campaign.status} />}
+        style={styles.audience}
+      />
+      {campaign.sentAt && <SendingResults campaign={campaign} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  audience: { paddingVertical: 0 },
+  track: { borderRadius: radii.full, backgroundColor: colors.primaryTint },
+  bar: { minWidth: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.primary },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+
+import CampaignPreview from "./Campaign/CampaignPreview";
+import CampaignSummary from "./Campaign/CampaignSummary";
+import DraftActions from "./Campaign/DraftActions";
+import TestEmailButton from "./Campaign/TestEmailButton";
+import DeleteButton from "./DeleteButton";
+import Button from "../../components/Button";
+import OfflineBanner from "../../components/OfflineBanner";
+import QueryFallback from "../../components/QueryFallback";
+import Screen from "../../components/Screen";
+import SectionHeader from "../../components/SectionHeader";
+import Skeleton from "../../components/Skeleton";
+import { useCampaign, useDeleteCampaign } from "../../hooks/useCampaigns";
+
+export default function CampaignScreen({ navigation, route }) {
+  const { t } = useTranslation("staff");
+  const { campaignId } = route.params;
+  const query = useCampaign(campaignId);
+  const deleteCampaign = useDeleteCampaign();
+  const campaign = query.data;
+
+  if (!campaign) {
+    return (
+      <Screen title={t("campaigns.detailTitle")}>
+        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[74, 280]} />} />
+      </Screen>
+    );
+  }
+
+  const isDraft = campaign.status === "draft";
+  const openEditor = () => navigation.navigate("CampaignEditor", { campaignId });
+
+  return (
+    <Screen
+      title={t("campaigns.detailTitle")}
+      action={
+        isDraft && (
+          <DeleteButton
+            question={t("campaigns.deleteQuestion")}
+            disabled={deleteCampaign.isPending}
+            onConfirm={() => deleteCampaign.mutate(campaignId, { onSuccess: () => navigation.goBack() })}
+          />
+        )
+      }
+      footer={
+        isDraft ? (
+          <DraftActions campaign={campaign} onEdit={openEditor} />
+        ) : (
+          <Button variant="secondary" icon="copy-outline" label={t("campaigns.copy")} onPress={openEditor} />
+        )
+      }
+    >
+      <OfflineBanner query={query} />
+      <CampaignSummary campaign={campaign} />
+      <SectionHeader title={t("campaigns.preview")} />
+      <CampaignPreview campaign={campaign} />
+      {isDraft && campaign.channel === "email" && <TestEmailButton campaignId={campaignId} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import CampaignRow from "./CampaignRow";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import PagedList from "../../components/PagedList";
+import RowGroup from "../../components/RowGroup";
+import Screen from "../../components/Screen";
+import { useCampaigns } from "../../hooks/useCampaigns";
+
+export default function CampaignsScreen({ navigation }) {
+  const { t } = useTranslation("staff");
+  const query = useCampaigns();
+
+  return (
+    <Screen
+      title={t("campaigns.title")}
+      scrollable={false}
+      footer={<Button icon="add" label={t("campaigns.new")} onPress={() => navigation.navigate("CampaignEditor")} />}
+    >
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          <RowGroup>
+            <CampaignRow campaign={item} />
+          </RowGroup>
+        )}
+        empty={
+          <EmptyState illustration="mail" title={t("campaigns.emptyTitle")} message={t("campaigns.emptyMessage")} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Card from "../../../components/Card";
+import FormMoneyField from "../../../components/form/FormMoneyField";
+import FormNumberField from "../../../components/form/FormNumberField";
+import FormSelectField from "../../../components/form/FormSelectField";
+import Text from "../../../components/Text";
+import { layout, spacing } from "../../../theme";
+import { useFilterOptions } from "../useSegmentFilters";
+
+const MAX_ORDER_COUNT = 100_000;
+const MAX_DAY_COUNT = 3650;
+
+/** The pair of filters `min{quantity}` and `max{quantity}`. */
+function RangeFields({ control, quantity, Field = FormNumberField, min = 0, ...fieldProps }) {
+  const { t } = useTranslation("staff");
+  const lowerBound = useWatch({ control, name: `filters.min${quantity}` });
+  const title = t(`segments.ranges.${quantity}`);
+  const renderField = (bound, minValue) => (
+    <Field
+      control={control}
+      name={`filters.${bound}${quantity}`}
+      label={t(`segments.${bound}`)}
+      aria-label={`${title}: ${t(`segments.${bound}`)}`}
+      placeholder={t("segments.any")}
+      min={minValue}
+      style={layout.fill}
+      {...fieldProps}
+    />
+  );
+
+  return (
+    <Card style={styles.range}>
+      <Text variant="heading" role="heading">
+        {title}
+      </Text>
+      <View style={styles.bounds}>
+        {renderField("min", min)}
+        {renderField("max", lowerBound || min)}
+      </View>
+    </Card>
+  );
+}
+
+export default function FilterFields({ control }) {
+  const { t } = useTranslation("staff");
+  const filterOptions = useFilterOptions();
+
+  return (
+    <>
+      <RangeFields control={control} quantity="OrderCount" max={MAX_ORDER_COUNT} />
+      <RangeFields control={control} quantity="SpendMinor" Field={FormMoneyField} />
+      <RangeFields control={control} quantity="DaysSinceOrder" min={1} max={MAX_DAY_COUNT} />
+      <Card>
+        {Object.entries(filterOptions).map(([filterName, options]) => (
+          <FormSelectField
+            key={filterName}
+            control={control}
+            name={`filters.${filterName}`}
+            label={t(`segments.choices.${filterName}`)}
+            placeholder={t("segments.unavailable")}
+            options={[{ value: null, label: t("segments.any") }, ...options]}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: { gap: spacing.xs },
+  bounds: { flexDirection: "row", gap: spacing.md },
+});
