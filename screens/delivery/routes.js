@@ -1,1 +1,3 @@
-export const deliveryScreens = {};
+import AddAgentScreen from "./AddAgentScreen";
+
+export const deliveryScreens = { AddAgent: AddAgentScreen };

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Card from "../../../components/Card";
+import Illustration from "../../../components/Illustration";
+import Notice from "../../../components/Notice";
+import Text from "../../../components/Text";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { colors, layout } from "../../../theme";
+
+export default function CashCard({ amountMinor }) {
+  const { t } = useTranslation("staff");
+  const { formatMoney } = useFormatters();
+
+  if (amountMinor === 0) {
+    return <Notice tone="success" icon="checkmark-circle-outline" message={t("agent.nothingToCollect")} />;
+  }
+
+  return (
+    <Card accessible style={[layout.row, styles.card]}>
+      <Illustration name="cash" size={52} />
+      <View style={layout.fill}>
+        <Text color="warning">{t("agent.collectInCash")}</Text>
+        <Text variant="display" color="warning">
+          {formatMoney(amountMinor)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderColor: colors.warningBorder, backgroundColor: colors.warningTint },
+});

@@ -1,0 +1,85 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import CashCard from "./TaskDetail/CashCard";
+import DestinationCard from "./TaskDetail/DestinationCard";
+import ItemsCard from "./TaskDetail/ItemsCard";
+import ProofPicker from "./TaskDetail/ProofPicker";
+import TaskOutcome from "./TaskDetail/TaskOutcome";
+import Button from "../../components/Button";
+import Notice from "../../components/Notice";
+import OfflineBanner from "../../components/OfflineBanner";
+import QueryFallback from "../../components/QueryFallback";
+import ReasonSheet from "../../components/ReasonSheet";
+import Screen from "../../components/Screen";
+import { useAgentOverview, useTaskSteps } from "../../hooks/useAgentTasks";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { getTaskContext, isBeingPrepared } from "../../utils/tasks";
+
+function ActiveTask({ task, query }) {
+  const { t } = useTranslation("staff");
+  const isOnline = useIsOnline();
+  const { formatSlot, formatTime } = useFormatters(task.timeZone);
+  const { pickUp, deliver, fail } = useTaskSteps(task.id);
+  const [photo, setPhoto] = useState(null);
+  const [isFailSheetOpen, setIsFailSheetOpen] = useState(false);
+  const context = getTaskContext(task);
+  const isPicked = task.status === "picked";
+  const progress = isPicked
+    ? t("agent.pickedAt", { time: formatTime(task.pickedAt), context })
+    : t("delivery.status.assigned");
+  const deadline = task.slotStart
+    ? formatSlot(task.slotStart, task.dueAt)
+    : t("agent.dueBy", { time: formatTime(task.dueAt) });
+
+  return (
+    <Screen
+      title={t(isPicked ? "agent.stop.dropoff" : "agent.stop.pickup", { number: task.orderNumber, context })}
+      subtitle={`${progress} · ${deadline}`}
+      footer={
+        <Button
+          label={t(isPicked ? "agent.steps.deliver" : "agent.steps.pickUp", { context })}
+          disabled={isPicked ? !photo : !task.actions.includes("pickup")}
+          dimmed={!isOnline}
+          loading={pickUp.isPending || deliver.isPending}
+          onPress={() => (isPicked ? deliver.mutate(photo) : pickUp.mutate())}
+        />
+      }
+    >
+      <OfflineBanner query={query} />
+      {isBeingPrepared(task) && <Notice tone="info" icon="time-outline" message={t("agent.notReady", { context })} />}
+      <DestinationCard task={task} position={query.data.position} />
+      {task.kind === "delivery" && <CashCard amountMinor={task.cashDueMinor} />}
+      <ItemsCard key={task.status} task={task} initiallyExpanded={!isPicked} />
+      {isPicked && <ProofPicker photo={photo} context={context} onChange={setPhoto} />}
+      {task.actions.includes("fail") && (
+        <Button
+          variant="dangerLink"
+          label={t("agent.steps.fail", { context })}
+          onPress={() => setIsFailSheetOpen(true)}
+        />
+      )}
+      <ReasonSheet
+        visible={isFailSheetOpen}
+        {...t("agent.failSheet", { returnObjects: true })}
+        loading={fail.isPending}
+        onSubmit={fail.mutate}
+        onClose={() => setIsFailSheetOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+export default function TaskDetailScreen({ route }) {
+  const query = useAgentOverview();
+  const hasTaskId = ({ id }) => id === route.params.taskId;
+  const task = query.data?.tasks.find(hasTaskId);
+
+  if (task) return <ActiveTask task={task} query={query} />;
+  return (
+    <Screen>
+      {query.data ? <TaskOutcome taskState={query.data.taskStates.find(hasTaskId)} /> : <QueryFallback query={query} />}
+    </Screen>
+  );
+}

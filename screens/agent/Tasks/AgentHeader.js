@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Avatar from "../../../components/Avatar";
+import GradientHeader from "../../../components/GradientHeader";
+import Text from "../../../components/Text";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useStore } from "../../../state/store";
+import { layout } from "../../../theme";
+import { getAgentName } from "../../../utils/tasks";
+
+export default function AgentHeader({ overview, card }) {
+  const { t } = useTranslation("staff");
+  const store = useStore();
+  const { formatMoney } = useFormatters();
+  const firstName = overview?.name.split(" ")[0];
+  const summaryParts = [
+    overview && t("agent.doneToday", { count: overview.deliveredTodayCount, context: store.fulfillmentType }),
+    overview?.cashInHandMinor ? t("agents.cashAmount", { amount: formatMoney(overview.cashInHandMinor) }) : store.name,
+  ];
+
+  return (
+    <GradientHeader card={card}>
+      <View style={layout.row}>
+        <Avatar name={overview ? getAgentName(overview) : ""} fill="surface" />
+        <View style={layout.fill}>
+          <Text variant="title" role="heading" color="onPrimary" numberOfLines={1}>
+            {firstName ? t("agent.greeting", { name: firstName }) : t("agent.anonymousGreeting")}
+          </Text>
+          <Text variant="caption" color="onPrimary">
+            {summaryParts.filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </View>
+    </GradientHeader>
+  );
+}

@@ -1,0 +1,3 @@
+import TaskDetailScreen from "./TaskDetailScreen";
+
+export const agentScreens = { TaskDetail: TaskDetailScreen };

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import AgentCard from "./AgentCard";
+import DeliveryToolbar from "./DeliveryToolbar";
+import EmptyState from "../../../components/EmptyState";
+import IconButton from "../../../components/IconButton";
+import PagedList from "../../../components/PagedList";
+import Screen from "../../../components/Screen";
+import Skeleton from "../../../components/Skeleton";
+import { useStore } from "../../../state/store";
+
+export default function AgentList({ agentsQuery, chips, onOpenAgent }) {
+  const { t } = useTranslation("staff");
+  const navigation = useNavigation();
+  const context = useStore().fulfillmentType;
+  const addLabel = t("agents.add", { context });
+  const openEditor = () => navigation.navigate("AddAgent");
+  const addButton = agentsQuery.data?.length > 0 && (
+    <IconButton variant="primary" icon="add" label={addLabel} onPress={openEditor} />
+  );
+
+  return (
+    <Screen header={<DeliveryToolbar chips={chips} action={addButton} />} scrollable={false}>
+      <PagedList
+        query={agentsQuery}
+        renderItem={({ item }) => <AgentCard agent={item} onOpen={() => onOpenAgent(item.id)} />}
+        skeleton={<Skeleton cardHeights={[132, 132, 132]} />}
+        empty={
+          <EmptyState
+            illustration="team"
+            title={t("agents.emptyTitle", { context })}
+            message={t("agents.emptyMessage", { context })}
+            actionLabel={addLabel}
+            actionIcon="add"
+            onAction={openEditor}
+          />
+        }
+      />
+    </Screen>
+  );
+}
