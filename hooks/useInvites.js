@@ -9,7 +9,7 @@ async function openJoinedStore(invite) {
 }
 
 export function useInvite(token) {
-  return useApiQuery("getInvite", { token });
+  return useApiQuery("getInvite", { token }, { enabled: Boolean(token) });
 }
 
 export function useAcceptInvite() {
