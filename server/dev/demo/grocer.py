@@ -7,10 +7,12 @@ from awning.features.stores.schemas import StoreCreate
 from awning.models.catalog import Stock
 from awning.services import Services
 from dev.demo.grocer_catalog import CATEGORIES
+from dev.demo.grocer_translations import add_translations
 from dev.demo.images import create_photo
 from dev.demo.marketing import add_marketing
 from dev.demo.orders import add_open_orders, add_order_history
 from dev.demo.stores import DemoStore, add_category, add_customers, create_demo_store
+from dev.demo.team import add_grocer_team
 
 OUTLETS = [
     OutletCreate(name=name, address=address, lat=lat, lon=lon, region=region, delivery_fee_minor=250, phone=phone)
@@ -45,6 +47,8 @@ def seed_grocer(services: Services) -> DemoStore:
     demo = create_demo_store(services, "Fern Ashby", body, OUTLETS[1:])
     for category_name, demo_items in CATEGORIES.items():
         add_category(demo, {"en": category_name}, demo_items)
+    add_translations(demo)
+    add_grocer_team(demo)
     add_customers(demo, customer_count=60)
     add_order_history(demo, order_count=700)
     add_marketing(demo)
