@@ -1,10 +1,22 @@
 import { crashReporter } from "./crashReporter";
 import DateTimePicker from "./DateTimePicker";
 import { files } from "./files";
+import { locationTracker } from "./locationTracker";
 import MapView from "./MapView";
+import { notifier } from "./notifier";
 import { printer } from "./printer";
 import { shareLink } from "./share";
 import { tokenStorage } from "./tokenStorage";
 
 /** The device services whose libraries run only on a phone. Screens get them from `useAdapters()`. */
-export const nativeAdapters = { crashReporter, DateTimePicker, files, MapView, printer, shareLink, tokenStorage };
+export const nativeAdapters = {
+  crashReporter,
+  DateTimePicker,
+  files,
+  locationTracker,
+  MapView,
+  notifier,
+  printer,
+  shareLink,
+  tokenStorage,
+};

@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import DemoAccountPicker from "./DemoAccountPicker";
 import { showSignInCodes } from "./signInCodes";
 import { setServerUrl } from "../api/client";
+import { registerLocationTask } from "../api/locationTracking";
 import App from "../App";
 
 const isBrowser = Platform.OS === "web";
@@ -15,6 +16,7 @@ const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hos
 const adapters = isBrowser ? require("./browser").prepareBrowser() : require("./phone").preparePhone();
 
 setServerUrl(`http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}`);
+registerLocationTask(adapters);
 showSignInCodes();
 
 registerRootComponent(() => (

@@ -1,6 +1,8 @@
 import DateTimePicker from "./DateTimePicker";
 import { files } from "./files";
+import { locationTracker } from "./locationTracker";
 import MapView from "./MapView";
+import { notifier } from "./notifier";
 import { printer } from "./printer";
 import { installShims } from "./shims";
 
@@ -22,7 +24,9 @@ export function prepareBrowser() {
     crashReporter: { recordError: console.error },
     DateTimePicker,
     files,
+    locationTracker,
     MapView,
+    notifier,
     printer,
     shareLink,
     tokenStorage,

@@ -7,7 +7,9 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from awning.services import Services
 from awning.workflows import (
+    agent_locations,
     campaign_sending,
+    dispatch,
     order_deadlines,
     order_emails,
     payment_sync,
@@ -18,7 +20,9 @@ from awning.workflows import (
 )
 
 JOB_INTERVALS: dict[Callable[[Services], None], timedelta] = {
+    agent_locations.delete_expired_points: timedelta(minutes=10),
     campaign_sending.send_queued_messages: timedelta(seconds=2),
+    dispatch.dispatch_due_orders: timedelta(seconds=30),
     order_deadlines.process_unanswered_orders: timedelta(seconds=30),
     order_deadlines.remove_unpaid_orders: timedelta(seconds=15),
     order_emails.send_due_order_emails: timedelta(seconds=5),
