@@ -1,6 +1,5 @@
 """Delivers queued subscription notices to the customer's inbox and by email."""
 
-import logging
 from contextlib import suppress
 from uuid import UUID
 
@@ -20,8 +19,7 @@ from awning.models.customers import Customer
 from awning.models.stores import Store
 from awning.models.subscriptions import Subscription, SubscriptionNotice, SubscriptionNoticeKind
 from awning.services import Services
-
-logger = logging.getLogger(__name__)
+from awning.workflows.batches import process_each
 
 
 def build_message(
@@ -86,8 +84,4 @@ def claim_notice_id(services: Services) -> UUID | None:
 def send_subscription_notices(services: Services) -> None:
     with services.database.begin_system_transaction() as session:
         notices.delete_expired_notices(session, get_current_time())
-    while notice_id := claim_notice_id(services):
-        try:
-            send_notice(services, notice_id)
-        except Exception:
-            logger.exception("delivery of notice_id=%s failed", notice_id)
+    process_each(services, send_notice, iter(lambda: claim_notice_id(services), None))

@@ -1,6 +1,5 @@
 """Opens each subscription's next cycle. The order and the move to the following cycle commit together."""
 
-import logging
 from datetime import datetime
 from uuid import UUID
 
@@ -15,10 +14,9 @@ from awning.models.orders import Order, PaymentMethod
 from awning.models.subscriptions import Subscription, SubscriptionNoticeKind
 from awning.services import Services
 from awning.workflows import checkout, notifications
+from awning.workflows.batches import process_each
 from awning.workflows.quote import find_blocker
 from awning.workflows.subscription_orders import build_cycle_draft
-
-logger = logging.getLogger(__name__)
 
 
 def fill_next_cycle(session: Session, subscription: Subscription, now: datetime) -> Order | None:
@@ -59,8 +57,4 @@ def renew_subscription(services: Services, subscription_id: UUID) -> None:
 def renew_subscriptions(services: Services) -> None:
     with services.database.begin_system_transaction() as session:
         subscription_ids = subscriptions.list_due_subscription_ids(session, get_current_time())
-    for subscription_id in subscription_ids:
-        try:
-            renew_subscription(services, subscription_id)
-        except Exception:
-            logger.exception("renewal of subscription_id=%s failed", subscription_id)
+    process_each(services, renew_subscription, subscription_ids)
