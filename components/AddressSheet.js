@@ -13,16 +13,14 @@ import { useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
 import { layout } from "../theme";
 
-function SavedAddresses({ onClose }) {
+function SavedAddresses({ value, onSelect, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { slug } = useStore();
   const { data: addresses = [] } = useAddresses();
-  const selectedAddress = useSelectedAddress();
 
   function chooseAddress(addressId) {
     onClose();
-    selectAddress(slug, addressId);
+    onSelect(addressId);
   }
 
   function openEditor(addressId) {
@@ -39,7 +37,7 @@ function SavedAddresses({ onClose }) {
               icon="location-outline"
               title={label}
               subtitle={line}
-              selected={id === selectedAddress?.id}
+              selected={id === value}
               onPress={() => chooseAddress(id)}
               style={layout.fill}
             />
@@ -74,14 +72,23 @@ function VisitorLocation({ onClose }) {
   );
 }
 
-/** Changes the address that `useSelectedAddress` returns. A signed-out visitor chooses a location instead. */
-export default function AddressSheet({ visible, onClose }) {
+/**
+ * Changes the address that `useSelectedAddress` returns, unless an address id `value` and `onSelect` are given.
+ * A signed-out visitor chooses a location instead.
+ */
+export default function AddressSheet({ visible, value, onSelect, onClose }) {
   const { t } = useTranslation();
+  const { slug } = useStore();
+  const selectedAddress = useSelectedAddress();
   const Content = useIsSignedIn() ? SavedAddresses : VisitorLocation;
 
   return (
     <Sheet visible={visible} title={t("checkout.chooseAddress")} onClose={onClose}>
-      <Content onClose={onClose} />
+      <Content
+        value={value ?? selectedAddress?.id}
+        onSelect={onSelect ?? ((addressId) => selectAddress(slug, addressId))}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { useStorefrontLanguage } from "../hooks/useStorefrontLanguage";
 import { accountScreens } from "../screens/account/routes";
 import { authScreens, findStoreScreens } from "../screens/auth/routes";
 import SignInScreen from "../screens/auth/SignInScreen";
+import ChatNotifier from "../screens/chat/ChatNotifier";
 import { customerChatScreens } from "../screens/chat/routes";
 import { cartScreens, checkoutScreens } from "../screens/checkout/routes";
 import { inboxScreens } from "../screens/inbox/routes";
@@ -54,7 +55,7 @@ function StorefrontStack() {
   useStorefrontLanguage();
   useLiveConnection({ storeId: useStore().id, principalType: "customer", enabled: Boolean(profile?.id) });
   useLiveEvent("order.updated", applyCustomerOrderUpdate);
-  return <StackHost screens={SCREENS} />;
+  return <StackHost screens={SCREENS} overlay={<ChatNotifier />} />;
 }
 
 export default function StorefrontNavigator({ slug }) {

@@ -89,7 +89,7 @@ function ItemDetail({ item, vendorId }) {
             onChange={setOptionIds}
             showsErrors={showsErrors}
           />
-          <SubscriptionOffer item={item} />
+          <SubscriptionOffer item={item} qty={qty} optionIds={optionIds} />
           {!item.soldOut && <NoteField value={note} onChangeText={setNote} />}
         </View>
       </View>

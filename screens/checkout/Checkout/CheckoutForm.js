@@ -3,13 +3,14 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import CheckoutFooter from "./CheckoutFooter";
 import CodeRow from "./CodeRow";
 import SlotSections from "./SlotSections";
 import { useSchedule } from "./useSchedule";
 import AddressCard from "../../../components/AddressCard";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
+import CheckoutFooter from "../../../components/checkout/CheckoutFooter";
+import QuoteTotals from "../../../components/checkout/QuoteTotals";
 import ChoiceRow from "../../../components/ChoiceRow";
 import FormTextField from "../../../components/form/FormTextField";
 import Icon from "../../../components/Icon";
@@ -24,13 +25,7 @@ import { useQuote } from "../../../hooks/useQuote";
 import { updateCart, useCart } from "../../../state/cart";
 import { useStore } from "../../../state/store";
 import { buildRequestLines, findOwningOutletId } from "../../../utils/cartLines";
-import QuoteTotals from "../QuoteTotals";
-
-function buildOrderRoute({ id: orderId, customerActions }) {
-  return customerActions.includes("pay")
-    ? { name: "Payment", params: { orderId, startImmediately: true } }
-    : { name: "OrderTracking", params: { orderId } };
-}
+import { buildOrderRoute } from "../../../utils/orders";
 
 export default function CheckoutForm({ profile, outlet, durationMin }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import Notice from "../../components/Notice";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
+import Notice from "../Notice";
 
 /** Says why a quote `query` failed or is waiting. It offers a retry unless the server refused the request. */
 export default function QuoteErrorNotice({ query }) {

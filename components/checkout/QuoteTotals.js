@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 
-import Card from "../../components/Card";
-import OrderTotals from "../../components/order/OrderTotals";
-import Skeleton, { SkeletonBlock } from "../../components/Skeleton";
 import { radii } from "../../theme";
+import Card from "../Card";
+import OrderTotals from "../order/OrderTotals";
+import Skeleton, { SkeletonBlock } from "../Skeleton";
 
 /** The amounts of a quote `query`, faded while they belong to the previous request. */
 export default function QuoteTotals({ query }) {

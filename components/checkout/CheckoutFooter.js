@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "../../../components/Button";
-import Notice from "../../../components/Notice";
-import { useErrorMessage } from "../../../hooks/useErrorMessage";
-import { useFormatters } from "../../../hooks/useFormatters";
-import { useStore } from "../../../state/store";
-import QuoteErrorNotice from "../QuoteErrorNotice";
+import QuoteErrorNotice from "./QuoteErrorNotice";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useStore } from "../../state/store";
+import Button from "../Button";
+import Notice from "../Notice";
 
 /** The button that places the order, under the reason why it cannot be placed, if there is one. */
-export default function CheckoutFooter({ query, paymentMethod, isComplete, isPlacing, onSubmit }) {
+export default function CheckoutFooter({ query, label, paymentMethod, isComplete, isPlacing, onSubmit }) {
   const { t } = useTranslation();
   const context = useStore().fulfillmentType;
   const { formatMoney } = useFormatters();
@@ -18,7 +18,7 @@ export default function CheckoutFooter({ query, paymentMethod, isComplete, isPla
   const blocker = quote?.blocker ?? (!paymentMethod && { code: "outlet_paused" });
   const paysByCard = quote?.amountDueMinor > 0 && paymentMethod === "card";
   const amount = quote && formatMoney(quote.amountDueMinor);
-  const placeLabel = [t("checkout.placeOrder", { context }), amount].filter(Boolean).join(" · ");
+  const placeLabel = [label ?? t("checkout.placeOrder", { context }), amount].filter(Boolean).join(" · ");
 
   return (
     <>

@@ -1,0 +1,58 @@
+import { addCartLine, clearCart, getCart, removeCartUnit, updateCart } from "./cart";
+import { setToken } from "./session";
+import { buildLine } from "../test/storefrontBuilders";
+
+const SLUG = "corner-shop";
+
+const listQuantities = () => getCart(SLUG).lines.map(({ qty }) => qty);
+
+beforeEach(() => {
+  setToken(null);
+  clearCart(SLUG);
+});
+
+it("merges lines that have the same options in another order", () => {
+  addCartLine(SLUG, buildLine({ options: [{ id: "large" }, { id: "olives" }] }));
+  addCartLine(SLUG, buildLine({ options: [{ id: "olives" }, { id: "large" }], qty: 2 }));
+
+  expect(listQuantities()).toEqual([3]);
+});
+
+it("keeps a line with a note separate", () => {
+  addCartLine(SLUG, buildLine());
+  addCartLine(SLUG, buildLine({ note: "Very ripe" }));
+
+  expect(listQuantities()).toEqual([1, 1]);
+});
+
+it("caps a line at 999 units", () => {
+  addCartLine(SLUG, buildLine({ qty: 999 }));
+  addCartLine(SLUG, buildLine());
+
+  expect(listQuantities()).toEqual([999]);
+});
+
+it("drops the order note with the last unit", () => {
+  updateCart(SLUG, { lines: [buildLine()], note: "No bags" });
+
+  removeCartUnit(SLUG, "item-1");
+
+  expect(getCart(SLUG)).toMatchObject({ lines: [], note: "" });
+});
+
+it("keeps the cart at sign-in", () => {
+  addCartLine(SLUG, buildLine());
+
+  setToken("token-1");
+
+  expect(listQuantities()).toEqual([1]);
+});
+
+it("clears the cart at sign-out", () => {
+  setToken("token-1");
+  addCartLine(SLUG, buildLine());
+
+  setToken(null);
+
+  expect(listQuantities()).toEqual([]);
+});
