@@ -13,7 +13,6 @@ export function useGatewayAction(operationId) {
   return useApiMutation({
     request: (body) => api[operationId]({ storeId }, body),
     invalidates: ["getDashboard", "getStore", "getStorefront"],
-    inlineErrorCodes: ["gateway_keys_refused"],
     onSuccess: (settings) => queryClient.setQueryData(["getPaymentSettings", { storeId }], settings),
   });
 }

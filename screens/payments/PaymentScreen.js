@@ -1,0 +1,66 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import PaymentActions from "./Payment/PaymentActions";
+import PaymentStatus from "./Payment/PaymentStatus";
+import PaymentSummary from "./Payment/PaymentSummary";
+import EmptyState from "../../components/EmptyState";
+import OfflineBanner from "../../components/OfflineBanner";
+import CancelOrderButton from "../../components/order/CancelOrderButton";
+import HelpButton from "../../components/order/HelpButton";
+import QueryFallback from "../../components/QueryFallback";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { useCustomerOrder } from "../../hooks/useCustomerOrders";
+import { useOrderPayment } from "../../hooks/useOrderPayment";
+
+export default function PaymentScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { orderId, startImmediately } = route.params;
+  const query = useCustomerOrder(orderId);
+  const payment = useOrderPayment(orderId, startImmediately);
+  const order = query.data;
+  const isRemoved = query.error?.status === 404 || order?.paymentState === "failed";
+  const isSettled = Boolean(order) && !isRemoved && !order.customerActions.includes("pay");
+  // The gateway's page links back to this route, so the route stays until that page has closed.
+  const shouldOpenTracking = useIsFocused() && isSettled && !payment.payOrder.isPending;
+
+  useEffect(() => {
+    if (shouldOpenTracking) navigation.replace("OrderTracking", { orderId });
+  }, [shouldOpenTracking, navigation, orderId]);
+
+  if (isRemoved) {
+    return (
+      <Screen title={order && t("order.title", { number: order.number })}>
+        <EmptyState
+          illustration="orders"
+          title={t("payment.removedTitle")}
+          message={t("tracking.notCharged")}
+          actionLabel={t("shop.browse")}
+          onAction={() => navigation.popTo("Tabs", { screen: "Shop" })}
+        />
+      </Screen>
+    );
+  }
+  if (!order || isSettled) {
+    return (
+      <Screen>
+        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[300, 120]} />} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t("order.title", { number: order.number })}
+      action={<HelpButton orderId={orderId} compact />}
+      footer={<PaymentActions order={order} {...payment} />}
+    >
+      <OfflineBanner query={query} />
+      <PaymentStatus order={order} error={payment.paymentError} />
+      <PaymentSummary order={order} />
+      <CancelOrderButton order={order} />
+    </Screen>
+  );
+}
