@@ -8,7 +8,7 @@ import { useMembership, usePermission, useStore } from "../state/store";
 import { playSuccessHaptic } from "../utils/haptics";
 import { isAwaitingAnswer } from "../utils/orders";
 
-const ORDER_LIST_OPERATION_IDS = ["listOrders", "getDashboard"];
+const ORDER_LIST_OPERATION_IDS = ["listOrders", "listScheduleEntries", "getDashboard"];
 const TASK_PERMISSIONS = ["manage_orders", "manage_delivery"];
 const ACTION_PERMISSIONS = {
   assign: ["manage_delivery"],
@@ -34,6 +34,14 @@ export function useOrders(filters) {
     "listOrders",
     { storeId: useStore().id, outletId: useSelectedOutletId(), ...filters },
     filters.q ? { placeholderData: keepPreviousData } : { persist: true },
+  );
+}
+
+export function useSchedule(date) {
+  return useApiList(
+    "listScheduleEntries",
+    { storeId: useStore().id, outletId: useSelectedOutletId(), date },
+    { persist: true },
   );
 }
 

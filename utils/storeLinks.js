@@ -1,7 +1,6 @@
 // Matches both awning://s/{slug} and https://host/s/{slug}, optionally followed by a resource and its id.
 const STORE_LINK_PATTERN =
   /^\w+:\/\/(?:[^/]*\/)?s\/([\w-]+)(?:\/(items|orders|payments|subscriptions)\/([\da-f-]{36}))?/;
-const INVITE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?invite\/(\w+)/;
 const ROUTE_BUILDERS = {
   items: (itemId) => ({ name: "Item", params: { itemId } }),
   orders: (orderId) => ({ name: "OrderTracking", params: { orderId } }),

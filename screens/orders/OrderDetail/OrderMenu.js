@@ -1,48 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
+import RefundSheet from "../../../components/order/RefundSheet";
 import ReasonSheet from "../../../components/ReasonSheet";
 import Sheet from "../../../components/Sheet";
 import { useOrderAction, useTaskAction } from "../../../hooks/useOrders";
+import { useReceipt } from "../../../hooks/useReceipt";
 
 /** The header button that opens the order's less frequent actions. */
 export default function OrderMenu({ order }) {
   const { t } = useTranslation("staff");
+  const navigation = useNavigation();
+  const { printReceipt, shareReceipt } = useReceipt(order);
   const [openSheetName, setOpenSheetName] = useState(null);
   const cancelOrder = useOrderAction("cancelOrder");
   const failTask = useTaskAction("failTask");
   const closeSheet = () => setOpenSheetName(null);
 
+  const isAllowed = (action) => order.staffActions.includes(action);
+  const openLineEditor = () => navigation.navigate("EditOrderLines", { orderId: order.id });
+  // An item without `onPress` opens the sheet that has its name.
   const menuItems = [
-    { action: "fail", icon: "alert-circle-outline", tone: "warning" },
-    { action: "cancel", icon: "close-circle-outline", tone: "danger" },
-  ].filter(({ action }) => order.staffActions.includes(action));
+    isAllowed("edit_lines") && { name: "edit_lines", icon: "swap-horizontal-outline", onPress: openLineEditor },
+    { name: "print", icon: "print-outline", onPress: printReceipt },
+    { name: "share", icon: "share-outline", onPress: shareReceipt },
+    isAllowed("refund") && { name: "refund", icon: "arrow-undo-outline" },
+    isAllowed("fail") && { name: "fail", icon: "alert-circle-outline", tone: "warning" },
+    isAllowed("cancel") && { name: "cancel", icon: "close-circle-outline", tone: "danger" },
+  ].filter(Boolean);
+
+  function selectItem({ name, onPress }) {
+    setOpenSheetName(onPress ? null : name);
+    onPress?.();
+  }
 
   return (
     <>
-      {menuItems.length > 0 && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t("orders.moreActions")}
-          onPress={() => setOpenSheetName("menu")}
-        />
-      )}
+      <IconButton icon="ellipsis-horizontal" label={t("orders.moreActions")} onPress={() => setOpenSheetName("menu")} />
       <Sheet visible={openSheetName === "menu"} title={t("order.title", { number: order.number })} onClose={closeSheet}>
         <View>
-          {menuItems.map(({ action, icon, tone }) => (
+          {menuItems.map((item) => (
             <ListRow
-              key={action}
-              icon={icon}
-              tone={tone}
-              title={t(`orders.actions.${action}`)}
-              onPress={() => setOpenSheetName(action)}
+              key={item.name}
+              icon={item.icon}
+              tone={item.tone}
+              title={t(`orders.actions.${item.name}`, { context: order.fulfillmentType })}
+              onPress={() => selectItem(item)}
             />
           ))}
         </View>
       </Sheet>
+      <RefundSheet order={order} visible={openSheetName === "refund"} onClose={closeSheet} />
       <ReasonSheet
         visible={openSheetName === "cancel"}
         {...t("orders.cancelSheet", { returnObjects: true })}

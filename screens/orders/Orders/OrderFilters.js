@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -26,6 +27,7 @@ const LABEL_KEYS = { open: "orders.open", placed: "orders.new", late: "orders.la
 
 export default function OrderFilters({ dashboard, filterName, onFilterChange, searchText, onSearchTextChange }) {
   const { t } = useTranslation("staff");
+  const navigation = useNavigation();
   const context = useStore().fulfillmentType;
   const [isSearching, setIsSearching] = useState(false);
   const counts = {
@@ -57,6 +59,12 @@ export default function OrderFilters({ dashboard, filterName, onFilterChange, se
   return (
     <HorizontalScroller>
       <Chip icon="search-outline" aria-label={t("orders.search")} onPress={() => setIsSearching(true)} />
+      <Chip
+        icon="calendar-outline"
+        aria-label={t("schedule.title")}
+        label={context === "delivery" ? undefined : t("schedule.title")}
+        onPress={() => navigation.navigate("Schedule")}
+      />
       {Object.keys(ORDER_FILTERS).map((name) => (
         <Chip
           key={name}

@@ -1,0 +1,21 @@
+import { screen } from "@testing-library/react-native";
+
+import OrdersScreen from "./OrdersScreen";
+import { buildOrder, buildPage } from "../../test/builders";
+import { renderScreen } from "../../test/renderScreen";
+
+it("prompts a new store to add items", async () => {
+  renderScreen(OrdersScreen, {
+    responses: { getDashboard: { hasOrders: false, hasItems: false, salesTodayMinor: 0 } },
+  });
+
+  expect(await screen.findByRole("button", { name: "Add items" })).toBeOnTheScreen();
+});
+
+it("offers no Accept button for an unpaid card order", async () => {
+  renderScreen(OrdersScreen, { responses: { listOrders: buildPage([buildOrder({ paymentMethod: "card" })]) } });
+
+  await screen.findByText("Awaiting payment");
+
+  expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+});
