@@ -87,8 +87,8 @@ export default function SlotPicker({ outlet, durationMin, collectionEnd, offersS
         {slotsByDate[shownDate]?.map((slot) => (
           <SlotTile
             key={slot.start}
-            title={formatDay(slot.start)}
-            caption={formatTimeRange(slot.start, slot.end)}
+            title={formatTimeRange(slot.start, slot.end)}
+            caption={formatDay(slot.start)}
             selected={slot.start === value?.start}
             onPress={() => onChange(slot)}
           />

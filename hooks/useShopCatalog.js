@@ -1,6 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
 import { useApiList, useApiPages, useApiQuery } from "./useApi";
+import { queryClient } from "../api/queryClient";
 import { useStoreLanguage } from "../state/language";
 import { useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
@@ -36,8 +37,20 @@ export function useShopSearch(searchText) {
   return useApiPages("listStorefrontItems", params, { placeholderData: keepPreviousData });
 }
 
+/** Returns as much of an item's details as a cached list holds. */
+function buildItemPlaceholder(itemId, catalogParams) {
+  const item = queryClient
+    .getQueriesData({ queryKey: ["listStorefrontItems", catalogParams] })
+    .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
+    .find(({ id }) => id === itemId);
+  return item && { ...item, description: "", photos: item.photoUrl ? [item.photoUrl] : [], optionGroups: [] };
+}
+
+/** A listed item is the placeholder for its details, so that its screen opens at once and also offline. */
 export function useShopItem(itemId, vendorId) {
-  return useApiQuery("getStorefrontItem", { ...useCatalogParams(vendorId), id: itemId }, { persist: true });
+  const params = useCatalogParams(vendorId);
+  const placeholderData = () => buildItemPlaceholder(itemId, params);
+  return useApiQuery("getStorefrontItem", { ...params, id: itemId }, { persist: true, placeholderData });
 }
 
 export function useOrderedItems() {

@@ -23,7 +23,7 @@ export default function StorefrontFallbackScreen({ navigation }) {
       onBack={closeWorkspace}
       footer={
         hasFailed && (
-          <Button variant="secondary" label={t("shop.findStore")} onPress={() => navigation.navigate("FindStore")} />
+          <Button variant="secondary" label={t("account.findStore")} onPress={() => navigation.navigate("FindStore")} />
         )
       }
     >

@@ -28,7 +28,7 @@ export default function StorefrontTabs({ navigation }) {
         { name: "Orders", label: t("shop.orders", { context }), icon: "receipt", component: OrderHistoryScreen },
         {
           name: "CustomerAccount",
-          label: t("shop.account"),
+          label: t("account.title"),
           icon: "person",
           component: CustomerAccountScreen,
           badgeCount: unreadCount,

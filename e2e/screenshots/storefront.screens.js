@@ -1,11 +1,17 @@
-import { createAdmin, createCustomer, createItem, signInDemoActor } from "../support/api";
+import { buildCustomerActor, createClient, createCustomer, createItem, signInDemoActor } from "../support/api";
 import { getButton, getVisibleText, test } from "../support/fixtures";
 import { captureScreen } from "../support/screenshots";
-import { addToCart, applyPromoCode, openCart, openCheckout, openItem } from "../support/storefront";
+import { addToCart, applyPromoCode, getSubmitButton, openCart, openCheckout, openItem } from "../support/storefront";
 
 const CUSTOMER_EMAIL = "maya.lin@example.com";
 
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
+async function signInAtDemoStore(matchesStore) {
+  const { token } = await signInDemoActor(CUSTOMER_EMAIL);
+  const { storefronts } = await createClient(token).get("/account");
+  return buildCustomerActor({ token }, storefronts.find(matchesStore));
+}
 
 test("shopping", async ({ openApp }) => {
   const page = await openApp(await signInDemoActor(CUSTOMER_EMAIL));
@@ -68,12 +74,25 @@ test("empty states", async ({ openApp, admin }) => {
   await captureScreen(page, "storefront-15-unknown-store");
 });
 
-test("a laundry round trip", async ({ openApp }) => {
-  const admin = await createAdmin({ name: "Fold & Press", kind: "service", businessType: "laundry", palette: "blue" });
-  await createItem(admin, { names: { en: "Wash and fold" }, priceMinor: 1800 });
-  const page = await openApp(await createCustomer(admin.store));
-  await addToCart(page, "Wash and fold");
-  await openCheckout(page);
-  await getButton(page, "Place order · £18.00").click({ trial: true });
-  await captureScreen(page, "storefront-16-round-trip");
+test("a marketplace", async ({ openApp }) => {
+  const page = await openApp(await signInAtDemoStore(({ mode }) => mode === "multi"));
+  const vendorCard = getButton(page, /Delivery · /).first();
+  await vendorCard.scrollIntoViewIfNeeded();
+  await captureScreen(page, "storefront-16-marketplace");
+  await vendorCard.click();
+  await getButton(page, "All").waitFor();
+  await captureScreen(page, "storefront-17-vendor");
 });
+
+for (const type of ["visit", "round_trip"]) {
+  test(`booking a ${type}`, async ({ openApp }) => {
+    const page = await openApp(await signInAtDemoStore(({ fulfillmentType }) => fulfillmentType === type));
+    await getButton(page, /^Add: /)
+      .last()
+      .click();
+    await captureScreen(page, `storefront-18-${type}-services`);
+    await openCheckout(page);
+    await getSubmitButton(page).click({ trial: true });
+    await captureScreen(page, `storefront-19-${type}-checkout`);
+  });
+}

@@ -21,7 +21,7 @@ import { appendLocality } from "../../utils/addresses";
 function useDefaultValues(addressId) {
   const { t } = useTranslation();
   const { address: selectedAddress, place } = useDestination(useStore().slug);
-  const profilePhone = useProfile().data?.phone;
+  const profilePhone = useProfile().data.phone;
   const address = useAddresses().data.find(({ id }) => id === addressId);
 
   if (address) {
@@ -84,12 +84,12 @@ function AddressForm({ addressId }) {
 }
 
 export default function AddressEditorScreen({ route }) {
-  const query = useAddresses();
+  const pendingQuery = [useAddresses(), useProfile()].find(({ data }) => !data);
 
-  if (!query.data) {
+  if (pendingQuery) {
     return (
       <Screen>
-        <QueryFallback query={query} />
+        <QueryFallback query={pendingQuery} />
       </Screen>
     );
   }

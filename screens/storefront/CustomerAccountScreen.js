@@ -10,6 +10,7 @@ import ListRow from "../../components/ListRow";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import { useSignOut } from "../../hooks/useAccount";
+import { showAlertSheet } from "../../state/alertSheet";
 import { useStoreLanguage } from "../../state/language";
 import { useIsSignedIn } from "../../state/session";
 import { useStore } from "../../state/store";
@@ -23,8 +24,12 @@ export default function CustomerAccountScreen({ navigation }) {
   const signOut = useSignOut();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
+  async function confirmSignOut() {
+    if (await showAlertSheet({ title: t("account.signOutTitle"), confirmLabel: t("auth.signOut") })) signOut.mutate();
+  }
+
   return (
-    <Screen title={t("shop.account")}>
+    <Screen title={t("account.title")}>
       {isSignedIn ? <CustomerSections /> : <SignInPrompt illustration={store.businessType} />}
       <RowGroup>
         {store.langs.length > 1 && (
@@ -50,7 +55,7 @@ export default function CustomerAccountScreen({ navigation }) {
           icon="log-out-outline"
           label={t("auth.signOut")}
           loading={signOut.isPending}
-          onPress={() => signOut.mutate()}
+          onPress={confirmSignOut}
         />
       )}
       <LanguageSheet visible={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import CustomerAccountScreen from "./CustomerAccountScreen";
 import { renderStorefrontScreen } from "../../test/renderStorefrontScreen";
@@ -17,6 +17,8 @@ it("shows no personal details after signing out", async () => {
   await screen.findByText("Maya Lin");
 
   fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+  const alertSheet = await screen.findByLabelText("Sign out of this device?");
+  fireEvent.press(within(alertSheet).getByRole("button", { name: "Sign out" }));
   await screen.findByRole("button", { name: "Sign in" });
 
   expect(screen.queryByText("Maya Lin")).toBeNull();

@@ -40,7 +40,7 @@ function FloatingHeader({ item }) {
   );
 }
 
-function ItemDetail({ item, vendorId }) {
+function ItemDetail({ item, query, vendorId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
@@ -50,6 +50,7 @@ function ItemDetail({ item, vendorId }) {
   const [note, setNote] = useState("");
   const [showsErrors, setShowsErrors] = useState(false);
   const closeScreen = useDiscardGuard(note.trim() !== "");
+  const areOptionsPending = item.hasOptions && query.isPlaceholderData;
   const options = listSelectedOptions(item.optionGroups, optionIds);
   const addLabel = `${t("shop.add")} · ${formatMoney(calculateUnitPrice(item, options) * qty)}`;
 
@@ -74,7 +75,7 @@ function ItemDetail({ item, vendorId }) {
         ) : (
           <View style={layout.row}>
             <Stepper label={item.name} min={1} value={qty} onChange={setQty} style={styles.stepper} />
-            <Button label={addLabel} onPress={submitItem} style={layout.fill} />
+            <Button label={addLabel} disabled={areOptionsPending} onPress={submitItem} style={layout.fill} />
           </View>
         )
       }
@@ -83,6 +84,7 @@ function ItemDetail({ item, vendorId }) {
         <ItemPhotos photos={item.photos} />
         <View style={styles.details}>
           <ItemSummary item={item} />
+          {areOptionsPending && <QueryFallback query={query} skeleton={<Skeleton cardHeights={[110]} />} />}
           <OptionGroups
             groups={item.optionGroups}
             value={optionIds}
@@ -133,7 +135,7 @@ export default function ItemScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <ItemDetail key={itemId} item={query.data} vendorId={vendorId} />;
+  return <ItemDetail key={itemId} item={query.data} query={query} vendorId={vendorId} />;
 }
 
 const styles = StyleSheet.create({

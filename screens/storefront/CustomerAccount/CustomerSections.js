@@ -30,7 +30,7 @@ export default function CustomerSections() {
       <RowGroup>
         <ListRow
           leading={<Avatar name={name || email} size={56} />}
-          title={name || t("shop.details")}
+          title={name || t("account.profile")}
           subtitle={[email, phone].filter(Boolean).join("\n")}
           onPress={() => navigation.navigate("Profile")}
         />

@@ -41,6 +41,6 @@ export default function ItemSummary({ item }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
+  summary: { gap: spacing.sm, paddingBottom: spacing.xs },
   titleRow: { alignItems: "flex-start", marginBottom: -spacing.xs },
 });
