@@ -8,7 +8,6 @@ import inbox from "../server/awning/locales/en/inbox.json";
 import location from "../server/awning/locales/en/location.json";
 import order from "../server/awning/locales/en/order.json";
 import payment from "../server/awning/locales/en/payment.json";
-import promotion from "../server/awning/locales/en/promotion.json";
 import rating from "../server/awning/locales/en/rating.json";
 import shop from "../server/awning/locales/en/shop.json";
 import subscription from "../server/awning/locales/en/subscription.json";
@@ -26,7 +25,6 @@ export const customerStrings = {
   location,
   order,
   payment,
-  promotion,
   rating,
   shop,
   subscription,

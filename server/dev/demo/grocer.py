@@ -11,6 +11,7 @@ from dev.demo.grocer_translations import add_translations
 from dev.demo.images import create_photo
 from dev.demo.marketing import add_marketing
 from dev.demo.orders import add_open_orders, add_order_history
+from dev.demo.promotions import add_promotions
 from dev.demo.stores import DemoStore, add_category, add_customers, create_demo_store
 from dev.demo.team import add_grocer_team
 
@@ -52,6 +53,7 @@ def seed_grocer(services: Services) -> DemoStore:
     add_customers(demo, customer_count=60)
     add_order_history(demo, order_count=700)
     add_marketing(demo)
+    add_promotions(demo)
     add_open_orders(demo)
     lower_stock(demo)
     return demo
