@@ -1,51 +1,31 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
-import Button from "../../components/Button";
+import FormScreen from "../../components/form/FormScreen";
 import FormSelectField from "../../components/form/FormSelectField";
 import FormTextField from "../../components/form/FormTextField";
 import Notice from "../../components/Notice";
-import Screen from "../../components/Screen";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useMemberAction } from "../../hooks/useMembers";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSelectedOutletId } from "../../state/outlet";
 import { useStore } from "../../state/store";
 
-const EMAIL_ERROR_CODES = ["member_exists", "recipient_refused"];
-
 export default function AddAgentScreen() {
   const { t } = useTranslation("staff");
   const context = useStore().fulfillmentType;
   const { data: outlets = [] } = useOutlets();
-  const getErrorMessage = useErrorMessage();
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { name: "", email: "", phone: "", outletId: useSelectedOutletId() ?? null },
-  });
-  const closeScreen = useDiscardGuard(formState.isDirty);
-  const invite = useMemberAction("inviteMember", { inlineErrorCodes: EMAIL_ERROR_CODES });
-
-  function sendInvite(values) {
-    invite.mutate(
-      { ...values, role: "agent" },
-      {
-        onSuccess: ({ email }) => {
-          toast.success(t("agents.inviteSent", { email }));
-          closeScreen();
-        },
-        onError: (error) => {
-          if (EMAIL_ERROR_CODES.includes(error.code)) setError("email", { message: getErrorMessage(error) });
-        },
-      },
-    );
-  }
+  const outletId = useSelectedOutletId() ?? null;
+  const form = useForm({ defaultValues: { role: "agent", name: "", email: "", phone: "", outletId } });
+  const invite = useMemberAction("inviteMember");
+  const { control } = form;
 
   return (
-    <Screen
+    <FormScreen
       title={t("agents.add", { context })}
-      footer={<Button label={t("agents.sendInvite")} loading={invite.isPending} onPress={handleSubmit(sendInvite)} />}
+      form={form}
+      mutation={invite}
+      submitLabel={t("agents.sendInvite")}
+      successMessage={t("agents.inviteSent")}
     >
       <FormTextField
         control={control}
@@ -69,6 +49,6 @@ export default function AddAgentScreen() {
         />
       )}
       <Notice tone="primary" icon="mail-outline" message={t("agents.inviteHint")} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -38,10 +38,7 @@ export default function AgentSheet({ agent, visible, onClose }) {
 
   function resendInvite() {
     onClose();
-    invite.mutate(
-      { memberId: agent.id },
-      { onSuccess: () => toast.success(t("agents.inviteSent", { email: agent.email })) },
-    );
+    invite.mutate({ memberId: agent.id }, { onSuccess: () => toast.success(t("agents.inviteSent")) });
   }
 
   async function removeAgent() {

@@ -1,6 +1,5 @@
 """Gives an order's task to an agent: one whom staff choose, or the nearest eligible one."""
 
-import logging
 from collections.abc import Callable
 from contextlib import AbstractContextManager, suppress
 from functools import partial
@@ -24,10 +23,9 @@ from awning.models.orders import Order
 from awning.models.stores import Outlet
 from awning.services import Services
 from awning.workflows.agent_routes import publish_task_change
+from awning.workflows.batches import process_each
 
 TransactionFactory = Callable[[], AbstractContextManager[Session]]
-
-logger = logging.getLogger(__name__)
 
 
 def lock_assignable_task(session: Session, order_id: UUID) -> tuple[Order, DeliveryTask]:
@@ -81,24 +79,25 @@ def dispatch_order(services: Services, caller: Caller, order_id: UUID) -> OrderD
     return dispatch_to_nearest_agent(services, begin_transaction, order_id)
 
 
-def dispatch_if_due(services: Services, order: OrderDetail) -> OrderDetail:
-    """Apply automatic dispatch to an order that a verified caller has just changed, and return its latest state."""
-    if OrderAction.PICKUP not in order.staff_actions:
-        return order
-    with services.database.begin_system_transaction() as session:
-        is_due = bool(delivery.list_due_order_ids(session, get_current_time(), order.id))
-    if is_due:
-        with suppress(OrderActionNotAllowedError):
-            return dispatch_to_nearest_agent(services, services.database.begin_system_transaction, order.id)
-    return order
+def dispatch_due_order(services: Services, order_id: UUID) -> None:
+    # Staff may have moved the order on since it was found to be due.
+    with suppress(OrderActionNotAllowedError):
+        dispatch_to_nearest_agent(services, services.database.begin_system_transaction, order_id)
 
 
 def dispatch_due_orders(services: Services) -> None:
     with services.database.begin_system_transaction() as session:
         order_ids = delivery.list_due_order_ids(session, get_current_time())
-    for order_id in order_ids:
-        try:
-            with suppress(OrderActionNotAllowedError):
-                dispatch_to_nearest_agent(services, services.database.begin_system_transaction, order_id)
-        except Exception:
-            logger.exception("automatic dispatch failed for order_id=%s", order_id)
+    process_each(services, dispatch_due_order, order_ids)
+
+
+def dispatch_if_due(services: Services, order: OrderDetail) -> OrderDetail:
+    """Apply automatic dispatch to an order that a verified caller has just changed, and return its latest state."""
+    if OrderAction.PICKUP not in order.staff_actions:
+        return order
+    with services.database.begin_system_transaction() as session:
+        if not delivery.list_due_order_ids(session, get_current_time(), order.id):
+            return order
+    process_each(services, dispatch_due_order, [order.id])
+    with services.database.begin_system_transaction() as session:
+        return orders.build_order_detail(orders.get_order(session, order.id))
