@@ -9,7 +9,8 @@ import Screen from "../Screen";
 /**
  * A staff editor: it submits `form` through `mutation`, confirms with a toast and goes back, and asks before
  * discarding edits. `buildVariables` converts the form's values to the mutation's. `renderAction` returns the
- * header's button, given a function that goes back without asking.
+ * header's button, given a function that goes back without asking. `hasOtherEdits` covers state outside `form`.
+ * `onSaved` gets the mutation's result after going back.
  */
 export default function FormScreen({
   form,
@@ -18,18 +19,22 @@ export default function FormScreen({
   submitLabel,
   successMessage,
   renderAction,
+  hasOtherEdits = false,
+  onSaved,
+  onError,
   ...screenProps
 }) {
   const { t } = useTranslation("staff");
-  const closeScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const closeScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty || hasOtherEdits);
 
-  function finishEditing() {
+  function finishEditing(result) {
     toast.success(successMessage ?? t("forms.saved"));
     closeScreen();
+    onSaved?.(result);
   }
 
   const submitForm = form.handleSubmit((values) =>
-    mutation.mutate(buildVariables(values), { onSuccess: finishEditing }),
+    mutation.mutate(buildVariables(values), { onSuccess: finishEditing, onError }),
   );
 
   return (
