@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+
+import CodeActions from "./CodeActions";
+import GiftCardFace from "./GiftCardFace";
+import GiftCardStatusBadge from "./GiftCardStatusBadge";
+import RedemptionList from "./RedemptionList";
+import Button from "../../components/Button";
+import IconButton from "../../components/IconButton";
+import ListRow from "../../components/ListRow";
+import QueryFallback from "../../components/QueryFallback";
+import RowGroup from "../../components/RowGroup";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useGiftCard, useGiftCardAction, useGiftCardRedemptions } from "../../hooks/useGiftCards";
+import { showAlertSheet } from "../../state/alertSheet";
+import { useStore } from "../../state/store";
+
+function EndButton({ giftCard }) {
+  const { t } = useTranslation("staff");
+  const { formatMoney } = useFormatters();
+  const endGiftCard = useGiftCardAction("endGiftCard", giftCard.id);
+
+  async function confirmEnd() {
+    const isConfirmed = await showAlertSheet({
+      title: t("giftCards.endTitle"),
+      message: t("giftCards.endMessage", { amount: formatMoney(giftCard.balanceMinor) }),
+      confirmLabel: t("giftCards.end"),
+      destructive: true,
+    });
+    if (isConfirmed) endGiftCard.mutate();
+  }
+
+  return (
+    <Button
+      small
+      variant="dangerOutline"
+      label={t("giftCards.end")}
+      loading={endGiftCard.isPending}
+      onPress={confirmEnd}
+    />
+  );
+}
+
+function GiftCardDetail({ giftCard, onEdit }) {
+  const { t } = useTranslation("staff");
+  const storeName = useStore().name;
+  const { formatMoney, formatCalendarDate, formatDay } = useFormatters();
+  const redemptionsQuery = useGiftCardRedemptions(giftCard.id);
+  const { code, status, expiresAt } = giftCard;
+  const validity = expiresAt
+    ? t("giftCards.validUntil", { date: formatCalendarDate(expiresAt) })
+    : t("giftCards.noExpiry");
+  const message = t("giftCards.shareMessage", {
+    code,
+    storeName,
+    validity,
+    amount: formatMoney(giftCard.balanceMinor),
+  });
+  const footersByStatus = {
+    active: <CodeActions code={code} message={message} />,
+    expired: <Button label={t("giftCards.extend")} onPress={onEdit} />,
+  };
+
+  return (
+    <Screen
+      title={t("giftCards.detailTitle")}
+      scrollable={false}
+      action={<IconButton icon="create-outline" label={t("giftCards.edit")} onPress={onEdit} />}
+      footer={footersByStatus[status]}
+    >
+      <RedemptionList query={redemptionsQuery}>
+        <GiftCardFace giftCard={giftCard} />
+        <RowGroup>
+          <ListRow
+            icon="calendar-outline"
+            title={validity}
+            subtitle={t("giftCards.issued", { day: formatDay(giftCard.createdAt) })}
+            trailing={<GiftCardStatusBadge status={status} />}
+          />
+        </RowGroup>
+        {status === "active" && <EndButton giftCard={giftCard} />}
+      </RedemptionList>
+    </Screen>
+  );
+}
+
+export default function GiftCardScreen({ navigation, route }) {
+  const { t } = useTranslation("staff");
+  const { giftCardId } = route.params;
+  const query = useGiftCard(giftCardId);
+
+  if (!query.data) {
+    return (
+      <Screen title={t("giftCards.detailTitle")}>
+        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[200, 74, 74]} />} />
+      </Screen>
+    );
+  }
+  return <GiftCardDetail giftCard={query.data} onEdit={() => navigation.navigate("GiftCardEditor", { giftCardId })} />;
+}

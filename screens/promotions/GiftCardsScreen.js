@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import CodeListScreen from "./CodeListScreen";
+import GiftCardRow from "./GiftCards/GiftCardRow";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useGiftCards } from "../../hooks/useGiftCards";
+
+export default function GiftCardsScreen({ navigation }) {
+  const { t } = useTranslation("staff");
+  const [searchText, setSearchText] = useState("");
+  const debouncedSearchText = useDebouncedValue(searchText);
+
+  return (
+    <CodeListScreen
+      title={t("giftCards.title")}
+      query={useGiftCards(debouncedSearchText)}
+      isFiltered={debouncedSearchText !== ""}
+      search={{ value: searchText, onChangeText: setSearchText, placeholder: t("giftCards.search") }}
+      emptyState={{
+        illustration: "gift_cards",
+        title: t("giftCards.emptyTitle"),
+        message: t("giftCards.emptyMessage"),
+      }}
+      createLabel={t("giftCards.new")}
+      onCreate={() => navigation.navigate("GiftCardEditor")}
+      renderItem={({ item }) => (
+        <GiftCardRow giftCard={item} onPress={() => navigation.navigate("GiftCard", { giftCardId: item.id })} />
+      )}
+    />
+  );
+}

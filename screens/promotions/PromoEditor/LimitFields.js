@@ -1,0 +1,71 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Card from "../../../components/Card";
+import FormMoneyField from "../../../components/form/FormMoneyField";
+import FormNumberField from "../../../components/form/FormNumberField";
+import SwitchRow from "../../../components/SwitchRow";
+import { layout, spacing } from "../../../theme";
+import OptionalDateField from "../OptionalDateField";
+
+const MAX_USE_COUNT = 10 ** 9;
+
+export default function LimitFields({ control }) {
+  const { t } = useTranslation("staff");
+  const { field: onceField } = useController({ control, name: "oncePerCustomer" });
+  const validateEnd = (endsAt, { startsAt }) =>
+    !endsAt || !startsAt || endsAt >= startsAt || t("promos.endsBeforeStart");
+
+  return (
+    <>
+      <Card>
+        <View style={styles.fieldRow}>
+          <FormMoneyField
+            control={control}
+            name="minOrderMinor"
+            label={t("promos.minOrder")}
+            placeholder={t("promos.none")}
+            style={layout.fill}
+          />
+          <FormNumberField
+            control={control}
+            name="maxUses"
+            label={t("promos.maxUses")}
+            placeholder={t("promos.unlimited")}
+            min={1}
+            max={MAX_USE_COUNT}
+            style={layout.fill}
+          />
+        </View>
+        <SwitchRow
+          title={t("promos.oncePerCustomer")}
+          subtitle={t("promos.oncePerCustomerHint")}
+          value={onceField.value}
+          onChange={onceField.onChange}
+          style={styles.switchRow}
+        />
+      </Card>
+      <Card>
+        <OptionalDateField
+          control={control}
+          name="startsAt"
+          label={t("promos.startsAt")}
+          placeholder={t("promos.startsNow")}
+        />
+        <OptionalDateField
+          control={control}
+          name="endsAt"
+          label={t("promos.endsAt")}
+          placeholder={t("promos.noEnd")}
+          validate={validateEnd}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldRow: { flexDirection: "row", gap: spacing.md },
+  switchRow: { paddingVertical: 0 },
+});
