@@ -1,0 +1,84 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+
+import { useApiList, useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { applyCustomerOrderUpdate } from "./useCustomerOrders";
+import { useLiveEvent } from "./useLiveEvents";
+import { api } from "../api/client";
+import { invalidateOperations, queryClient } from "../api/queryClient";
+import { useStore } from "../state/store";
+import { playSuccessHaptic } from "../utils/haptics";
+
+const SUBSCRIPTION_OPERATION_IDS = ["listSubscriptions", "getSubscription"];
+
+/** A renewal reaches the app as a new order or a notice. */
+function useRefetchOnRenewal(operationId) {
+  useLiveEvent("order.updated", () => invalidateOperations([operationId]));
+  useLiveEvent("inbox.message", () => invalidateOperations([operationId]));
+}
+
+function cacheSubscription(slug, subscription) {
+  queryClient.setQueryData(["getSubscription", { slug, id: subscription.id }], subscription);
+}
+
+export function useSubscriptionOffers(itemId) {
+  return useApiList("listSubscriptionOffers", { slug: useStore().slug, id: itemId });
+}
+
+export function useSubscriptions() {
+  useRefetchOnRenewal("listSubscriptions");
+  return useApiPages("listSubscriptions", { slug: useStore().slug }, { persist: true });
+}
+
+export function useSubscription(subscriptionId) {
+  useRefetchOnRenewal("getSubscription");
+  return useApiQuery("getSubscription", { slug: useStore().slug, id: subscriptionId }, { persist: true });
+}
+
+export function useSubscriptionQuote(body, { enabled }) {
+  const { slug } = useStore();
+  const queryFn = async () => (await api.quoteSubscription({ slug }, body)).data;
+  return useApiQuery(
+    "quoteSubscription",
+    { slug, body },
+    { queryFn, enabled, placeholderData: keepPreviousData, gcTime: 0 },
+  );
+}
+
+/** Its idempotency key lasts as long as the screen, so a retry after a timeout never subscribes twice. */
+export function useCreateSubscription() {
+  const { slug } = useStore();
+  const [idempotencyKey] = useState(randomUUID);
+  return useApiMutation({
+    request: (body) => api.createSubscription({ slug, "Idempotency-Key": idempotencyKey }, body),
+    invalidates: ["listSubscriptions", "listCustomerOrders", "listSlots", "quoteSubscription"],
+    onSuccess: (subscription) => {
+      playSuccessHaptic();
+      cacheSubscription(slug, subscription);
+    },
+  });
+}
+
+/** A mutation for an operation that returns the subscription, such as `pauseSubscription`. */
+export function useSubscriptionAction(operationId, subscriptionId) {
+  const { slug } = useStore();
+  return useApiMutation({
+    request: (body) => api[operationId]({ slug, id: subscriptionId }, body),
+    invalidates: SUBSCRIPTION_OPERATION_IDS,
+    onSuccess: (subscription) => cacheSubscription(slug, subscription),
+  });
+}
+
+/** Places the order of the cycle that awaits payment, and calls `onPlaced` with it. */
+export function usePlaceSubscriptionOrder(subscriptionId, onPlaced) {
+  const { slug } = useStore();
+  return useApiMutation({
+    request: () => api.placeSubscriptionOrder({ slug, id: subscriptionId }),
+    invalidates: SUBSCRIPTION_OPERATION_IDS,
+    onSuccess: (order) => {
+      applyCustomerOrderUpdate(order);
+      onPlaced(order);
+    },
+  });
+}

@@ -1,0 +1,95 @@
+import { useState } from "react";
+import { useController, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import IntervalField from "./PlanEditor/IntervalField";
+import Card from "../../components/Card";
+import FormItemField from "../../components/form/FormItemField";
+import FormMoneyField from "../../components/form/FormMoneyField";
+import FormScreen from "../../components/form/FormScreen";
+import Notice from "../../components/Notice";
+import QueryScreen from "../../components/QueryScreen";
+import RowGroup from "../../components/RowGroup";
+import SectionHeader from "../../components/SectionHeader";
+import { OfferRow } from "../../components/SubscriptionOffer";
+import SwitchRow from "../../components/SwitchRow";
+import { useFormatters } from "../../hooks/useFormatters";
+import { usePlanLabels } from "../../hooks/usePlanLabels";
+import { useSavePlan, useSubscriptionPlan } from "../../hooks/useSubscriptionPlans";
+
+function buildFormValues(plan) {
+  if (!plan) return { itemId: null, intervalDays: 7, priceMinor: null };
+  return { priceMinor: plan.priceMinor, active: plan.active };
+}
+
+function ActiveSwitch({ control }) {
+  const { t } = useTranslation("staff");
+  const { field } = useController({ control, name: "active" });
+  return (
+    <RowGroup>
+      <SwitchRow title={t("plans.open")} subtitle={t("plans.openHint")} value={field.value} onChange={field.onChange} />
+    </RowGroup>
+  );
+}
+
+function OfferPreview({ control, plan }) {
+  const { t } = useTranslation("staff");
+  const previewedPlan = { ...plan, ...useWatch({ control }) };
+
+  if (!previewedPlan.intervalDays || !Number.isFinite(previewedPlan.priceMinor)) return null;
+  return (
+    <>
+      <SectionHeader title={t("plans.preview")} />
+      <OfferRow plan={previewedPlan} />
+    </>
+  );
+}
+
+function PlanForm({ plan, ...screenProps }) {
+  const { t } = useTranslation("staff");
+  const { formatMoney } = useFormatters();
+  const { formatName } = usePlanLabels();
+  const form = useForm({ defaultValues: buildFormValues(plan) });
+  const { control, setValue } = form;
+  const [usualPriceMinor, setUsualPriceMinor] = useState(plan?.itemPriceMinor ?? null);
+  const savePlan = useSavePlan(plan?.id);
+
+  function selectItem({ priceMinor }) {
+    setUsualPriceMinor(priceMinor);
+    setValue("priceMinor", priceMinor, { shouldValidate: true });
+  }
+
+  return (
+    <FormScreen form={form} mutation={savePlan} subtitle={plan && formatName(plan.itemNames)} {...screenProps}>
+      <Card>
+        {!plan && (
+          <>
+            <FormItemField control={control} name="itemId" label={t("plans.item")} required onSelect={selectItem} />
+            <IntervalField control={control} setValue={setValue} />
+          </>
+        )}
+        <FormMoneyField
+          control={control}
+          name="priceMinor"
+          label={t("plans.price")}
+          hint={usualPriceMinor !== null && t("plans.usualPrice", { price: formatMoney(usualPriceMinor) })}
+          required
+        />
+        {plan && <Notice tone="info" icon="mail-outline" message={t("plans.priceChangeHint")} />}
+      </Card>
+      {plan && <ActiveSwitch control={control} />}
+      <OfferPreview control={control} plan={plan} />
+    </FormScreen>
+  );
+}
+
+export default function PlanEditorScreen({ route }) {
+  const { t } = useTranslation("staff");
+  const planId = route.params?.planId;
+  const query = useSubscriptionPlan(planId);
+
+  if (!planId) {
+    return <PlanForm title={t("plans.new")} submitLabel={t("plans.create")} successMessage={t("plans.created")} />;
+  }
+  return query.data ? <PlanForm title={t("plans.edit")} plan={query.data} /> : <QueryScreen query={query} />;
+}

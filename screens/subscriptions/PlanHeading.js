@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+
+import Photo from "../../components/Photo";
+import Text from "../../components/Text";
+import { useFormatters } from "../../hooks/useFormatters";
+import { usePlanLabels } from "../../hooks/usePlanLabels";
+import { layout } from "../../theme";
+
+/** A plan's photo, item, interval and price. `usualPriceMinor` is struck out when it is higher. */
+export default function PlanHeading({ plan, qty = 1, options = [], priceMinor = plan.priceMinor, usualPriceMinor }) {
+  const { formatMoney } = useFormatters();
+  const { formatName, formatInterval } = usePlanLabels();
+  const name = formatName(plan.itemNames);
+
+  return (
+    <View style={layout.row}>
+      <Photo url={plan.photoUrl} size={60} />
+      <View style={layout.fill}>
+        <Text variant="heading">{qty > 1 ? `${qty} × ${name}` : name}</Text>
+        <Text color="textMuted">
+          {[formatInterval(plan.intervalDays), ...options.map(({ names }) => formatName(names))].join(" · ")}
+        </Text>
+      </View>
+      <View style={styles.prices}>
+        <Text variant="heading" color="primaryDark">
+          {formatMoney(priceMinor)}
+        </Text>
+        {usualPriceMinor > priceMinor && (
+          <Text variant="caption" color="textMuted" style={styles.usualPrice}>
+            {formatMoney(usualPriceMinor)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prices: { alignItems: "flex-end" },
+  usualPrice: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CancelButton, ScheduleButtons } from "./Subscription/SubscriptionActions";
+import { CurrentOrderCard, TermsCard } from "./Subscription/SubscriptionTerms";
+import SubscriptionCard from "./SubscriptionCard";
+import Button from "../../components/Button";
+import IconButton from "../../components/IconButton";
+import OfflineBanner from "../../components/OfflineBanner";
+import QueryFallback from "../../components/QueryFallback";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { usePlaceSubscriptionOrder, useSubscription } from "../../hooks/useSubscriptions";
+import { buildOrderRoute } from "../../utils/orders";
+
+/** With `payImmediately`, as from a payment link, a cycle that awaits payment is ordered without another tap. */
+export default function SubscriptionScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { subscriptionId, payImmediately } = route.params;
+  const query = useSubscription(subscriptionId);
+  const subscription = query.data;
+  const placeOrder = usePlaceSubscriptionOrder(subscriptionId, (order) => {
+    const { name, params } = buildOrderRoute(order);
+    navigation.navigate(name, params);
+  });
+  const openEditor = () => navigation.navigate("SubscriptionEditor", { subscriptionId });
+
+  const followPaymentLink = useEffectEvent(async () => {
+    navigation.setParams({ payImmediately: false });
+    const { data: currentSubscription } = await query.refetch();
+    if (currentSubscription?.payable) placeOrder.mutate();
+  });
+
+  useEffect(() => {
+    if (payImmediately) followPaymentLink();
+  }, [payImmediately]);
+
+  if (!subscription) {
+    return (
+      <Screen title={t("subscription.detailTitle")}>
+        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[150, 74, 140]} />} />
+      </Screen>
+    );
+  }
+
+  const isOngoing = subscription.status !== "cancelled";
+  const footer = (
+    <>
+      {subscription.payable && (
+        <Button
+          icon="lock-closed"
+          label={t("subscription.pay")}
+          loading={placeOrder.isPending}
+          onPress={() => placeOrder.mutate()}
+        />
+      )}
+      <ScheduleButtons subscription={subscription} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t("subscription.detailTitle")}
+      action={isOngoing && <IconButton icon="create-outline" label={t("common.edit")} onPress={openEditor} />}
+      footer={isOngoing && footer}
+    >
+      <OfflineBanner query={query} />
+      <SubscriptionCard subscription={subscription} />
+      {subscription.currentOrder && <CurrentOrderCard order={subscription.currentOrder} />}
+      {isOngoing && <TermsCard subscription={subscription} onEdit={openEditor} />}
+      {isOngoing && <CancelButton subscription={subscription} />}
+    </Screen>
+  );
+}
