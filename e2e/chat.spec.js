@@ -20,6 +20,19 @@ test("a customer and staff chat live about an order", async ({ openApp, admin, c
   await expect.poll(() => admin.api.get("/chat-threads/unread-count")).toEqual({ unreadCount: 0 });
 });
 
+test("a customer opens a staff message from its toast", async ({ openApp, admin, customer, order }) => {
+  const page = await openTracking(openApp, customer, order);
+  await getButton(page, "Help").waitFor();
+  await advanceOrder(admin, order, "ready");
+  // The live update proves that the socket is open.
+  await getVisibleText(page, "Your order is ready").waitFor();
+
+  await admin.api.post(`/orders/${order.id}/messages`, { text: "Which bell should we ring?" });
+  await getVisibleText(page, /^View$/).click();
+
+  await expect.poll(() => customer.api.get(`/orders/${order.id}/messages/unread-count`)).toEqual({ unreadCount: 0 });
+});
+
 test("a customer follows an order to delivered and rates it", async ({ openApp, admin, customer, order }) => {
   const page = await openTracking(openApp, customer, order);
   await getVisibleText(page, "We’re getting your order ready").waitFor();

@@ -74,17 +74,22 @@ export function useChatMessages(orderId) {
   const query = useApiPages(operationIds.list, params);
   const isFocused = useIsFocused();
   const lastReceivedId = query.data?.find((message) => message.senderType !== senderType)?.id;
-  const { mutate: markRead } = useMutation({
+  const {
+    mutate: markRead,
+    isSuccess,
+    variables: lastMarkedId,
+  } = useMutation({
     mutationFn: (lastReadMessageId) => api[operationIds.markRead](params, { lastReadMessageId }),
     onSuccess: refreshChatUnreadCounts,
   });
+  const unmarkedId = isSuccess && lastMarkedId === lastReceivedId ? undefined : lastReceivedId;
 
   useLiveEvent("chat.message", (message) => message.orderId === orderId && cacheMessage(queryKey, message));
 
   // Returning to the app or reconnecting refetches the messages, and so changes `dataUpdatedAt`.
   useEffect(() => {
-    if (lastReceivedId && isFocused && focusManager.isFocused()) markRead(lastReceivedId);
-  }, [lastReceivedId, isFocused, query.dataUpdatedAt, markRead]);
+    if (unmarkedId && isFocused && focusManager.isFocused()) markRead(unmarkedId);
+  }, [unmarkedId, isFocused, query.dataUpdatedAt, markRead]);
 
   return query;
 }

@@ -19,7 +19,9 @@ export function useAlertDescription() {
   return ({ kind, orderId, params }) => ({
     ...KIND_APPEARANCES[kind],
     title: t(`alerts.${kind}.title`, { context, orderNumber: params.orderNumber }),
-    detail: [params.amountMinor && formatMoney(params.amountMinor), params.reason].filter(Boolean).join(" · "),
+    detail: [params.amountMinor && formatMoney(params.amountMinor), params.agentName, params.reason]
+      .filter(Boolean)
+      .join(" · "),
     message: t(`alerts.${kind}.message`),
     route: params.orderRemoved ? { name: "FailedRefunds" } : { name: "OrderDetail", params: { orderId } },
   });

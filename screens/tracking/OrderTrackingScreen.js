@@ -2,9 +2,7 @@ import { useEffect } from "react";
 
 import ClosedOrder from "./OrderTracking/ClosedOrder";
 import OpenOrder from "./OrderTracking/OpenOrder";
-import QueryFallback from "../../components/QueryFallback";
-import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
+import QueryScreen from "../../components/QueryScreen";
 import { useCustomerOrder } from "../../hooks/useCustomerOrders";
 import { OPEN_STATUSES } from "../../utils/orders";
 
@@ -18,13 +16,7 @@ export default function OrderTrackingScreen({ route, navigation }) {
     if (needsPayment) navigation.replace("Payment", { orderId });
   }, [needsPayment, navigation, orderId]);
 
-  if (!order || needsPayment) {
-    return (
-      <Screen>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[300, 120, 74]} />} />
-      </Screen>
-    );
-  }
+  if (!order || needsPayment) return <QueryScreen query={query} />;
 
   const OrderView = OPEN_STATUSES.includes(order.status) ? OpenOrder : ClosedOrder;
   return <OrderView key={orderId} order={order} query={query} />;

@@ -7,8 +7,10 @@ import RowGroup from "../../../components/RowGroup";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { callPhone } from "../../../utils/phone";
 
+const LIVE_POSITION_AGE_MS = 60_000;
+
 /** The agent of the order's active task. It renders nothing when there is none. */
-export default function AgentCard({ order, tracking }) {
+export default function AgentCard({ order, tracking, currentTime }) {
   const { t } = useTranslation();
   const { formatDistance, formatTime } = useFormatters(order.timeZone);
   const { status, agentName, agentPhone } = order.task ?? {};
@@ -17,7 +19,8 @@ export default function AgentCard({ order, tracking }) {
 
   const positionDetails = tracking?.agent && [
     t("tracking.distance", { distance: formatDistance(tracking.distanceKm) }),
-    t("tracking.updatedAt", { time: formatTime(tracking.agent.at) }),
+    currentTime - Date.parse(tracking.agent.at) > LIVE_POSITION_AGE_MS &&
+      t("tracking.updatedAt", { time: formatTime(tracking.agent.at) }),
   ];
 
   return (
@@ -25,7 +28,7 @@ export default function AgentCard({ order, tracking }) {
       <ListRow
         leading={<Avatar name={agentName} />}
         title={agentName}
-        subtitle={positionDetails?.join(" · ")}
+        subtitle={positionDetails?.filter(Boolean).join(" · ")}
         trailing={
           agentPhone ? (
             <IconButton

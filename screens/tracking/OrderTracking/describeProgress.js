@@ -35,7 +35,7 @@ function describeArrival({ t, formatters, order, tracking, currentTime }) {
 
 /** Returns the `title` of an open order's tracking screen and, if there is more to say, the `caption` above it. */
 export function describeProgress({ t, formatters, storeName, order, tracking, currentTime }) {
-  if (order.task?.status === "failed") return { caption: order.task.failureReason, title: t("tracking.failed") };
+  if (order.task?.status === "failed") return { caption: t("tracking.tripFailed"), title: t("tracking.failed") };
 
   const [name] = order.task?.agentName?.split(" ") ?? [];
   const stage = t(getStageKey(order), { context: order.fulfillmentType, storeName, name });

@@ -23,7 +23,7 @@ it.each([
   [{ status: "ready", fulfillmentType: "visit", ...SLOT }, ["Your booking is confirmed", "11:00–11:30"]],
   [{ status: "out_for_delivery" }, ["On the way", "Arrives by 10:15"]],
   [{ status: "out_for_delivery", task: { agentName: "Ravi Nair" } }, ["Ravi is on the way", "Arrives by 10:15"]],
-  [{ status: "ready", task: { status: "failed", failureReason: "Flat tyre" } }, ["Flat tyre", "There’s been a delay"]],
+  [{ status: "ready", task: { status: "failed" } }, ["We couldn’t complete the trip", "There’s been a delay"]],
 ])("describes an order with %j", (fields, expectedTexts) => {
   expect(listProgressTexts(fields)).toEqual(expectedTexts);
 });

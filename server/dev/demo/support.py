@@ -21,7 +21,7 @@ OPEN_CONVERSATIONS = (
         "Hi! Our doorbell is broken. Could you call when you’re outside?",
         "Of course. I’ve let the team know.",
         "Thank you! It’s the blue door next to the florist.",
-        "Blue door, got it. See you soon 👋",
+        "Blue door, got it. See you soon!",
     ),
     (
         "Is it too late to add a note?",

@@ -12,7 +12,7 @@ class AlertDetail(IdentifiedSchema):
     order_id: UUID
     outlet_id: UUID
     task_id: UUID | None
-    # `orderNumber` and `outletName`, and for some kinds `reason` or `amountMinor`.
+    # `orderNumber` and `outletName`, and for some kinds `reason`, `agentName`, `amountMinor` or `orderRemoved`.
     params: dict[str, Any]
     read: bool
     created_at: datetime

@@ -28,7 +28,7 @@ MIN_ALERT_ID = UUID(int=0)
 def create_alert(
     session: Session, order: Order, kind: AlertKind, params: dict[str, Any] | None = None, task_id: UUID | None = None
 ) -> Event:
-    """Save an alert and return its `alert.created` event. The app shows the `params` `reason` and `amountMinor`."""
+    """Save an alert and return its `alert.created` event. `AlertDetail` lists the keys of `params`."""
     order_params = {"orderNumber": order.number, "outletName": order.outlet_name}
     alert = StaffAlert(**order.get_owner_ids(), task_id=task_id, kind=kind, params=order_params | (params or {}))
     session.add(alert)
