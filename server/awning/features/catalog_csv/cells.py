@@ -11,16 +11,22 @@ from awning.features.catalog_csv.errors import CellError
 from awning.features.catalog_csv.schemas import ProblemCode
 
 SOLD_OUT = "Sold out"
-TRUE_WORDS = {"yes", "y", "true", "1"}
-FALSE_WORDS = {"no", "n", "false", "0"}
+TRUE_WORDS = {"yes", "y", "true", "1", "1.0"}
+FALSE_WORDS = {"no", "n", "false", "0", "0.0"}
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 HTML_EVIDENCE_PATTERN = re.compile(r"</\w+>|<(br|p|li|img|meta|div)\b|&#?\w+;", re.IGNORECASE)
 HIDDEN_HTML_PATTERN = re.compile(r"<(script|style)\b.*?(</\1>|\Z)|<!--.*?(-->|\Z)", re.IGNORECASE | re.DOTALL)
 BLOCK_TAG_PATTERN = re.compile(r"</?(br|p|div|li|tr|h\d)\b[^<>]*>", re.IGNORECASE)
 TAG_PATTERN = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
 # A comma separates addresses only before a space or another address, since one may contain commas.
 PHOTO_SEPARATOR_PATTERN = re.compile(r"[,;|]?\s+|[,;|](?=https?://)")
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+ROUNDED_SKU_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 TEXT_FORMULA_PATTERN = re.compile(r'^="(.*)"$|^\'(\d+)$')
+
+
+def clean_label(text: str) -> str:
+    """Return `text` on one line, with ordinary spaces and no control characters."""
+    return " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", text).split())
 
 
 def convert_html_to_text(text: str) -> str:
@@ -43,7 +49,7 @@ def parse_boolean(text: str) -> bool:
 
 def parse_sku(text: str) -> str:
     """Return the SKU without the wrapping that keeps it text in a spreadsheet: ="0123" or '123."""
-    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+    if ROUNDED_SKU_PATTERN.fullmatch(text):
         raise CellError(ProblemCode.ROUNDED_SKU)
     return TEXT_FORMULA_PATTERN.sub(r"\1\2", text)
 

@@ -5,11 +5,13 @@ from collections import defaultdict
 from datetime import date
 
 from awning.features.catalog.schemas import MAX_PHOTO_COUNT
-from awning.features.catalog_csv.cells import FALSE_WORDS, SOLD_OUT, TRUE_WORDS, convert_html_to_text
+from awning.features.catalog_csv.cells import FALSE_WORDS, SOLD_OUT, TRUE_WORDS, clean_label, convert_html_to_text
 from awning.features.catalog_csv.schemas import FileFormat, ProblemCode
 from awning.features.catalog_csv.table import Row, Table
 
 DEFAULT_VARIANT_NAMES = {"default title", "regular"}
+TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "grand total", "sum"}
+LABEL_FIELDS = {"name", "category", "pack_size", "option1", "option2", "option3"}
 CATEGORY_SEPARATOR_PATTERN = re.compile(r"(?<!\\),")
 # Above every field's limit. Each variant repeats its product's cells, so their length must be bounded.
 MAX_INHERITED_LENGTH = 10_000
@@ -125,11 +127,19 @@ def convert_square_item(rows: list[Row]) -> list[Row]:
     return rows
 
 
+def clean_row(row: Row) -> None:
+    row.cells["description"] = convert_html_to_text(row["description"].replace("\xa0", " "))
+    for name in row.cells.keys() & LABEL_FIELDS:
+        row.cells[name] = clean_label(row[name])
+    if row["name"].casefold().rstrip(":") in TOTAL_ROW_NAMES and not row["sku"]:
+        row.add_error(ProblemCode.TOTAL_ROW, "name")
+
+
 def list_item_rows(table: Table, today: date) -> list[Row]:
     for row in table.rows:
-        # An exported description is already text, even where it resembles HTML.
+        # An exported row holds the item's exact text, even where that resembles HTML.
         if not row["id"]:
-            row.cells["description"] = convert_html_to_text(row["description"])
+            clean_row(row)
         if table.file_format is not FileFormat.AWNING:
             clamp_oversold_stock(row)
     match table.file_format:

@@ -23,6 +23,7 @@ NUMBER_PATTERNS = {
     decimal: re.compile(rf"(\d*|(?!0)\d{{1,3}}(?:[{group}]\d{{2,3}})*[{group}]\d{{3}})(?:[{decimal}](\d*))?")
     for decimal, group in (".,", ",.")
 }
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E[+-]\d{1,2}", re.IGNORECASE)
 CURRENCY_SYMBOL_PATTERN = re.compile(r"[a-z]{0,3}[$£¥৳฿\u20a0-\u20c0]")
 CURRENCY_ABBREVIATIONS = {
     "fr",
@@ -94,6 +95,8 @@ def detect_decimal_separator(prices: Iterable[str]) -> str | None:
 
 
 def choose_reading(text: str, exponent: int, decimal_separator: str | None) -> Decimal:
+    if len(text) <= MAX_NUMBER_LENGTH and SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        return Decimal(text.replace(",", "."))
     readings = list_readings(text)
     values = set(readings.values())
     if not values:

@@ -24,6 +24,7 @@ class ProblemCode(StrEnum):
     INVALID_DATE = auto()
     ROUNDED_SKU = auto()
     TOO_MANY_CELLS = auto()
+    TOTAL_ROW = auto()
     DUPLICATE_ROW = auto()
     AMBIGUOUS_ITEM = auto()
     SKU_TAKEN = auto()
