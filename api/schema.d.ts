@@ -5830,7 +5830,7 @@ declare namespace Components {
         /**
          * ProblemCode
          */
-        export type ProblemCode = "missing_value" | "invalid_value" | "invalid_number" | "ambiguous_number" | "too_precise" | "out_of_range" | "too_long" | "invalid_boolean" | "invalid_date" | "rounded_sku" | "too_many_cells" | "duplicate_row" | "ambiguous_item" | "sku_taken" | "unknown_vendor" | "vendor_changed" | "insecure_photo" | "too_many_photos" | "unknown_outlet" | "other_currency";
+        export type ProblemCode = "missing_value" | "invalid_value" | "invalid_number" | "ambiguous_number" | "too_precise" | "out_of_range" | "too_long" | "invalid_boolean" | "invalid_date" | "rounded_sku" | "too_many_cells" | "total_row" | "duplicate_row" | "ambiguous_item" | "sku_taken" | "unknown_vendor" | "vendor_changed" | "insecure_photo" | "too_many_photos" | "unknown_outlet" | "other_currency";
         /**
          * Profile
          */

@@ -2,12 +2,13 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
-import { useApiList, useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
 import { invalidateOperations, queryClient } from "../api/queryClient";
 import { useStore } from "../state/store";
 
-export const STOCK_OPERATION_IDS = ["listItems", "getItem", "getCatalogSummary"];
+const STOCK_OPERATION_IDS = ["listItems", "getItem", "getCatalogSummary"];
 export const CATALOG_OPERATION_IDS = [...STOCK_OPERATION_IDS, "listCategories", "listLanguageCoverage", "getDashboard"];
 // The largest page, so that as much as possible of the catalog is readable offline.
 const PAGE_SIZE = 100;
@@ -28,8 +29,11 @@ export function useCatalogSummary(outletId) {
   return useApiQuery("getCatalogSummary", { storeId: useStore().id, outletId }, { persist: true });
 }
 
-export function useLanguageCoverage() {
-  return useApiList("listLanguageCoverage", { storeId: useStore().id }, { persist: true });
+/** Refetches stock when an order takes or returns units. */
+export function useLiveStock() {
+  useLiveEvent("order.updated", ({ status }) => {
+    if (status === "accepted" || status === "cancelled") invalidateOperations(STOCK_OPERATION_IDS);
+  });
 }
 
 /** Creates one item while the component is mounted: a repeated call saves over the first. */
@@ -59,11 +63,13 @@ export function useDeleteItem() {
   });
 }
 
-/** Takes a list of `{itemId, outletId}` changes, each with `qty` and `expectedQty`, or with `markedSoldOut`. */
+/** Takes an `itemId` and its `changes`, each a `StockChange`. */
 export function useUpdateStock() {
   const storeId = useStore().id;
   return useApiMutation({
-    request: (changes) => Promise.all(changes.map((change) => api.updateStock({ storeId }, change))),
+    request: ({ itemId, changes }) =>
+      Promise.all(changes.map((change) => api.updateStock({ storeId }, { itemId, ...change }))),
+    inlineErrorCodes: ["stock_changed"],
     onSuccess: () => invalidateOperations(STOCK_OPERATION_IDS),
   });
 }

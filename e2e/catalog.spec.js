@@ -1,0 +1,68 @@
+import { readFile } from "node:fs/promises";
+
+import { SERVER_URL } from "./support/addresses";
+import { createItem } from "./support/api";
+import { chooseCsvFile, chooseFile, getField, openCatalog, openCatalogAction } from "./support/catalog";
+import { expect, getButton, getVisibleText, test } from "./support/fixtures";
+
+async function fillNewItem(page) {
+  await openCatalog(page);
+  await getButton(page, "Add an item").click();
+  await getField(page, "Name").fill("Ripe avocados");
+  await getField(page, "Price").fill("2.50");
+  await getField(page, /^Stock at/).fill("4");
+}
+
+test("check 2: an item priced 2.50 with stock 4 appears in the storefront", async ({ openApp, admin, customer }) => {
+  const page = await openApp(admin);
+  await fillNewItem(page);
+  await chooseFile(page, "Add photo", "assets/mark.png");
+  await getButton(page, "Remove image").waitFor();
+
+  await getButton(page, "Save item").click();
+
+  await expect(getVisibleText(page, "4 in stock")).toBeVisible();
+  await expect(getButton(await openApp(customer), "Ripe avocados, £2.50")).toBeVisible();
+});
+
+test("saving again after a lost response creates one item", async ({ openApp, admin }) => {
+  const page = await openApp(admin);
+  await fillNewItem(page);
+  await page.route("**/items", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, "Save item").click();
+  await getVisibleText(page, /^We couldn’t connect/).waitFor();
+
+  await getButton(page, "Save item").click();
+
+  await getVisibleText(page, "4 in stock").waitFor();
+  expect((await admin.api.get("/items")).items).toHaveLength(1);
+});
+
+test("a spreadsheet is previewed, imported and exported", async ({ openApp, admin }) => {
+  const page = await openApp(admin);
+  await openCatalog(page);
+  await getButton(page, "Import from a file").click();
+
+  await chooseCsvFile(page, ["Name;Price;Stock", "Baguette;2,10;24", "Green tea;3,15;", "Mystery box;ask;1"]);
+  await expect(getVisibleText(page, "Row 4 · Price")).toBeVisible();
+  await getButton(page, "Import 2 items").click();
+  await getButton(page, "Done").click();
+  await expect(getButton(page, "Baguette £2.10")).toBeVisible();
+
+  const download = page.waitForEvent("download");
+  await openCatalogAction(page, "Export items");
+  expect(await readFile(await (await download).path(), "utf8")).toContain("Baguette,2.10,24");
+});
+
+test("the catalog stays readable after a restart without the server", async ({ openApp, admin }) => {
+  const item = await createItem(admin);
+  const page = await openApp(admin);
+  await openCatalog(page);
+  await page.waitForFunction((itemId) => localStorage.getItem("awning.cache")?.includes(itemId), item.id);
+
+  await page.route(`${SERVER_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await openCatalog(page);
+
+  await expect(getButton(page, "Ripe avocados £2.50")).toBeVisible();
+});

@@ -1,0 +1,87 @@
+import { createAdmin, signInDemoActor } from "../support/api";
+import { chooseCsvFile, getField, openCatalog, openCatalogAction } from "../support/catalog";
+import { getButton, getVisibleText, test } from "../support/fixtures";
+import { dismissNewOrders } from "../support/flows";
+import { captureScreen } from "../support/screenshots";
+
+async function openDemoCatalog(openApp, email = "fern.ashby@example.com") {
+  const page = await openApp(await signInDemoActor(email));
+  await dismissNewOrders(page);
+  await openCatalog(page);
+  await getButton(page, /£\d/).first().waitFor();
+  return page;
+}
+
+test("catalog and item editor", async ({ openApp }) => {
+  const page = await openDemoCatalog(openApp);
+  await captureScreen(page, "catalog-01-list");
+  await getButton(page, /^Low stock/).click();
+  await getButton(page, /Edit stock of Strawberries/).click();
+  await captureScreen(page, "catalog-02-stock");
+  await getButton(page, "Save stock").click();
+  await getButton(page, "Bakery").click();
+  await getButton(page, /^Salted pretzel/).click();
+  await getField(page, "Price").waitFor();
+  await captureScreen(page, "catalog-03-editor");
+  await page.getByRole("switch", { name: "Show in store" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "catalog-04-editor-details");
+  await getButton(page, /^Other languages/).click();
+  await captureScreen(page, "catalog-05-editor-languages");
+});
+
+test("restaurant menu", async ({ openApp }) => {
+  const page = await openDemoCatalog(openApp, "marcus.bell@example.com");
+  await captureScreen(page, "catalog-06-menu");
+  await getButton(page, /Forno Rosso £/)
+    .first()
+    .click();
+  await getButton(page, /^Options/).click();
+  await captureScreen(page, "catalog-07-options");
+});
+
+test("categories and import", async ({ openApp }) => {
+  const page = await openDemoCatalog(openApp);
+  await openCatalogAction(page, "Categories");
+  await getButton(page, "Move Bakery up").waitFor();
+  await captureScreen(page, "catalog-08-categories");
+  await getButton(page, "Back").click();
+  await openCatalogAction(page, "Import items");
+  await captureScreen(page, "catalog-09-import");
+  await chooseCsvFile(page, [
+    "Name,Price,Stock,Category",
+    "Rye loaf,3.80,12,Bakery",
+    "Baguette,2.20,30,Bakery",
+    "Oat milk,1.95,48,Dairy",
+    "Fig jam,ask,6,Pantry",
+    "Oat milk,2.05,12,Dairy",
+  ]);
+  await getButton(page, "Import 3 items").waitFor();
+  await captureScreen(page, "catalog-10-import-preview");
+});
+
+test("languages", async ({ openApp }) => {
+  const page = await openDemoCatalog(openApp);
+  await page.getByRole("tab", { name: "More" }).click();
+  await getButton(page, /^Languages/).click();
+  await getButton(page, /^Hindi/).waitFor();
+  await captureScreen(page, "catalog-11-languages");
+  await getButton(page, /^Hindi/).click();
+  await getButton(page, /^Missing names/).click();
+  await getButton(page, /^Salted pretzel/).click();
+  await captureScreen(page, "catalog-12-missing-names");
+});
+
+test("catalog states", async ({ openApp }) => {
+  const page = await openApp(await createAdmin({ kind: "service", businessType: "beauty" }));
+  await page.route("**/items?*", (route) => route.fulfill({ status: 500, json: { code: "internal_error" } }));
+  await openCatalog(page);
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "catalog-13-error");
+  await page.unroute("**/items?*");
+  await getButton(page, "Retry").click();
+  await getVisibleText(page, "No items yet").waitFor();
+  await captureScreen(page, "catalog-14-empty");
+  await getButton(page, "Add an item").click();
+  await getButton(page, "Save item").click();
+  await captureScreen(page, "catalog-15-editor-errors");
+});

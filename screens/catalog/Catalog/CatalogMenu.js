@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import Chip from "../../../components/Chip";
+import ListRow from "../../../components/ListRow";
+import Sheet from "../../../components/Sheet";
+import { useCatalogExport } from "../../../hooks/useCatalogTransfer";
+import { usePermission } from "../../../state/store";
+import { colors } from "../../../theme";
+
+export default function CatalogMenu() {
+  const { t } = useTranslation("staff");
+  const navigation = useNavigation();
+  const isAdmin = usePermission("manage_store");
+  const catalogExport = useCatalogExport();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = () => setIsOpen(false);
+
+  function openScreen(name) {
+    closeMenu();
+    navigation.navigate(name);
+  }
+
+  return (
+    <>
+      <Chip icon="ellipsis-horizontal" aria-label={t("catalog.manage")} onPress={() => setIsOpen(true)} />
+      <Sheet visible={isOpen} title={t("catalog.manage")} onClose={closeMenu}>
+        <View>
+          {isAdmin && (
+            <ListRow
+              icon="albums-outline"
+              title={t("categories.title")}
+              subtitle={t("categories.menuHint")}
+              onPress={() => openScreen("Categories")}
+            />
+          )}
+          <ListRow
+            icon="cloud-upload-outline"
+            title={t("catalogImport.title")}
+            subtitle={t("catalogImport.menuHint")}
+            onPress={() => openScreen("CatalogImport")}
+          />
+          <ListRow
+            icon="download-outline"
+            title={t("catalog.export")}
+            subtitle={t("catalog.exportHint")}
+            disabled={catalogExport.isPending}
+            trailing={catalogExport.isPending ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined}
+            onPress={() => catalogExport.mutate(undefined, { onSuccess: closeMenu })}
+          />
+        </View>
+      </Sheet>
+    </>
+  );
+}

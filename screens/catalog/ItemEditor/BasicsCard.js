@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+
+import CategoryField from "./CategoryField";
+import FieldRow from "./FieldRow";
+import Card from "../../../components/Card";
+import FormMoneyField from "../../../components/form/FormMoneyField";
+import FormNumberField from "../../../components/form/FormNumberField";
+import FormSelectField from "../../../components/form/FormSelectField";
+import FormTextField from "../../../components/form/FormTextField";
+import { useMembership } from "../../../state/store";
+import { layout } from "../../../theme";
+
+const MAX_DURATION_MIN = 24 * 60;
+
+export default function BasicsCard({ control, outlets, isNewItem }) {
+  const { t } = useTranslation("staff");
+  const { store, role } = useMembership();
+
+  return (
+    <Card>
+      <FormTextField control={control} name={`names.${store.defaultLang}`} label={t("common.name")} required />
+      <FieldRow>
+        <FormMoneyField
+          control={control}
+          name="priceMinor"
+          label={t("itemEditor.price")}
+          required
+          style={layout.fill}
+        />
+        <CategoryField control={control} style={layout.fill} />
+      </FieldRow>
+      {store.kind === "service" && (
+        <FormNumberField
+          control={control}
+          name="durationMin"
+          label={t("itemEditor.duration")}
+          suffix={t("itemEditor.minutes")}
+          min={1}
+          max={MAX_DURATION_MIN}
+          required={store.fulfillmentType === "visit"}
+        />
+      )}
+      {isNewItem && store.mode === "multi" && role === "admin" && (
+        <FormSelectField
+          control={control}
+          name="outletId"
+          label={t("itemEditor.vendor")}
+          placeholder={t("itemEditor.chooseVendor")}
+          hint={t("itemEditor.vendorHint")}
+          options={outlets.map((outlet) => ({ value: outlet.id, label: outlet.name }))}
+          required
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import FieldRow from "./FieldRow";
+import Card from "../../../components/Card";
+import FormNumberField from "../../../components/form/FormNumberField";
+import FormTextField from "../../../components/form/FormTextField";
+import RowGroup from "../../../components/RowGroup";
+import SectionHeader from "../../../components/SectionHeader";
+import SwitchRow from "../../../components/SwitchRow";
+import { useStore } from "../../../state/store";
+import { layout } from "../../../theme";
+
+export default function DetailsCard({ control }) {
+  const { t } = useTranslation("staff");
+  const context = useStore().kind;
+  const { value: isActive, onChange: setIsActive } = useController({ control, name: "active" }).field;
+
+  return (
+    <>
+      <Card>
+        <SectionHeader title={t("itemEditor.details")} />
+        <FormTextField
+          control={control}
+          name="description"
+          label={t("itemEditor.description")}
+          multiline
+          maxLength={5000}
+        />
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="packSize"
+            label={t("itemEditor.packSize", { context })}
+            placeholder={t("itemEditor.packSizeExample", { context })}
+            style={layout.fill}
+          />
+          <FormTextField
+            control={control}
+            name="sku"
+            label={t("itemEditor.sku")}
+            placeholder={t("itemEditor.optional")}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={64}
+            style={layout.fill}
+          />
+        </FieldRow>
+        <FormNumberField
+          control={control}
+          name="taxRateBps"
+          label={t("itemEditor.taxRate")}
+          hint={t("itemEditor.taxRateHint")}
+          suffix="%"
+          exponent={2}
+          max={10_000}
+        />
+      </Card>
+      <RowGroup>
+        <SwitchRow
+          icon={isActive ? "eye-outline" : "eye-off-outline"}
+          title={t("itemEditor.visible")}
+          subtitle={t(isActive ? "itemEditor.visibleHint" : "itemEditor.hiddenHint")}
+          value={isActive}
+          onChange={setIsActive}
+        />
+      </RowGroup>
+    </>
+  );
+}

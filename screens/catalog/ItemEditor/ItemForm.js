@@ -1,0 +1,105 @@
+import { useIsMutating } from "@tanstack/react-query";
+import { useState } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import BasicsCard from "./BasicsCard";
+import DetailsCard from "./DetailsCard";
+import OptionGroupsEditor from "./OptionGroupsEditor";
+import PhotoField from "./PhotoField";
+import StockCard from "./StockCard";
+import TranslationsRow from "./TranslationsRow";
+import { useItemForm } from "./useItemForm";
+import FormScreen from "../../../components/form/FormScreen";
+import IconButton from "../../../components/IconButton";
+import ListRow from "../../../components/ListRow";
+import RowGroup from "../../../components/RowGroup";
+import { useCreateItem, useDeleteItem, useUpdateItem } from "../../../hooks/useItems";
+import { showAlertSheet } from "../../../state/alertSheet";
+import { useStore } from "../../../state/store";
+import { localizeName } from "../../../utils/languages";
+import { listSellingOutlets } from "../stock";
+import { useStockEdits } from "../useStockEdits";
+
+export default function ItemForm({ item, outlets, initialCategoryId }) {
+  const { t } = useTranslation("staff");
+  const store = useStore();
+  const { form, buildBody } = useItemForm(item, outlets, initialCategoryId);
+  const { control } = form;
+  const { field: optionGroups } = useController({ control, name: "optionGroups" });
+  const sellingOutlets = listSellingOutlets(outlets, useWatch({ control, name: "outletId" }));
+  const stockEdits = useStockEdits(item);
+  const [isEditingOptions, setIsEditingOptions] = useState(false);
+  const createItem = useCreateItem();
+  const updateItem = useUpdateItem();
+  const deleteItem = useDeleteItem();
+  // This counts photo uploads too, which a save must wait for.
+  const isBusy = useIsMutating() > 0;
+
+  function handleSaveError(error) {
+    stockEdits.handleSaveError(error);
+    if (error.code === "sku_taken") form.setError("sku", { message: t("errors.sku_taken") }, { shouldFocus: true });
+  }
+
+  function buildVariables(values) {
+    return { itemId: item?.id, ...buildBody(values), stock: stockEdits.listChanges(sellingOutlets, values.trackStock) };
+  }
+
+  async function confirmDeletion(onDeleted) {
+    const isConfirmed = await showAlertSheet({
+      title: t("itemEditor.deleteTitle", { itemName: localizeName(item.names, store.defaultLang) }),
+      message: t("itemEditor.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (isConfirmed) deleteItem.mutate(item.id, { onSuccess: onDeleted });
+  }
+
+  if (isEditingOptions) {
+    return (
+      <OptionGroupsEditor
+        groups={optionGroups.value}
+        onChange={optionGroups.onChange}
+        onClose={() => setIsEditingOptions(false)}
+      />
+    );
+  }
+
+  const groupNames = optionGroups.value.map((group) => localizeName(group.names, store.defaultLang));
+
+  return (
+    <FormScreen
+      title={t(item ? "itemEditor.editTitle" : "itemEditor.newTitle")}
+      form={form}
+      hasOtherEdits={stockEdits.isDirty}
+      mutation={{ ...(item ? updateItem : createItem), isPending: isBusy }}
+      buildVariables={buildVariables}
+      onError={handleSaveError}
+      submitLabel={item ? undefined : t("itemEditor.save")}
+      successMessage={item ? undefined : t("itemEditor.added")}
+      renderAction={(closeScreen) =>
+        item && (
+          <IconButton
+            icon="trash-outline"
+            label={t("itemEditor.delete")}
+            onPress={() => confirmDeletion(closeScreen)}
+          />
+        )
+      }
+    >
+      <PhotoField control={control} />
+      <BasicsCard control={control} outlets={outlets} isNewItem={!item} />
+      {store.kind === "product" && <StockCard control={control} outlets={sellingOutlets} edits={stockEdits} />}
+      <RowGroup>
+        {store.langs.length > 1 && <TranslationsRow control={control} />}
+        <ListRow
+          icon="options-outline"
+          title={t("optionGroups.title")}
+          subtitle={groupNames.join(" · ") || t("optionGroups.hint")}
+          onPress={() => setIsEditingOptions(true)}
+        />
+      </RowGroup>
+      <DetailsCard control={control} />
+    </FormScreen>
+  );
+}

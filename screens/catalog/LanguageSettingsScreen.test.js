@@ -1,0 +1,37 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import LanguageSettingsScreen from "./LanguageSettingsScreen";
+import { buildPage, buildStore } from "../../test/builders";
+import { renderScreen } from "../../test/renderScreen";
+
+function renderLanguageSettings() {
+  const updateStore = jest.fn();
+  const listLanguageCoverage = buildPage([
+    { lang: "en", missingItemCount: 0 },
+    { lang: "hi", missingItemCount: 3 },
+  ]);
+  const store = buildStore({ langs: ["en", "hi"] });
+  renderScreen(LanguageSettingsScreen, { store, responses: { listLanguageCoverage, updateStore } });
+  return updateStore;
+}
+
+it("enables a language found by its native name", async () => {
+  const updateStore = renderLanguageSettings();
+  fireEvent.press(await screen.findByRole("button", { name: "Add a language" }));
+  fireEvent.changeText(await screen.findByLabelText("Search"), "deutsch");
+
+  fireEvent.press(screen.getByRole("radio"));
+
+  await waitFor(() => expect(updateStore.mock.lastCall?.[0].body).toEqual({ langs: ["en", "hi", "de"] }));
+});
+
+it("changes the default language after a confirmation", async () => {
+  const updateStore = renderLanguageSettings();
+  fireEvent.press(await screen.findByText("3 missing"));
+  fireEvent.press(await screen.findByText("Make default"));
+  await screen.findByText("Make Hindi the default?");
+
+  fireEvent.press(screen.getByRole("button", { name: "Make default" }));
+
+  await waitFor(() => expect(updateStore.mock.lastCall?.[0].body).toEqual({ defaultLang: "hi" }));
+});

@@ -1,0 +1,14 @@
+import { languages } from "../../utils/languages";
+
+export function getLanguage(code) {
+  return languages.find((language) => language.code === code);
+}
+
+export function listEnglishNames(codes) {
+  return codes.map((code) => getLanguage(code).englishName).join(", ");
+}
+
+/** Returns `names` with an empty string for each of `langs` that it lacks, as a form's default values need. */
+export function fillMissingNames(names, langs) {
+  return { ...Object.fromEntries(langs.map((lang) => [lang, ""])), ...names };
+}
