@@ -1,1 +1,3 @@
-export const reportScreens = {};
+import ReportsScreen from "./ReportsScreen";
+
+export const reportScreens = { Reports: ReportsScreen };
