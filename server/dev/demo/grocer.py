@@ -23,7 +23,7 @@ OUTLETS = [
         ("Brixton", "9 Atlantic Road, Brixton", 51.4627, -0.1139, "South London", "+44 20 7946 0009"),
     )
 ]
-LOW_STOCK_QUANTITIES = {"Strawberries": 3, "Alphonso mango": 0, "Apple pie": 2}
+LOW_STOCK_QUANTITIES = {"Strawberries": 3, "Blueberries": 0, "Apple pie": 2}
 
 
 def lower_stock(demo: DemoStore) -> None:
