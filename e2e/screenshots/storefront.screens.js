@@ -76,12 +76,15 @@ test("empty states", async ({ openApp, admin }) => {
 
 test("a marketplace", async ({ openApp }) => {
   const page = await openApp(await signInAtDemoStore(({ mode }) => mode === "multi"));
-  const vendorCard = getButton(page, /Delivery · /).first();
+  const vendorCard = getButton(page, /^Forno Rosso/);
   await vendorCard.scrollIntoViewIfNeeded();
   await captureScreen(page, "storefront-16-marketplace");
   await vendorCard.click();
-  await getButton(page, "All").waitFor();
+  await getButton(page, "Add: Margherita").waitFor();
   await captureScreen(page, "storefront-17-vendor");
+  await openItem(page, "Margherita");
+  await getButton(page, /^Add · /).click();
+  await captureScreen(page, "storefront-17-vendor-item");
 });
 
 for (const type of ["visit", "round_trip"]) {

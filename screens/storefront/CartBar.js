@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated, { FadeInDown, FadeOutDown, ZoomIn } from "react-native-reanimated";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from "react-native-reanimated";
 
 import Text from "../../components/Text";
 import Touchable from "../../components/Touchable";
@@ -14,38 +15,51 @@ import { calculateSubtotal, countUnits } from "../../utils/cartLines";
 /** The bottom padding that keeps the end of a list clear of the bar. */
 export const CART_BAR_CLEARANCE = sizes.control + spacing.xl;
 
-const ANIMATION_DURATION_MS = 180;
+const SLIDE_DISTANCE = 32;
 
-/** Floats over the bottom of the list before it while the cart has lines. */
-export default function CartBar() {
+function UnitCount({ unitCount }) {
+  const { formatNumber } = useFormatters();
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    scale.set(withSequence(withTiming(1.25, { duration: 90 }), withTiming(1, { duration: 140 })));
+  }, [scale, unitCount]);
+
+  return (
+    <Animated.View style={[styles.count, layout.center, scaleStyle]}>
+      <Text variant="captionStrong" color="primaryDark" maxFontSizeMultiplier={1.3}>
+        {formatNumber(unitCount)}
+      </Text>
+    </Animated.View>
+  );
+}
+
+function CartButton({ lines }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { primary } = usePalette();
-  const { formatMoney, formatNumber } = useFormatters();
-  const { lines } = useCart();
+  const { formatMoney } = useFormatters();
   const unitCount = countUnits(lines);
   const subtotal = formatMoney(calculateSubtotal(lines));
+  const progress = useSharedValue(0);
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
 
-  if (unitCount === 0) return null;
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: 200 }));
+  }, [progress]);
 
   return (
-    <Animated.View
-      entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-      exiting={FadeOutDown.duration(ANIMATION_DURATION_MS)}
-      style={styles.container}
-    >
+    <Animated.View style={[styles.container, entranceStyle]}>
       <Touchable
         aria-label={[t("shop.viewCart"), t("common.itemCount", { count: unitCount }), subtotal].join(", ")}
         onPress={() => navigation.navigate("Cart")}
         style={[layout.tightRow, styles.bar, shadows.floating, { backgroundColor: primary }]}
       >
-        <View style={[styles.count, layout.center]}>
-          <Animated.View key={unitCount} entering={ZoomIn.duration(ANIMATION_DURATION_MS)}>
-            <Text variant="captionStrong" color="primaryDark" maxFontSizeMultiplier={1.3}>
-              {formatNumber(unitCount)}
-            </Text>
-          </Animated.View>
-        </View>
+        <UnitCount unitCount={unitCount} />
         <Text variant="button" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3} style={layout.fill}>
           {t("shop.viewCart")}
         </Text>
@@ -55,6 +69,12 @@ export default function CartBar() {
       </Touchable>
     </Animated.View>
   );
+}
+
+/** Floats over the bottom of the list before it while the cart has lines. */
+export default function CartBar() {
+  const { lines } = useCart();
+  return lines.length > 0 && <CartButton lines={lines} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,7 @@ export default function CategoryChips({ vendorId, value, onChange }) {
     if (selectedOffset) scrollerRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 2 * sizes.control) });
   }, [selectedOffset]);
 
-  if (categories.length === 0) return null;
+  if (categories.length <= 1) return null;
 
   return (
     <HorizontalScroller ref={scrollerRef}>

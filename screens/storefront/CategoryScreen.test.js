@@ -10,7 +10,10 @@ it("lists the items of the selected category", async () => {
   renderStorefrontScreen(CategoryScreen, {
     params: { categoryId: "fruit" },
     responses: {
-      listStorefrontCategories: buildPage([{ id: "bakery", name: "Bakery" }]),
+      listStorefrontCategories: buildPage([
+        { id: "fruit", name: "Fruit" },
+        { id: "bakery", name: "Bakery" },
+      ]),
       listStorefrontItems: ({ params }) => buildPage([buildShopItem({ name: itemNames[params.categoryId] })]),
     },
   });

@@ -46,19 +46,28 @@ function QuantityControl({ item, vendorId, onChooseOptions }) {
   );
 }
 
+function describeUnavailability(t, item, vendor) {
+  if (vendor && !vendor.coversAddress) return t("errors.outside_delivery_area");
+  return item.soldOut ? t("shop.soldOut") : null;
+}
+
 function ItemTile({ item, vendorId, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
+  const { mode, outlets } = useStore();
+  // Outside a vendor's own screen, a marketplace mixes the items of all vendors.
+  const vendor = mode === "multi" && !vendorId ? outlets.find(({ id }) => id === item.outletId) : undefined;
+  const unavailableLabel = describeUnavailability(t, item, vendor);
   const price = formatMoney(item.priceMinor);
-  const size = describeItemSize(t, item);
-  const textColor = item.soldOut ? "textMuted" : "text";
+  const details = [describeItemSize(t, item), vendor?.name].filter(Boolean).join(" · ");
+  const textColor = unavailableLabel ? "textMuted" : "text";
   const openItem = () => navigation.navigate("Item", { itemId: item.id, vendorId });
 
   return (
     <View style={style}>
-      <Touchable aria-label={[item.name, size, price].filter(Boolean).join(", ")} onPress={openItem}>
-        <Photo url={item.photoUrl} style={[styles.photo, item.soldOut && styles.soldOutPhoto]} />
+      <Touchable aria-label={[item.name, details, price].filter(Boolean).join(", ")} onPress={openItem}>
+        <Photo url={item.photoUrl} style={[styles.photo, unavailableLabel && styles.unavailablePhoto]} />
         <Text variant="heading" color={textColor}>
           {price}
         </Text>
@@ -66,16 +75,16 @@ function ItemTile({ item, vendorId, style }) {
           <Text color={textColor} numberOfLines={2} style={styles.name}>
             {item.name}
           </Text>
-          {size ? (
+          {details ? (
             <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {size}
+              {details}
             </Text>
           ) : null}
         </View>
       </Touchable>
       <View style={styles.overlay}>
-        {item.soldOut ? (
-          <Badge label={t("shop.soldOut")} style={styles.soldOutBadge} />
+        {unavailableLabel ? (
+          <Badge label={unavailableLabel} style={styles.unavailableBadge} />
         ) : (
           <QuantityControl item={item} vendorId={vendorId} onChooseOptions={openItem} />
         )}
@@ -88,8 +97,8 @@ export default memo(ItemTile);
 
 const styles = StyleSheet.create({
   photo: { width: "100%", aspectRatio: ITEM_PHOTO_ASPECT_RATIO, marginBottom: 6, borderRadius: radii.card },
-  soldOutPhoto: { opacity: 0.45 },
-  soldOutBadge: { backgroundColor: colors.surface },
+  unavailablePhoto: { opacity: 0.45 },
+  unavailableBadge: { backgroundColor: colors.surface },
   caption: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
   name: { maxWidth: "100%" },
   overlay: {

@@ -6,12 +6,12 @@ import Card from "../../../components/Card";
 import { useClosureMessage } from "../../../components/OutletNotice";
 import Photo from "../../../components/Photo";
 import Text from "../../../components/Text";
-import { spacing } from "../../../theme";
+import { layout, sizes, spacing } from "../../../theme";
 
 export default function VendorCard({ vendor }) {
   const navigation = useNavigation();
   const closureMessage = useClosureMessage(vendor);
-  const photoUrls = vendor.imageUrl || vendor.photoUrls.length === 0 ? [vendor.imageUrl] : vendor.photoUrls;
+  const photoUrls = vendor.photoUrls.length > 0 ? vendor.photoUrls : [null];
 
   return (
     <Card onPress={() => navigation.navigate("Vendor", { vendorId: vendor.id })} style={styles.card}>
@@ -21,11 +21,14 @@ export default function VendorCard({ vendor }) {
         ))}
       </View>
       <View style={styles.details}>
-        <View>
-          <Text variant="heading">{vendor.name}</Text>
-          <Text variant="caption" color={closureMessage ? "warning" : "textMuted"} numberOfLines={1}>
-            {closureMessage || vendor.description || vendor.address}
-          </Text>
+        <View style={layout.row}>
+          {vendor.imageUrl && <Photo url={vendor.imageUrl} size={sizes.touchTarget} />}
+          <View style={layout.fill}>
+            <Text variant="heading">{vendor.name}</Text>
+            <Text variant="caption" color={closureMessage ? "warning" : "textMuted"} numberOfLines={1}>
+              {closureMessage || vendor.description || vendor.address}
+            </Text>
+          </View>
         </View>
         <VendorFacts vendor={vendor} />
       </View>
