@@ -558,7 +558,7 @@ declare namespace Components {
         /**
          * CampaignStatus
          */
-        export type CampaignStatus = "draft" | "sending" | "sent" | "failed";
+        export type CampaignStatus = "draft" | "sending" | "sent" | "failed" | "stopped";
         /**
          * CartLine
          */
@@ -12493,6 +12493,26 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace StopCampaign {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Storeid
+             */
+            export type StoreId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            storeId: /* Storeid */ Parameters.StoreId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* CampaignDetail */ Components.Schemas.CampaignDetail;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace SwitchToCash {
         namespace Parameters {
             /**
@@ -13120,6 +13140,14 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.SendCampaign.Responses.$200>
+  /**
+   * stopCampaign - Stop Campaign
+   */
+  'stopCampaign'(
+    parameters: Parameters<Paths.StopCampaign.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.StopCampaign.Responses.$200>
   /**
    * sendTestEmail - Send Test Email
    */
@@ -14622,6 +14650,16 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.SendCampaign.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/campaigns/{id}/stop']: {
+    /**
+     * stopCampaign - Stop Campaign
+     */
+    'post'(
+      parameters: Parameters<Paths.StopCampaign.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.StopCampaign.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/campaigns/{id}/test-email']: {
     /**

@@ -9,9 +9,8 @@ import { colors, layout, radii, spacing } from "../theme";
 import { bannerGradients } from "../theme/bannerGradients";
 
 const BASE_HEIGHT = 124;
-const PICTURE_SIZE = 100;
 const MAX_FONT_SCALE = 1.4;
-const LONG_TITLE_LENGTH = 26;
+const LONG_TITLE_LENGTH = 24;
 
 export function useBannerHeight() {
   return BASE_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
@@ -49,14 +48,14 @@ export default function BannerCard({ title, imageUrl, theme, linkItemId }) {
           </View>
         )}
       </View>
-      {imageUrl && <Photo url={imageUrl} size={PICTURE_SIZE} style={styles.picture} />}
+      {imageUrl && <Photo url={imageUrl} style={styles.picture} />}
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: "hidden" },
-  content: { paddingStart: 18, paddingEnd: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: 18 },
   text: { flex: 1, alignItems: "flex-start", gap: spacing.sm },
   pill: {
     maxWidth: "100%",
@@ -65,5 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.text,
   },
-  picture: { backgroundColor: "transparent" },
+  picture: { width: "32%", maxWidth: 104, aspectRatio: 1, backgroundColor: "transparent" },
 });

@@ -37,10 +37,11 @@ export function useDeleteCampaign() {
   return useApiMutation({ request: (id) => api.deleteCampaign({ storeId, id }), invalidates: ["listCampaigns"] });
 }
 
-export function useSendCampaign() {
+/** A mutation for `sendCampaign` or `stopCampaign`. It takes the campaign's id. */
+export function useCampaignAction(operationId) {
   const storeId = useStore().id;
   return useApiMutation({
-    request: (id) => api.sendCampaign({ storeId, id }),
+    request: (id) => api[operationId]({ storeId, id }),
     invalidates: ["listCampaigns"],
     onSuccess: () => {
       playSuccessHaptic();

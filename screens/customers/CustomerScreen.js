@@ -5,6 +5,7 @@ import CustomerOrderRow from "./Customer/CustomerOrderRow";
 import CustomerProfileCard from "./Customer/CustomerProfileCard";
 import RatingsRow from "./RatingsRow";
 import EmptyState from "../../components/EmptyState";
+import IconButton from "../../components/IconButton";
 import PagedList from "../../components/PagedList";
 import QueryFallback from "../../components/QueryFallback";
 import RowGroup from "../../components/RowGroup";
@@ -14,6 +15,7 @@ import Skeleton from "../../components/Skeleton";
 import { useCustomer } from "../../hooks/useCustomers";
 import { useOrders } from "../../hooks/useOrders";
 import { usePermission } from "../../state/store";
+import { callPhone } from "../../utils/phone";
 
 export default function CustomerScreen({ route }) {
   const { t } = useTranslation("staff");
@@ -32,7 +34,15 @@ export default function CustomerScreen({ route }) {
   }
 
   return (
-    <Screen title={t("customers.profileTitle")} scrollable={false}>
+    <Screen
+      title={t("customers.profileTitle")}
+      scrollable={false}
+      action={
+        customer.phone ? (
+          <IconButton icon="call-outline" label={t("common.call")} onPress={() => callPhone(customer.phone)} />
+        ) : null
+      }
+    >
       <PagedList
         query={ordersQuery}
         header={

@@ -8,6 +8,7 @@ import NoResults from "../../components/NoResults";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useCustomers } from "../../hooks/useCustomers";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useShareStore } from "../../hooks/useShareStore";
@@ -20,7 +21,7 @@ function NoCustomers() {
 
   return (
     <EmptyState
-      illustration="customers"
+      illustration="retail"
       title={t("customers.emptyTitle")}
       message={t("customers.emptyMessage")}
       actionLabel={t("marketing.shareTitle")}
@@ -35,6 +36,7 @@ export default function CustomersScreen() {
   const [typedText, setTypedText] = useState("");
   const searchText = useDebouncedValue(typedText.trim());
   const query = useCustomers(searchText);
+  const currentTime = useCurrentTime();
   const isSearchResult = Boolean(searchText) || query.isPlaceholderData;
 
   return (
@@ -52,7 +54,7 @@ export default function CustomersScreen() {
             {!isSearchResult && query.data?.length > 0 && <CustomerOverview />}
           </>
         }
-        renderItem={({ item }) => <CustomerRow customer={item} />}
+        renderItem={({ item }) => <CustomerRow customer={item} currentTime={currentTime} />}
         empty={isSearchResult ? <NoResults /> : <NoCustomers />}
       />
     </Screen>

@@ -1,23 +1,20 @@
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 
 import HeadlineFields from "./BannerEditor/HeadlineFields";
 import ThemeField from "./BannerEditor/ThemeField";
 import DeleteButton from "./DeleteButton";
 import BannerCard from "../../components/BannerCard";
-import Button from "../../components/Button";
 import Card from "../../components/Card";
 import FormItemField from "../../components/form/FormItemField";
+import FormScreen from "../../components/form/FormScreen";
 import ImageTile from "../../components/ImageTile";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
-import Screen from "../../components/Screen";
 import SwitchRow from "../../components/SwitchRow";
 import Text from "../../components/Text";
 import { useBanners, useDeleteBanner, useSaveBanner } from "../../hooks/useBanners";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useStore } from "../../state/store";
 import { layout } from "../../theme";
 
@@ -30,39 +27,31 @@ function buildFormValues(store, banner) {
 function BannerForm({ banner }) {
   const { t } = useTranslation("staff");
   const store = useStore();
-  const { control, handleSubmit, setValue, formState } = useForm({ defaultValues: buildFormValues(store, banner) });
+  const form = useForm({ defaultValues: buildFormValues(store, banner) });
+  const { control, setValue } = form;
   const values = useWatch({ control });
-  const leaveScreen = useDiscardGuard(formState.isDirty);
   const saveBanner = useSaveBanner();
   const deleteBanner = useDeleteBanner();
   const changeImage = (imageUrl) => setValue("imageUrl", imageUrl, { shouldDirty: true });
   const title = [values.titles[store.defaultLang], ...Object.values(values.titles)].find((text) => text.trim());
   const placeholderTitle = values.imageUrl ? "" : t("banners.previewPlaceholder");
 
-  function finishEditing() {
-    toast.success(t("banners.saved"));
-    leaveScreen();
-  }
-
   return (
-    <Screen
+    <FormScreen
       title={t(banner ? "banners.edit" : "banners.new")}
-      action={
+      form={form}
+      mutation={saveBanner}
+      submitLabel={t("banners.save")}
+      successMessage={t("banners.saved")}
+      renderAction={(closeScreen) =>
         banner && (
           <DeleteButton
             question={t("banners.deleteQuestion")}
             message={t("banners.deleteHint")}
             disabled={deleteBanner.isPending}
-            onConfirm={() => deleteBanner.mutate(banner.id, { onSuccess: leaveScreen })}
+            onConfirm={() => deleteBanner.mutate(banner.id, { onSuccess: closeScreen })}
           />
         )
-      }
-      footer={
-        <Button
-          label={t("banners.save")}
-          loading={saveBanner.isPending}
-          onPress={handleSubmit((body) => saveBanner.mutate(body, { onSuccess: finishEditing }))}
-        />
       }
     >
       <BannerCard {...values} title={title ?? placeholderTitle} />
@@ -89,7 +78,7 @@ function BannerForm({ banner }) {
           render={({ field }) => <SwitchRow title={t("banners.show")} value={field.value} onChange={field.onChange} />}
         />
       </RowGroup>
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -97,12 +86,6 @@ export default function BannerEditorScreen({ route }) {
   const bannerId = route.params?.bannerId;
   const query = useBanners();
 
-  if (bannerId && !query.data) {
-    return (
-      <Screen>
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
+  if (bannerId && !query.data) return <QueryScreen query={query} />;
   return <BannerForm banner={query.data?.find((banner) => banner.id === bannerId)} />;
 }

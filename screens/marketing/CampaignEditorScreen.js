@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { CAMPAIGN_CHANNELS } from "./campaignChannels";
 import AudienceField, { ALL_CUSTOMERS } from "./CampaignEditor/AudienceField";
-import Button from "../../components/Button";
 import Card from "../../components/Card";
 import FormItemField from "../../components/form/FormItemField";
+import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
-import QueryFallback from "../../components/QueryFallback";
-import Screen from "../../components/Screen";
+import QueryScreen from "../../components/QueryScreen";
 import SegmentedControl from "../../components/SegmentedControl";
 import { useCampaign, useSaveCampaign } from "../../hooks/useCampaigns";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 
 const MAX_BODY_LENGTH = 5000;
 
@@ -23,32 +21,25 @@ function buildFormValues(campaign) {
 
 function CampaignForm({ navigation, campaign, newSegmentId }) {
   const { t } = useTranslation("staff");
-  const { control, handleSubmit, formState } = useForm({ defaultValues: buildFormValues(campaign) });
+  const form = useForm({ defaultValues: buildFormValues(campaign) });
+  const { control } = form;
   const { value: channel, onChange: changeChannel } = useController({ control, name: "channel" }).field;
-  const leaveScreen = useDiscardGuard(formState.isDirty);
   const saveCampaign = useSaveCampaign();
   const draftId = campaign?.status === "draft" ? campaign.id : undefined;
 
-  function openPreview(draft) {
-    leaveScreen();
-    navigation.navigate("Campaign", { campaignId: draft.id });
-  }
-
-  function saveDraft({ audience, ...values }) {
-    const draft = { id: draftId, segment: audience.filters, segmentName: audience.name, ...values };
-    saveCampaign.mutate(draft, { onSuccess: openPreview });
+  function buildDraft({ audience, ...values }) {
+    return { id: draftId, segment: audience.filters, segmentName: audience.name, ...values };
   }
 
   return (
-    <Screen
+    <FormScreen
       title={t(draftId ? "campaigns.edit" : "campaigns.new")}
-      footer={
-        <Button
-          label={t("campaigns.saveAndPreview")}
-          loading={saveCampaign.isPending}
-          onPress={handleSubmit(saveDraft)}
-        />
-      }
+      form={form}
+      mutation={saveCampaign}
+      buildVariables={buildDraft}
+      submitLabel={t("campaigns.saveAndPreview")}
+      successMessage={t("campaigns.saved")}
+      onSaved={(draft) => navigation.navigate("Campaign", { campaignId: draft.id })}
     >
       <Card>
         <SegmentedControl
@@ -77,7 +68,7 @@ function CampaignForm({ navigation, campaign, newSegmentId }) {
         />
         <FormItemField control={control} name="linkItemId" label={t("marketing.linkedItem")} />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -86,12 +77,6 @@ export default function CampaignEditorScreen({ navigation, route }) {
   const { campaignId, newSegmentId } = route.params ?? {};
   const query = useCampaign(campaignId);
 
-  if (campaignId && !query.data) {
-    return (
-      <Screen>
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
+  if (campaignId && !query.data) return <QueryScreen query={query} />;
   return <CampaignForm navigation={navigation} campaign={query.data} newSegmentId={newSegmentId} />;
 }

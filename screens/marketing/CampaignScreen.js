@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import CampaignPreview from "./Campaign/CampaignPreview";
 import CampaignSummary from "./Campaign/CampaignSummary";
 import DraftActions from "./Campaign/DraftActions";
+import StopButton from "./Campaign/StopButton";
 import TestEmailButton from "./Campaign/TestEmailButton";
 import DeleteButton from "./DeleteButton";
 import Button from "../../components/Button";
@@ -12,6 +13,14 @@ import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
 import Skeleton from "../../components/Skeleton";
 import { useCampaign, useDeleteCampaign } from "../../hooks/useCampaigns";
+
+function CampaignActions({ campaign, onEdit }) {
+  const { t } = useTranslation("staff");
+
+  if (campaign.status === "draft") return <DraftActions campaign={campaign} onEdit={onEdit} />;
+  if (campaign.status === "sending") return <StopButton campaignId={campaign.id} />;
+  return <Button variant="secondary" icon="copy-outline" label={t("campaigns.copy")} onPress={onEdit} />;
+}
 
 export default function CampaignScreen({ navigation, route }) {
   const { t } = useTranslation("staff");
@@ -43,13 +52,7 @@ export default function CampaignScreen({ navigation, route }) {
           />
         )
       }
-      footer={
-        isDraft ? (
-          <DraftActions campaign={campaign} onEdit={openEditor} />
-        ) : (
-          <Button variant="secondary" icon="copy-outline" label={t("campaigns.copy")} onPress={openEditor} />
-        )
-      }
+      footer={<CampaignActions campaign={campaign} onEdit={openEditor} />}
     >
       <OfflineBanner query={query} />
       <CampaignSummary campaign={campaign} />

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Badge from "../../components/Badge";
 
-const STATUS_TONES = { draft: "neutral", sending: "info", sent: "success", failed: "danger" };
+const STATUS_TONES = { draft: "neutral", sending: "info", sent: "success", failed: "danger", stopped: "warning" };
 
 export default function CampaignStatusBadge({ status }) {
   const { t } = useTranslation("staff");

@@ -5,14 +5,12 @@ import DeleteButton from "./DeleteButton";
 import FilterFields from "./SegmentEditor/FilterFields";
 import MemberCount from "./SegmentEditor/MemberCount";
 import { EMPTY_FILTERS } from "./useSegmentFilters";
-import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Chip from "../../components/Chip";
+import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
 import HorizontalScroller from "../../components/HorizontalScroller";
-import QueryFallback from "../../components/QueryFallback";
-import Screen from "../../components/Screen";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import QueryScreen from "../../components/QueryScreen";
 import { useDeleteSegment, useSaveSegment, useSegments } from "../../hooks/useSegments";
 
 const PRESET_FILTERS = {
@@ -24,11 +22,8 @@ const PRESET_FILTERS = {
 
 function SegmentForm({ segment, onSaved }) {
   const { t } = useTranslation("staff");
-  const { control, handleSubmit, reset, formState } = useForm({
-    defaultValues: segment ?? { name: "", filters: EMPTY_FILTERS },
-    mode: "onChange",
-  });
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const form = useForm({ defaultValues: segment ?? { name: "", filters: EMPTY_FILTERS }, mode: "onChange" });
+  const { control, reset } = form;
   const saveSegment = useSaveSegment();
   const deleteSegment = useDeleteSegment();
 
@@ -37,33 +32,24 @@ function SegmentForm({ segment, onSaved }) {
     reset({ name: t(`segments.presets.${presetName}`), filters }, { keepDefaultValues: true });
   }
 
-  function finishEditing(savedSegment) {
-    leaveScreen();
-    onSaved(savedSegment);
-  }
-
   return (
-    <Screen
+    <FormScreen
       title={t(segment ? "segments.edit" : "segments.new")}
-      action={
+      form={form}
+      mutation={saveSegment}
+      submitLabel={t("segments.save")}
+      successMessage={t("segments.saved")}
+      footerNotice={<MemberCount control={control} />}
+      onSaved={onSaved}
+      renderAction={(closeScreen) =>
         segment && (
           <DeleteButton
             question={t("segments.deleteQuestion")}
             message={t("segments.deleteHint")}
             disabled={deleteSegment.isPending}
-            onConfirm={() => deleteSegment.mutate(segment.id, { onSuccess: leaveScreen })}
+            onConfirm={() => deleteSegment.mutate(segment.id, { onSuccess: closeScreen })}
           />
         )
-      }
-      footer={
-        <>
-          <MemberCount control={control} />
-          <Button
-            label={t("segments.save")}
-            loading={saveSegment.isPending}
-            onPress={handleSubmit((body) => saveSegment.mutate(body, { onSuccess: finishEditing }))}
-          />
-        </>
       }
     >
       {!segment && (
@@ -81,7 +67,7 @@ function SegmentForm({ segment, onSaved }) {
         <FormTextField control={control} name="name" required label={t("segments.name")} hint={t("segments.hint")} />
       </Card>
       <FilterFields control={control} />
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -89,13 +75,7 @@ export default function SegmentEditorScreen({ navigation, route }) {
   const { segmentId, isForCampaign } = route.params ?? {};
   const query = useSegments();
 
-  if (segmentId && !query.data) {
-    return (
-      <Screen>
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
+  if (segmentId && !query.data) return <QueryScreen query={query} />;
   return (
     <SegmentForm
       segment={query.data?.find((segment) => segment.id === segmentId)}

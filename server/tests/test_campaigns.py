@@ -112,6 +112,25 @@ def test_customer_who_opts_out_after_the_start_is_skipped(factory, services, cus
     assert reload_campaign(factory, campaign)["skippedCount"] == 1
 
 
+def test_stopped_campaign_sends_nothing_more(factory, services, customer):
+    campaign = factory.admin_client.post(f"/campaigns/{start_campaign(factory)['id']}/stop").json()
+
+    send_queued_messages(services)
+
+    assert list_email_recipients(services) == []
+    assert (campaign["status"], campaign["skippedCount"]) == ("stopped", 1)
+
+
+def test_email_in_flight_during_a_stop_counts_as_sent(factory, services, customer):
+    path = f"/campaigns/{start_campaign(factory)['id']}"
+    stopping_mailer = Mock(send_email=lambda _: factory.admin_client.post(f"{path}/stop"))
+
+    send_queued_messages(replace(services, mailer=stopping_mailer))
+
+    campaign = factory.admin_client.get(path).json()
+    assert (campaign["status"], campaign["sentCount"], campaign["skippedCount"]) == ("stopped", 1, 0)
+
+
 def test_campaign_without_recipients_stays_a_draft(factory):
     factory.create_customer(marketing_opt_in=False)
     campaign = create_campaign(factory)

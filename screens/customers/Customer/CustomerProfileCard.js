@@ -5,13 +5,11 @@ import Avatar from "../../../components/Avatar";
 import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
-import IconButton from "../../../components/IconButton";
 import MetricRow from "../../../components/MetricRow";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { layout } from "../../../theme";
 import { languages } from "../../../utils/languages";
-import { callPhone } from "../../../utils/phone";
 
 export default function CustomerProfileCard({ customer }) {
   const { t } = useTranslation("staff");
@@ -31,9 +29,6 @@ export default function CustomerProfileCard({ customer }) {
             {contactDetails.join("\n")}
           </Text>
         </View>
-        {phone ? (
-          <IconButton variant="tint" icon="call-outline" label={t("common.call")} onPress={() => callPhone(phone)} />
-        ) : null}
       </View>
       <View style={layout.wrappingRow}>
         {customer.marketingOptIn ? (

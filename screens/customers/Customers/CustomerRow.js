@@ -6,11 +6,12 @@ import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { formatTimeAgo } from "../../../utils/elapsedTime";
 
-export default function CustomerRow({ customer }) {
+export default function CustomerRow({ customer, currentTime }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const { formatDay, formatMoney } = useFormatters();
+  const { formatMoney } = useFormatters();
   const displayName = customer.name || customer.email;
 
   return (
@@ -20,7 +21,7 @@ export default function CustomerRow({ customer }) {
         title={displayName}
         subtitle={t("customers.orderSummary", {
           count: customer.orderCount,
-          day: customer.lastOrderAt && formatDay(customer.lastOrderAt),
+          timeAgo: customer.lastOrderAt && formatTimeAgo(t, customer.lastOrderAt, currentTime),
         })}
         trailing={<Text variant="heading">{formatMoney(customer.spendMinor)}</Text>}
         onPress={() => navigation.navigate("Customer", { customerId: customer.id })}

@@ -38,6 +38,7 @@ function SendingResults({ campaign }) {
   const { formatNumber, formatDayAndTime } = useFormatters();
   const { recipientCount, sentCount, failedCount, skippedCount } = campaign;
   const isSending = campaign.status === "sending";
+  const skippedHintKey = campaign.status === "stopped" ? "campaigns.stoppedHint" : "campaigns.skippedHint";
 
   return (
     <>
@@ -54,7 +55,7 @@ function SendingResults({ campaign }) {
         ]}
       />
       {failedCount > 0 && <Notice message={t("campaigns.failedHint")} />}
-      {skippedCount > 0 && <Notice tone="neutral" message={t("campaigns.skippedHint", { count: skippedCount })} />}
+      {skippedCount > 0 && <Notice tone="neutral" message={t(skippedHintKey, { count: skippedCount })} />}
       <Text variant="caption" color="textMuted" align="center">
         {isSending ? t("campaigns.sendingHint") : formatDayAndTime(campaign.sentAt)}
       </Text>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import Button from "../../../components/Button";
 import Text from "../../../components/Text";
-import { useSendCampaign } from "../../../hooks/useCampaigns";
+import { useCampaignAction } from "../../../hooks/useCampaigns";
 import { useCustomerCounts } from "../../../hooks/useCustomers";
 import { showAlertSheet } from "../../../state/alertSheet";
 import { layout } from "../../../theme";
@@ -11,7 +11,7 @@ import { CAMPAIGN_CHANNELS } from "../campaignChannels";
 
 export default function DraftActions({ campaign, onEdit }) {
   const { t } = useTranslation("staff");
-  const sendCampaign = useSendCampaign();
+  const sendCampaign = useCampaignAction("sendCampaign");
   const count = useCustomerCounts(campaign.segment).data?.[CAMPAIGN_CHANNELS[campaign.channel].countField];
 
   async function confirmSending() {

@@ -19,6 +19,7 @@ class CampaignStatus(StrEnum):
     SENDING = auto()
     SENT = auto()
     FAILED = auto()
+    STOPPED = auto()
 
 
 class Segment(StoreEntity):
@@ -45,7 +46,7 @@ class Campaign(StoreEntity):
     recipient_count: Mapped[int] = mapped_column(default=0)
     sent_count: Mapped[int] = mapped_column(default=0)
     failed_count: Mapped[int] = mapped_column(default=0)
-    # Recipients who opted out or deleted their account after sending began.
+    # Recipients who opted out or deleted their account after sending began, or were left when it was stopped.
     skipped_count: Mapped[int] = mapped_column(default=0)
 
     @property

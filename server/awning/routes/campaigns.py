@@ -47,6 +47,11 @@ def send_campaign(services: AppServices, caller: StaffCaller, campaign_id: PathI
     return campaign_sending.start_campaign(services, caller, campaign_id)
 
 
+@router.post("/{id}/stop")
+def stop_campaign(services: AppServices, caller: StaffCaller, campaign_id: PathId) -> CampaignDetail:
+    return campaign_sending.stop_campaign(services, caller, campaign_id)
+
+
 @router.post("/{id}/test-email", status_code=204)
 def send_test_email(services: AppServices, caller: StaffCaller, campaign_id: PathId) -> None:
     campaign_sending.send_test_email(services, caller, campaign_id)

@@ -23,6 +23,7 @@ from awning.models.campaigns import Campaign, CampaignChannel, CampaignStatus
 from awning.models.customers import Customer
 from awning.models.stores import Store
 from awning.services import Services
+from awning.workflows.batches import process_each
 
 PUSH_BATCH_SIZE = 1000
 SMTP_WORKER_COUNT = 4
@@ -45,6 +46,16 @@ def start_campaign(services: Services, caller: Caller, campaign_id: UUID) -> Cam
         campaign = campaigns.get_campaign(session, campaign_id, for_update=True)
         if campaign.status is CampaignStatus.DRAFT:
             recipient_queue.enqueue_recipients(session, campaign, get_current_time())
+    publish_campaign_updated(services, campaign)
+    return CampaignDetail.model_validate(campaign)
+
+
+def stop_campaign(services: Services, caller: Caller, campaign_id: UUID) -> CampaignDetail:
+    """Stop a campaign that is sending. Any other campaign is returned unchanged."""
+    with services.database.begin_scoped_transaction(caller, Permission.MANAGE_STORE) as session:
+        campaign = campaigns.get_campaign(session, campaign_id, for_update=True)
+        if campaign.status is CampaignStatus.SENDING:
+            recipient_queue.stop_sending(session, campaign)
     publish_campaign_updated(services, campaign)
     return CampaignDetail.model_validate(campaign)
 
@@ -134,8 +145,9 @@ def send_email_batch(services: Services, store: Store, campaign: Campaign) -> No
         future.result()
 
 
-def send_batch(services: Services, campaign: Campaign) -> None:
+def send_batch(services: Services, campaign_id: UUID) -> None:
     with services.database.begin_system_transaction() as session:
+        campaign = campaigns.get_campaign(session, campaign_id)
         store = stores.get_store(session, campaign.store_id)
     if campaign.channel is CampaignChannel.PUSH:
         send_push_batch(services, store, campaign)
@@ -150,9 +162,5 @@ def send_batch(services: Services, campaign: Campaign) -> None:
 def send_queued_messages(services: Services) -> None:
     """Send one batch of each campaign, so that a large campaign does not delay those of other stores."""
     with services.database.begin_system_transaction() as session:
-        sending_campaigns = recipient_queue.list_sending_campaigns(session)
-    for campaign in sending_campaigns:
-        try:
-            send_batch(services, campaign)
-        except Exception:
-            logger.exception("a batch of campaign_id=%s failed", campaign.id)
+        campaign_ids = recipient_queue.list_sending_campaign_ids(session)
+    process_each(services, send_batch, campaign_ids)

@@ -15,7 +15,7 @@ from dev.demo.images import load_illustration, upload_image
 from dev.demo.stores import DemoStore
 
 BANNER_PICTURE_EDGE_PIXELS = 320
-LAPSED_CUSTOMERS = SegmentInput(name="No order in 7 days", filters=SegmentFilters(min_days_since_order=7))
+LAPSED_CUSTOMERS = SegmentInput(name="Gone quiet", filters=SegmentFilters(min_days_since_order=30))
 
 
 def get_item_id(demo: DemoStore, item_name: str) -> UUID:
@@ -57,8 +57,8 @@ def add_sent_campaign(demo: DemoStore, body: CampaignInput, age: timedelta) -> N
 def add_campaigns(demo: DemoStore) -> None:
     bread_push = CampaignInput(
         channel="push",
-        title="The sourdough is out of the oven",
-        body="Order by 10 and it will still be warm when it reaches your door.",
+        title="Warm sourdough",
+        body="Order by 10 and we’ll bring you a loaf straight from the oven.",
         link_item_id=get_item_id(demo, "Sourdough loaf"),
     )
     reminder_push = CampaignInput(
@@ -81,8 +81,8 @@ def add_campaigns(demo: DemoStore) -> None:
 
 
 def add_marketing(demo: DemoStore) -> None:
-    add_banner(demo, "Baked fresh every morning", "sky", "croissant", "Butter croissants")
-    add_banner(demo, "Mango season is here", "peach", "mango", "Alphonso mango")
+    add_banner(demo, "Baked fresh this morning", "sky", "croissant", "Butter croissants")
+    add_banner(demo, "Mango season is\N{NO-BREAK SPACE}here", "peach", "mango", "Alphonso mango")
     add_mailing_lists(demo)
     add_campaigns(demo)
     with demo.services.database.begin_scoped_transaction(demo.admin) as session:

@@ -50,8 +50,15 @@ def enqueue_recipients(session: Session, campaign: Campaign, now: datetime) -> N
     campaign.sent_at = now
 
 
-def list_sending_campaigns(session: Session) -> Sequence[Campaign]:
-    return session.scalars(select(Campaign).where(Campaign.status == CampaignStatus.SENDING)).all()
+def stop_sending(session: Session, campaign: Campaign) -> None:
+    """Drop the queue of a locked campaign. Its recipients count as skipped."""
+    session.execute(delete(CampaignRecipient).where(CampaignRecipient.campaign_id == campaign.id))
+    campaign.skipped_count += campaign.recipient_count - campaign.completed_count
+    campaign.status = CampaignStatus.STOPPED
+
+
+def list_sending_campaign_ids(session: Session) -> Sequence[UUID]:
+    return session.scalars(select(Campaign.id).where(Campaign.status == CampaignStatus.SENDING)).all()
 
 
 def claim_recipients(session: Session, campaign_id: UUID, limit: int, now: datetime) -> Sequence[CampaignRecipient]:
@@ -81,6 +88,12 @@ def complete_recipients(
     session: Session, campaign_id: UUID, customer_ids: Collection[UUID], outcome: SendOutcome
 ) -> None:
     campaign = get_campaign(session, campaign_id, for_update=True)
+    if campaign.status is CampaignStatus.STOPPED:
+        # These messages were in flight when `stop_sending` counted them as skipped.
+        if outcome is SendOutcome.SENT:
+            campaign.sent_count += len(customer_ids)
+            campaign.skipped_count -= len(customer_ids)
+        return
     statement = delete(CampaignRecipient).where(
         CampaignRecipient.campaign_id == campaign_id, CampaignRecipient.customer_id.in_(customer_ids)
     )

@@ -613,7 +613,9 @@ def upgrade() -> None:
         sa.Column("link_item_id", sa.BINARY(16), nullable=True),
         sa.Column(
             "status",
-            sa.Enum("draft", "sending", "sent", "failed", name="campaignstatus", native_enum=False, length=32),
+            sa.Enum(
+                "draft", "sending", "sent", "failed", "stopped", name="campaignstatus", native_enum=False, length=32
+            ),
             nullable=False,
         ),
         sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=True),

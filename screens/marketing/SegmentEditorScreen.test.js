@@ -1,0 +1,32 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import SegmentEditorScreen from "./SegmentEditorScreen";
+import { buildPage } from "../../test/builders";
+import { buildSegment } from "../../test/marketingBuilders";
+import { renderScreen } from "../../test/renderScreen";
+
+function renderEditor() {
+  renderScreen(SegmentEditorScreen, {
+    params: { segmentId: "segment-1" },
+    responses: {
+      listSegments: buildPage([buildSegment({ filters: { minOrderCount: 5 } })]),
+      getCustomerSummary: ({ params }) => ({ customerCount: params.minSpendMinor === 5000 ? 12 : 60, optedInCount: 8 }),
+    },
+  });
+}
+
+it("recounts the customers when a filter changes", async () => {
+  renderEditor();
+
+  fireEvent.changeText(await screen.findByLabelText("Total spent: At least"), "50");
+
+  expect(await screen.findByText("12 customers · 8 opted in")).toBeOnTheScreen();
+});
+
+it("refuses a maximum below the minimum", async () => {
+  renderEditor();
+
+  fireEvent.changeText(await screen.findByLabelText("Number of orders: At most"), "2");
+
+  expect(await screen.findByText("Enter 5 or more.")).toBeOnTheScreen();
+});
