@@ -21,7 +21,7 @@ test("check 2: an item priced 2.50 with stock 4 appears in the storefront", asyn
 
   await getButton(page, "Save item").click();
 
-  await expect(getVisibleText(page, "4 in stock")).toBeVisible();
+  await expect(getVisibleText(page, "4 left")).toBeVisible();
   await expect(getButton(await openApp(customer), "Ripe avocados, £2.50")).toBeVisible();
 });
 
@@ -34,7 +34,7 @@ test("saving again after a lost response creates one item", async ({ openApp, ad
 
   await getButton(page, "Save item").click();
 
-  await getVisibleText(page, "4 in stock").waitFor();
+  await getVisibleText(page, "4 left").waitFor();
   expect((await admin.api.get("/items")).items).toHaveLength(1);
 });
 

@@ -12,7 +12,7 @@ import EmptyState from "../../components/EmptyState";
 import FormSelectField from "../../components/form/FormSelectField";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
-import { useCatalogImport } from "../../hooks/useCatalogTransfer";
+import { useCatalogImport } from "../../hooks/useCatalogImport";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSelectedOutletId } from "../../state/outlet";

@@ -6,15 +6,16 @@ import { ActivityIndicator, View } from "react-native";
 import Chip from "../../../components/Chip";
 import ListRow from "../../../components/ListRow";
 import Sheet from "../../../components/Sheet";
-import { useCatalogExport } from "../../../hooks/useCatalogTransfer";
-import { usePermission } from "../../../state/store";
+import { useCsvExport } from "../../../hooks/useCsvExport";
+import { usePermission, useStore } from "../../../state/store";
 import { colors } from "../../../theme";
 
 export default function CatalogMenu() {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const isAdmin = usePermission("manage_store");
-  const catalogExport = useCatalogExport();
+  const catalogExport = useCsvExport();
+  const fileName = `${useStore().slug}-catalog.csv`;
   const [isOpen, setIsOpen] = useState(false);
   const closeMenu = () => setIsOpen(false);
 
@@ -48,7 +49,7 @@ export default function CatalogMenu() {
             subtitle={t("catalog.exportHint")}
             disabled={catalogExport.isPending}
             trailing={catalogExport.isPending ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined}
-            onPress={() => catalogExport.mutate(undefined, { onSuccess: closeMenu })}
+            onPress={() => catalogExport.mutate({ operationId: "exportItems", fileName }, { onSuccess: closeMenu })}
           />
         </View>
       </Sheet>

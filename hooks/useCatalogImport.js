@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useApiMutation } from "./useApi";
 import { CATALOG_OPERATION_IDS } from "./useItems";
-import { api, ApiError, getAuthorizationHeaders, resolveServerUrl } from "../api/client";
+import { api, ApiError } from "../api/client";
 import { useAdapters } from "../state/adapters";
 import { useStore } from "../state/store";
 
@@ -45,19 +45,4 @@ export function useCatalogImport({ dryRun }) {
     inlineErrorCodes: dryRun ? FILE_ERROR_CODES : [],
   });
   return { ...mutation, uploadProgress };
-}
-
-export function useCatalogExport() {
-  const store = useStore();
-  const { files } = useAdapters();
-  return useApiMutation({
-    request: async () => ({
-      data: await files.shareDownload({
-        url: resolveServerUrl(`/api/v1/stores/${store.id}/items/export`),
-        headers: getAuthorizationHeaders(),
-        fileName: `${store.slug}-catalog.csv`,
-        mimeType: "text/csv",
-      }),
-    }),
-  });
 }
