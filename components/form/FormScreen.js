@@ -10,7 +10,7 @@ import Screen from "../Screen";
  * A staff editor: it submits `form` through `mutation`, confirms with a toast and goes back, and asks before
  * discarding edits. `buildVariables` converts the form's values to the mutation's. `renderAction` returns the
  * header's button, given a function that goes back without asking. `hasOtherEdits` covers state outside `form`.
- * `onSaved` gets the mutation's result after going back.
+ * `onSaved` gets the mutation's result after going back. `footerNotice` is pinned above the submit button.
  */
 export default function FormScreen({
   form,
@@ -19,6 +19,7 @@ export default function FormScreen({
   submitLabel,
   successMessage,
   renderAction,
+  footerNotice,
   hasOtherEdits = false,
   onSaved,
   onError,
@@ -41,7 +42,10 @@ export default function FormScreen({
     <Screen
       action={renderAction?.(closeScreen)}
       footer={
-        <Button label={submitLabel ?? t("forms.saveChanges")} loading={mutation.isPending} onPress={submitForm} />
+        <>
+          {footerNotice}
+          <Button label={submitLabel ?? t("forms.saveChanges")} loading={mutation.isPending} onPress={submitForm} />
+        </>
       }
       {...screenProps}
     />
