@@ -1,0 +1,17 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import AddAgentScreen from "./AddAgentScreen";
+import { buildPage } from "../../test/builders";
+import { renderScreen } from "../../test/renderScreen";
+
+it("invites a store-wide agent by email", async () => {
+  const inviteMember = jest.fn(() => new Promise(() => {}));
+  renderScreen(AddAgentScreen, { responses: { listOutlets: buildPage([]), inviteMember } });
+
+  fireEvent.changeText(screen.getByLabelText("Name"), "Ravi Nair");
+  fireEvent.changeText(screen.getByLabelText("Email"), "ravi@example.com");
+  fireEvent.press(screen.getByRole("button", { name: "Send invite" }));
+
+  const expectedBody = { role: "agent", name: "Ravi Nair", email: "ravi@example.com", phone: "", outletId: null };
+  await waitFor(() => expect(inviteMember.mock.calls[0][0].body).toEqual(expectedBody));
+});

@@ -1,0 +1,83 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { toast } from "sonner-native";
+
+import DeliveryScreen from "./DeliveryScreen";
+import { dispatchLiveEvent } from "../../api/eventSocket";
+import { buildOrder, buildPage } from "../../test/builders";
+import { buildAgent, buildPickedTask, buildPosition, buildTask } from "../../test/deliveryBuilders";
+import { renderScreen } from "../../test/renderScreen";
+
+const MapView = jest.fn(() => null);
+const getMapProps = () => MapView.mock.lastCall[0];
+const unassignedTask = buildTask({ status: "unassigned", agentId: null, agentName: null });
+
+function renderDelivery({ agents = [buildAgent()], tasks = [], trails = [], ...responses }) {
+  renderScreen(DeliveryScreen, {
+    adapters: { MapView },
+    responses: {
+      listOutlets: buildPage([]),
+      listAgents: buildPage(agents),
+      listAgentTrails: buildPage(trails),
+      listTasks: buildPage(tasks),
+      ...responses,
+    },
+  });
+}
+
+it("shows the age of a stale position on a grey pin", async () => {
+  const position = buildPosition({ at: new Date(Date.now() - 6.5 * 60_000).toISOString() });
+
+  renderDelivery({ agents: [buildAgent({ position })] });
+
+  await waitFor(() => expect(getMapProps().markers).toMatchObject([{ caption: "6 min", color: "neutral" }]));
+});
+
+it("merges late and repeated points into the trail in capture order", async () => {
+  const points = [1, 2, 3].map((second) => buildPosition({ lat: second, at: `2027-01-08T10:00:0${second}Z` }));
+  renderDelivery({ trails: [{ agentId: "agent-1", points: [points[0], points[2]] }] });
+  await waitFor(() => expect(getMapProps().lines).toHaveLength(1));
+
+  const data = { agentId: "agent-1", ...points[2], points: [points[0], points[1]] };
+  act(() => dispatchLiveEvent({ type: "agent.location", data }));
+
+  await waitFor(() => expect(getMapProps().lines[0].points).toEqual(points));
+});
+
+it("updates an ETA from a live event", async () => {
+  renderDelivery({ tasks: [buildPickedTask({ etaMin: 9 })] });
+  await screen.findByText("On the way · arrives in 9 min");
+
+  act(() => dispatchLiveEvent({ type: "task.updated", data: buildPickedTask({ etaMin: 6 }) }));
+
+  expect(await screen.findByText("On the way · arrives in 6 min")).toBeOnTheScreen();
+});
+
+it("explains a dispatch that finds nobody", async () => {
+  renderDelivery({ tasks: [unassignedTask], dispatchOrder: buildOrder({ task: unassignedTask }) });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Auto-dispatch" }));
+
+  await waitFor(() => expect(toast.error.mock.calls[0][0]).toMatch(/^Nobody is on duty and free/));
+});
+
+it("assigns the chosen agent", async () => {
+  const assignOrder = jest.fn(() => buildOrder({ task: buildTask() }));
+  renderDelivery({ tasks: [unassignedTask], assignOrder });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Choose" }));
+  fireEvent.press(await screen.findByText("Ravi Nair"));
+
+  await waitFor(() => expect(assignOrder.mock.calls[0][0].body).toEqual({ agentId: "agent-1" }));
+});
+
+it("confirms a handover of the displayed amount", async () => {
+  const confirmCashHandover = jest.fn(() => buildAgent());
+  renderDelivery({ agents: [buildAgent({ cashInHandMinor: 5420 })], confirmCashHandover });
+
+  fireEvent.press(screen.getByText("Agents"));
+  fireEvent.press(await screen.findByText("£54.20"));
+  fireEvent.press(await screen.findByText("Confirm cash handover"));
+  fireEvent.press(await screen.findByRole("button", { name: "Confirm handover" }));
+
+  await waitFor(() => expect(confirmCashHandover.mock.calls[0][0].body).toEqual({ amountMinor: 5420 }));
+});
