@@ -2136,9 +2136,8 @@ declare namespace Components {
             /**
              * Email
              */
-            email: string;
+            email: /* Email */ string | null;
             role: /* Role */ Role;
-            status: /* MemberStatus */ MemberStatus;
         }
         /**
          * ItemDetail

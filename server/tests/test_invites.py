@@ -96,6 +96,12 @@ def test_link_admits_a_user_with_another_email(factory, admin_client, member_id,
     assert (member["status"], member["email"]) == ("active", user.email)
 
 
+def test_used_link_does_not_reveal_who_used_it(factory, client, token):
+    create_user_client(factory).post(f"/invites/{token}/accept")
+
+    assert client.get(f"/invites/{token}").json()["email"] is None
+
+
 def test_link_admits_only_one_of_several_simultaneous_users(factory, token):
     clients = [create_user_client(factory) for _ in range(3)]
 

@@ -32,7 +32,10 @@ def prepare_invite_email(services: Services, session: Session, scope: Scope, mem
     record_hit(session, RECIPIENT_LIMIT, f"{scope.store_id}:{member.email}", now)
     token = invites.issue_token(member, now)
     store = stores.get_store(session, member.store_id)
-    return invite_messages.build_email(services.settings, store, invites.build_invite(session, member), token)
+    recipient = MemberDetail.model_validate(member).email
+    return invite_messages.build_email(
+        services.settings, store, invites.build_invite(session, member), token, recipient
+    )
 
 
 def resolve_team_scope(services: Services, caller: Caller) -> Scope:

@@ -16,18 +16,21 @@ def describe_invite(invite: Invite) -> list[str]:
     outlet_clause = f" at {invite.outlet_name}" if invite.outlet_name else ""
     return [
         f"{invite.store.name} has invited you to be {ROLE_DESCRIPTIONS[invite.role]}{outlet_clause}.",
-        f"Install the Awning app on your phone and open this invite there, or sign in to it as {invite.email}.",
+        "Install the Awning app on your phone, then open this invite there.",
     ]
 
 
-def build_email(settings: Settings, store: Store, invite: Invite, token: str) -> OutgoingEmail:
+def build_email(settings: Settings, store: Store, invite: Invite, token: str, to: str) -> OutgoingEmail:
     return build_branded_email(
         settings,
         store,
-        to=invite.email,
+        to=to,
         lang="en",
         heading=f"Join {store.name}",
-        paragraphs=[*describe_invite(invite), f"The link works for {TOKEN_LIFETIME.days} days. Please don’t share it."],
+        paragraphs=[
+            *describe_invite(invite),
+            f"The link works for {TOKEN_LIFETIME.days} days. You can also just sign in as {to}.",
+        ],
         button=EmailLink("Accept the invite", f"{settings.public_base_url}/invite/{token}"),
     )
 

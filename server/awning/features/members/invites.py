@@ -94,7 +94,9 @@ def accept_waiting_invites(session: Session, user: User) -> None:
 
 def build_invite(session: Session, member: Member) -> Invite:
     outlet_name = session.get_one(Outlet, member.outlet_id).name if member.outlet_id else None
-    return Invite.build_from_row(member, store=session.get_one(Store, member.store_id), outlet_name=outlet_name)
+    email = member.email if member.status is MemberStatus.INVITED else None
+    store = session.get_one(Store, member.store_id)
+    return Invite.build_from_row(member, store=store, outlet_name=outlet_name, email=email)
 
 
 def list_waiting_invites(session: Session, user: User) -> list[Invite]:

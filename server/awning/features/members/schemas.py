@@ -63,6 +63,6 @@ class Invite(IdentifiedSchema):
 
     store: StoreSummary
     outlet_name: str | None
-    email: str
+    # None once accepted, so that a forwarded link does not reveal who used it.
+    email: str | None
     role: Role
-    status: MemberStatus
