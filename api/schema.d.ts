@@ -8212,13 +8212,9 @@ declare namespace Components {
              */
             timeZone: string;
             /**
-             * Currentslotstart
+             * Upcomingslotstart
              */
-            currentSlotStart: /* Currentslotstart */ string /* date-time */ | null;
-            /**
-             * Nextslotstart
-             */
-            nextSlotStart: string; // date-time
+            upcomingSlotStart: string; // date-time
         }
         /**
          * SubscriptionCreate

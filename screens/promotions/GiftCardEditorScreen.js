@@ -29,13 +29,17 @@ function GiftCardForm({ giftCard, ...screenProps }) {
   const { control } = form;
   const saveGiftCard = useGiftCardAction(giftCard ? "updateGiftCard" : "createGiftCard", giftCard?.id);
 
+  // An unchanged expiry is left out, because a refund may have extended it since the form opened.
+  const buildBody = ({ expiresAt, ...values }) =>
+    expiresAt === form.formState.defaultValues.expiresAt ? values : { ...values, expiresAt };
+
   function validateExpiry(expiresAt) {
     if (!expiresAt || expiresAt === giftCard?.expiresAt) return true;
     return expiresAt >= getLocalDate(new Date(), timeZone) || t("giftCards.expiryInPast");
   }
 
   return (
-    <FormScreen form={form} mutation={saveGiftCard} {...screenProps}>
+    <FormScreen form={form} mutation={saveGiftCard} buildVariables={buildBody} {...screenProps}>
       <GiftCardPreview control={control} giftCard={giftCard} />
       <Card>
         {!giftCard && (

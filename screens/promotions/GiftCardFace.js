@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import PaletteGradient from "./PaletteGradient";
+import CornerCircle from "../../components/CornerCircle";
 import Illustration from "../../components/Illustration";
 import Text from "../../components/Text";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -19,7 +20,9 @@ export default function GiftCardFace({ giftCard }) {
 
   return (
     <View style={[styles.card, shadows.raised]}>
-      <PaletteGradient name={store.palette} muted={status !== "active"} />
+      <PaletteGradient name={store.palette} muted={status !== "active"}>
+        <CornerCircle onGradient />
+      </PaletteGradient>
       <View style={styles.header}>
         <View style={layout.fill}>
           <Text variant="title" color="onPrimary" numberOfLines={1}>

@@ -73,7 +73,6 @@ function GiftCardDetail({ giftCard, onEdit }) {
         <GiftCardFace giftCard={giftCard} />
         <RowGroup>
           <ListRow
-            icon="calendar-outline"
             title={validity}
             subtitle={t("giftCards.issued", { day: formatDay(giftCard.createdAt) })}
             trailing={<GiftCardStatusBadge status={status} />}

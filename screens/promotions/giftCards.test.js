@@ -27,8 +27,9 @@ it("lists the balance that is left on a gift card", async () => {
 
 it("copies the whole code", async () => {
   renderGiftCard(buildGiftCard({ code: "ABCD-EFGH-JKMN-PQRS" }));
+  await screen.findByText("Not used yet");
 
-  fireEvent.press(await screen.findByRole("button", { name: "Copy" }));
+  fireEvent.press(screen.getByRole("button", { name: "Copy" }));
 
   await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith("ABCD-EFGH-JKMN-PQRS"));
 });
@@ -36,7 +37,9 @@ it("copies the whole code", async () => {
 it("offers to extend an expired gift card", async () => {
   renderGiftCard(buildGiftCard({ status: "expired", expiresAt: "2026-01-01" }));
 
-  expect(await screen.findByRole("button", { name: "Extend gift card" })).toBeOnTheScreen();
+  await screen.findByText("Not used yet");
+
+  expect(screen.getByRole("button", { name: "Extend gift card" })).toBeOnTheScreen();
 });
 
 it("refuses a gift card with no value", async () => {

@@ -7,7 +7,14 @@ import { usePlanLabels } from "../../hooks/usePlanLabels";
 import { layout } from "../../theme";
 
 /** A plan's photo, item, interval and price. `usualPriceMinor` is struck out when it is higher. */
-export default function PlanHeading({ plan, qty = 1, options = [], priceMinor = plan.priceMinor, usualPriceMinor }) {
+export default function PlanHeading({
+  plan,
+  qty = 1,
+  options = [],
+  priceMinor = plan.priceMinor,
+  usualPriceMinor,
+  priceCaption,
+}) {
   const { formatMoney } = useFormatters();
   const { formatName, formatInterval } = usePlanLabels();
   const name = formatName(plan.itemNames);
@@ -25,6 +32,11 @@ export default function PlanHeading({ plan, qty = 1, options = [], priceMinor = 
         <Text variant="heading" color="primaryDark">
           {formatMoney(priceMinor)}
         </Text>
+        {priceCaption && (
+          <Text variant="caption" color="textMuted">
+            {priceCaption}
+          </Text>
+        )}
         {usualPriceMinor > priceMinor && (
           <Text variant="caption" color="textMuted" style={styles.usualPrice}>
             {formatMoney(usualPriceMinor)}

@@ -7,6 +7,7 @@ import Card from "../../components/Card";
 import Divider from "../../components/Divider";
 import Text from "../../components/Text";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useStore } from "../../state/store";
 import { layout } from "../../theme";
 
 const BADGES = {
@@ -20,11 +21,22 @@ export default function SubscriptionCard({ subscription, onPress }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters(subscription.timeZone);
   const { plan, qty, options, subtotalMinor, status, payable } = subscription;
+  const { outlets, fulfillmentType } = useStore();
+  const hasFee = outlets.some(
+    ({ deliveryFeeMinor, freeDeliveryThresholdMinor }) =>
+      deliveryFeeMinor > 0 && subtotalMinor < (freeDeliveryThresholdMinor ?? Infinity),
+  );
   const { labelKey, ...badgeProps } = BADGES[payable ? "payable" : status];
 
   return (
     <Card onPress={onPress}>
-      <PlanHeading plan={plan} qty={qty} options={options} priceMinor={subtotalMinor} />
+      <PlanHeading
+        plan={plan}
+        qty={qty}
+        options={options}
+        priceMinor={subtotalMinor}
+        priceCaption={hasFee && `+ ${t("order.deliveryFee", { context: fulfillmentType })}`}
+      />
       <Divider />
       <View style={layout.spreadRow}>
         {status === "active" && (

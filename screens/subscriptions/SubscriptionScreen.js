@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CancelButton, ScheduleButtons } from "./Subscription/SubscriptionActions";
-import { CurrentOrderCard, TermsCard } from "./Subscription/SubscriptionTerms";
+import { CurrentOrderCard, TermsCard } from "./Subscription/SubscriptionCards";
 import SubscriptionCard from "./SubscriptionCard";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
@@ -48,8 +48,7 @@ export default function SubscriptionScreen({ navigation, route }) {
     <>
       {subscription.payable && (
         <Button
-          icon="lock-closed"
-          label={t("subscription.pay")}
+          label={t(subscription.paymentMethod === "card" ? "subscription.pay" : "checkout.placeOrder")}
           loading={placeOrder.isPending}
           onPress={() => placeOrder.mutate()}
         />

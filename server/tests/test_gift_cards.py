@@ -136,6 +136,17 @@ def test_redemptions_list_each_order_with_the_amount_paid(factory, admin_client)
     assert [(row["number"], row["amountMinor"]) for row in redemptions] == [(order.number, 100)]
 
 
+def test_redemption_is_net_of_a_refund(factory, admin_client):
+    gift_card = create_gift_card(factory)
+    order = factory.create_order(
+        factory.create_item(price_minor=250), status="delivered", giftCardCode=gift_card["code"]
+    )
+
+    admin_client.post(f"/orders/{order.id}/refund", json={"amountMinor": 100}).raise_for_status()
+
+    assert admin_client.get(f"/gift-cards/{gift_card['id']}/redemptions").json()["items"][0]["amountMinor"] == 150
+
+
 def test_list_is_searched_by_recipient(factory, admin_client):
     create_gift_card(factory, recipientName="Oliver Clarke")
     create_gift_card(factory, recipientName="Tom Reed")

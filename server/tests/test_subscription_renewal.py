@@ -123,6 +123,25 @@ def test_subscription_continues_after_a_closed_date(factory, customer, subscript
     assert list_order_slot_starts(customer) == [FIRST_SLOT_START, THIRD_SLOT_START]
 
 
+def test_cycle_is_skipped_when_its_address_was_deleted(customer, subscription, run_jobs_at):
+    customer.client.delete(f"/addresses/{customer.address.id}").raise_for_status()
+
+    run_jobs_at(SECOND_CYCLE_OPENING_TIME)
+
+    assert "we had to skip your order" in list_inbox_bodies(customer)[0]
+
+
+@pytest.mark.parametrize("business_type", ["home_cleaning", "laundry"])
+def test_service_subscription_renews(create_factory, run_jobs_at, business_type):
+    factory = create_factory(kind="service", business_type=business_type)
+    customer = factory.create_customer()
+    create_subscription(customer, create_plan(factory, factory.create_item(stock_qty=None, duration_min=90)))
+
+    run_jobs_at(SECOND_CYCLE_OPENING_TIME)
+
+    assert list_order_slot_starts(customer) == [FIRST_SLOT_START, SECOND_SLOT_START]
+
+
 def test_skipped_cycle_reserves_no_stock(factory, customer, run_jobs_at):
     item = factory.create_item()
     create_subscription(customer, create_plan(factory, item))

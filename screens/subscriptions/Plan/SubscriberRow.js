@@ -12,10 +12,10 @@ export default function SubscriberRow({ subscriber, priceMinor }) {
   const { t } = useTranslation("staff");
   const { formatMoney, formatDayAndTime } = useFormatters(subscriber.timeZone);
   const endSubscription = useEndSubscription();
-  const { customerName, qty, paymentMethod, status, nextSlotStart } = subscriber;
+  const { customerName, qty, paymentMethod, status, upcomingSlotStart } = subscriber;
   const terms = `${qty} × ${formatMoney(priceMinor)} · ${t(`order.${paymentMethod}`)}`;
   const schedule =
-    status === "paused" ? t("subscription.paused") : t("plans.next", { time: formatDayAndTime(nextSlotStart) });
+    status === "paused" ? t("subscription.paused") : t("plans.next", { time: formatDayAndTime(upcomingSlotStart) });
 
   async function confirmEnd() {
     const isConfirmed = await showAlertSheet({

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from awning.core.access import Permission
+from awning.core.clock import get_current_time
 from awning.core.pagination import Page
 from awning.features.subscriptions import plans
 from awning.features.subscriptions import service as subscriptions
@@ -47,7 +48,7 @@ def end_subscription_plan(services: AppServices, caller: StaffCaller, plan_id: P
 @router.get("/subscription-plans/{id}/subscribers")
 def list_subscribers(services: AppServices, caller: StaffCaller, plan_id: PathId, query: PageQuery) -> Page[Subscriber]:
     with services.database.begin_scoped_read(caller, Permission.MANAGE_STORE) as session:
-        return plans.list_subscribers(session, plan_id, query)
+        return plans.list_subscribers(session, plan_id, query, get_current_time())
 
 
 @router.delete("/subscriptions/{id}", status_code=204)

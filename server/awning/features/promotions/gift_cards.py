@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from awning.core.clock import get_local_date
@@ -13,6 +13,7 @@ from awning.features.promotions.queries import get_store_date, list_redemptions
 from awning.features.promotions.rules import get_gift_card_status
 from awning.features.promotions.schemas import GiftCardCreate, GiftCardDetail, Redemption
 from awning.models.orders import Order
+from awning.models.payments import Refund, RefundCause, RefundDestination
 from awning.models.promotions import GiftCard
 from awning.models.stores import Store
 
@@ -60,7 +61,15 @@ def expire_gift_card(session: ScopedSession, gift_card_id: UUID) -> GiftCardDeta
 
 
 def list_gift_card_redemptions(session: ScopedSession, gift_card_id: UUID, query: PageRequest) -> Page[Redemption]:
-    return list_redemptions(session, Order.gift_card_id == gift_card_id, Order.gift_card_minor, query)
+    """List what each order took net of refunds, so that the amounts add up to what the card has spent."""
+    refunded_minor = select(func.coalesce(func.sum(Refund.amount_minor), 0)).where(
+        Refund.order_id == Order.id,
+        Refund.destination == RefundDestination.GIFT_CARD,
+        # A line edit has already lowered `gift_card_minor`.
+        Refund.cause != RefundCause.LINE_EDIT,
+    )
+    amount_minor = Order.gift_card_minor - refunded_minor.scalar_subquery()
+    return list_redemptions(session, Order.gift_card_id == gift_card_id, amount_minor, query)
 
 
 def credit_gift_card(session: Session, gift_card_id: UUID, amount_minor: int, now: datetime) -> None:

@@ -65,4 +65,4 @@ def set_promo_active(session: ScopedSession, promo_id: UUID, *, active: bool) ->
 
 
 def list_promo_redemptions(session: ScopedSession, promo_id: UUID, query: PageRequest) -> Page[Redemption]:
-    return list_redemptions(session, Order.promo_id == promo_id, Order.discount_minor, query)
+    return list_redemptions(session, Order.promo_id == promo_id, Order.discount_minor.expression, query)

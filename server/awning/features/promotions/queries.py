@@ -3,7 +3,6 @@
 from datetime import date
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import InstrumentedAttribute
 
 from awning.core.clock import get_current_time, get_local_date
 from awning.core.database import ScopedSession
@@ -20,7 +19,7 @@ def get_store_date(session: ScopedSession) -> date:
 
 
 def list_redemptions(
-    session: ScopedSession, condition: ColumnElement[bool], amount_minor: InstrumentedAttribute[int], query: PageRequest
+    session: ScopedSession, condition: ColumnElement[bool], amount_minor: ColumnElement[int], query: PageRequest
 ) -> Page[Redemption]:
     statement = select(
         Order.id, Order.number, Order.customer_name, Order.created_at, amount_minor.label("amount_minor")

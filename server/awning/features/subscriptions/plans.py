@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
@@ -9,6 +10,7 @@ from awning.core.errors import NotFoundError
 from awning.core.pagination import Page, PageRequest, build_page, limit_to_page
 from awning.features.subscriptions.errors import PlanExistsError
 from awning.features.subscriptions.notices import queue_notice
+from awning.features.subscriptions.rules import get_upcoming_slot_start
 from awning.features.subscriptions.schemas import PlanCreate, PlanDetail, PlanSummary, PlanUpdate, Subscriber
 from awning.features.subscriptions.service import IS_ONGOING, end_subscription
 from awning.models.catalog import Item
@@ -99,12 +101,17 @@ def end_plan(session: Session, plan: SubscriptionPlan) -> None:
     plan.ended = True
 
 
-def list_subscribers(session: ScopedSession, plan_id: UUID, query: PageRequest) -> Page[Subscriber]:
+def list_subscribers(session: ScopedSession, plan_id: UUID, query: PageRequest, now: datetime) -> Page[Subscriber]:
     statement = (
         select(Subscription, Customer.name, Customer.email)
         .join(Customer, Customer.id == Subscription.customer_id)
         .where(Subscription.plan_id == plan_id, IS_ONGOING)
-        .options(lazyload("*"))
     )
     rows = session.execute(limit_to_page(statement, Subscription.id, query))
-    return build_page([Subscriber.build_from_row(row, customer_name=name or email) for row, name, email in rows], query)
+    subscribers = [
+        Subscriber.build_from_row(
+            subscription, customer_name=name or email, upcoming_slot_start=get_upcoming_slot_start(subscription, now)
+        )
+        for subscription, name, email in rows
+    ]
+    return build_page(subscribers, query)

@@ -53,8 +53,7 @@ class Subscriber(IdentifiedSchema):
     qty: int
     payment_method: PaymentMethod
     time_zone: str
-    current_slot_start: datetime | None
-    next_slot_start: datetime
+    upcoming_slot_start: datetime
 
 
 class SubscriptionQuoteRequest(Schema):
