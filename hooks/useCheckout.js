@@ -51,7 +51,7 @@ export function usePlaceOrder(onPlaced) {
 
   return useApiMutation({
     request: submitOrder,
-    invalidates: ["getProfile", "getAccount", "getStorefront", "listSlots", "quoteCart"],
+    invalidates: ["getProfile", "getAccount", "getStorefront", "listSlots", "listStorefrontItems", "quoteCart"],
     onSuccess: (order, { cartId }) => {
       playSuccessHaptic();
       applyCustomerOrderUpdate(order);

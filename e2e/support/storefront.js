@@ -7,9 +7,9 @@ export async function addToCart(page, itemName, qty = 1) {
 }
 
 export async function openItem(page, itemName) {
-  await getButton(page, new RegExp(`^${itemName}, `))
-    .last()
-    .click();
+  const tile = getButton(page, new RegExp(`^${itemName}, `)).last();
+  // The quantity stepper can cover the tile's centre.
+  await tile.click({ position: { x: 30, y: 30 } });
 }
 
 export async function openCart(page) {
