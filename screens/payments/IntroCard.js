@@ -14,12 +14,14 @@ export default function IntroCard({ title, message }) {
           {message}
         </Text>
       </View>
-      <Illustration name="card" size={72} />
+      <Illustration name="card" size={72} style={styles.illustration} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm, backgroundColor: colors.primaryTint },
+  // The card is drawn low in its image.
+  illustration: { marginTop: -spacing.lg },
   text: { flex: 1, gap: 2, paddingVertical: spacing.xs },
 });

@@ -24,7 +24,7 @@ export default function WebhookCard({ gateway }) {
       <Card>
         <Text color="textMuted">{t("gatewaySetup.webhookMessage", { gateway: gateway.label })}</Text>
         <View style={[layout.tightRow, styles.address]}>
-          <Text variant="caption" selectable style={layout.fill}>
+          <Text variant="caption" selectable style={styles.url}>
             {gateway.webhookUrl}
           </Text>
           <IconButton
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
+  url: { flex: 1, minWidth: 0 },
   events: { gap: 6, marginTop: -spacing.xs },
 });

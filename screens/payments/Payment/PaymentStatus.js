@@ -36,7 +36,7 @@ export default function PaymentStatus({ order, error }) {
 
   return (
     <View aria-live="polite" style={[layout.center, styles.status, !isCompact && styles.spaciousStatus]}>
-      <View>
+      <View style={styles.illustration}>
         <Illustration name="card" size={isCompact ? 88 : 128} />
         <View style={[layout.center, styles.mark, { backgroundColor: palette[fill] }]}>
           <Icon name={icon} size={20} color="onPrimary" />
@@ -61,10 +61,11 @@ export default function PaymentStatus({ order, error }) {
 const styles = StyleSheet.create({
   status: { gap: spacing.xs },
   spaciousStatus: { paddingTop: spacing.xxl, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
+  illustration: { marginBottom: spacing.sm },
   mark: {
     ...shadows.raised,
     position: "absolute",
-    bottom: 10,
+    bottom: 0,
     end: -10,
     width: 42,
     height: 42,

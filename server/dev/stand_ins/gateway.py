@@ -38,7 +38,7 @@ def build_gateway_ref(initial_status: PaymentStatus, amount_minor: int, currency
 class SandboxGateway:
     descriptor = GatewayDescriptor(
         label="Sandbox",
-        description="Try card payments without moving any money",
+        description="Test payments that move no money",
         credential_fields=[
             CredentialField(
                 "payments",

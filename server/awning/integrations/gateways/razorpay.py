@@ -40,12 +40,12 @@ def get_reference(entity: dict[str, Any]) -> str | None:
 class RazorpayGateway:
     descriptor = GatewayDescriptor(
         label="Razorpay",
-        description="Cards, UPI and netbanking for businesses in India",
+        description="Cards, UPI and netbanking in India",
         credential_fields=[
             CredentialField(
                 "keyId",
                 "Key ID",
-                "In Razorpay, under Account & Settings, API keys. Starts with rzp_.",
+                "Under API keys in Razorpay. Starts with rzp_.",
                 pattern="rzp_(live|test)_[A-Za-z0-9]+",
             ),
             CredentialField("keySecret", "Key secret", "Razorpay shows it once, beside the key ID.", secret=True),

@@ -77,19 +77,19 @@ def get_reference(stripe_object: dict[str, Any]) -> str | None:
 class StripeGateway:
     descriptor = GatewayDescriptor(
         label="Stripe",
-        description="Cards, Apple Pay and Google Pay in most countries",
+        description="Cards, Apple Pay and Google Pay",
         credential_fields=[
             CredentialField(
                 "secretKey",
                 "Secret key",
-                "In Stripe, under Developers, API keys. Starts with sk_ or rk_.",
+                "Under API keys in Stripe. Starts with sk_ or rk_.",
                 secret=True,
                 pattern="[sr]k_(live|test)_[A-Za-z0-9]+",
             ),
             CredentialField(
                 "webhookSecret",
                 "Webhook signing secret",
-                "Stripe shows it once you add the webhook. Starts with whsec_.",
+                "On the webhook’s page. Starts with whsec_.",
                 secret=True,
                 pattern="whsec_[!-~]+",
             ),
