@@ -11,20 +11,17 @@ import Stepper from "../../../components/Stepper";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useOrderAction } from "../../../hooks/useOrders";
-import { useStore } from "../../../state/store";
 import { sizes } from "../../../theme";
-import { localizeName } from "../../../utils/languages";
 
 function LineEditForm({ order, line, replacement, onClose }) {
   const { t } = useTranslation("staff");
-  const { defaultLang } = useStore();
   const { formatMoney } = useFormatters();
   const editLine = useOrderAction("editOrderLine");
   const maxQty = replacement ? line.qty : line.qty - 1;
   const minQty = replacement || order.lines.length === 1 ? 1 : 0;
   const [qty, setQty] = useState(maxQty);
 
-  const name = replacement ? localizeName(replacement.names, defaultLang, defaultLang) : line.name;
+  const { name, photoUrl } = replacement ?? line;
   const priceMinor = Math.min(line.priceMinor, replacement?.priceMinor ?? Infinity);
   const reductionLabel = qty === 0 ? t("lineEdits.confirmRemoval") : t("lineEdits.confirmReduction", { qty });
 
@@ -43,7 +40,7 @@ function LineEditForm({ order, line, replacement, onClose }) {
       </Text>
       <RowGroup>
         <ListRow
-          leading={<Photo url={replacement ? replacement.photos[0] : line.photoUrl} size={sizes.touchTarget} />}
+          leading={<Photo url={photoUrl} size={sizes.touchTarget} />}
           title={name}
           subtitle={t("lineEdits.unitPrice", { price: formatMoney(priceMinor) })}
           trailing={<Stepper label={name} value={qty} min={minQty} max={maxQty} onChange={setQty} />}
