@@ -33,12 +33,15 @@ export function SheetBackground({ style }) {
 export default function Sheet({ visible, title, illustration, onClose, children }) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  // The portal passes new props on one render later, so the closing animation can hold an outdated `onClose`.
+  const isVisibleRef = useRef(visible);
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
 
   useBackHandler(visible, onClose);
 
   useEffect(() => {
+    isVisibleRef.current = visible;
     if (!isMounted) return;
     Keyboard.dismiss();
     if (visible) {
@@ -73,7 +76,7 @@ export default function Sheet({ visible, title, illustration, onClose, children 
           backdropComponent={Backdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onClose={visible ? onClose : undefined}
+          onClose={() => isVisibleRef.current && onClose()}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>

@@ -24,6 +24,7 @@ export default function OrderTotals({ totals, badge }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const context = useStore().fulfillmentType;
+  const isPaid = ["paid", "refunded"].includes(totals.paymentState);
   const discountLabel = [t("order.discount"), totals.promoCode].filter(Boolean).join(" · ");
 
   return (
@@ -52,7 +53,7 @@ export default function OrderTotals({ totals, badge }) {
           <AmountRow
             variant="label"
             color="text"
-            label={t("order.amountDue")}
+            label={t(isPaid ? `order.${totals.paymentMethod}` : "order.amountDue")}
             amount={formatMoney(totals.amountDueMinor)}
           />
         </>
