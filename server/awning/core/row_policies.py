@@ -25,7 +25,9 @@ def build_exists_condition(table_name: str, condition: str) -> str:
 def build_outlet_order_condition(order_column: str, target_column: str) -> str:
     """Match rows that an order of the manager's outlet references."""
     return build_exists_condition(
-        "orders", f"related.{order_column} = target.{target_column} AND related.outlet_id = {{outlet_id}}"
+        "orders",
+        f"related.store_id = target.store_id AND related.{order_column} = target.{target_column}"
+        " AND related.outlet_id = {outlet_id}",
     )
 
 

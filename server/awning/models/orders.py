@@ -50,7 +50,10 @@ class OrderLine(OrderEntity):
     """A copy of an item at placement. `item_id` and `category_id` may refer to deleted rows."""
 
     __tablename__ = "order_lines"
-    __table_args__ = (build_order_foreign_key(), Index(None, "store_id", "category_id", "customer_id", "order_id"))
+    __table_args__ = (
+        build_order_foreign_key(),
+        Index("ix_order_lines_category_customers", "store_id", "category_id", "customer_id", "order_id", "outlet_id"),
+    )
 
     position: Mapped[int]
     item_id: Mapped[UUID]

@@ -836,9 +836,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
-        op.f("ix_order_lines_store_id_category_id_customer_id_order_id"),
+        "ix_order_lines_category_customers",
         "order_lines",
-        ["store_id", "category_id", "customer_id", "order_id"],
+        ["store_id", "category_id", "customer_id", "order_id", "outlet_id"],
         unique=False,
     )
     op.create_table(
