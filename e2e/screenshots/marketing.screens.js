@@ -4,6 +4,8 @@ import { dismissNewOrders } from "../support/flows";
 import { openInbox, openMarketingTab } from "../support/marketing";
 import { captureScreen } from "../support/screenshots";
 
+const A4_VIEWPORT = { width: 794, height: 1123 };
+
 const goBack = (page) => getButton(page, "Back").click();
 
 async function openDemoMarketingTab(openApp) {
@@ -30,6 +32,10 @@ test("marketing tab and banners", async ({ openApp }) => {
   await goBack(page);
   await goBack(page);
   await pressAndCapture(page, "QR code", "marketing-6-qr-code");
+
+  const [posterPage] = await Promise.all([page.waitForEvent("popup"), getButton(page, "Print a poster").click()]);
+  await posterPage.setViewportSize(A4_VIEWPORT);
+  await captureScreen(posterPage, "marketing-6-poster");
 });
 
 test("campaigns", async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useApiList } from "../../hooks/useApi";
+import { useCategories } from "../../hooks/useCategories";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
@@ -20,9 +20,9 @@ export const EMPTY_FILTERS = {
 
 /** Returns the `{value, label}` options of each filter that is chosen from a list. */
 export function useFilterOptions() {
-  const { id: storeId, langs } = useStore();
+  const { langs } = useStore();
   const { data: outlets = [] } = useOutlets();
-  const { data: categories = [] } = useApiList("listCategories", { storeId });
+  const { data: categories = [] } = useCategories();
   const buildOption = ({ id, name }) => ({ value: id, label: name });
 
   return {

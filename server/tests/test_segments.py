@@ -62,6 +62,13 @@ def test_counts_separate_opted_in_customers(factory, admin_client):
     assert admin_client.get("/customers/summary").json() == {"customerCount": 2, "optedInCount": 1}
 
 
+def test_manager_counts_only_customers_of_own_outlet(factory):
+    factory.create_order(outlet=factory.create_outlet())
+    factory.create_order(outlet=factory.outlet)
+
+    assert factory.create_manager().client.get("/customers/summary").json()["customerCount"] == 1
+
+
 def test_deleted_account_is_in_no_segment(factory, customer):
     factory.update_row(Customer, customer.id, user_id=None)
 

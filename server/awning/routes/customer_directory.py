@@ -27,7 +27,7 @@ def get_customer_summary(
     services: AppServices, caller: StaffCaller, filters: Annotated[SegmentFilters, Query()]
 ) -> CustomerCounts:
     with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
-        return segments.count_members(session, caller.store_id, filters, get_current_time())
+        return segments.count_members(session, filters, get_current_time())
 
 
 @router.get("/{id}")

@@ -4,8 +4,8 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select
-from sqlalchemy.orm import Session
 
+from awning.core.database import ScopedSession
 from awning.features.customer_directory.rules import build_listed_customer_condition, select_customer_sales
 from awning.features.marketing.schemas import CustomerCounts, SegmentFilters
 from awning.models.customers import Customer
@@ -54,8 +54,14 @@ def select_member_ids(store_id: UUID, filters: SegmentFilters, now: datetime) ->
     return filter_by_sales(statement, store_id, filters, now)
 
 
-def count_members(session: Session, store_id: UUID, filters: SegmentFilters, now: datetime) -> CustomerCounts:
-    statement = select_member_ids(store_id, filters, now).with_only_columns(
+def count_members(session: ScopedSession, filters: SegmentFilters, now: datetime) -> CustomerCounts:
+    scope = session.scope
+    member_ids = select_member_ids(scope.store_id, filters, now)
+    if scope.outlet_id:
+        # The view applies the scope too, but customer by customer. This lets MySQL start from the outlet's orders.
+        is_outlet_order = (Order.store_id == scope.store_id) & (Order.outlet_id == scope.outlet_id)
+        member_ids = member_ids.where(Customer.id.in_(select(Order.customer_id).where(is_outlet_order)))
+    statement = member_ids.with_only_columns(
         func.count().label("customer_count"),
         func.count(func.nullif(Customer.marketing_opt_in, False)).label("opted_in_count"),
     )

@@ -208,12 +208,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("store_id", "id", name=op.f("uq_customers_store_id_id")),
         sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_customers_user_id_store_id")),
     )
-    op.create_index(
-        "ix_customers_directory",
-        "customers",
-        ["store_id", "id", "user_id", "marketing_opt_in", "lang", "name", "email", "phone"],
-        unique=False,
-    )
     op.create_table(
         "gateway_connections",
         sa.Column("id", sa.BINARY(16), nullable=False),
