@@ -1,16 +1,8 @@
 import { openAsBlob } from "node:fs";
 
 import { SERVER_URL } from "../support/addresses";
-import {
-  buildEmail,
-  buildPosition,
-  buildStaffActor,
-  createAdmin,
-  createCustomer,
-  createItem,
-  placeOrder,
-  signInUser,
-} from "../support/api";
+import { buildPosition, createAdmin, createCustomer, createItem, placeOrder } from "../support/api";
+import { createAgent } from "../support/delivery";
 import { getButton, getVisibleText, test } from "../support/fixtures";
 import { captureScreen } from "../support/screenshots";
 import { advanceOrder, openTracking } from "../support/tracking";
@@ -21,17 +13,10 @@ async function createStoreWithCustomer(storeFields) {
 }
 
 async function assignAgent(admin, order) {
-  const email = buildEmail();
-  const member = await admin.api.post("/members/invite", {
-    email,
-    role: "agent",
-    name: "Ravi Nair",
-    phone: "07700 900456",
-  });
-  const agent = buildStaffActor(await signInUser(email), admin.store);
+  const agent = await createAgent(admin, "Ravi Nair");
   await agent.api.put("/agent/duty", { onDuty: true });
   await agent.api.post("/agent/locations", { points: [{ ...buildPosition(0.9), lon: -0.118, at: new Date() }] });
-  await admin.api.post(`/orders/${order.id}/assign`, { agentId: member.id });
+  await admin.api.post(`/orders/${order.id}/assign`, { agentId: agent.id });
 }
 
 async function deliverWithPhoto(admin, task) {

@@ -25,7 +25,7 @@ export default function ChatNotifier() {
     const isConversationOpen = route?.name === "Chat" && route.params.orderId === orderId;
     if (senderType === ownSenderType || isConversationOpen) return;
     showLinkToast({
-      id: `chat-${orderId}`,
+      id: orderId,
       icon: "chatbubble-ellipses-outline",
       title: t("order.title", { number: orderNumber }),
       description: truncateText(text),

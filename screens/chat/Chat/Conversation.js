@@ -1,5 +1,7 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { toast } from "sonner-native";
 
 import Composer from "./Composer";
 import MessageList from "./MessageList";
@@ -29,6 +31,11 @@ export default function Conversation({ orderId, order, empty, quickReplies, ...h
   const { unsentMessages, sendMessage, resendMessage } = useChatOutbox(orderId, savedMessages);
   const messages = [...unsentMessages, ...savedMessages];
   const subtitle = order && describeOrder(t, order);
+
+  // The toast that `ChatNotifier` showed for this order would cover the newest messages.
+  useEffect(() => {
+    toast.dismiss(orderId);
+  }, [orderId]);
 
   if (!query.data) {
     return (
