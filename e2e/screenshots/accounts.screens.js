@@ -85,6 +85,7 @@ test("pause switches, time zones and a customer's account", async ({ openApp }) 
   const brandPage = await openGrocerMoreTab(openApp);
   await getButton(brandPage, /^Brand/).click();
   await getButton(brandPage, /^Time zone/).click();
+  await brandPage.getByRole("searchbox").click();
   await brandPage.getByRole("searchbox").fill("Australia");
   await captureScreen(brandPage, "accounts-21-time-zones");
 
