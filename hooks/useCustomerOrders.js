@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+
 import { useApiPages, useApiQuery } from "./useApi";
 import { invalidateOperations, queryClient } from "../api/queryClient";
 import { useIsSignedIn } from "../state/session";
@@ -9,6 +11,10 @@ const DEPENDENT_OPERATION_IDS = ["listCustomerOrders", "listOrderedItems", "list
 // The key has no slug, because a live event does not carry one.
 const buildOrderKey = (id) => ["getCustomerOrder", { id }];
 
+// A fetch, an action's response and a live event can arrive in any order.
+const keepLaterRevision = (cachedOrder, order) =>
+  cachedOrder?.revision > order.revision ? cachedOrder : replaceEqualDeep(cachedOrder, order);
+
 export function useCustomerOrders(filters) {
   const params = { slug: useStore().slug, ...filters };
   return useApiPages("listCustomerOrders", params, { enabled: useIsSignedIn(), persist: true });
@@ -19,14 +25,12 @@ export function useCustomerOrder(orderId) {
   return useApiQuery(
     "getCustomerOrder",
     { slug: useStore().slug, id: orderId },
-    { queryKey: buildOrderKey(orderId), enabled: useIsSignedIn(), persist: true },
+    { queryKey: buildOrderKey(orderId), enabled: useIsSignedIn(), persist: true, structuralSharing: keepLaterRevision },
   );
 }
 
 /** Caches an order from a response or a live event, unless a later revision is cached, and refreshes the lists. */
 export function applyCustomerOrderUpdate(order) {
-  queryClient.setQueryData(buildOrderKey(order.id), (cachedOrder) =>
-    cachedOrder?.revision > order.revision ? cachedOrder : order,
-  );
+  queryClient.setQueryData(buildOrderKey(order.id), (cachedOrder) => keepLaterRevision(cachedOrder, order));
   invalidateOperations(DEPENDENT_OPERATION_IDS);
 }
