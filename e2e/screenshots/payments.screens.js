@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { createAdmin, createClient, createCustomer, createItem, listEmails, placeOrder } from "../support/api";
 import { test as baseTest, expect, getButton, getVisibleText } from "../support/fixtures";
 import { connectSandbox, createDeliveredCardOrder, openPaymentSettings, openRefundSheet } from "../support/payments";
@@ -50,15 +52,20 @@ test("refunds and receipts", async ({ openApp, admin, customer, items }) => {
   await connectSandbox(admin, { refunds: "fail" });
   const { code: giftCardCode } = await admin.api.post("/gift-cards", { balanceMinor: 500 });
   const order = await createDeliveredCardOrder(admin, customer, items[0], { lines: buildLines(items), giftCardCode });
-  const { html: receiptHtml } = await admin.api.get(`/orders/${order.id}/receipt`);
   const page = await openApp(admin);
   await openRefundSheet(page, order.number);
+  await getButton(page, /^Refund £/).click({ trial: true });
   await captureScreen(page, "payments-07-refund");
   await expect.poll(async () => (await listEmails(customer.email))[0].subject).toMatch("Receipt");
   const [receiptEmail] = await listEmails(customer.email);
   await getButton(page, /^Refund £/).click();
-  await getButton(page, "Retry refund").scrollIntoViewIfNeeded();
+  await getVisibleText(page, /^A refund for/).waitFor();
+  await getVisibleText(page, /^A refund for/).waitFor({ state: "detached" });
+  await getButton(page, "Chat with the customer").scrollIntoViewIfNeeded();
   await captureScreen(page, "payments-08-failed-refund");
+  await getButton(page, "More actions").click();
+  const [receiptFile] = await Promise.all([page.waitForEvent("download"), getButton(page, "Share receipt").click()]);
+  const receiptHtml = await readFile(await receiptFile.path(), "utf8");
   await page.reload();
   await openPaymentSettings(page);
   await getButton(page, /Review$/).waitFor();

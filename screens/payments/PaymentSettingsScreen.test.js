@@ -32,5 +32,5 @@ it("keeps cash on while no gateway is connected", async () => {
 it("points to a failed refund", async () => {
   renderSettings({ listFailedRefunds: buildPage([buildFailedRefund()]) });
 
-  expect(await screen.findByText("A refund didn’t reach the customer.")).toBeOnTheScreen();
+  expect(await screen.findByText("A refund has failed.")).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 """A webhook only schedules a query to the gateway, so a late, repeated or reordered event is harmless."""
 
 from collections.abc import Mapping
-from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -15,13 +14,18 @@ from awning.workflows.gateway_setup import get_gateway
 
 def verify_event(
     services: Services, session: Session, store_id: UUID, gateway_name: str, headers: Mapping[str, str], body: bytes
-) -> str | None:
+) -> UUID | None:
     """Return the event's reference if any of the store's connections, replaced ones included, signed it."""
     gateway = get_gateway(services, gateway_name)
     for connection in connections.list_connections(session, store_id, gateway_name):
         credentials = connections.decrypt_credentials(services.settings.secret_key, connection)
-        with suppress(InvalidWebhookSignatureError):
-            return gateway.verify_webhook(credentials, headers, body)
+        try:
+            reference = gateway.verify_webhook(credentials, headers, body)
+            return UUID(reference) if reference else None
+        except InvalidWebhookSignatureError:
+            continue
+        except (AttributeError, KeyError, RecursionError, TypeError, ValueError) as error:
+            raise UnprocessableError(f"body is not an event of gateway={gateway_name}") from error
     raise InvalidWebhookSignatureError
 
 
@@ -31,5 +35,5 @@ def receive_webhook(
     now = get_current_time()
     with services.database.begin_system_transaction() as session:
         if reference := verify_event(services, session, store_id, gateway_name, headers, body):
-            payment_records.schedule_check(session, store_id, UUID(reference), now)
-            refund_records.schedule_attempt(session, store_id, UUID(reference), now)
+            payment_records.schedule_check(session, store_id, reference, now)
+            refund_records.schedule_attempt(session, store_id, reference, now)

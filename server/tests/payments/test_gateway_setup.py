@@ -2,8 +2,9 @@ import pytest
 from sqlalchemy import select
 
 from awning.models.payments import GatewayConnection
+from awning.services import create_services
 from tests.support.concurrency import run_concurrently
-from tests.support.gateway_simulators import StripeSimulator
+from tests.support.gateway_simulators import RazorpaySimulator, StripeSimulator, sign_payload
 from tests.support.payments import connect_sandbox, connect_simulator, create_paid_order, send_webhook, travel_forward
 
 
@@ -109,3 +110,19 @@ def test_unsigned_webhook_is_refused(factory, simulator):
 
 def test_oversized_webhook_is_refused(factory):
     assert send_webhook(factory, StripeSimulator(), {"content": b"x" * (2**20 + 1)}).status_code == 413
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_status_code"),
+    [('{"event": "payment.failed", "payload": {"payment": {"entity": {"notes": []}}}}', 204), ("{", 422), ("[]", 422)],
+)
+def test_signed_webhook_may_be_unrelated_but_not_malformed(factory, body, expected_status_code):
+    simulator = RazorpaySimulator()
+    connect_simulator(factory, simulator)
+    headers = {"X-Razorpay-Signature": sign_payload(simulator.credentials["webhookSecret"], body)}
+
+    assert send_webhook(factory, simulator, {"content": body, "headers": headers}).status_code == expected_status_code
+
+
+def test_production_has_no_sandbox(settings, database):
+    assert list(create_services(settings, database).gateways) == ["stripe", "razorpay"]

@@ -1,6 +1,7 @@
 import pytest
 
-from awning.workflows import order_deadlines
+from awning.models.payments import ReturnTarget
+from awning.workflows import order_deadlines, payment
 from tests.support.concurrency import run_concurrently
 from tests.support.payments import connect_sandbox, run_payment_jobs, send_webhook, summarize_refunds, travel_forward
 
@@ -80,6 +81,15 @@ def test_return_from_the_gateway_records_the_payment_and_opens_the_app(factory, 
 
     assert response.headers["Location"] == f"awning://s/corner-shop/payments/{order.id}" == open_page["returnUrl"]
     assert factory.get_order(order).payment_state == "paid"
+
+
+def test_website_payment_returns_to_the_website_even_if_the_gateway_is_down(services, simulator, customer, order):
+    payment.pay_order(services, customer.caller, order.id, ReturnTarget.WEBSITE)
+    simulator.fault = "timeout"
+
+    response = customer.client.get(simulator.get_return_url(), follow_redirects=False)
+
+    assert response.headers["Location"] == f"http://testserver/s/corner-shop/orders/{order.id}"
 
 
 def test_decline_leaves_the_order_pending(simulator, post_action, open_page):

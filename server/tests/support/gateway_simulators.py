@@ -192,7 +192,7 @@ class RazorpaySimulator(GatewaySimulator):
         if page_id in self.pages:
             return self.build_error(400, "payment link with given reference_id already exists")
         page = {"id": page_id, "status": "created", "short_url": f"https://gateway.test/{page_id}", "attempts": []}
-        return self.pages.setdefault(page_id, fields | page)
+        return self.pages.setdefault(page_id, fields | page | {"payments": None})
 
     def get_page(self, request, page):
         return page
@@ -236,7 +236,9 @@ class RazorpaySimulator(GatewaySimulator):
     def pay_page(self, amount=None):
         self.add_attempt("captured", amount)
         if self.last_page["status"] == "created":
-            self.last_page["status"] = "paid"
+            attempt = self.last_page["attempts"][-1]
+            payment = {"payment_id": attempt["id"], "amount": attempt["amount"], "status": "captured"}
+            self.last_page.update(status="paid", payments=[payment])
 
     def decline_card(self):
         self.add_attempt("failed")

@@ -66,6 +66,15 @@ class RazorpayGateway:
 
     def fetch_link_result(self, credentials: Credentials, link: dict[str, Any]) -> PaymentResult:
         """Combine `link` with its attempts, which alone show a decline, or a capture after the link was cancelled."""
+        for payment in link["payments"] or []:
+            if payment["status"] == "captured":
+                return PaymentResult(
+                    link["id"],
+                    PaymentStatus.PAID,
+                    payment["amount"],
+                    link["currency"],
+                    charge_ref=payment["payment_id"],
+                )
         attempts = []
         if link.get("order_id"):
             attempts = self.send_request(credentials, "GET", f"/orders/{link['order_id']}/payments")["items"]
