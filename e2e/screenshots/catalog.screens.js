@@ -4,8 +4,8 @@ import { getButton, getVisibleText, test } from "../support/fixtures";
 import { dismissNewOrders } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 
-async function openDemoCatalog(openApp, email = "fern.ashby@example.com") {
-  const page = await openApp(await signInDemoActor(email));
+async function openDemoCatalog(openApp) {
+  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
   await dismissNewOrders(page);
   await openCatalog(page);
   await getButton(page, /£\d/).first().waitFor();
@@ -30,13 +30,18 @@ test("catalog and item editor", async ({ openApp }) => {
 });
 
 test("restaurant menu", async ({ openApp }) => {
-  const page = await openDemoCatalog(openApp, "marcus.bell@example.com");
+  const page = await openApp(await signInDemoActor("marcus.bell@example.com"));
+  await openCatalog(page);
+  await page.getByRole("switch").first().waitFor();
   await captureScreen(page, "catalog-06-menu");
   await getButton(page, /Forno Rosso £/)
     .first()
     .click();
   await getButton(page, /^Options/).click();
   await captureScreen(page, "catalog-07-options");
+  await getButton(page, "Done").click();
+  await getButton(page, "Delete item").click();
+  await captureScreen(page, "catalog-16-delete");
 });
 
 test("categories and import", async ({ openApp }) => {
@@ -81,6 +86,10 @@ test("catalog states", async ({ openApp }) => {
   await getButton(page, "Retry").click();
   await getVisibleText(page, "No items yet").waitFor();
   await captureScreen(page, "catalog-14-empty");
+  await getButton(page, "Manage catalog").click();
+  await captureScreen(page, "catalog-17-menu");
+  await getButton(page, /^Categories/).click();
+  await getButton(page, "Back").click();
   await getButton(page, "Add an item").click();
   await getButton(page, "Save item").click();
   await captureScreen(page, "catalog-15-editor-errors");

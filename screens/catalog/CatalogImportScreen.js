@@ -7,7 +7,6 @@ import ImportPreview from "./CatalogImport/ImportPreview";
 import ProblemList from "./CatalogImport/ProblemList";
 import UploadProgress from "./CatalogImport/UploadProgress";
 import Button from "../../components/Button";
-import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
 import FormSelectField from "../../components/form/FormSelectField";
 import Notice from "../../components/Notice";
@@ -94,20 +93,22 @@ export default function CatalogImportScreen({ navigation }) {
   return (
     <Screen
       title={title}
-      footer={<Button icon="document-outline" label={t("catalogImport.chooseFile")} onPress={pickFile} />}
+      footer={
+        <>
+          {outlets.length > 1 && (
+            <FormSelectField
+              control={control}
+              name="outletId"
+              label={t("catalogImport.outlet", { context })}
+              options={outlets.map((outlet) => ({ value: outlet.id, label: outlet.name }))}
+            />
+          )}
+          <Button icon="document-outline" label={t("catalogImport.chooseFile")} onPress={pickFile} />
+        </>
+      }
     >
       {preview.error && <Notice tone="danger" message={getErrorMessage(preview.error)} />}
       <ImportGuide />
-      {outlets.length > 1 && (
-        <Card>
-          <FormSelectField
-            control={control}
-            name="outletId"
-            label={t("catalogImport.outlet", { context })}
-            options={outlets.map((outlet) => ({ value: outlet.id, label: outlet.name }))}
-          />
-        </Card>
-      )}
     </Screen>
   );
 }

@@ -22,6 +22,9 @@ import { useStore } from "../../state/store";
 import { layout } from "../../theme";
 import { languages } from "../../utils/languages";
 
+// Keeps a right-to-left name aligned under its English name.
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
 function LanguageRow({ coverage, isDefault, onPress }) {
   const { t } = useTranslation("staff");
   const { englishName, nativeName } = getLanguage(coverage.lang);
@@ -30,7 +33,7 @@ function LanguageRow({ coverage, isDefault, onPress }) {
   return (
     <ListRow
       title={englishName}
-      subtitle={isDefault ? t("languages.default") : nativeName}
+      subtitle={isDefault ? t("languages.default") : LEFT_TO_RIGHT_MARK + nativeName}
       onPress={onPress}
       trailing={
         <View style={layout.tightRow}>
@@ -56,7 +59,11 @@ export default function LanguageSettingsScreen({ navigation }) {
 
   const options = languages
     .filter(({ code }) => !langs.includes(code))
-    .map(({ code, englishName, nativeName }) => ({ value: code, label: englishName, subtitle: nativeName }))
+    .map(({ code, englishName, nativeName }) => ({
+      value: code,
+      label: englishName,
+      subtitle: LEFT_TO_RIGHT_MARK + nativeName,
+    }))
     .sort((first, second) => first.label.localeCompare(second.label));
 
   return (

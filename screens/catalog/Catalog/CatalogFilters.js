@@ -24,6 +24,8 @@ export default function CatalogFilters({
   const navigation = useNavigation();
   const canManageCatalog = usePermission("manage_catalog");
   const isLowStock = filter === LOW_STOCK_FILTER;
+  const hasLowStockFilter = isLowStock || summary?.lowStockCount > 0;
+  const hasFilters = hasLowStockFilter || categories.length > 0;
 
   const renderChip = (value, label, count) => (
     <Chip key={value} label={label} count={count} selected={value === filter} onPress={() => onFilterChange(value)} />
@@ -49,10 +51,9 @@ export default function CatalogFilters({
       </View>
       {!searchText && (
         <HorizontalScroller>
-          {canManageCatalog && <CatalogMenu />}
-          {renderChip(null, t("catalog.all"))}
-          {(isLowStock || summary?.lowStockCount > 0) &&
-            renderChip(LOW_STOCK_FILTER, t("catalog.lowStock"), summary?.lowStockCount)}
+          {canManageCatalog && <CatalogMenu hasLabel={!hasFilters} />}
+          {hasFilters && renderChip(null, t("catalog.all"))}
+          {hasLowStockFilter && renderChip(LOW_STOCK_FILTER, t("catalog.lowStock"), summary?.lowStockCount)}
           {categories.map((category) => renderChip(category.id, category.name))}
         </HorizontalScroller>
       )}

@@ -10,7 +10,7 @@ import { useCsvExport } from "../../../hooks/useCsvExport";
 import { usePermission, useStore } from "../../../state/store";
 import { colors } from "../../../theme";
 
-export default function CatalogMenu() {
+export default function CatalogMenu({ hasLabel }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const isAdmin = usePermission("manage_store");
@@ -26,7 +26,12 @@ export default function CatalogMenu() {
 
   return (
     <>
-      <Chip icon="ellipsis-horizontal" aria-label={t("catalog.manage")} onPress={() => setIsOpen(true)} />
+      <Chip
+        icon="ellipsis-horizontal"
+        label={hasLabel && t("catalog.manage")}
+        aria-label={t("catalog.manage")}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet visible={isOpen} title={t("catalog.manage")} onClose={closeMenu}>
         <View>
           {isAdmin && (

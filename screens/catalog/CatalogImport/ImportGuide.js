@@ -8,7 +8,7 @@ import Text from "../../../components/Text";
 import { useStore } from "../../../state/store";
 import { colors, radii, spacing } from "../../../theme";
 
-const COLUMN_WEIGHTS = [5, 3, 4, 5];
+const COLUMN_WEIGHTS = [7, 5, 6.5, 6.5];
 
 export default function ImportGuide() {
   const { t } = useTranslation("staff");
