@@ -11,6 +11,8 @@ from awning.features.catalog_csv.errors import CellError
 from awning.features.catalog_csv.schemas import ProblemCode
 
 SOLD_OUT = "Sold out"
+# More than an item keeps, so that the excess is noticed and reported.
+MAX_READ_URL_COUNT = 20
 TRUE_WORDS = {"yes", "y", "true", "1", "1.0"}
 FALSE_WORDS = {"no", "n", "false", "0", "0.0"}
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
@@ -38,7 +40,8 @@ def convert_html_to_text(text: str) -> str:
 
 
 def split_photo_urls(text: str) -> list[str]:
-    return list(dict.fromkeys(filter(None, PHOTO_SEPARATOR_PATTERN.split(text))))
+    urls = PHOTO_SEPARATOR_PATTERN.split(text, maxsplit=MAX_READ_URL_COUNT)[:MAX_READ_URL_COUNT]
+    return list(dict.fromkeys(filter(None, urls)))
 
 
 def parse_boolean(text: str) -> bool:

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from collections.abc import Iterable
 from decimal import Decimal
-from functools import cache
+from functools import cache, lru_cache
 
 from babel.numbers import get_currency_symbol
 
@@ -113,6 +113,7 @@ def choose_reading(text: str, exponent: int, decimal_separator: str | None) -> D
     raise CellError(ProblemCode.AMBIGUOUS_NUMBER)
 
 
+@lru_cache(maxsize=4096)
 def parse_scaled_integer(text: str, exponent: int, decimal_separator: str | None) -> int:
     """Return the number in `text` times 10 to the `exponent`: "2,5" with `exponent` 2 gives 250."""
     value = choose_reading(text, exponent, decimal_separator).scaleb(exponent)
