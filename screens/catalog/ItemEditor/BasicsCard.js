@@ -9,16 +9,22 @@ import FormSelectField from "../../../components/form/FormSelectField";
 import FormTextField from "../../../components/form/FormTextField";
 import { useMembership } from "../../../state/store";
 import { layout } from "../../../theme";
+import { getLanguage } from "../languageNames";
 
 const MAX_DURATION_MIN = 24 * 60;
 
-export default function BasicsCard({ control, outlets, isNewItem }) {
+export default function BasicsCard({ control, outlets, item }) {
   const { t } = useTranslation("staff");
   const { store, role } = useMembership();
+  // An item can lack this name after the store changes its default language.
+  const nameLabel =
+    item && !item.names[store.defaultLang]
+      ? t("languages.nameIn", { language: getLanguage(store.defaultLang).englishName })
+      : t("common.name");
 
   return (
     <Card>
-      <FormTextField control={control} name={`names.${store.defaultLang}`} label={t("common.name")} required />
+      <FormTextField control={control} name={`names.${store.defaultLang}`} label={nameLabel} required />
       <FieldRow>
         <FormMoneyField
           control={control}
@@ -40,7 +46,7 @@ export default function BasicsCard({ control, outlets, isNewItem }) {
           required={store.fulfillmentType === "visit"}
         />
       )}
-      {isNewItem && store.mode === "multi" && role === "admin" && (
+      {!item && store.mode === "multi" && role === "admin" && (
         <FormSelectField
           control={control}
           name="outletId"

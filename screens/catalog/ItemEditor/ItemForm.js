@@ -88,7 +88,7 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
       }
     >
       <PhotoField control={control} />
-      <BasicsCard control={control} outlets={outlets} isNewItem={!item} />
+      <BasicsCard control={control} outlets={outlets} item={item} />
       {store.kind === "product" && <StockCard control={control} outlets={sellingOutlets} edits={stockEdits} />}
       <RowGroup>
         {store.langs.length > 1 && <TranslationsRow control={control} />}
