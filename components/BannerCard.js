@@ -55,7 +55,7 @@ export default function BannerCard({ title, imageUrl, theme, linkItemId }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: "hidden" },
-  content: { gap: spacing.md, paddingHorizontal: 18 },
+  content: { gap: spacing.lg, paddingHorizontal: 20 },
   text: { flex: 1, alignItems: "flex-start", gap: spacing.sm },
   pill: {
     maxWidth: "100%",

@@ -10,9 +10,10 @@ export function buildPosterHtml(t, store, storeUrl, qrCodeBase64) {
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>${translateToHtml("share.message")}</title>
   <style>
     @page { margin: 16mm; }
-    body { margin: 0; padding: 14mm 8mm; border: 3mm solid ${palette.primary}; border-radius: 12mm;
+    body { margin: 0; padding: 22mm 8mm; border: 3mm solid ${palette.primary}; border-radius: 12mm;
       color: ${palette.text}; font-family: system-ui, sans-serif; text-align: center; overflow-wrap: anywhere; }
     h1 { margin: 0; color: ${palette.primaryDark}; font-size: 38pt; }
     img { width: 105mm; max-width: 80%; margin: 16mm 0; image-rendering: pixelated; }
