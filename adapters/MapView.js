@@ -20,17 +20,23 @@ const readEventPosition = ({ nativeEvent }) => ({
  *
  * @param {object} props
  * @param {{id: string, lat: number, lon: number, onPress?: Function}[]} props.markers each also has `MapPin` props
+ * @param {{lat: number, lon: number}[]} [props.framedPoints] what to frame instead of every marker
+ * @param {number} [props.bottomInset] the height that a sheet covers; the provider's logo stays above it
+ * @param {() => void} [props.onPan] called when the user moves the map
  * @param {{id: string, points: {lat: number, lon: number}[], dotted?: boolean}[]} [props.lines]
  * @param {{lat: number, lon: number, radiusKm: number}} [props.circle]
  * @param {(position: {lat: number, lon: number}) => void} [props.onSelectPosition] called on a tap or a marker drag
  */
 export default function MapView({
   markers,
+  framedPoints = markers,
   lines = [],
   circle,
   fitKey,
   padding,
+  bottomInset = 0,
   interactive = true,
+  onPan,
   onSelectPosition,
   accessibilityLabel,
   style,
@@ -41,7 +47,7 @@ export default function MapView({
   const hasGoogleMapsKey = Constants.expoConfig.extra.hasGoogleMapsKey[Platform.OS];
 
   const fitContent = useEffectEvent(() => {
-    const { southWest, northEast } = calculateMapBounds(markers, circle);
+    const { southWest, northEast } = calculateMapBounds(framedPoints, circle);
     mapRef.current.fitToCoordinates([southWest, northEast].map(convertToCoordinate), {
       edgePadding: { ...DEFAULT_MAP_PADDING, ...padding },
       animated: false,
@@ -69,6 +75,10 @@ export default function MapView({
         provider={hasGoogleMapsKey ? PROVIDER_GOOGLE : undefined}
         onMapReady={() => setIsMapReady(true)}
         onPress={(event) => onSelectPosition?.(readEventPosition(event))}
+        onPanDrag={onPan}
+        // Android applies the padding to a map object that exists only once it is ready.
+        mapPadding={isMapReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+        moveOnMarkerPress={false}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}

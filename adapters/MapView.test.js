@@ -63,6 +63,14 @@ it("frames its content inside the padding once the map is ready", () => {
   expect(mockFitToCoordinates.mock.calls[0][1].edgePadding.bottom).toBe(300);
 });
 
+it("keeps the provider's logo above the bottom inset", () => {
+  renderMap({ bottomInset: 300 });
+
+  fireEvent(screen.getByTestId("map"), "mapReady");
+
+  expect(screen.getByTestId("map").props.mapPadding.bottom).toBe(300);
+});
+
 it("keeps the user's viewport when a marker moves", () => {
   renderMap();
   fireEvent(screen.getByTestId("map"), "mapReady");

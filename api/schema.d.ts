@@ -11675,6 +11675,10 @@ declare namespace Paths {
              * Storeid
              */
             export type StoreId = string; // uuid
+            /**
+             * Unresolved
+             */
+            export type Unresolved = boolean;
         }
         export interface PathParameters {
             storeId: /* Storeid */ Parameters.StoreId /* uuid */;
@@ -11685,6 +11689,7 @@ declare namespace Paths {
             status?: /* Status */ Parameters.Status;
             outletId?: /* Outletid */ Parameters.OutletId;
             agentId?: /* Agentid */ Parameters.AgentId;
+            unresolved?: /* Unresolved */ Parameters.Unresolved;
         }
         namespace Responses {
             export type $200 = /* Page[TaskListItem] */ Components.Schemas.PageTaskListItem;

@@ -7,8 +7,19 @@ import { useStore } from "../state/store";
 import { playSuccessHaptic } from "../utils/haptics";
 import { ENDED_TASK_STATUSES } from "../utils/tasks";
 
+/** A branch is often named after its area, so it is shown with the store's name, as in "Corner Shop Islington". */
+function addStoreName(outlet, store) {
+  const isSelfExplanatory = store.mode === "multi" || outlet.name.includes(store.name);
+  return isSelfExplanatory ? outlet : { ...outlet, name: `${store.name} ${outlet.name}` };
+}
+
 export function useAgentOverview(options) {
-  return useApiQuery("getAgentOverview", { storeId: useStore().id }, { persist: true, ...options });
+  const store = useStore();
+  const select = (overview) => ({
+    ...overview,
+    tasks: overview.tasks.map((task) => ({ ...task, outlet: addStoreName(task.outlet, store) })),
+  });
+  return useApiQuery("getAgentOverview", { storeId: store.id }, { persist: true, select, ...options });
 }
 
 export function refreshAgentOverview() {

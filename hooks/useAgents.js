@@ -7,7 +7,6 @@ import { applyOrderUpdate } from "./useOrders";
 import { api } from "../api/client";
 import { useStore } from "../state/store";
 import { playSuccessHaptic } from "../utils/haptics";
-import { OPEN_TASK_STATUSES } from "../utils/tasks";
 
 // No event reports an accepted invite, a task at another outlet, or a point that has left a trail.
 const REFRESH_MS = 60_000;
@@ -21,9 +20,9 @@ export function useAgentTrails(outletId) {
   return useApiList("listAgentTrails", { storeId: useStore().id, outletId }, { refetchInterval: 5 * REFRESH_MS });
 }
 
-/** Reads every page of the open tasks, because the map shows them all. */
-export function useOpenTasks(outletId) {
-  const params = { storeId: useStore().id, outletId, status: OPEN_TASK_STATUSES, limit: TASK_PAGE_SIZE };
+/** Reads every page of the unresolved tasks, because the map shows them all. */
+export function useUnresolvedTasks(outletId) {
+  const params = { storeId: useStore().id, outletId, unresolved: true, limit: TASK_PAGE_SIZE };
   const query = useApiPages("listTasks", params, { persist: true });
   const { fetchNextPage } = query;
   const shouldFetchNextPage = query.hasNextPage && query.fetchStatus === "idle" && !query.isError;

@@ -1,4 +1,3 @@
-export const OPEN_TASK_STATUSES = ["unassigned", "assigned", "picked"];
 export const ENDED_TASK_STATUSES = ["delivered", "failed"];
 // Dispatch ignores a position of this age.
 const STALE_POSITION_AGE_MS = 5 * 60 * 1000;

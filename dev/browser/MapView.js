@@ -39,21 +39,23 @@ function MapShapes({ projection, lines, circle }) {
   );
 }
 
-/** Stands in for `adapters/MapView`, with the same props. */
+/** Stands in for `adapters/MapView`, with the same props. It cannot be panned or zoomed. */
 export default function MapView({
   markers,
+  framedPoints = markers,
   lines = [],
   circle,
   fitKey,
   padding,
+  bottomInset = 0,
   onSelectPosition,
   accessibilityLabel,
   style,
 }) {
   const [size, setSize] = useState(null);
-  const [framedContent, setFramedContent] = useState({ fitKey, markers, circle });
-  if (framedContent.fitKey !== fitKey) setFramedContent({ fitKey, markers, circle });
-  const projection = size && createProjection(framedContent, size, padding);
+  const [framedContent, setFramedContent] = useState({ fitKey, framedPoints, circle });
+  if (framedContent.fitKey !== fitKey) setFramedContent({ fitKey, framedPoints, circle });
+  const projection = size && createProjection(framedContent, { ...size, height: size.height - bottomInset }, padding);
 
   function selectClickedPosition({ clientX, clientY, currentTarget }) {
     const { left, top } = currentTarget.getBoundingClientRect();

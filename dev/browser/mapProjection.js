@@ -1,9 +1,9 @@
 import { calculateMapBounds, DEFAULT_MAP_PADDING, KM_PER_LATITUDE_DEGREE } from "../../utils/mapBounds";
 
-/** Returns an equirectangular projection that fits `markers` and `circle` into `size`, inside `padding`. */
-export function createProjection({ markers, circle }, size, padding) {
+/** Returns an equirectangular projection that fits `framedPoints` and `circle` into `size`, inside `padding`. */
+export function createProjection({ framedPoints, circle }, size, padding) {
   const { top, right, bottom, left } = { ...DEFAULT_MAP_PADDING, ...padding };
-  const { southWest, northEast } = calculateMapBounds(markers, circle);
+  const { southWest, northEast } = calculateMapBounds(framedPoints, circle);
   const centre = { lat: (southWest.lat + northEast.lat) / 2, lon: (southWest.lon + northEast.lon) / 2 };
   const kmPerLongitudeDegree = KM_PER_LATITUDE_DEGREE * Math.cos((centre.lat * Math.PI) / 180);
   const width = Math.max(1, size.width - left - right);

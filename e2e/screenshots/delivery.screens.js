@@ -11,9 +11,10 @@ test("delivery tab", async ({ openApp }) => {
   await page.getByRole("tab", { name: "Delivery" }).click();
   await getVisibleText(page, /active deliveries/).waitFor();
   await captureScreen(page, "delivery-1-map");
-  await getButton(page, "Choose an outlet").click();
-  await page.getByRole("radio", { name: /^Islington/ }).click();
-  await captureScreen(page, "delivery-2-outlet-map");
+  await getButton(page, /^#\d+ · Ravi Nair Heading/).click();
+  await getButton(page, "Reassign").waitFor();
+  await captureScreen(page, "delivery-2-order");
+  await getButton(page, "Back").click();
   await getButton(page, /^Agents/).click();
   await captureScreen(page, "delivery-3-agents");
   await getButton(page, /^Active tasks/)
@@ -57,6 +58,14 @@ test("agent's app", async ({ openApp }) => {
     .first()
     .waitFor();
   await captureScreen(page, "agent-3-history");
+});
+
+test("professional's app", async ({ openApp }) => {
+  const page = await openApp(await signInDemoActor("zara.malik@example.com"));
+  await getVisibleText(page, "Next stop").waitFor();
+  await captureScreen(page, "agent-10-visits");
+  await getButton(page, "Details").click();
+  await captureScreen(page, "agent-11-visit");
 });
 
 test("agent without location permission", async ({ openApp, admin }) => {

@@ -50,7 +50,7 @@ function ActiveTask({ task, query }) {
       <OfflineBanner query={query} />
       {isBeingPrepared(task) && <Notice tone="info" icon="time-outline" message={t("agent.notReady", { context })} />}
       <DestinationCard task={task} position={query.data.position} />
-      {task.kind === "delivery" && <CashCard amountMinor={task.cashDueMinor} />}
+      {task.kind === "delivery" && <CashCard amountMinor={task.cashDueMinor} dueNow={isPicked} />}
       <ItemsCard key={task.status} task={task} initiallyExpanded={!isPicked} />
       {isPicked && <ProofPicker photo={photo} context={context} onChange={setPhoto} />}
       {task.actions.includes("fail") && (

@@ -35,7 +35,7 @@ it("shows the first stop as the next one, and the rest below it", async () => {
   renderTasks(buildAgentOverview({ tasks: [buildTask()], stops }));
 
   expect(await screen.findByText("1 Upper Street")).toBeOnTheScreen();
-  expect(screen.getByText("22 Cedar Lane · 14 min")).toBeOnTheScreen();
+  expect(screen.getByText("14 min · 22 Cedar Lane")).toBeOnTheScreen();
   expect(screen.getByText("Shortest route · 3 km")).toBeOnTheScreen();
 });
 

@@ -1,10 +1,11 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import EmptyState from "../../components/EmptyState";
 import FormScreen from "../../components/form/FormScreen";
 import FormSelectField from "../../components/form/FormSelectField";
 import FormTextField from "../../components/form/FormTextField";
-import Notice from "../../components/Notice";
 import { useMemberAction } from "../../hooks/useMembers";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSelectedOutletId } from "../../state/outlet";
@@ -27,6 +28,12 @@ export default function AddAgentScreen() {
       submitLabel={t("agents.sendInvite")}
       successMessage={t("agents.inviteSent")}
     >
+      <EmptyState
+        illustration={context === "visit" ? "team" : "delivery"}
+        title={t("agents.inviteTitle")}
+        message={t("agents.inviteHint")}
+        style={styles.intro}
+      />
       <FormTextField
         control={control}
         name="name"
@@ -36,7 +43,14 @@ export default function AddAgentScreen() {
         autoCapitalize="words"
       />
       <FormTextField control={control} name="email" type="email" label={t("auth.email")} required autoComplete="off" />
-      <FormTextField control={control} name="phone" type="phone" label={t("common.phone")} autoComplete="off" />
+      <FormTextField
+        control={control}
+        name="phone"
+        type="phone"
+        label={t("common.phone")}
+        hint={t("agents.phoneHint")}
+        autoComplete="off"
+      />
       {outlets.length > 1 && (
         <FormSelectField
           control={control}
@@ -48,7 +62,10 @@ export default function AddAgentScreen() {
           ]}
         />
       )}
-      <Notice tone="primary" icon="mail-outline" message={t("agents.inviteHint")} />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  intro: { paddingVertical: 0 },
+});

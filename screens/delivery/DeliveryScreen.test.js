@@ -52,6 +52,22 @@ it("updates an ETA from a live event", async () => {
   expect(await screen.findByText("On the way · arrives in 6 min")).toBeOnTheScreen();
 });
 
+it("lists a failed task with its reason", async () => {
+  renderDelivery({ tasks: [buildTask({ status: "failed", customer: null, failureReason: "Nobody was home" })] });
+
+  expect(await screen.findByText("Nobody was home")).toBeOnTheScreen();
+});
+
+it("frames one outlet at first, and every outlet on request", async () => {
+  const outlets = [51.53, 51.4].map((lat, index) => ({ id: `outlet-${index + 1}`, lat, lon: -0.1, active: true }));
+  renderDelivery({ agents: [], listOutlets: buildPage(outlets) });
+  await waitFor(() => expect(getMapProps().framedPoints).toEqual([outlets[0]]));
+
+  fireEvent.press(screen.getByRole("button", { name: "Show everything on the map" }));
+
+  expect(getMapProps().framedPoints).toEqual(outlets);
+});
+
 it("explains a dispatch that finds nobody", async () => {
   renderDelivery({ tasks: [unassignedTask], dispatchOrder: buildOrder({ task: unassignedTask }) });
 

@@ -22,17 +22,17 @@ from dev.demo.agents import AGENT_EMAILS
 
 STEP_SECONDS = 5
 STEP_KM = STRAIGHT_LINE_SPEED_KMH * STEP_SECONDS / 3600
-WAITING_RADIUS_KM = 0.45
+WAITING_RADIUS_KM = 0.4
 # An agent is left alone for this long after a real phone reports their position.
 PHONE_PRIORITY_DURATION = timedelta(seconds=30)
 
 
 def calculate_next_position(position: Located, target: Located) -> Point:
-    """Move one step towards `target`, or around it once within `WAITING_RADIUS_KM`. People complete the tasks."""
+    """Move one step towards `target`, ending in a circle of `WAITING_RADIUS_KM` around it."""
     longitude_scale = cos(radians(position.lat))
     bearing = atan2((target.lon - position.lon) * longitude_scale, target.lat - position.lat)
-    if calculate_distance_km(position, target) < WAITING_RADIUS_KM:
-        bearing += pi / 2
+    # The turn grows from none at twice the radius to a right angle at the radius.
+    bearing += pi / 2 * max(0, 2 - calculate_distance_km(position, target) / WAITING_RADIUS_KM)
     step_degrees = degrees(STEP_KM / EARTH_RADIUS_KM)
     return Point(
         position.lat + step_degrees * cos(bearing), position.lon + step_degrees * sin(bearing) / longitude_scale

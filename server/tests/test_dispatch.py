@@ -1,5 +1,6 @@
 from collections import Counter
 from datetime import UTC, datetime, timedelta
+from functools import partial
 
 import pytest
 import time_machine
@@ -217,3 +218,17 @@ def test_reassignment_is_refused_after_pickup(factory):
     order = create_picked_order(factory, create_agent(factory))
 
     assert assign_order(factory, order, create_agent(factory)).json()["code"] == "order_action_not_allowed"
+
+
+def test_simultaneous_reassignments_and_uploads_keep_the_task_counts(factory):
+    agents = [create_agent(factory), create_agent(factory)]
+    calls = [
+        partial(assign_order, factory, create_assigned_order(factory, previous_agent), next_agent)
+        for previous_agent, next_agent in [agents, agents[::-1]] * 4
+    ]
+    calls += [partial(upload_points, agent, build_point(distance_km)) for agent in agents for distance_km in range(4)]
+
+    responses = run_concurrently(lambda call: call(), calls)
+
+    assert {response.status_code for response in responses} == {200}
+    assert [get_member(factory, agent).active_task_count for agent in agents] == [4, 4]

@@ -180,3 +180,31 @@ def test_task_list_filters_by_status(factory, admin_client):
     tasks = admin_client.get("/tasks", params={"status": ["unassigned", "assigned"]}).json()["items"]
 
     assert [task["orderId"] for task in tasks] == [str(open_order.id)]
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_statuses"),
+    [
+        ("/tasks/{order.task.id}/fail", ["failed"]),
+        ("/tasks/{order.task.id}/retry", ["unassigned"]),
+        ("/orders/{order.id}/cancel", []),
+    ],
+)
+def test_failed_task_is_unresolved_until_a_retry_or_cancellation(factory, admin_client, path, expected_statuses):
+    order = factory.create_order(status="out_for_delivery")
+    admin_client.post(f"/tasks/{order.task.id}/fail", json=REASON)
+
+    admin_client.post(path.format(order=order), json=REASON)
+
+    tasks = admin_client.get("/tasks", params={"unresolved": True}).json()["items"]
+    assert [task["status"] for task in tasks] == expected_statuses
+
+
+def test_customer_loses_the_agents_phone_after_delivery(factory, customer):
+    agent = create_agent(factory, phone="07700 900456")
+    order = create_picked_order(factory, agent, customer=customer)
+
+    deliver_order(agent, order)
+
+    assert order.task.agent_phone == "07700 900456"
+    assert customer.client.get(f"/orders/{order.id}").json()["task"]["agentPhone"] is None

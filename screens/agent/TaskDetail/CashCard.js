@@ -8,7 +8,7 @@ import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { colors, layout } from "../../../theme";
 
-export default function CashCard({ amountMinor }) {
+export default function CashCard({ amountMinor, dueNow }) {
   const { t } = useTranslation("staff");
   const { formatMoney } = useFormatters();
 
@@ -20,7 +20,7 @@ export default function CashCard({ amountMinor }) {
     <Card accessible style={[layout.row, styles.card]}>
       <Illustration name="cash" size={52} />
       <View style={layout.fill}>
-        <Text color="warning">{t("agent.collectInCash")}</Text>
+        <Text color="warning">{t(dueNow ? "agent.collectInCash" : "agent.collectLater")}</Text>
         <Text variant="display" color="warning">
           {formatMoney(amountMinor)}
         </Text>

@@ -33,7 +33,7 @@ function StopRow({ stop, stopNumber }) {
         </View>
       }
       title={t(`agent.stop.${stop.type}`, { number: task.orderNumber, context: getTaskContext(task) })}
-      subtitle={`${contact.address.split(",")[0]} · ${arrival}`}
+      subtitle={`${arrival} · ${contact.address}`}
       trailing={
         collectsCash ? <Badge tone="warning" icon="cash-outline" label={formatMoney(task.cashDueMinor)} /> : null
       }

@@ -23,9 +23,10 @@ export default function NextStopCard({ stop, position }) {
   const isLate = isTaskLate(task, useCurrentTime());
 
   const stopPin = stop.atCustomer ? { icon: "home", color: "magenta" } : { icon: "storefront", color: "text" };
+  const agentIcon = task.fulfillmentType === "visit" ? "person" : "bicycle";
   const markers = [
     { id: "stop", lat: contact.lat, lon: contact.lon, label: contact.name, ...stopPin },
-    position && { id: "agent", lat: position.lat, lon: position.lon, icon: "bicycle", label: t("agent.yourPosition") },
+    position && { id: "agent", lat: position.lat, lon: position.lon, icon: agentIcon, label: t("agent.yourPosition") },
   ].filter(Boolean);
   const summaryParts = [
     t(`agent.stop.${stop.type}`, { number: task.orderNumber, context: getTaskContext(task) }),
@@ -46,8 +47,8 @@ export default function NextStopCard({ stop, position }) {
         style={styles.map}
       />
       <View style={styles.body}>
-        <View style={layout.spreadRow}>
-          <Text variant="title" style={layout.fill}>
+        <View style={layout.wrappingRow}>
+          <Text variant="title" style={styles.address}>
             {contact.address}
           </Text>
           <Badge
@@ -82,5 +83,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
   map: { height: 150 },
   body: { gap: spacing.xs, padding: spacing.card },
+  address: { flexGrow: 1, flexBasis: 180 },
   actions: { marginTop: spacing.sm },
 });

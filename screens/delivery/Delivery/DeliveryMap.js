@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import DeliveryToolbar from "./DeliveryToolbar";
 import TaskSheet from "./TaskSheet";
+import { useMapFrame } from "./useMapFrame";
 import { getInitials } from "../../../components/Avatar";
 import IconButton from "../../../components/IconButton";
-import { useAgentTrails, useOpenTasks } from "../../../hooks/useAgents";
+import { useAgentTrails, useUnresolvedTasks } from "../../../hooks/useAgents";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useOutlets } from "../../../hooks/useOutlets";
 import { useAdapters } from "../../../state/adapters";
@@ -17,9 +17,8 @@ import { colors, layout } from "../../../theme";
 import { formatElapsedTime } from "../../../utils/elapsedTime";
 import { getAgentName, isHeadingToCustomer, isPositionStale } from "../../../utils/tasks";
 
-const SHEET_HEIGHT_RATIO = 0.44;
+const SHEET_HEIGHT_RATIO = 0.41;
 const TOOLBAR_CLEARANCE = 84;
-const SHEET_CLEARANCE = 32;
 const MINUTE_MS = 60_000;
 
 /** Returns each located agent's trail, and a dotted line from the agent to the next stop of each of their tasks. */
@@ -43,19 +42,26 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
   const { MapView } = useAdapters();
   const currentTime = useCurrentTime();
   const outletId = useSelectedOutletId();
-  const tasksQuery = useOpenTasks(outletId);
+  const tasksQuery = useUnresolvedTasks(outletId);
   const { data: outlets = [] } = useOutlets();
   const { data: trails = [] } = useAgentTrails(outletId);
-  const [fitCount, setFitCount] = useState(0);
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
 
-  const { data: tasks = [] } = tasksQuery;
+  const tasks = (tasksQuery.data ?? []).filter((task) => task.status !== "failed");
   const { data: agents = [] } = agentsQuery;
   const locatedAgents = agents.filter((agent) => agent.position);
+  const shownOutlets = outlets.filter((outlet) => (outletId ? outlet.id === outletId : outlet.active));
+  const frame = useMapFrame({ outlets: shownOutlets, tasks, agents: locatedAgents });
   const markers = [
-    ...outlets
-      .filter((outlet) => (outletId ? outlet.id === outletId : outlet.active))
-      .map(({ id, lat, lon, name }) => ({ id, lat, lon, icon: "storefront", color: "text", label: name })),
+    ...shownOutlets.map(({ id, lat, lon, name }) => ({
+      id,
+      lat,
+      lon,
+      icon: "storefront",
+      color: "text",
+      label: name,
+      onPress: () => frame.frameOutlet(id),
+    })),
     ...tasks.map(({ id, customer, orderId, orderNumber }) => ({
       id,
       lat: customer.lat,
@@ -86,17 +92,16 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
         <MapView
           markers={markers}
           lines={listLines(locatedAgents, trails, tasks)}
-          fitKey={[outletId, outlets.length, tasksQuery.isFetched, agentsQuery.isFetched, fitCount].join()}
-          padding={{ top: insets.top + TOOLBAR_CLEARANCE, bottom: sheetHeight + SHEET_CLEARANCE }}
+          {...frame.mapProps}
+          padding={{ top: insets.top + TOOLBAR_CLEARANCE }}
+          bottomInset={sheetHeight}
           accessibilityLabel={t("delivery.mapLabel")}
           style={StyleSheet.absoluteFill}
         />
       )}
       <DeliveryToolbar
         chips={chips}
-        action={
-          <IconButton icon="scan-outline" label={t("delivery.fitMap")} onPress={() => setFitCount(fitCount + 1)} />
-        }
+        action={<IconButton icon="scan-outline" label={t("delivery.fitMap")} onPress={frame.frameEverything} />}
       />
       <TaskSheet query={tasksQuery} agents={agents} restingHeight={sheetHeight} currentTime={currentTime} />
     </View>

@@ -61,6 +61,18 @@ function TaskRow({ task, agentPosition, currentTime }) {
     );
   }
 
+  if (task.status === "failed") {
+    return (
+      <ListRow
+        icon="close-circle-outline"
+        tone="danger"
+        title={`#${task.orderNumber} · ${t("delivery.progress.failed", { context })}`}
+        subtitle={task.failureReason}
+        onPress={openOrder}
+      />
+    );
+  }
+
   if (task.status === "unassigned") {
     return (
       <ListRow

@@ -15,13 +15,13 @@ import { SheetBackground, SheetHandle } from "../../../components/Sheet";
 import { useStore } from "../../../state/store";
 import { layout, radii, shadows, spacing } from "../../../theme";
 
+const STATUS_ORDER = ["failed", "picked", "assigned", "unassigned"];
 const COLLAPSED_HEIGHT = 68;
 const TOOLBAR_HEIGHT = 68;
 
-/** Tasks that need an agent come first, then those under way, each group by deadline. */
+/** Tasks that need an agent come first, then the rest by status, each group by deadline. */
 function sortTasks(tasks, currentTime) {
-  const getRank = (task) =>
-    isAgentNeeded(task, currentTime) ? -1 : ["picked", "assigned", "unassigned"].indexOf(task.status);
+  const getRank = (task) => (isAgentNeeded(task, currentTime) ? -1 : STATUS_ORDER.indexOf(task.status));
   return [...tasks].sort(
     (first, second) => getRank(first) - getRank(second) || Date.parse(first.dueAt) - Date.parse(second.dueAt),
   );

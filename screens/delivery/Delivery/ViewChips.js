@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Chip from "../../../components/Chip";
 import { useStore } from "../../../state/store";
-import { layout } from "../../../theme";
+import { layout, sizes } from "../../../theme";
 
 export default function ViewChips({ viewName, agentCount, onChange }) {
   const { t } = useTranslation("staff");
   const context = useStore().fulfillmentType;
 
   return (
-    <View style={[layout.wrappingRow, layout.fill]}>
+    <View style={[layout.wrappingRow, layout.fill, styles.chips]}>
       <Chip label={t("delivery.map")} selected={viewName === "map"} onPress={() => onChange("map")} />
       <Chip
         label={t("agents.title", { context })}
@@ -21,3 +21,7 @@ export default function ViewChips({ viewName, agentCount, onChange }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { alignContent: "center", minHeight: sizes.touchTarget },
+});

@@ -1,8 +1,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy.orm import Session, aliased
 
 from awning.core.access import Role
 from awning.core.clock import convert_local_time, get_local_date
@@ -15,7 +15,7 @@ from awning.features.delivery.route_rules import estimate_arrivals
 from awning.features.orders.rules import list_task_actions
 from awning.features.orders.schemas import OrderAction
 from awning.models.delivery import AgentLocation, DeliveryTask, TaskStatus
-from awning.models.orders import Order, OrderStatus
+from awning.models.orders import OPEN_STATUSES, Order, OrderStatus
 from awning.models.stores import FulfillmentType, Outlet, Store
 
 AGENT_ACTIONS = (OrderAction.PICKUP, OrderAction.DELIVER, OrderAction.FAIL)
@@ -60,6 +60,15 @@ def build_task_detail(task: DeliveryTask, order: Order, outlet: Outlet) -> TaskD
     return TaskDetail.build_from_row(list_item, lines=order.lines, note=order.note, actions=actions)
 
 
+def build_unresolved_condition(store_id: UUID) -> ColumnElement[bool]:
+    later_task = aliased(DeliveryTask)
+    is_superseded = exists().where(
+        later_task.order_id == DeliveryTask.order_id, later_task.sequence_number > DeliveryTask.sequence_number
+    )
+    is_open_order = (Order.store_id == store_id) & Order.status.in_(OPEN_STATUSES)
+    return is_open_order & (DeliveryTask.status != TaskStatus.DELIVERED) & ~is_superseded
+
+
 def list_tasks(session: ScopedSession, query: TaskQuery) -> Page[TaskListItem]:
     scope = session.scope
     own_agent_id = scope.member_id if scope.role is Role.AGENT else None
@@ -70,6 +79,8 @@ def list_tasks(session: ScopedSession, query: TaskQuery) -> Page[TaskListItem]:
     conditions += [DeliveryTask.outlet_id == value for value in (own_outlet_id, query.outlet_id) if value]
     if query.status:
         conditions.append(DeliveryTask.status.in_(query.status))
+    if query.unresolved:
+        conditions.append(build_unresolved_condition(scope.store_id))
     statement = (
         select(DeliveryTask, Order, Outlet)
         .join(Order, Order.id == DeliveryTask.order_id)

@@ -16,6 +16,8 @@ class TaskQuery(PageRequest):
     status: list[TaskStatus] = Field(default=[], max_length=len(TaskStatus))
     outlet_id: UUID | None = None
     agent_id: UUID | None = None
+    # Only open tasks, and failed ones that staff have yet to retry or cancel.
+    unresolved: bool = False
 
 
 class TaskContact(Position):

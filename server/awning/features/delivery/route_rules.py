@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
 from math import ceil
-from operator import itemgetter
 from uuid import UUID
 
 from awning.core.distance import Located, Point, calculate_distance_km, estimate_travel_minutes
@@ -48,24 +47,31 @@ def list_remaining_stops(task: DeliveryTask, order: Order, outlet: Located) -> l
 
 def find_shortest_route(origin: Point | None, stop_sequences: list[list[Stop]]) -> list[Stop]:
     """Merge `stop_sequences`, keeping the order within each, into the route with the least straight-line total."""
+    stops = [stop for sequence in stop_sequences for stop in sequence]
+    is_first_of_sequence = [stop is sequence[0] for sequence in stop_sequences for stop in sequence]
+    starts = [*(stop.point for stop in stops), origin]
+    legs_km = [[calculate_distance_km(start, stop.point) if start else 0 for stop in stops] for start in starts]
 
     @cache
-    def get_leg_km(start: Point | None, end: Point) -> float:
-        return calculate_distance_km(start, end) if start else 0
+    def list_next_indexes(visited_mask: int) -> list[int]:
+        """Return the stops that may come next. Bit `index` of `visited_mask` is set once `stops[index]` is visited."""
+        is_visited = [bool(visited_mask & (1 << index)) for index in range(len(stops))]
+        return [
+            index
+            for index in range(len(stops))
+            if not is_visited[index] and (is_first_of_sequence[index] or is_visited[index - 1])
+        ]
 
     @cache
-    def search_route(start: Point | None, visited_counts: tuple[int, ...]) -> tuple[float, tuple[Stop, ...]]:
+    def search_route(start_index: int, visited_mask: int) -> tuple[float, tuple[int, ...]]:
         candidates = []
-        for index, (stops, visited_count) in enumerate(zip(stop_sequences, visited_counts, strict=True)):
-            if visited_count < len(stops):
-                stop = stops[visited_count]
-                next_counts = (*visited_counts[:index], visited_count + 1, *visited_counts[index + 1 :])
-                remaining_km, remaining_stops = search_route(stop.point, next_counts)
-                candidates.append((get_leg_km(start, stop.point) + remaining_km, (stop, *remaining_stops)))
-        return min(candidates, key=itemgetter(0), default=(0, ()))
+        for index in list_next_indexes(visited_mask):
+            remaining_km, remaining_indexes = search_route(index, visited_mask | (1 << index))
+            candidates.append((legs_km[start_index][index] + remaining_km, (index, *remaining_indexes)))
+        return min(candidates, default=(0, ()))
 
-    _, route = search_route(origin, (0,) * len(stop_sequences))
-    return list(route)
+    _, route_indexes = search_route(start_index=len(starts) - 1, visited_mask=0)
+    return [stops[index] for index in route_indexes]
 
 
 def estimate_arrivals(origin: Point | None, route: list[Stop], now: datetime) -> list[RouteStop]:

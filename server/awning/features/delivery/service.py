@@ -92,7 +92,8 @@ def mark_picked(task: DeliveryTask, now: datetime) -> None:
 def complete_task(session: Session, task: DeliveryTask, status: TaskStatus, now: datetime) -> None:
     task.status = status
     task.completed_at = now
-    task.eta_min = None
+    # The customer can call the agent only while the task is active.
+    task.eta_min = task.agent_phone = None
     if task.agent_id:
         agent = agents.lock_agent(session, task.agent_id)
         agent.active_task_count -= 1
