@@ -24,6 +24,8 @@ export function useStorefront(slug) {
 /** Returns whether no outlet covers `place`. It is false while `place` is null or the answer is unknown. */
 export function useIsOutsideDeliveryArea(place) {
   const params = { slug: useStore().slug, lat: place?.lat, lon: place?.lon };
-  const { data: store } = useApiQuery("getStorefront", params, { enabled: Boolean(place), persist: true });
+  // A separate key keeps each trial position of the pin out of the offline cache.
+  const queryKey = ["getStorefront", params, "coverage"];
+  const { data: store } = useApiQuery("getStorefront", params, { queryKey, enabled: Boolean(place) });
   return store?.outlets[0]?.coversAddress === false;
 }
