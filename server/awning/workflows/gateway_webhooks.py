@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from awning.core.clock import get_current_time
+from awning.core.errors import UnprocessableError
 from awning.features.payments import connections, payment_records, refund_records
 from awning.integrations.gateways.errors import InvalidWebhookSignatureError
 from awning.services import Services
