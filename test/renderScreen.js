@@ -18,7 +18,7 @@ const RouteName = ({ route }) => <Text>{`Route: ${route.name}`}</Text>;
 
 /**
  * Renders `Screen` as an admin sees it. Pass `membership: null` for a customer. `responses` go to `stubApi`.
- * Each of `otherRouteNames` can be navigated to, and shows "Route: " and its name.
+ * Each of `otherRouteNames` can be navigated to, and shows "Route: " and its name. Going back opens "Previous".
  */
 export function renderScreen(
   Screen,
@@ -30,11 +30,13 @@ export function renderScreen(
       <QueryClientProvider client={queryClient}>
         <StoreContext value={store}>
           <MembershipContext value={membership === undefined ? buildMembership({ store }) : membership}>
-            <NavigationContainer>
+            <NavigationContainer
+              initialState={{ index: 1, routes: [{ name: "Previous" }, { name: "ScreenUnderTest" }] }}
+            >
               <PortalProvider>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
-                  {otherRouteNames.map((name) => (
+                  {["Previous", ...otherRouteNames].map((name) => (
                     <Stack.Screen key={name} name={name} component={RouteName} />
                   ))}
                 </Stack.Navigator>

@@ -1,6 +1,7 @@
 import "../locales/i18n";
 
 import { onlineManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { setServerUrl } from "../api/client";
@@ -26,6 +27,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 setUpTests();
+// A first render transforms modules on demand, which can outlast the default of one second.
+configure({ asyncUtilTimeout: 20_000 });
 setServerUrl("http://server.test");
 
 // A finite garbage collection time leaves timers that keep Jest running.
