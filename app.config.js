@@ -1,32 +1,40 @@
+const { readBrand } = require("./brand.config");
 const { firebaseFiles, hasFirebaseFiles } = require("./firebase.config");
 const { version } = require("./package.json");
 
 const { env } = process;
-const bundleId = env.AWNING_BUNDLE_ID ?? "app.awning";
-const BRAND_COLOR = "#7B00CC";
+const brand = readBrand(env);
+const linkIntentFilter = {
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: brand.linkPaths.map((linkPath) => ({ scheme: "https", host: brand.linkDomain, ...linkPath })),
+};
 
 module.exports = {
-  name: env.AWNING_APP_NAME ?? "Awning",
+  name: brand.name,
   slug: "awning",
-  scheme: "awning",
+  scheme: brand.scheme,
   version,
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "light",
-  icon: "./assets/icon.png",
+  icon: brand.iconPath,
   ios: {
-    bundleIdentifier: bundleId,
+    bundleIdentifier: brand.bundleId,
+    associatedDomains: brand.linkDomain && [`applinks:${brand.linkDomain}`],
     googleServicesFile: hasFirebaseFiles ? firebaseFiles.ios : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: bundleId,
+    package: brand.bundleId,
+    intentFilters: brand.linkDomain && [linkIntentFilter],
     googleServicesFile: hasFirebaseFiles ? firebaseFiles.android : undefined,
-    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: BRAND_COLOR },
+    adaptiveIcon: { foregroundImage: brand.markPath, backgroundColor: brand.color },
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
   },
   plugins: [
-    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: BRAND_COLOR }],
+    ["expo-splash-screen", { image: brand.markPath, imageWidth: 240, backgroundColor: brand.color }],
     [
       "expo-location",
       {
@@ -61,6 +69,7 @@ module.exports = {
   ],
   extra: {
     serverUrl: env.AWNING_SERVER_URL,
+    storeSlug: brand.storeSlug,
     hasCrashlytics: hasFirebaseFiles,
     hasGoogleMapsKey: { ios: Boolean(env.GOOGLE_MAPS_IOS_API_KEY), android: Boolean(env.GOOGLE_MAPS_ANDROID_API_KEY) },
   },

@@ -6,9 +6,18 @@ import { api } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { setToken, useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
+import { isStoreAccessible } from "../utils/brandedApp";
+
+function selectAccessibleStores(account) {
+  return {
+    ...account,
+    memberships: account.memberships.filter(({ store }) => isStoreAccessible(store)),
+    storefronts: account.storefronts.filter(isStoreAccessible),
+  };
+}
 
 export function useAccount() {
-  return useApiQuery("getAccount", {}, { enabled: useIsSignedIn(), persist: true });
+  return useApiQuery("getAccount", {}, { enabled: useIsSignedIn(), persist: true, select: selectAccessibleStores });
 }
 
 export function useUpdateAccount() {

@@ -11,6 +11,7 @@ import Skeleton from "../../components/Skeleton";
 import { useAccount, useSignOut } from "../../hooks/useAccount";
 import { showAlertSheet } from "../../state/alertSheet";
 import { openStoreSetup } from "../../state/workspace";
+import { getBrandedSlug } from "../../utils/brandedApp";
 
 export default function AccountScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,18 +39,20 @@ export default function AccountScreen({ navigation }) {
       ) : (
         <QueryFallback query={query} skeleton={<Skeleton cardHeights={[94, 140]} />} />
       )}
-      <RowGroup>
-        <ListRow
-          icon="search-outline"
-          title={t("account.findStore")}
-          onPress={() => navigation.navigate("FindStore")}
-        />
-        <ListRow
-          icon="storefront-outline"
-          title={t("account.openStore")}
-          onPress={() => switchWorkspace(openStoreSetup)}
-        />
-      </RowGroup>
+      {!getBrandedSlug() && (
+        <RowGroup>
+          <ListRow
+            icon="search-outline"
+            title={t("account.findStore")}
+            onPress={() => navigation.navigate("FindStore")}
+          />
+          <ListRow
+            icon="storefront-outline"
+            title={t("account.openStore")}
+            onPress={() => switchWorkspace(openStoreSetup)}
+          />
+        </RowGroup>
+      )}
       <RowGroup>
         <ListRow
           icon="log-out-outline"

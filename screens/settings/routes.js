@@ -1,3 +1,4 @@
 import BrandSettingsScreen from "./BrandSettingsScreen";
+import WebsiteSettingsScreen from "./WebsiteSettingsScreen";
 
-export const settingsScreens = { BrandSettings: BrandSettingsScreen };
+export const settingsScreens = { BrandSettings: BrandSettingsScreen, WebsiteSettings: WebsiteSettingsScreen };

@@ -10,6 +10,7 @@ import { useAcceptWaitingInvite, useWaitingInvites } from "../../../hooks/useInv
 import { useMembership, useStore } from "../../../state/store";
 import { openStaffWorkspace, openStorefront } from "../../../state/workspace";
 import { sizes } from "../../../theme";
+import { isStoreAccessible } from "../../../utils/brandedApp";
 
 function StoreLogo({ store }) {
   return <Photo url={store.logoUrl} businessType={store.businessType} size={sizes.touchTarget} />;
@@ -41,7 +42,7 @@ export default function WorkspaceList({ account: { memberships, storefronts }, o
   const { t } = useTranslation();
   const currentStore = useStore();
   const currentMembership = useMembership();
-  const { data: invites = [] } = useWaitingInvites();
+  const invites = useWaitingInvites().data?.filter(({ store }) => isStoreAccessible(store)) ?? [];
   const knownStores = [...memberships.map(({ store }) => store), ...storefronts, currentStore].filter(Boolean);
   const stores = [...new Map(knownStores.map((store) => [store.id, store])).values()];
 

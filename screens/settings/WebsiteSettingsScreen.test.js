@@ -1,0 +1,25 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import WebsiteSettingsScreen from "./WebsiteSettingsScreen";
+import { buildStore } from "../../test/builders";
+import { renderScreen } from "../../test/renderScreen";
+
+const getStore = buildStore({ url: "https://shop.test/s/corner-shop", landingText: "", seoTitle: "", seoDesc: "" });
+
+it("previews the landing text while the search description is empty", async () => {
+  renderScreen(WebsiteSettingsScreen, { responses: { getStore } });
+
+  fireEvent.changeText(await screen.findByLabelText("Landing page text"), "Fresh every morning");
+
+  expect(screen.getByText("Fresh every morning")).toBeOnTheScreen();
+});
+
+it("saves the search title", async () => {
+  const updateStore = jest.fn();
+  renderScreen(WebsiteSettingsScreen, { responses: { getStore, updateStore } });
+
+  fireEvent.changeText(await screen.findByLabelText("Search title"), "Groceries in Islington");
+  fireEvent.press(screen.getByRole("button", { name: "Save changes" }));
+
+  await waitFor(() => expect(updateStore.mock.lastCall[0].body.seoTitle).toBe("Groceries in Islington"));
+});
