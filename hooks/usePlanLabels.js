@@ -14,8 +14,8 @@ export function usePlanLabels() {
 
   return {
     formatName: (names) => localizeName(names, i18n.language, defaultLang),
-    formatInterval: (days) => t("subscription.interval", { context: INTERVAL_CONTEXTS[days], days }),
+    formatInterval: (days) => t("subscription.interval", { context: INTERVAL_CONTEXTS[days], count: days }),
     formatOffer: ({ intervalDays: days, priceMinor }) =>
-      t("subscription.offer", { context: INTERVAL_CONTEXTS[days], days, price: formatMoney(priceMinor) }),
+      t("subscription.offer", { context: INTERVAL_CONTEXTS[days], count: days, price: formatMoney(priceMinor) }),
   };
 }

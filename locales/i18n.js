@@ -4,8 +4,8 @@ import "intl-pluralrules";
 import { use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { customerStrings } from "./customer";
 import { staffStrings } from "./staff";
+import customerStrings from "../server/awning/locales/en.json";
 
 // Customer screens call `useTranslation()`. Staff screens call `useTranslation("staff")`, and can use both namespaces.
 registerPlugin(initReactI18next).init({

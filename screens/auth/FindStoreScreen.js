@@ -14,7 +14,7 @@ import { useStoreSearch } from "../../hooks/useStores";
 import { openStorefront } from "../../state/workspace";
 
 export default function FindStoreScreen({ navigation }) {
-  const { t } = useTranslation("staff");
+  const { t } = useTranslation();
   const [typedText, setTypedText] = useState("");
   const searchText = useDebouncedValue(typedText.trim());
   const query = useStoreSearch(searchText);
@@ -25,15 +25,15 @@ export default function FindStoreScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t("findStore.title")} scrollable={false}>
+    <Screen title={t("account.findStore")} scrollable={false}>
       <PagedList
         query={query}
-        header={<SearchField value={typedText} onChangeText={setTypedText} placeholder={t("findStore.search")} />}
+        header={<SearchField value={typedText} onChangeText={setTypedText} placeholder={t("account.searchStores")} />}
         empty={
           searchText ? (
             <NoResults />
           ) : (
-            <EmptyState illustration="other" title={t("findStore.emptyTitle")} message={t("findStore.emptyMessage")} />
+            <EmptyState illustration="other" title={t("shop.emptyTitle")} message={t("shop.emptyMessage")} />
           )
         }
         renderItem={({ item: store }) => (
@@ -41,7 +41,7 @@ export default function FindStoreScreen({ navigation }) {
             <ListRow
               leading={<Photo url={store.logoUrl} businessType={store.businessType} size={56} />}
               title={store.name}
-              subtitle={`${t(`businessTypes.${store.businessType}`)} · ${store.address}`}
+              subtitle={store.address}
               onPress={() => openStore(store)}
             />
           </RowGroup>

@@ -34,7 +34,7 @@ export default function WelcomeScreen({ navigation }) {
         <AppleSignInButton />
         <View style={[styles.shopPrompt, layout.center]}>
           <Text color="textMuted">{t("welcome.hereToShop")}</Text>
-          <Button variant="link" label={t("findStore.title")} onPress={() => navigation.navigate("FindStore")} />
+          <Button variant="link" label={t("account.findStore")} onPress={() => navigation.navigate("FindStore")} />
         </View>
       </View>
     </ScrollView>

@@ -33,7 +33,7 @@ export default function TrackingMap({ order, tracking, storeName }) {
   return (
     <View style={layout.fill} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <MapView
-        accessibilityLabel={t("tracking.map")}
+        accessibilityLabel={t("location.map")}
         markers={markers}
         lines={origin ? [{ id: "route", points: [origin, address], dotted: true }] : []}
         fitKey={`${markers.length}:${height}`}

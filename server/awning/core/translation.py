@@ -18,13 +18,9 @@ PLACEHOLDER_PATTERN = re.compile(r"\{\{(\w+)\}\}")
 @cache
 def load_strings(lang: str) -> dict[str, str]:
     """Return the strings of `lang` by `section.key`."""
-    directory = files("awning") / "locales" / lang
-    paths = list(directory.iterdir()) if directory.is_dir() else []
-    return {
-        f"{path.name.removesuffix('.json')}.{key}": text
-        for path in paths
-        for key, text in json.loads(path.read_bytes()).items()
-    }
+    path = files("awning") / "locales" / f"{lang}.json"
+    sections = json.loads(path.read_bytes()) if path.is_file() else {}
+    return {f"{section}.{key}": text for section, strings in sections.items() for key, text in strings.items()}
 
 
 @cache

@@ -1,0 +1,71 @@
+"""Checks each file of `awning/locales` against `en.json`."""
+
+import re
+from importlib.resources import files
+
+import pytest
+
+from awning.core.languages import LANGUAGES
+from awning.core.translation import PLACEHOLDER_PATTERN, load_locale, load_strings
+
+LOCALE_CODES = sorted(path.name.removesuffix(".json") for path in (files("awning") / "locales").iterdir())
+PLURAL_SUFFIX_PATTERN = re.compile(r"_(zero|one|two|few|many|other)$")
+MAX_ENGLISH_RATIO = 0.15
+# Neighbours such as Bosnian and Croatian share many short labels.
+MAX_SHARED_RATIO = 0.8
+
+pytestmark = pytest.mark.parametrize("lang", LOCALE_CODES)
+
+
+def get_english_text(key):
+    return load_strings("en")[PLURAL_SUFFIX_PATTERN.sub("_other", key)]
+
+
+def list_placeholders(lang, key, text):
+    """Leave out `count` for a plural form that one number alone selects, such as the Arabic dual."""
+    counts = [count for count in range(200) if key.endswith(f"_{load_locale(lang).plural_form(count)}")]
+    return sorted(name for name in PLACEHOLDER_PATTERN.findall(text) if name != "count" or len(counts) != 1)
+
+
+def calculate_shared_ratio(lang, other_lang):
+    return len(load_strings(lang).items() & load_strings(other_lang).items()) / len(load_strings(lang))
+
+
+def test_locale_has_every_english_key_in_its_own_plural_categories(lang):
+    expected_keys = {
+        PLURAL_SUFFIX_PATTERN.sub(f"_{category}", key)
+        for key in load_strings("en")
+        for category in LANGUAGES[lang].plural_categories
+    }
+
+    assert load_strings(lang).keys() == expected_keys
+
+
+def test_locale_keeps_the_english_placeholders(lang):
+    mismatched_keys = [
+        key
+        for key, text in load_strings(lang).items()
+        if list_placeholders(lang, key, text) != list_placeholders(lang, key, get_english_text(key))
+    ]
+
+    assert mismatched_keys == []
+
+
+def test_locale_has_no_blank_string_or_broken_placeholder(lang):
+    malformed_keys = [
+        key
+        for key, text in load_strings(lang).items()
+        if not text.strip() or re.search(r"[{}]", PLACEHOLDER_PATTERN.sub("", text))
+    ]
+
+    assert malformed_keys == []
+
+
+def test_locale_is_no_copy_of_another(lang):
+    copied_langs = [
+        other_lang
+        for other_lang in LOCALE_CODES
+        if calculate_shared_ratio(lang, other_lang) > (MAX_ENGLISH_RATIO if other_lang == "en" else MAX_SHARED_RATIO)
+    ]
+
+    assert copied_langs == [lang]
