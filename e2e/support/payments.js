@@ -1,5 +1,5 @@
 import { placeOrder } from "./api";
-import { getButton } from "./fixtures";
+import { expect, getButton } from "./fixtures";
 import { advanceOrder } from "./tracking";
 
 /** `credentials` may set `payments` to approve, decline or ask, and `refunds` to succeed or fail. */
@@ -25,4 +25,6 @@ export async function openRefundSheet(page, orderNumber) {
   await getButton(page, new RegExp(`^#${orderNumber}`)).click();
   await getButton(page, "More actions").click();
   await getButton(page, "Refund").click();
+  // A click would scroll to a sheet that failed to open, and so would not notice.
+  await expect(getButton(page, /^Refund \S*\d/)).toBeInViewport({ ratio: 1 });
 }
