@@ -42,7 +42,7 @@ export async function uploadQueuedPoints(adapters) {
     if (!(error instanceof ApiError)) throw error;
     if (error.status === 403) await stopLocationTracking(adapters);
     // NetInfo rechecks the server on a timer, and timers pause in the background.
-    if (error.code === "offline") await refreshConnectivity();
+    if (error.code === "offline" || error.code === "network") await refreshConnectivity();
   }
 }
 

@@ -14,7 +14,7 @@ export default function DeliveryScreen() {
   const agentsQuery = useAgents(useSelectedOutletId());
   const ActiveView = viewName === "map" ? DeliveryMap : AgentList;
   const selectedAgent = agentsQuery.data?.find((agent) => agent.id === agentSheet.agentId);
-  useDeliveryEvents();
+  useDeliveryEvents(agentsQuery.data);
 
   return (
     <>

@@ -6,6 +6,7 @@ import { dispatchLiveEvent } from "../../api/eventSocket";
 import { buildOrder, buildPage } from "../../test/builders";
 import { buildAgent, buildPickedTask, buildPosition, buildTask } from "../../test/deliveryBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { buildErrorResponse } from "../../test/stubApi";
 
 const MapView = jest.fn(() => null);
 const getMapProps = () => MapView.mock.lastCall[0];
@@ -96,4 +97,15 @@ it("confirms a handover of the displayed amount", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Confirm handover" }));
 
   await waitFor(() => expect(confirmCashHandover.mock.calls[0][0].body).toEqual({ amountMinor: 5420 }));
+});
+
+it("explains why an agent who carries goods cannot be removed", async () => {
+  renderDelivery({ removeMember: buildErrorResponse(409, "agent_carrying_goods", { orderNumber: 1001 }) });
+
+  fireEvent.press(screen.getByText("Agents"));
+  fireEvent.press(await screen.findByText("Active tasks"));
+  fireEvent.press(await screen.findByText("Remove from the store"));
+  fireEvent.press(await screen.findByRole("button", { name: "Remove" }));
+
+  await waitFor(() => expect(toast.error.mock.calls[0][0]).toMatch(/^Order #1001 is still on the way/));
 });

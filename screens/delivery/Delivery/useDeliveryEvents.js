@@ -39,8 +39,13 @@ function applyTaskEta({ id, etaMin }) {
 }
 
 /** Keeps the Delivery tab live. Positions and ETAs change every few seconds, so they update the cache in place. */
-export function useDeliveryEvents() {
-  useLiveEvent("agent.location", applyAgentLocation);
+export function useDeliveryEvents(agents) {
+  useLiveEvent("agent.location", (location) => {
+    applyAgentLocation(location);
+    // The first position of a duty can overtake the refetch that the start of that duty caused.
+    const isFirstPosition = agents?.some((agent) => agent.id === location.agentId && !agent.position);
+    if (isFirstPosition) invalidateOperations(["listAgents"]);
+  });
   useLiveEvent("task.updated", applyTaskEta);
   useLiveEvent("agent.updated", () => invalidateOperations(["listAgents"]));
   useLiveEvent("order.updated", (order) => order.task && invalidateOperations(["listTasks", "listAgents"]));
