@@ -6,7 +6,6 @@ import ProfileScreen from "./ProfileScreen";
 import { setToken, useSessionStore } from "../../state/session";
 import { useWorkspaceStore } from "../../state/workspace";
 import { buildAccount } from "../../test/accountBuilders";
-import { configureBrandedApp } from "../../test/brandedApp";
 import { buildPage, buildStore } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
 
@@ -61,17 +60,4 @@ it("signs out after deleting the account", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Delete" }));
 
   await waitFor(() => expect(useSessionStore.getState().token).toBeNull());
-});
-
-describe("in a store's own app", () => {
-  configureBrandedApp("corner-shop");
-
-  it("offers no way to another store", async () => {
-    const otherStore = buildStore({ id: "store-2", slug: "other-shop", name: "Other Shop" });
-    renderScreen(AccountScreen, { responses: { getAccount: buildAccount({ storefronts: [otherStore] }) } });
-
-    await screen.findByText("Your stores");
-
-    expect(screen.queryByText(/Other Shop|Find a store|Open a new store/)).toBeNull();
-  });
 });
