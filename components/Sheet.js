@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { createContext, useEffect, useRef, useState } from "react";
+import { createContext, useEffect, useId, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -35,6 +35,8 @@ export default function Sheet({ visible, title, illustration, onClose, children 
   const sheetRef = useRef(null);
   // The portal passes new props on one render later, so the closing animation can hold an outdated `onClose`.
   const isVisibleRef = useRef(visible);
+  // The portal host adds no keys, so without one a sheet would inherit the state of another that is closing.
+  const sheetKey = useId();
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
 
@@ -58,6 +60,7 @@ export default function Sheet({ visible, title, illustration, onClose, children 
   return (
     <Portal>
       <View
+        key={sheetKey}
         role="dialog"
         aria-modal={visible}
         aria-hidden={!visible}
