@@ -42,5 +42,6 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.test.js", "test/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  { files: ["server/awning/website/static/**"], languageOptions: { globals: globals.browser } },
   { files: ["**/*.config.js", "**/*.mjs", "scripts/**", "e2e/**"], languageOptions: { globals: globals.node } },
 ]);

@@ -11,6 +11,7 @@ import WelcomeScreen from "../screens/auth/WelcomeScreen";
 import StoreSetupScreen from "../screens/setup/StoreSetupScreen";
 import { useIsSignedIn } from "../state/session";
 import { useWorkspaceStore } from "../state/workspace";
+import { getBrandedSlug } from "../utils/brandedApp";
 
 const SIGNED_OUT_SCREENS = { Welcome: WelcomeScreen, ...authScreens, ...findStoreScreens };
 const INVITE_SCREENS = { Invite: InviteScreen, ...authScreens };
@@ -21,10 +22,13 @@ export default function RootNavigator() {
   const workspace = useWorkspaceStore((state) => state.workspace);
   const isSignedIn = useIsSignedIn();
   const { data: account } = useAccount();
+  const brandedSlug = getBrandedSlug();
+  const isStaff = isSignedIn && workspace?.type === "staff" && account?.memberships.length !== 0;
   useIncomingLinks();
 
   if (workspace?.type === "storefront") return <StorefrontNavigator key={workspace.slug} slug={workspace.slug} />;
   if (workspace?.type === "invite") return <StackHost key={`invite:${isSignedIn}`} screens={INVITE_SCREENS} />;
+  if (brandedSlug && !isStaff) return <StorefrontNavigator key={brandedSlug} slug={brandedSlug} />;
   if (!isSignedIn) return <StackHost key="signedOut" screens={SIGNED_OUT_SCREENS} />;
   if (!account) return <StackHost key="loading" screens={{ AccountFallback: AccountFallbackScreen }} />;
 

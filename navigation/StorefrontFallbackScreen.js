@@ -7,6 +7,7 @@ import QueryFallback from "../components/QueryFallback";
 import Screen from "../components/Screen";
 import ItemGridSkeleton from "../screens/storefront/ItemGridSkeleton";
 import { closeWorkspace, useWorkspaceStore } from "../state/workspace";
+import { getBrandedSlug } from "../utils/brandedApp";
 
 export const StorefrontQueryContext = createContext(null);
 
@@ -16,12 +17,14 @@ export default function StorefrontFallbackScreen({ navigation }) {
   const query = use(StorefrontQueryContext);
   const hasWorkspace = useWorkspaceStore((state) => state.workspace !== null);
   const hasFailed = query.isError || query.isPaused;
+  const canLeaveStore = !getBrandedSlug();
 
   return (
     <Screen
-      hasBackButton={hasWorkspace}
+      hasBackButton={canLeaveStore && hasWorkspace}
       onBack={closeWorkspace}
       footer={
+        canLeaveStore &&
         hasFailed && (
           <Button variant="secondary" label={t("account.findStore")} onPress={() => navigation.navigate("FindStore")} />
         )

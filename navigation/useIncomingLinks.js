@@ -2,6 +2,7 @@ import { addEventListener, getInitialURL } from "expo-linking";
 import { useEffect } from "react";
 
 import { openInvite, openStorefront } from "../state/workspace";
+import { isStoreAccessible } from "../utils/brandedApp";
 import { parseStoreLink } from "../utils/storeLinks";
 
 const INVITE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?invite\/(\w+)/;
@@ -10,7 +11,7 @@ function openLink(url) {
   const [, inviteToken] = url?.match(INVITE_LINK_PATTERN) ?? [];
   if (inviteToken) openInvite(inviteToken);
   const { slug, route } = parseStoreLink(url);
-  if (slug) openStorefront(slug, route);
+  if (slug && isStoreAccessible({ slug })) openStorefront(slug, route);
 }
 
 /** Opens the link that launched the app, and each one that arrives later. */

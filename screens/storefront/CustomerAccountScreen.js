@@ -9,11 +9,12 @@ import Button from "../../components/Button";
 import ListRow from "../../components/ListRow";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
-import { useSignOut } from "../../hooks/useAccount";
+import { useAccount, useSignOut } from "../../hooks/useAccount";
 import { showAlertSheet } from "../../state/alertSheet";
 import { useStoreLanguage } from "../../state/language";
 import { useIsSignedIn } from "../../state/session";
 import { useStore } from "../../state/store";
+import { getBrandedSlug } from "../../utils/brandedApp";
 import { languages } from "../../utils/languages";
 
 export default function CustomerAccountScreen({ navigation }) {
@@ -21,6 +22,7 @@ export default function CustomerAccountScreen({ navigation }) {
   const store = useStore();
   const language = useStoreLanguage(store);
   const isSignedIn = useIsSignedIn();
+  const isStaff = useAccount().data?.memberships.length > 0;
   const signOut = useSignOut();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
@@ -47,7 +49,7 @@ export default function CustomerAccountScreen({ navigation }) {
             onPress={() => navigation.navigate("Account")}
           />
         )}
-        <LeaveStoreRow />
+        {(isStaff || !getBrandedSlug()) && <LeaveStoreRow />}
       </RowGroup>
       {isSignedIn && (
         <Button

@@ -8,9 +8,6 @@ from awning.features.orders import listing
 from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import CheckoutRequest, Quote, QuoteRequest
 from awning.features.orders.schemas import OrderDetail, OrderQuery, OrderSummary
-from awning.features.outlets import service as outlets
-from awning.features.scheduling import service as scheduling
-from awning.features.scheduling.rules import get_earliest_start
 from awning.features.scheduling.schemas import Slot, SlotQuery
 from awning.routes.dependencies import (
     STOREFRONT_PREFIX,
@@ -20,7 +17,7 @@ from awning.routes.dependencies import (
     PathId,
     VisitorCaller,
 )
-from awning.workflows import checkout, order_ending, quote
+from awning.workflows import checkout, order_ending, quote, slots
 
 IdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", min_length=1, max_length=128)]
 
@@ -29,12 +26,7 @@ router = APIRouter(prefix=STOREFRONT_PREFIX, tags=["customer orders"])
 
 @router.get("/slots")
 def list_slots(services: AppServices, caller: VisitorCaller, query: Annotated[SlotQuery, Query()]) -> Page[Slot]:
-    # Capacity depends on other customers' bookings, which a scoped transaction hides.
-    with services.database.begin_system_transaction() as session:
-        outlet = outlets.get_outlet(session, caller.store_id, query.outlet_id)
-        earliest = get_earliest_start(outlet, get_current_time(), query.collection_end)
-        slots = scheduling.list_available_slots(session, outlet, earliest, query.duration_min)
-        return Page(items=[Slot(start=start, end=end) for start, end in slots])
+    return Page(items=slots.list_slots(services, caller, query))
 
 
 @router.post("/quote")
