@@ -24,6 +24,11 @@ export function installShims() {
   // In a browser, a sign-in page returns to a second copy of the app in a popup, which must hand over its result.
   maybeCompleteAuthSession();
 
+  // NetInfo listens only for the connection's change event, which Chromium does not always fire with these two.
+  for (const type of ["online", "offline"]) {
+    window.addEventListener(type, () => navigator.connection?.dispatchEvent(new Event("change")));
+  }
+
   // A phone opens a link once. The address bar would open it again on every reload.
   usePendingRouteStore.subscribe(() => window.history.replaceState(null, "", "/"));
 
