@@ -1,6 +1,7 @@
 import { crashReporter } from "./crashReporter";
 import DateTimePicker from "./DateTimePicker";
 import { files } from "./files";
+import { reloadInDirection } from "./layoutDirection";
 import { locationTracker } from "./locationTracker";
 import MapView from "./MapView";
 import { notifier } from "./notifier";
@@ -17,6 +18,7 @@ export const nativeAdapters = {
   MapView,
   notifier,
   printer,
+  reloadInDirection,
   shareLink,
   tokenStorage,
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { persistQueryClientSave } from "@tanstack/react-query-persist-client";
 
 import { version } from "../package.json";
 
@@ -34,9 +35,18 @@ function serializeCache(persistedClient) {
   return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
 }
 
+function createPersister() {
+  return createAsyncStoragePersister({ storage: AsyncStorage, key: "awning.cache", serialize: serializeCache });
+}
+
 export const persistOptions = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "awning.cache", serialize: serializeCache }),
+  persister: createPersister(),
   maxAge: CACHE_LIFETIME_MS,
   buster: version,
   dehydrateOptions: { shouldDehydrateQuery: (query) => Boolean(query.meta?.persist && query.state.data) },
 };
+
+/** Saves the cache at once. It takes a new persister, because the one in `persistOptions` throttles its writes. */
+export function saveOfflineCache(queryClient) {
+  return persistQueryClientSave({ ...persistOptions, queryClient, persister: createPersister() });
+}

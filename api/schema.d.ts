@@ -6534,10 +6534,6 @@ declare namespace Components {
          */
         export type RefundStatus = "pending" | "succeeded" | "failed";
         /**
-         * ReturnTarget
-         */
-        export type ReturnTarget = "app" | "branded_app" | "website";
-        /**
          * Role
          */
         export type Role = "admin" | "manager" | "agent" | "customer" | "public";
@@ -11851,7 +11847,6 @@ declare namespace Paths {
              * Id
              */
             export type Id = string; // uuid
-            export type ReturnTarget = /* ReturnTarget */ Components.Schemas.ReturnTarget;
             /**
              * Slug
              */
@@ -11860,9 +11855,6 @@ declare namespace Paths {
         export interface PathParameters {
             id: /* Id */ Parameters.Id /* uuid */;
             slug: /* Slug */ Parameters.Slug;
-        }
-        export interface QueryParameters {
-            returnTarget?: Parameters.ReturnTarget;
         }
         namespace Responses {
             export type $200 = /* PaymentStart */ Components.Schemas.PaymentStart;
@@ -13778,7 +13770,7 @@ export interface OperationMethods {
    * payOrder - Pay Order
    */
   'payOrder'(
-    parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
+    parameters: Parameters<Paths.PayOrder.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.PayOrder.Responses.$200>
@@ -15412,7 +15404,7 @@ export interface PathsDictionary {
      * payOrder - Pay Order
      */
     'post'(
-      parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
+      parameters: Parameters<Paths.PayOrder.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.PayOrder.Responses.$200>

@@ -1,7 +1,17 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { I18nManager, StyleSheet } from "react-native";
 
 import { usePalette } from "../state/store";
 
+const DIRECTIONAL_NAME_PATTERN = /\b(back|forward|undo|send|log-out|bicycle)\b/;
+
 export default function Icon({ name, size = 22, color = "text" }) {
-  return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />;
+  const isMirrored = I18nManager.isRTL && DIRECTIONAL_NAME_PATTERN.test(name);
+  return (
+    <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden style={isMirrored && styles.mirrored} />
+  );
 }
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

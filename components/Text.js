@@ -1,11 +1,12 @@
 import { Text as NativeText } from "react-native";
 
+import { useTypography } from "../hooks/useTypography";
 import { usePalette } from "../state/store";
-import { typography } from "../theme";
 
-/** `variant` is a key of `typography`, and `color` is a palette token. */
-export default function Text({ variant = "body", color = "text", align, style, ...props }) {
+/** `variant` is a key of `typography`, and `color` is a palette token. A right-to-left layout mirrors `align`. */
+export default function Text({ variant = "body", color = "text", align = "left", style, ...props }) {
   const palette = usePalette();
+  const typography = useTypography(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={2}

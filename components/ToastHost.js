@@ -2,7 +2,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
 import Icon from "./Icon";
-import { colors, radii, typography } from "../theme";
+import { useTypography } from "../hooks/useTypography";
+import { colors, radii } from "../theme";
 
 // Clears the tab bar, and a screen's pinned button.
 const BOTTOM_CLEARANCE = 84;
@@ -13,15 +14,16 @@ const ICONS = {
   info: <Icon name="information-circle-outline" size={20} color="onPrimary" />,
 };
 
-const TOAST_OPTIONS = {
+const buildToastOptions = (typography) => ({
   style: { borderRadius: radii.tile, backgroundColor: colors.text },
-  titleStyle: { ...typography.body, fontWeight: "normal", color: colors.onPrimary },
-  descriptionStyle: { ...typography.caption, color: colors.onPrimary },
+  titleStyle: { fontWeight: "normal", ...typography.body, color: colors.onPrimary, textAlign: "left" },
+  descriptionStyle: { ...typography.caption, color: colors.onPrimary, textAlign: "left" },
   actionButtonStyle: { borderWidth: 0, backgroundColor: colors.surface },
-  actionButtonTextStyle: { ...typography.label, fontWeight: "normal", color: colors.text },
-};
+  actionButtonTextStyle: { fontWeight: "normal", ...typography.label, color: colors.text },
+});
 
 export default function ToastHost() {
   const offset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
-  return <Toaster theme="dark" position="bottom-center" offset={offset} icons={ICONS} toastOptions={TOAST_OPTIONS} />;
+  const toastOptions = buildToastOptions(useTypography());
+  return <Toaster theme="dark" position="bottom-center" offset={offset} icons={ICONS} toastOptions={toastOptions} />;
 }

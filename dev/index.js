@@ -2,13 +2,14 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { I18nManager, Platform, View } from "react-native";
 
 import DemoAccountPicker from "./DemoAccountPicker";
 import { showSignInCodes } from "./signInCodes";
 import { setServerUrl } from "../api/client";
 import { registerLocationTask } from "../api/locationTracking";
 import App from "../App";
+import { layout } from "../theme";
 
 const isBrowser = Platform.OS === "web";
 const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(":")[0];
@@ -19,9 +20,10 @@ setServerUrl(`http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}`
 registerLocationTask(adapters);
 showSignInCodes();
 
+// react-native-web takes the layout direction from `dir`, which a phone ignores.
 registerRootComponent(() => (
-  <>
+  <View dir={I18nManager.isRTL ? "rtl" : "ltr"} style={layout.fill}>
     <App adapters={adapters} />
     <DemoAccountPicker />
-  </>
+  </View>
 ));

@@ -6,7 +6,9 @@ import { useEffect, useState } from "react";
 import { trackConnectivity } from "../api/connectivity";
 import { persistOptions } from "../api/offlineCache";
 import { queryClient } from "../api/queryClient";
+import { applyLanguage, useCurrentLanguageStore } from "../state/language";
 import { restorePersistedStores } from "../state/persistence";
+import { resumeReload } from "../state/reload";
 import { setToken, subscribeToSignOut, useSessionStore } from "../state/session";
 import { closeWorkspace, useWorkspaceStore } from "../state/workspace";
 import { fontFiles } from "../theme";
@@ -22,6 +24,12 @@ function clearUserData() {
   if (useWorkspaceStore.getState().workspace?.type !== "storefront") closeWorkspace();
 }
 
+async function restoreState() {
+  await restorePersistedStores();
+  resumeReload();
+  applyLanguage(useCurrentLanguageStore.getState().language);
+}
+
 /** Loads fonts, the saved token and saved state behind the splash screen, and returns whether that is done. */
 export function useAppStartup({ tokenStorage, crashReporter }) {
   const [isReady, setIsReady] = useState(false);
@@ -31,7 +39,7 @@ export function useAppStartup({ tokenStorage, crashReporter }) {
     const steps = [
       loadAsync({ ...fontFiles, ...Ionicons.font }),
       tokenStorage.readToken().then(setToken),
-      restorePersistedStores(),
+      restoreState(),
     ];
     Promise.all(steps.map((step) => step.catch(crashReporter.recordError))).then(() => {
       setIsReady(true);

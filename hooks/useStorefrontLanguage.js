@@ -1,14 +1,11 @@
-import { changeLanguage } from "i18next";
-import { useEffect, useEffectEvent, useLayoutEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 
 import { useIsOnline } from "./useIsOnline";
 import { useProfile, useUpdateProfile } from "./useProfile";
 import { useStoreLanguage } from "../state/language";
 import { useStore } from "../state/store";
 
-const STAFF_LANGUAGE = "en";
-
-/** Applies the customer's language while the storefront is open, and saves it to the profile for their emails. */
+/** Returns the customer's language in the open store, and saves it to the profile for their emails. */
 export function useStorefrontLanguage() {
   const language = useStoreLanguage(useStore());
   const isOnline = useIsOnline();
@@ -17,12 +14,9 @@ export function useStorefrontLanguage() {
   const saveLanguage = useEffectEvent((lang) => updateProfile.mutate({ lang }));
   const savedLanguage = profile?.id ? profile.lang : language;
 
-  useLayoutEffect(() => {
-    changeLanguage(language);
-    return () => changeLanguage(STAFF_LANGUAGE);
-  }, [language]);
-
   useEffect(() => {
     if (isOnline && savedLanguage !== language) saveLanguage(language);
   }, [isOnline, savedLanguage, language]);
+
+  return language;
 }

@@ -1,19 +1,43 @@
-// Hermes has no Intl.PluralRules, and i18next would silently use the English rules.
-import "intl-pluralrules";
-
 import { use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { customerStringLoaders } from "./customer";
 import { staffStrings } from "./staff";
 import customerStrings from "../server/awning/locales/en.json";
+import { isolateText } from "../utils/bidi";
+
+export const STAFF_LANGUAGE = "en";
+
+const i18n = registerPlugin(initReactI18next);
 
 // Customer screens call `useTranslation()`. Staff screens call `useTranslation("staff")`, and can use both namespaces.
-registerPlugin(initReactI18next).init({
-  lng: "en",
-  fallbackLng: "en",
+i18n.init({
+  lng: STAFF_LANGUAGE,
+  fallbackLng: STAFF_LANGUAGE,
   defaultNS: "customer",
   fallbackNS: "customer",
-  resources: { en: { customer: customerStrings, staff: staffStrings } },
-  interpolation: { escapeValue: false },
+  resources: { [STAFF_LANGUAGE]: { customer: customerStrings, staff: staffStrings } },
+  interpolation: { escape: isolateText },
   initAsync: false,
 });
+
+/**
+ * Adds each `key_other` of `strings` as `key` too. Tajik and Kinyarwanda have no plural rules in CLDR, so `Intl`
+ * applies those of the phone's language, which can select a category that the file lacks.
+ */
+function addDefaultPluralForms(strings) {
+  const defaultForms = Object.entries(strings).map(([key, text]) => [key.replace(/_other$/, ""), text]);
+  return { ...strings, ...Object.fromEntries(defaultForms) };
+}
+
+/** Makes `language` current in i18next, after loading its strings if this is its first use. */
+export function loadLanguage(language) {
+  if (!i18n.hasResourceBundle(language, "customer")) {
+    // Hermes has no Intl.PluralRules, and without it i18next uses the English rules.
+    require("intl-pluralrules");
+    const sections = customerStringLoaders[language]();
+    const bundle = Object.entries(sections).map(([name, strings]) => [name, addDefaultPluralForms(strings)]);
+    i18n.addResourceBundle(language, "customer", Object.fromEntries(bundle));
+  }
+  i18n.changeLanguage(language);
+}

@@ -4,24 +4,29 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 
+import { useWorkspaceLanguage } from "./useWorkspaceLanguage";
 import AlertSheet from "../components/AlertSheet";
+import { STAFF_LANGUAGE } from "../locales/i18n";
 import { usePalette } from "../state/store";
 import { usePendingRouteStore } from "../state/workspace";
 
 const Stack = createNativeStackNavigator();
 
 /** The navigation root of one workspace. `screens` maps route names to components, and the first one opens. */
-export default function StackHost({ screens, overlay }) {
+export default function StackHost({ screens, overlay, language = STAFF_LANGUAGE }) {
   const { primary, background } = usePalette();
   const navigationRef = useNavigationContainerRef();
   const pendingRoute = usePendingRouteStore((state) => state.route);
   const [isReady, setIsReady] = useState(false);
+  const hasLanguage = useWorkspaceLanguage(language, navigationRef);
 
   useEffect(() => {
     if (!isReady || !screens[pendingRoute?.name]) return;
     usePendingRouteStore.setState({ route: null });
     navigationRef.navigate(pendingRoute.name, pendingRoute.params);
   }, [isReady, pendingRoute, screens, navigationRef]);
+
+  if (!hasLanguage) return null;
 
   return (
     <NavigationContainer

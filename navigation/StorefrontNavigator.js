@@ -17,6 +17,7 @@ import { customerPaymentScreens } from "../screens/payments/routes";
 import { addressScreens, shopScreens } from "../screens/storefront/routes";
 import { customerSubscriptionScreens } from "../screens/subscriptions/routes";
 import { trackingScreens } from "../screens/tracking/routes";
+import { useCurrentLanguage } from "../state/language";
 import { useIsSignedIn } from "../state/session";
 import { PaletteContext, StoreContext, useStore } from "../state/store";
 import { palettes } from "../theme";
@@ -52,19 +53,20 @@ const SCREENS = {
 
 function StorefrontStack() {
   const { data: profile } = useProfile();
-  useStorefrontLanguage();
+  const language = useStorefrontLanguage();
   useLiveConnection({ storeId: useStore().id, principalType: "customer", enabled: Boolean(profile?.id) });
   useLiveEvent("order.updated", applyCustomerOrderUpdate);
-  return <StackHost screens={SCREENS} overlay={<ChatNotifier />} />;
+  return <StackHost screens={SCREENS} overlay={<ChatNotifier />} language={language} />;
 }
 
 export default function StorefrontNavigator({ slug }) {
   const { store, query } = useStorefront(slug);
+  const currentLanguage = useCurrentLanguage();
 
   if (!store || query.error?.status === 404) {
     return (
       <StorefrontQueryContext value={query}>
-        <StackHost screens={FALLBACK_SCREENS} />
+        <StackHost screens={FALLBACK_SCREENS} language={currentLanguage} />
       </StorefrontQueryContext>
     );
   }

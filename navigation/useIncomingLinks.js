@@ -1,6 +1,7 @@
 import { addEventListener, getInitialURL } from "expo-linking";
 import { useEffect } from "react";
 
+import { getResumedReload } from "../state/reload";
 import { openInvite, openStorefront } from "../state/workspace";
 import { isStoreAccessible } from "../utils/brandedApp";
 import { parseStoreLink } from "../utils/storeLinks";
@@ -17,7 +18,8 @@ function openLink(url) {
 /** Opens the link that launched the app, and each one that arrives later. */
 export function useIncomingLinks() {
   useEffect(() => {
-    getInitialURL().then(openLink);
+    // After a reload the phone reports the same launch link again.
+    if (!getResumedReload()) getInitialURL().then(openLink);
     const subscription = addEventListener("url", ({ url }) => openLink(url));
     return () => subscription.remove();
   }, []);

@@ -26,5 +26,6 @@ export const typography = {
   input: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
+  captionMedium: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 17 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 17 },
 };

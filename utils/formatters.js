@@ -1,6 +1,10 @@
 import { differenceInCalendarDays, parseISO } from "date-fns";
 import { getLocales } from "expo-localization";
 
+import { isolateAmount, isolateText, joinRange } from "./bidi";
+
+// Formats numbers and times for a language that the phone's `Intl` lacks. It has a 24-hour clock.
+const FALLBACK_LOCALE = "en-GB";
 const RELATIVE_DAY_KEYS = { "-1": "common.yesterday", 0: "common.today", 1: "common.tomorrow" };
 
 // Constructing an Intl formatter costs far more than using one.
@@ -8,7 +12,9 @@ const intlFormatters = new Map();
 
 function getIntlFormatter(type, locale, options) {
   const key = JSON.stringify([type, locale, options]);
-  if (!intlFormatters.has(key)) intlFormatters.set(key, new Intl[type](locale, options));
+  // Digits are 0-9 in every language, as they are in order numbers, codes and the server's emails.
+  if (!intlFormatters.has(key))
+    intlFormatters.set(key, new Intl[type](locale, { numberingSystem: "latn", ...options }));
   return intlFormatters.get(key);
 }
 
@@ -21,21 +27,24 @@ export function getLocalDate(instant, timeZone) {
 
 export function createFormatters({ t, language, store, timeZone }) {
   // The phone's regional variant of the language decides details such as the 24-hour clock.
-  const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+  const regionalLocale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+  const hasLocaleData = Intl.DateTimeFormat.supportedLocalesOf(regionalLocale).length > 0;
+  const locale = hasLocaleData ? regionalLocale : FALLBACK_LOCALE;
 
   const formatNumber = (value, options) => getIntlFormatter("NumberFormat", locale, options).format(value);
   const formatInstant = (instant, options) =>
     getIntlFormatter("DateTimeFormat", locale, { timeZone, ...options }).format(new Date(instant));
-  const formatTime = (instant) => formatInstant(instant, { hour: "numeric", minute: "2-digit" });
-  const formatTimeRange = (start, end) => `${formatTime(start)}–${formatTime(end)}`;
+  const formatTime = (instant) => isolateText(formatInstant(instant, { hour: "numeric", minute: "2-digit" }));
+  const formatTimeRange = (start, end) => joinRange(formatTime(start), formatTime(end));
 
   function formatMoney(amountMinor) {
-    return formatNumber(amountMinor / 10 ** store.currencyExponent, {
+    const amount = formatNumber(amountMinor / 10 ** store.currencyExponent, {
       style: "currency",
       currency: store.currency,
       minimumFractionDigits: store.currencyExponent,
       maximumFractionDigits: store.currencyExponent,
     });
+    return isolateAmount(amount);
   }
 
   /** "Today", "Tomorrow", "Yesterday" or "Fri 8 Jan", with the year if it is not the current one. */
@@ -43,6 +52,7 @@ export function createFormatters({ t, language, store, timeZone }) {
     const [date, today] = [instant, Date.now()].map((value) => parseISO(getLocalDate(value, timeZone)));
     const relativeDayKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(date, today)];
     if (relativeDayKey) return t(relativeDayKey);
+    if (!hasLocaleData) return formatInstant(instant, { day: "2-digit", month: "2-digit", year: "numeric" });
     const year = date.getFullYear() === today.getFullYear() ? undefined : "numeric";
     return formatInstant(instant, { weekday: "short", day: "numeric", month: "short", year });
   }

@@ -1,5 +1,6 @@
 import DateTimePicker from "./DateTimePicker";
 import { files } from "./files";
+import { installLayoutDirection, reloadInDirection } from "./layoutDirection";
 import { locationTracker } from "./locationTracker";
 import MapView from "./MapView";
 import { notifier } from "./notifier";
@@ -20,6 +21,7 @@ async function shareLink({ url, message }) {
 /** Prepares the page for the preview, and returns stand-ins for the adapters that need a phone. */
 export function prepareBrowser() {
   installShims();
+  installLayoutDirection();
   return {
     crashReporter: { recordError: console.error },
     DateTimePicker,
@@ -28,6 +30,7 @@ export function prepareBrowser() {
     MapView,
     notifier,
     printer,
+    reloadInDirection,
     shareLink,
     tokenStorage,
   };

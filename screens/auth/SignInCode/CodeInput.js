@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { I18nManager, StyleSheet, TextInput, View } from "react-native";
 
 import { FieldMessage } from "../../../components/form/FieldFrame";
 import Text from "../../../components/Text";
@@ -16,7 +16,7 @@ export default function CodeInput({ value, onChange, error }) {
 
   return (
     <View style={layout.stack}>
-      <View style={styles.boxes}>
+      <View style={[styles.boxes, I18nManager.isRTL && styles.unmirrored]}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}
@@ -49,6 +49,8 @@ export default function CodeInput({ value, onChange, error }) {
 
 const styles = StyleSheet.create({
   boxes: { flexDirection: "row", gap: spacing.sm },
+  // Digits run left to right in every language.
+  unmirrored: { flexDirection: "row-reverse" },
   box: {
     flex: 1,
     minHeight: 60,

@@ -6,7 +6,7 @@ import Photo from "../../../components/Photo";
 import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
 import { useShopCategories } from "../../../hooks/useShopCatalog";
-import { fonts, radii, spacing } from "../../../theme";
+import { radii, spacing } from "../../../theme";
 
 const PHOTO_SIZE = 66;
 
@@ -21,7 +21,7 @@ export default function CategoryRail() {
       {categories.map(({ id, name, photoUrl }) => (
         <Touchable key={id} onPress={() => navigation.navigate("Category", { categoryId: id })} style={styles.tile}>
           <Photo url={photoUrl} size={PHOTO_SIZE} style={styles.photo} />
-          <Text variant="caption" align="center" numberOfLines={2} style={styles.name}>
+          <Text variant="captionMedium" align="center" numberOfLines={2}>
             {name}
           </Text>
         </Touchable>
@@ -33,5 +33,4 @@ export default function CategoryRail() {
 const styles = StyleSheet.create({
   tile: { alignItems: "center", gap: spacing.xs, minWidth: PHOTO_SIZE + spacing.xs, maxWidth: 96 },
   photo: { borderRadius: radii.card },
-  name: { fontFamily: fonts.medium },
 });

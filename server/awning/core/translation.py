@@ -9,10 +9,12 @@ from importlib.resources import files
 from babel import Locale
 from babel.numbers import format_currency
 
+from awning.core.languages import LANGUAGES
 from awning.core.money import CURRENCY_EXPONENTS
 
 FALLBACK_LANG = "en"
 PLACEHOLDER_PATTERN = re.compile(r"\{\{(\w+)\}\}")
+LATIN_CURRENCY_SYMBOL_PATTERN = re.compile(r"[A-Z]+[^\s\d]?")
 
 
 @cache
@@ -28,6 +30,14 @@ def load_locale(lang: str) -> Locale:
     return Locale.parse(lang, sep="-")
 
 
+def isolate_text(lang: str, text: str) -> str:
+    """In a right-to-left `lang`, stop `text` and the text around it from reordering each other."""
+    # Plain digits need no isolation, and a sign-in code must be copied without invisible characters.
+    if LANGUAGES[lang].direction == "ltr" or text.isdecimal():
+        return text
+    return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
+
+
 def translate_text(lang: str, key: str, **values: str | int) -> str:
     """Return the string `key` in `lang`. A `context` value selects a variant, and a `count` value a plural form."""
     count = values.get("count")
@@ -37,7 +47,9 @@ def translate_text(lang: str, key: str, **values: str | int) -> str:
     for strings in (load_strings(lang), load_strings(FALLBACK_LANG)):
         for suffix in (*suffixes, ""):
             if key + suffix in strings:
-                return PLACEHOLDER_PATTERN.sub(lambda match: str(values[match[1]]), strings[key + suffix])
+                return PLACEHOLDER_PATTERN.sub(
+                    lambda match: isolate_text(lang, str(values[match[1]])), strings[key + suffix]
+                )
     raise KeyError(f"key={key} is missing from the locale files")
 
 
@@ -47,4 +59,6 @@ def format_money(amount_minor: int, currency: str, lang: str) -> str:
     locale = load_locale(lang)
     fraction_pattern = f".{'0' * exponent}" if exponent else ""
     pattern = locale.currency_formats["standard"].pattern.replace(".00", fraction_pattern)
-    return format_currency(Decimal(amount_minor).scaleb(-exponent), currency, pattern, locale, currency_digits=False)
+    amount = format_currency(Decimal(amount_minor).scaleb(-exponent), currency, pattern, locale, currency_digits=False)
+    # Right to left, a symbol such as "US$" would show as "$US".
+    return isolate_text(lang, LATIN_CURRENCY_SYMBOL_PATTERN.sub(lambda match: isolate_text(lang, match[0]), amount))

@@ -1,0 +1,21 @@
+import { I18nManager } from "react-native";
+
+import { useCurrentLanguageStore } from "../../state/language";
+
+const DIRECTION_KEY = "awning.layoutDirection";
+// A phone aligns "left" text to the start of the layout.
+const MIRRORED_TEXT_CSS = '[style*="text-align: left"] { text-align: right !important; }';
+
+/** Starts the page in the saved direction, as a phone does. react-native-web's `I18nManager` does nothing. */
+export function installLayoutDirection() {
+  const isRTL = localStorage.getItem(DIRECTION_KEY) === "rtl";
+  Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) });
+  // The browser chooses between Chinese, Japanese and Korean glyphs by the page's language.
+  useCurrentLanguageStore.subscribe(({ language }) => document.documentElement.setAttribute("lang", language));
+  if (isRTL) document.head.append(Object.assign(document.createElement("style"), { textContent: MIRRORED_TEXT_CSS }));
+}
+
+export async function reloadInDirection(isRightToLeft) {
+  localStorage.setItem(DIRECTION_KEY, isRightToLeft ? "rtl" : "ltr");
+  window.location.reload();
+}

@@ -1,0 +1,5 @@
+import { readFileSync } from "node:fs";
+
+export function loadStrings(language) {
+  return JSON.parse(readFileSync(`server/awning/locales/${language}.json`, "utf8"));
+}
