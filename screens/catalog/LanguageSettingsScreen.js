@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getLanguage } from "./languageNames";
 import LanguageSheet from "./LanguageSettings/LanguageSheet";
 import { useSheetSubject } from "./useSheetSubject";
 import Badge from "../../components/Badge";
@@ -20,10 +19,7 @@ import Text from "../../components/Text";
 import { useLanguageCoverage, useUpdateLanguages } from "../../hooks/useStoreLanguages";
 import { useStore } from "../../state/store";
 import { layout } from "../../theme";
-import { languages } from "../../utils/languages";
-
-// Keeps a right-to-left name aligned under its English name.
-const LEFT_TO_RIGHT_MARK = "\u200e";
+import { getLanguage, languages } from "../../utils/languages";
 
 function LanguageRow({ coverage, isDefault, onPress }) {
   const { t } = useTranslation("staff");
@@ -33,7 +29,7 @@ function LanguageRow({ coverage, isDefault, onPress }) {
   return (
     <ListRow
       title={englishName}
-      subtitle={isDefault ? t("languages.default") : LEFT_TO_RIGHT_MARK + nativeName}
+      subtitle={isDefault ? t("languages.default") : nativeName}
       onPress={onPress}
       trailing={
         <View style={layout.tightRow}>
@@ -62,7 +58,7 @@ export default function LanguageSettingsScreen({ navigation }) {
     .map(({ code, englishName, nativeName }) => ({
       value: code,
       label: englishName,
-      subtitle: LEFT_TO_RIGHT_MARK + nativeName,
+      subtitle: nativeName,
     }))
     .sort((first, second) => first.label.localeCompare(second.label));
 

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { getLanguage } from "./languageNames";
 import NamesSheet from "./NamesSheet";
 import { useSheetSubject } from "./useSheetSubject";
 import EmptyState from "../../components/EmptyState";
@@ -13,6 +12,7 @@ import Text from "../../components/Text";
 import { useCategories, useSaveCategory } from "../../hooks/useCategories";
 import { useItems, useUpdateItem } from "../../hooks/useItems";
 import { sizes } from "../../theme";
+import { getLanguage } from "../../utils/languages";
 
 /** Lists the categories and items that have no name in `lang`. */
 export default function MissingNamesScreen({ navigation, route }) {

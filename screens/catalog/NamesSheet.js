@@ -2,12 +2,13 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { fillMissingNames, getLanguage } from "./languageNames";
+import { fillMissingNames } from "./languageNames";
 import Button from "../../components/Button";
 import FormTextField from "../../components/form/FormTextField";
 import Sheet from "../../components/Sheet";
 import { confirmDiscard } from "../../hooks/useDiscardGuard";
 import { useStore } from "../../state/store";
+import { getLanguage } from "../../utils/languages";
 
 /** Edits `names` in each of `langs`, of which the first is required. `children` follow the save button. */
 export default function NamesSheet({ visible, title, names, langs, loading, onSubmit, onClose, children }) {

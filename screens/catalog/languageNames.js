@@ -1,8 +1,4 @@
-import { languages } from "../../utils/languages";
-
-export function getLanguage(code) {
-  return languages.find((language) => language.code === code);
-}
+import { getLanguage } from "../../utils/languages";
 
 export function listEnglishNames(codes) {
   return codes.map((code) => getLanguage(code).englishName).join(", ");

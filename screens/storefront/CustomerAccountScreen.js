@@ -15,7 +15,7 @@ import { useStoreLanguage } from "../../state/language";
 import { useIsSignedIn } from "../../state/session";
 import { useStore } from "../../state/store";
 import { getBrandedSlug } from "../../utils/brandedApp";
-import { languages } from "../../utils/languages";
+import { getLanguage } from "../../utils/languages";
 
 export default function CustomerAccountScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export default function CustomerAccountScreen({ navigation }) {
           <ListRow
             icon="language-outline"
             title={t("shop.language")}
-            subtitle={languages.find(({ code }) => code === language).nativeName}
+            subtitle={getLanguage(language).nativeName}
             onPress={() => setIsLanguageSheetOpen(true)}
           />
         )}

@@ -9,7 +9,7 @@ import FormSelectField from "../../../components/form/FormSelectField";
 import FormTextField from "../../../components/form/FormTextField";
 import { useMembership } from "../../../state/store";
 import { layout } from "../../../theme";
-import { getLanguage } from "../languageNames";
+import { getLanguage } from "../../../utils/languages";
 
 const MAX_DURATION_MIN = 24 * 60;
 

@@ -13,7 +13,8 @@ import Screen from "../../../components/Screen";
 import { useBackHandler } from "../../../hooks/useBackHandler";
 import { confirmDiscard, useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useStore } from "../../../state/store";
-import { fillMissingNames, getLanguage } from "../languageNames";
+import { getLanguage } from "../../../utils/languages";
+import { fillMissingNames } from "../languageNames";
 
 const MAX_GROUP_COUNT = 20;
 

@@ -8,7 +8,8 @@ import ListRow from "../../../components/ListRow";
 import Sheet from "../../../components/Sheet";
 import Text from "../../../components/Text";
 import { useStore } from "../../../state/store";
-import { getLanguage, listEnglishNames } from "../languageNames";
+import { getLanguage } from "../../../utils/languages";
+import { listEnglishNames } from "../languageNames";
 
 const MAX_NAMED_LANGUAGE_COUNT = 3;
 

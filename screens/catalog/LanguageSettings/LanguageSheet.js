@@ -5,7 +5,7 @@ import ListRow from "../../../components/ListRow";
 import Sheet from "../../../components/Sheet";
 import { showAlertSheet } from "../../../state/alertSheet";
 import { useStore } from "../../../state/store";
-import { getLanguage } from "../languageNames";
+import { getLanguage } from "../../../utils/languages";
 
 export default function LanguageSheet({ visible, coverage, onShowMissingNames, onUpdate, onClose }) {
   const { t } = useTranslation("staff");

@@ -9,7 +9,7 @@ import MetricRow from "../../../components/MetricRow";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { layout } from "../../../theme";
-import { languages } from "../../../utils/languages";
+import { getLanguage } from "../../../utils/languages";
 
 export default function CustomerProfileCard({ customer }) {
   const { t } = useTranslation("staff");
@@ -36,7 +36,7 @@ export default function CustomerProfileCard({ customer }) {
         ) : (
           <Badge icon="close" label={t("customers.notOptedIn")} />
         )}
-        <Badge icon="language-outline" label={languages.find(({ code }) => code === customer.lang).englishName} />
+        <Badge icon="language-outline" label={getLanguage(customer.lang).englishName} />
         {lastOrderAt && <Badge icon="time-outline" label={t("customers.lastOrder", { day: formatDay(lastOrderAt) })} />}
       </View>
       <Divider />

@@ -7,13 +7,13 @@ import SectionHeader from "../../../components/SectionHeader";
 import { useDashboard } from "../../../hooks/useOrders";
 import { useStoreDetail } from "../../../hooks/useStores";
 import { useStore } from "../../../state/store";
-import { languages } from "../../../utils/languages";
+import { getLanguage } from "../../../utils/languages";
 
 const MAX_NAMED_LANGUAGE_COUNT = 4;
 
 function describeLanguages(t, langs) {
   if (langs.length > MAX_NAMED_LANGUAGE_COUNT) return t("more.languageCount", { count: langs.length });
-  return langs.map((lang) => languages.find(({ code }) => code === lang).englishName).join(", ");
+  return langs.map((lang) => getLanguage(lang).englishName).join(", ");
 }
 
 export default function SettingsLinks() {

@@ -15,7 +15,7 @@ import RowGroup from "../../../components/RowGroup";
 import Stepper from "../../../components/Stepper";
 import { useAdapters } from "../../../state/adapters";
 import { sizes, spacing } from "../../../theme";
-import { languages } from "../../../utils/languages";
+import { getLanguage } from "../../../utils/languages";
 
 export default function ReviewStep({ onEditStep }) {
   const { t } = useTranslation("staff");
@@ -24,7 +24,7 @@ export default function ReviewStep({ onEditStep }) {
   const { field: radiusField } = useController({ name: "deliveryRadiusKm" });
   const { field: hoursField } = useController({ name: "hours" });
   const { lat, lon } = values.place;
-  const languageName = languages.find(({ code }) => code === values.defaultLang).englishName;
+  const languageName = getLanguage(values.defaultLang).englishName;
 
   return (
     <>
