@@ -6534,6 +6534,10 @@ declare namespace Components {
          */
         export type RefundStatus = "pending" | "succeeded" | "failed";
         /**
+         * ReturnTarget
+         */
+        export type ReturnTarget = "app" | "branded_app" | "website";
+        /**
          * Role
          */
         export type Role = "admin" | "manager" | "agent" | "customer" | "public";
@@ -11847,6 +11851,7 @@ declare namespace Paths {
              * Id
              */
             export type Id = string; // uuid
+            export type ReturnTarget = /* ReturnTarget */ Components.Schemas.ReturnTarget;
             /**
              * Slug
              */
@@ -11855,6 +11860,9 @@ declare namespace Paths {
         export interface PathParameters {
             id: /* Id */ Parameters.Id /* uuid */;
             slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            returnTarget?: Parameters.ReturnTarget;
         }
         namespace Responses {
             export type $200 = /* PaymentStart */ Components.Schemas.PaymentStart;
@@ -13770,7 +13778,7 @@ export interface OperationMethods {
    * payOrder - Pay Order
    */
   'payOrder'(
-    parameters: Parameters<Paths.PayOrder.PathParameters>,
+    parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.PayOrder.Responses.$200>
@@ -15404,7 +15412,7 @@ export interface PathsDictionary {
      * payOrder - Pay Order
      */
     'post'(
-      parameters: Parameters<Paths.PayOrder.PathParameters>,
+      parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.PayOrder.Responses.$200>

@@ -11,12 +11,13 @@ from awning.core.schemas import Note, Schema
 from awning.features.catalog import items
 from awning.features.catalog.rules import resolve_options
 from awning.features.catalog.schemas import OptionGroup
+from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import MAX_LINE_QTY, Quote, QuoteRequest
 from awning.features.stores import service as stores
 from awning.website.cart_state import Cart, CartFullError, SavedCartLine, save_cart
 from awning.website.forms import FormValues, parse_form
 from awning.website.pages.catalog import get_item, render_item
-from awning.website.rendering import redirect_to_url, render_page
+from awning.website.rendering import redirect_to_page, redirect_to_url, render_page
 from awning.website.visitor import CurrentVisitor, Visitor
 from awning.workflows.quote import quote_cart
 
@@ -87,6 +88,20 @@ def change_line_qty(visitor: CurrentVisitor, values: FormValues) -> Response:
     visitor.cart.change_qty(form.line_id, form.qty_change)
     save_cart(visitor.cookies, visitor.cart)
     return redirect_to_url(visitor, visitor.resolve_return_url(form.next))
+
+
+@router.post("/orders/{order_id}/reorder")
+def copy_order_to_cart(visitor: CurrentVisitor, order_id: UUID) -> Response:
+    with visitor.services.database.begin_scoped_read(visitor.require_caller()) as session:
+        order = orders.build_order_detail(orders.get_order(session, order_id))
+        items_by_id = items.get_active_items(session, visitor.store.id, {line.item_id for line in order.lines})
+    cart = Cart()
+    for line in order.lines:
+        outlet_id = items_by_id[line.item_id].outlet_id if line.item_id in items_by_id else None
+        option_ids = [option.id for option in line.options]
+        cart.add_line(SavedCartLine.build_from_row(line, outlet_id=outlet_id, option_ids=option_ids))
+    save_cart(visitor.cookies, cart)
+    return redirect_to_page(visitor, "/cart")
 
 
 def reprice_cart(visitor: Visitor) -> Quote:

@@ -178,7 +178,26 @@
     scroll-padding-inline: 4px;
   }
   .category-rail a {
-    flex-basis: 104px;
+    grid-template-columns: 60px 1fr;
+    align-content: center;
+    align-items: center;
+    gap: 10px;
+    max-width: none;
+    padding: 10px;
+    border: 1px solid var(--border);
+    border-radius: 20px;
+    background: var(--surface);
+    font-size: 0.9375rem;
+    text-align: start;
+  }
+  .category-rail {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(184px, 1fr));
+    gap: 14px;
+    overflow: visible;
+  }
+  .category-rail a:hover {
+    box-shadow: var(--shadow);
   }
   .about {
     grid-template-columns: 1fr 2fr;

@@ -58,6 +58,12 @@ progress::-moz-progress-bar {
 .times > div {
   display: none;
   grid-template-columns: repeat(auto-fill, minmax(112px, 1fr));
+  position: relative;
+  max-height: 290px;
+  margin: -4px;
+  padding: 4px;
+  overflow-y: auto;
+  scrollbar-width: thin;
   gap: 8px;
 }
 .slot {

@@ -13,6 +13,11 @@ queryInput.addEventListener("input", () => {
   searchTimer = setTimeout(() => submitInBackground(queryInput.form, {}), SEARCH_DEBOUNCE_MS);
 });
 
+// Enter would save the address, and typing has already started the search.
+queryInput.addEventListener("keydown", (event) => {
+  if (event.key === "Enter") event.preventDefault();
+});
+
 positionButton.addEventListener("click", async () => {
   positionButton.ariaBusy = "true";
   positionError.hidden = true;

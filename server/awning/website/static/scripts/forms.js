@@ -8,10 +8,13 @@ const listRegions = (page) => [...page.querySelectorAll("[data-region]")];
 const htmlByRegionId = new Map(listRegions(document).map((region) => [region.id, region.innerHTML]));
 let lastRequest = Promise.resolve();
 
-function revealSelectedChips(root) {
+function revealSelections(root) {
   for (const chip of root.querySelectorAll(".chip[aria-current], .chip:has(:checked)")) {
     const row = chip.closest(".chips");
     row.scrollLeft = chip.offsetLeft + (chip.offsetWidth - row.offsetWidth) / 2;
+  }
+  for (const slot of root.querySelectorAll(".times .slot:has(:checked)")) {
+    slot.parentElement.scrollTop = slot.offsetTop - slot.parentElement.offsetHeight / 2;
   }
 }
 
@@ -21,7 +24,7 @@ function updateRegion({ id, innerHTML }) {
   const focusKey = region.contains(document.activeElement) && document.activeElement.dataset.focusKey;
   htmlByRegionId.set(id, innerHTML);
   region.innerHTML = innerHTML;
-  revealSelectedChips(region);
+  revealSelections(region);
   if (focusKey) region.querySelector(`[data-focus-key="${focusKey}"]`)?.focus({ preventScroll: true });
 }
 
@@ -92,4 +95,4 @@ window.addEventListener("pageshow", ({ persisted }) => {
   if (document.getElementById("cart-bar")) refreshPage(location.href).catch(showNetworkError);
 });
 
-revealSelectedChips(document);
+revealSelections(document);
