@@ -7,7 +7,7 @@ from awning.core.pagination import Page
 from awning.features.orders import listing
 from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import CheckoutRequest, Quote, QuoteRequest
-from awning.features.orders.schemas import OrderDetail, OrderQuery, OrderSummary
+from awning.features.orders.schemas import CustomerOrder, OrderQuery, OrderSummary
 from awning.features.scheduling.schemas import Slot, SlotQuery
 from awning.routes.dependencies import (
     STOREFRONT_PREFIX,
@@ -43,7 +43,7 @@ def place_order(
     body: CheckoutRequest,
     client_address: ClientAddress,
     idempotency_key: IdempotencyKey = None,
-) -> OrderDetail:
+) -> CustomerOrder:
     return checkout.place_order(services, caller, body, idempotency_key, client_address)
 
 
@@ -56,11 +56,11 @@ def list_customer_orders(
 
 
 @router.get("/orders/{id}")
-def get_customer_order(services: AppServices, caller: CustomerCaller, order_id: PathId) -> OrderDetail:
+def get_customer_order(services: AppServices, caller: CustomerCaller, order_id: PathId) -> CustomerOrder:
     with services.database.begin_scoped_read(caller) as session:
         return orders.build_order_detail(orders.get_order(session, order_id))
 
 
 @router.post("/orders/{id}/cancel")
-def cancel_customer_order(services: AppServices, caller: CustomerCaller, order_id: PathId) -> OrderDetail:
+def cancel_customer_order(services: AppServices, caller: CustomerCaller, order_id: PathId) -> CustomerOrder:
     return order_ending.cancel_order_as_customer(services, caller, order_id)

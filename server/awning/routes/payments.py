@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Request
 from fastapi.responses import RedirectResponse
 
 from awning.core.errors import PayloadTooLargeError
-from awning.features.orders.schemas import OrderDetail
+from awning.features.orders.schemas import CustomerOrder
 from awning.features.payments.schemas import PaymentStart
 from awning.models.payments import ReturnTarget
 from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerCaller, PathId
@@ -36,12 +36,12 @@ def pay_order(services: AppServices, caller: CustomerCaller, order_id: PathId) -
 
 
 @router.post(STOREFRONT_PREFIX + "/orders/{id}/refresh-payment")
-def refresh_order_payment(services: AppServices, caller: CustomerCaller, order_id: PathId) -> OrderDetail:
+def refresh_order_payment(services: AppServices, caller: CustomerCaller, order_id: PathId) -> CustomerOrder:
     return payment.refresh_order_payment(services, caller, order_id)
 
 
 @router.post(STOREFRONT_PREFIX + "/orders/{id}/switch-to-cash")
-def switch_to_cash(services: AppServices, caller: CustomerCaller, order_id: PathId) -> OrderDetail:
+def switch_to_cash(services: AppServices, caller: CustomerCaller, order_id: PathId) -> CustomerOrder:
     return payment.switch_to_cash(services, caller, order_id)
 
 

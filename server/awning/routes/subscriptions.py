@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from awning.core.pagination import Page
 from awning.features.orders.checkout_schemas import Quote
-from awning.features.orders.schemas import OrderDetail
+from awning.features.orders.schemas import CustomerOrder
 from awning.features.subscriptions import plans
 from awning.features.subscriptions.schemas import (
     CycleSkip,
@@ -78,5 +78,5 @@ def cancel_subscription(services: AppServices, caller: CustomerCaller, subscript
 
 
 @router.post("/subscriptions/{id}/order")
-def place_subscription_order(services: AppServices, caller: CustomerCaller, subscription_id: PathId) -> OrderDetail:
+def place_subscription_order(services: AppServices, caller: CustomerCaller, subscription_id: PathId) -> CustomerOrder:
     return subscriptions.place_cycle_order(services, caller, subscription_id)

@@ -1,7 +1,7 @@
 """The live events that follow a change to an order."""
 
 from awning.core.access import Permission
-from awning.features.orders.schemas import OrderDetail
+from awning.features.orders.schemas import CustomerOrder, OrderDetail
 from awning.integrations import events
 from awning.integrations.publisher import Publisher
 
@@ -16,9 +16,10 @@ ORDER_READ_PERMISSIONS = (
 
 def publish_order_updated(publisher: Publisher, order: OrderDetail) -> None:
     """Publish `order.updated`, and `task.updated` for the order's current task."""
-    order_channels = events.list_staff_channels(order.store_id, order.outlet_id, *ORDER_READ_PERMISSIONS)
-    order_channels.append(events.get_customer_channel(order.customer_id))
-    publisher.publish_event(events.build_event("order.updated", order, order_channels))
+    staff_channels = events.list_staff_channels(order.store_id, order.outlet_id, *ORDER_READ_PERMISSIONS)
+    publisher.publish_event(events.build_event("order.updated", order, staff_channels))
+    customer_channels = [events.get_customer_channel(order.customer_id)]
+    publisher.publish_event(events.build_event("order.updated", CustomerOrder.build_from_row(order), customer_channels))
     if order.task:
         task_channels = events.list_staff_channels(order.store_id, order.outlet_id, Permission.MANAGE_DELIVERY)
         if order.task.agent_id:

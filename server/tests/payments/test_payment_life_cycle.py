@@ -74,12 +74,17 @@ def test_payment_is_found_without_a_webhook_or_a_return(services, factory, simul
     assert factory.get_order(order).payment_state == "paid"
 
 
-def test_return_from_the_gateway_records_the_payment_and_opens_the_app(factory, simulator, order, open_page):
-    simulator.pay_page()
-
+def test_return_from_the_gateway_opens_the_app(factory, simulator, order, open_page):
     response = factory.visitor_client.get(simulator.get_return_url(), follow_redirects=False)
 
     assert response.headers["Location"] == f"awning://s/corner-shop/payments/{order.id}" == open_page["returnUrl"]
+
+
+def test_return_from_the_gateway_records_the_payment(factory, simulator, order, open_page):
+    simulator.pay_page()
+
+    factory.visitor_client.get(simulator.get_return_url(), follow_redirects=False)
+
     assert factory.get_order(order).payment_state == "paid"
 
 
@@ -154,7 +159,12 @@ def test_switch_to_cash_closes_the_page(simulator, post_action, open_page):
     order = post_action("switch-to-cash")
 
     assert (order["paymentMethod"], simulator.count_payable_pages()) == ("cash", 0)
-    assert "accept" in order["staffActions"]
+
+
+def test_order_switched_to_cash_can_be_accepted(admin_client, order, post_action, open_page):
+    post_action("switch-to-cash")
+
+    assert admin_client.post(f"/orders/{order.id}/accept").status_code == 200
 
 
 def test_switch_to_cash_keeps_a_payment_that_just_succeeded(simulator, post_action, open_page):

@@ -15,7 +15,7 @@ from awning.features.accounts import tokens
 from awning.features.catalog import items
 from awning.features.catalog.schemas import ItemCreate
 from awning.features.orders import service as orders
-from awning.features.orders.schemas import OrderDetail
+from awning.features.orders.schemas import CustomerOrder
 from awning.features.outlets import service as outlets
 from awning.features.stores.schemas import StoreCreate
 from awning.models.catalog import Stock
@@ -169,7 +169,7 @@ class Factory:
         if outlet:
             fields["outletId"] = str(outlet.id)
         response = (customer or self.create_customer()).place_order(item or self.create_item(), qty, **fields)
-        order = OrderDetail.model_validate(response.raise_for_status().json())
+        order = self.get_order(CustomerOrder.model_validate(response.raise_for_status().json()))
         while order.status != status:
             self.admin_client.post(NEXT_ACTION_PATHS[order.status].format(order=order)).raise_for_status()
             order = self.get_order(order)

@@ -10,7 +10,9 @@ class AssignmentInput(Schema):
     agent_id: UUID
 
 
-class TaskSummary(IdentifiedSchema):
+class CustomerTask(IdentifiedSchema):
+    """A task as its order's customer sees it."""
+
     order_id: UUID
     kind: TaskKind
     status: TaskStatus
@@ -19,6 +21,9 @@ class TaskSummary(IdentifiedSchema):
     agent_phone: str | None
     eta_min: int | None
     proof_photo_url: str | None
-    failure_reason: str | None
     picked_at: datetime | None
     completed_at: datetime | None
+
+
+class TaskSummary(CustomerTask):
+    failure_reason: str | None

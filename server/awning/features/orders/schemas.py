@@ -7,7 +7,7 @@ from pydantic import Field
 from awning.core.pagination import IdentifiedSchema, SearchRequest
 from awning.core.schemas import Reason, Schema
 from awning.features.catalog.schemas import Option
-from awning.features.delivery.schemas import TaskSummary
+from awning.features.delivery.schemas import CustomerTask, TaskSummary
 from awning.models.orders import OrderStatus, PaymentMethod, PaymentState
 from awning.models.stores import FulfillmentType
 
@@ -91,13 +91,14 @@ class OrderSummary(IdentifiedSchema):
     created_at: datetime
 
 
-class OrderDetail(OrderSummary, OrderTotals):
+class CustomerOrder(OrderSummary, OrderTotals):
+    """An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`."""
+
     store_id: UUID
     customer_id: UUID
     fulfillment_type: FulfillmentType
     lines: list[OrderLineDetail]
-    task: TaskSummary | None
-    staff_actions: list[OrderAction]
+    task: CustomerTask | None
     customer_actions: list[OrderAction]
     note: str
     reject_reason: str | None
@@ -109,7 +110,6 @@ class OrderDetail(OrderSummary, OrderTotals):
     gateway_ref: str | None
     outlet_name: str
     customer_phone: str
-    customer_order_count: int
     address_id: UUID | None
     address_line: str
     address_lat: float
@@ -122,3 +122,9 @@ class OrderDetail(OrderSummary, OrderTotals):
     accepted_at: datetime | None
     ready_at: datetime | None
     delivered_at: datetime | None
+
+
+class OrderDetail(CustomerOrder):
+    task: TaskSummary | None
+    staff_actions: list[OrderAction]
+    customer_order_count: int

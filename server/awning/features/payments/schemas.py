@@ -5,7 +5,7 @@ from pydantic import Field
 
 from awning.core.pagination import IdentifiedSchema
 from awning.core.schemas import AmountMinor, Schema, ShortText
-from awning.features.orders.schemas import OrderDetail
+from awning.features.orders.schemas import CustomerOrder
 from awning.models.payments import RefundCause, RefundDestination, RefundStatus
 
 CredentialValue = Annotated[str, Field(max_length=500)]
@@ -47,7 +47,7 @@ class PaymentSettings(Schema):
 
 
 class PaymentStart(Schema):
-    order: OrderDetail
+    order: CustomerOrder
     # The gateway's page, and the link that it finally redirects to. Both are null when there is no page to open.
     payment_url: str | None = None
     return_url: str | None = None
