@@ -4,6 +4,7 @@ from awning.core.access import Permission
 from awning.core.clock import get_current_time
 from awning.core.pagination import Page
 from awning.features.outlets import service as outlets
+from awning.features.outlets.locks import block_checkouts
 from awning.features.outlets.schemas import OutletCreate, OutletDetail, OutletPause, OutletUpdate
 from awning.routes.dependencies import STAFF_PREFIX, AppServices, PathId, StaffCaller
 from awning.workflows import outlet_setup
@@ -27,6 +28,7 @@ def create_outlet(services: AppServices, caller: StaffCaller, body: OutletCreate
 @router.patch("/{id}")
 def update_outlet(services: AppServices, caller: StaffCaller, outlet_id: PathId, body: OutletUpdate) -> OutletDetail:
     with services.database.begin_scoped_transaction(caller, Permission.MANAGE_STORE) as session:
+        block_checkouts(session, outlet_id)
         outlet = outlets.get_outlet(session, caller.store_id, outlet_id)
         outlets.update_outlet(session, outlet, body)
         return outlets.build_outlet_detail(outlet, get_current_time())

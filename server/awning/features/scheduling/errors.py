@@ -7,7 +7,7 @@ class OutletPausedError(ConflictError):
     code = "outlet_paused"
 
     def __init__(self) -> None:
-        super().__init__("outlet has paused=True and accepts no orders")
+        super().__init__("outlet has paused=True or active=False, and accepts no orders")
 
 
 class OutletClosedError(ConflictError):
@@ -22,3 +22,10 @@ class SlotUnavailableError(ConflictError):
 
     def __init__(self, slot_start: datetime | None) -> None:
         super().__init__(f"slot_start={slot_start} is full or outside the bookable hours")
+
+
+class BookingOverlapError(ConflictError):
+    code = "booking_overlap"
+
+    def __init__(self, duration_min: int) -> None:
+        super().__init__(f"duration_min={duration_min} extends the booking into a time that is at slot_capacity")

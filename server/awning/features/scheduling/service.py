@@ -1,9 +1,9 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from awning.features.scheduling.errors import SlotUnavailableError
+from awning.features.scheduling.errors import BookingOverlapError, SlotUnavailableError
 from awning.features.scheduling.rules import Interval, count_peak_overlap, list_slots
 from awning.models.orders import Order, SlotBooking
 from awning.models.stores import Outlet
@@ -48,6 +48,15 @@ def book_slots(session: Session, outlet: Outlet, order: Order) -> None:
         if not filter_by_capacity(session, outlet, [Interval(start, end)]):
             raise SlotUnavailableError(start)
         session.add(SlotBooking(**order.get_owner_ids(), starts_at=start, ends_at=end))
+
+
+def resize_booking(session: Session, outlet: Outlet, order: Order, duration_min: int) -> None:
+    """Give a visit a new duration. The caller has blocked the outlet's checkouts, which serialises the check."""
+    booking = session.scalars(select(SlotBooking).where(SlotBooking.order_id == order.id)).one()
+    ends_at = booking.starts_at + timedelta(minutes=duration_min)
+    if ends_at > booking.ends_at and not filter_by_capacity(session, outlet, [Interval(booking.ends_at, ends_at)]):
+        raise BookingOverlapError(duration_min)
+    booking.ends_at = order.slot_end = ends_at
 
 
 def release_slots(session: Session, order: Order) -> None:
