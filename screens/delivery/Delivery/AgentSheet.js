@@ -10,13 +10,14 @@ import { useAgentStatusText } from "../../../hooks/useAgentStatusText";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useMemberAction } from "../../../hooks/useMembers";
 import { showAlertSheet } from "../../../state/alertSheet";
-import { useMembership } from "../../../state/store";
+import { useMembership, useStore } from "../../../state/store";
 import { callPhone } from "../../../utils/phone";
 import { getAgentName } from "../../../utils/tasks";
 
 export default function AgentSheet({ agent, visible, onClose }) {
   const { t } = useTranslation("staff");
   const { formatMoney } = useFormatters();
+  const store = useStore();
   const membership = useMembership();
   const getStatusText = useAgentStatusText();
   const handover = useAgentAction("confirmCashHandover");
@@ -25,6 +26,7 @@ export default function AgentSheet({ agent, visible, onClose }) {
   const name = getAgentName(agent);
   const amount = formatMoney(agent.cashInHandMinor);
   const canManageMember = membership.role === "admin" || membership.outletId === agent.outletId;
+  const canTakeCash = canManageMember || store.mode === "single";
 
   async function confirmHandover() {
     onClose();
@@ -61,7 +63,7 @@ export default function AgentSheet({ agent, visible, onClose }) {
             onPress={() => callPhone(agent.phone)}
           />
         ) : null}
-        {agent.cashInHandMinor > 0 && (
+        {canTakeCash && agent.cashInHandMinor > 0 && (
           <ListRow
             icon="cash-outline"
             tone="warning"

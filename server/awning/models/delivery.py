@@ -43,6 +43,8 @@ class DeliveryTask(OrderEntity):
     # Copied at assignment, because a customer cannot read members.
     agent_name: Mapped[str | None]
     agent_phone: Mapped[str | None] = mapped_column(String(32))
+    # Copied at assignment, because it decides who holds the cash, and the agent may later move to another outlet.
+    agent_store_wide: Mapped[bool | None]
     # Minutes until the agent reaches the customer, or the outlet once a collection is picked up.
     eta_min: Mapped[int | None]
     # Whether staff have been alerted that dispatch found no agent.

@@ -5,7 +5,10 @@ from uuid import UUID
 from awning.core.access import Caller, Permission
 from awning.features.delivery import agents
 from awning.features.delivery.agent_schemas import AgentDetail
+from awning.features.members.rules import require_authority
+from awning.features.stores import service as stores
 from awning.integrations import events
+from awning.models.stores import StoreMode
 from awning.services import Services
 from awning.workflows.agent_routes import refresh_route
 
@@ -52,6 +55,9 @@ def set_agent_duty(services: Services, caller: Caller, agent_id: UUID, on_duty: 
 def confirm_cash_handover(services: Services, caller: Caller, agent_id: UUID, amount_minor: int) -> AgentDetail:
     with services.database.begin_scoped_transaction(caller, Permission.MANAGE_DELIVERY) as session:
         agent = agents.lock_agent(session, agent_id)
+        # In a marketplace, a store-wide agent's cash is the operator's, so no vendor may take it.
+        if stores.get_store(session, caller.store_id).mode is StoreMode.MULTI:
+            require_authority(session.scope, agent)
         agents.record_cash_handover(session, agent, amount_minor, agents.get_member_id(session.scope))
         agent_detail = agents.get_agent_detail(session, agent.id)
     publish_agent_change(services, agent_detail)

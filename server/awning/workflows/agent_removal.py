@@ -21,6 +21,8 @@ def release_agent(session: Session, agent_id: UUID) -> list[OrderDetail]:
     locked_orders = [
         orders.lock_order(session, order_id) for order_id in delivery.list_agent_order_ids(session, agent_id)
     ]
+    tasks = [order.tasks[-1] for order in locked_orders]
+    delivery.lock_tasks(session, tasks)
     agent = agents.lock_agent(session, agent_id)
     if delivery.list_agent_order_ids(session, agent_id) != [order.id for order in locked_orders]:
         raise ConflictError(f"the tasks of agent_id={agent_id} changed during the removal")
@@ -29,7 +31,7 @@ def release_agent(session: Session, agent_id: UUID) -> list[OrderDetail]:
             raise AgentCarryingGoodsError(agent_id, order.number)
     if agent.cash_in_hand_minor > 0:
         raise AgentHoldingCashError(agent_id, agent.cash_in_hand_minor)
-    for task in sorted((order.tasks[-1] for order in locked_orders), key=lambda task: task.id):
+    for task in tasks:
         delivery.unassign_task(session, task)
     locations.erase_positions(session, agent_id)
     return [orders.build_order_detail(order) for order in locked_orders]

@@ -58,11 +58,19 @@ def is_serving_outlet(member: Member, outlet_id: UUID) -> bool:
     return member.role is Role.AGENT and member.status is MemberStatus.ACTIVE and member.outlet_id in (None, outlet_id)
 
 
+def lock_tasks(session: Session, tasks: list[DeliveryTask]) -> None:
+    """Call it before locking an agent. A route refresh locks tasks without their orders, and could deadlock."""
+    task_ids = [task.id for task in tasks]
+    session.execute(
+        select(DeliveryTask.id).where(DeliveryTask.id.in_(task_ids)).order_by(DeliveryTask.id).with_for_update()
+    )
+
+
 def unassign_task(session: Session, task: DeliveryTask) -> None:
     if task.agent_id:
         agents.lock_agent(session, task.agent_id).active_task_count -= 1
     task.status = TaskStatus.UNASSIGNED
-    task.agent_id = task.agent_name = task.agent_phone = task.eta_min = None
+    task.agent_id = task.agent_name = task.agent_phone = task.agent_store_wide = task.eta_min = None
     task.dispatch_alerted = False
     session.flush()
 
@@ -70,6 +78,7 @@ def unassign_task(session: Session, task: DeliveryTask) -> None:
 def assign_task(session: Session, task: DeliveryTask, agent_id: UUID, max_task_count: int) -> None:
     if task.agent_id == agent_id:
         return
+    lock_tasks(session, [task])
     member_ids = sorted(filter(None, (task.agent_id, agent_id)))
     locked_members = {member_id: agents.lock_member(session, member_id) for member_id in member_ids}
     agent = locked_members[agent_id]
@@ -81,6 +90,7 @@ def assign_task(session: Session, task: DeliveryTask, agent_id: UUID, max_task_c
     agent.active_task_count += 1
     task.status = TaskStatus.ASSIGNED
     task.agent_id, task.agent_name, task.agent_phone = agent.id, agent.name, agent.phone
+    task.agent_store_wide = agent.outlet_id is None
     session.flush()
 
 
