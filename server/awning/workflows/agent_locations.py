@@ -67,5 +67,7 @@ def upload_locations(services: Services, caller: Caller, batch: LocationBatch) -
 
 
 def delete_expired_points(services: Services) -> None:
+    now = get_current_time()
     with services.database.begin_system_transaction() as session:
-        locations.delete_expired_points(session, get_current_time())
+        locations.delete_expired_points(session, now)
+        locations.erase_expired_positions(session, now)

@@ -7,7 +7,7 @@ from pathlib import Path
 from uuid import UUID
 
 from awning.core.access import Caller, Permission, PrincipalType
-from awning.core.errors import ForbiddenError, NotFoundError
+from awning.core.errors import AppError, ForbiddenError, NotFoundError
 from awning.features.delivery.schemas import TaskSummary
 from awning.features.uploads import service as uploads
 from awning.models.delivery import DeliveryTask
@@ -27,8 +27,14 @@ def build_photo_url(store_id: UUID, task_id: UUID, file_name: str) -> str:
 
 async def deliver_with_photo(services: Services, caller: Caller, task_id: UUID, content: bytes) -> TaskSummary:
     await asyncio.to_thread(task_actions.authorize_delivery, services, caller, task_id)
-    photo_url = build_photo_url(caller.store_id, task_id, await uploads.store_image(services.private_files, content))
-    return await asyncio.to_thread(task_actions.deliver_task, services, caller, task_id, photo_url)
+    file_name = await uploads.store_image(services.private_files, content)
+    photo_url = build_photo_url(caller.store_id, task_id, file_name)
+    try:
+        return await asyncio.to_thread(task_actions.deliver_task, services, caller, task_id, photo_url)
+    except AppError:
+        # The task changed during the upload. No row references the photo, so account deletion would never find it.
+        uploads.delete_image(services.private_files, file_name)
+        raise
 
 
 def get_photo_path(services: Services, caller: Caller, task_id: UUID, file_name: str) -> Path:

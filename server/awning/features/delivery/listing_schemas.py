@@ -4,9 +4,9 @@ from uuid import UUID
 from pydantic import Field
 
 from awning.core.pagination import IdentifiedSchema, PageRequest
-from awning.features.delivery.location_schemas import Position
 from awning.features.delivery.schemas import TaskSummary
 from awning.features.orders.schemas import OrderAction, OrderLineDetail
+from awning.features.places.schemas import Position
 from awning.models.delivery import TaskStatus
 from awning.models.orders import OrderStatus
 from awning.models.stores import FulfillmentType

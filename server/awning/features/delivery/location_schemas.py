@@ -5,7 +5,8 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from awning.core.clock import get_current_time
-from awning.core.schemas import Latitude, Longitude, Schema, Timestamp
+from awning.core.schemas import Schema, Timestamp
+from awning.features.places.schemas import Position
 
 MAX_BATCH_POINT_COUNT = 500
 MAX_CLOCK_SKEW = timedelta(minutes=1)
@@ -16,11 +17,6 @@ def reject_future_time(at: datetime) -> datetime:
     if at - now > MAX_CLOCK_SKEW:
         raise ValueError(f"at={at.isoformat()} is in the future; the server time is {now.isoformat()}")
     return at
-
-
-class Position(Schema):
-    lat: Latitude
-    lon: Longitude
 
 
 class TimedPosition(Position):

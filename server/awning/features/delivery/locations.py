@@ -9,7 +9,8 @@ from sqlalchemy import delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from awning.core.distance import Point, calculate_distance_km
-from awning.features.delivery.location_schemas import AgentTrail, OrderTracking, Position, TimedPosition
+from awning.features.delivery.location_schemas import AgentTrail, OrderTracking, TimedPosition
+from awning.features.places.schemas import Position
 from awning.models.delivery import AgentLocation, LocationPoint, TaskKind, TaskStatus
 from awning.models.orders import Order
 from awning.models.stores import Outlet
@@ -50,6 +51,11 @@ def list_trails(session: Session, agent_ids: list[UUID], now: datetime) -> list[
 
 def delete_expired_points(session: Session, now: datetime) -> None:
     session.execute(delete(LocationPoint).where(LocationPoint.captured_at < now - POINT_RETENTION))
+
+
+def erase_expired_positions(session: Session, now: datetime) -> None:
+    is_expired = AgentLocation.captured_at < now - POINT_RETENTION
+    session.execute(update(AgentLocation).where(is_expired).values(lat=None, lon=None, captured_at=None))
 
 
 def erase_positions(session: Session, agent_id: UUID) -> None:
