@@ -13,7 +13,7 @@ from awning.features.catalog import categories, items
 from awning.features.catalog_csv.errors import ImportInProgressError
 from awning.features.catalog_csv.export import Catalog
 from awning.features.catalog_csv.parser import ImportTarget
-from awning.features.catalog_csv.plan import build_plan, list_changes, list_new_category_names
+from awning.features.catalog_csv.plan import build_plan, has_opening_stock, list_changes, list_new_category_names
 from awning.features.catalog_csv.reader import read_table
 from awning.features.catalog_csv.schemas import ImportQuery, ImportResult
 from awning.features.catalog_csv.table import Table
@@ -54,6 +54,8 @@ def import_table(session: ScopedSession, table: Table, target: ImportTarget, que
     category_names = categories.get_category_names(session, store, for_update=not query.dry_run)
     existing_items = items.list_editable_items(session, for_update=not query.dry_run)
     plan = build_plan(table, target, existing_items, get_local_date(get_current_time(), store.time_zone))
+    if query.update_stock or has_opening_stock(plan):
+        session.scope.require_permission(Permission.MANAGE_STOCK)
     new_category_names = list_new_category_names(plan, category_names)
     categories.require_category_count(len(category_names) + len(new_category_names))
     if query.dry_run:
@@ -70,8 +72,6 @@ def import_table(session: ScopedSession, table: Table, target: ImportTarget, que
 
 def import_catalog(services: Services, caller: Caller, content: bytes, query: ImportQuery) -> ImportResult:
     with services.database.begin_scoped_read(caller, Permission.MANAGE_CATALOG) as session:
-        if query.update_stock:
-            session.scope.require_permission(Permission.MANAGE_STOCK)
         target = get_import_target(session, query.outlet_id)
         table = read_table(content)
         if query.dry_run:

@@ -74,6 +74,11 @@ def build_plan(table: Table, target: ImportTarget, existing_items: Sequence[Item
     return ImportPlan(matches, list(parser.outlet_ids_by_field.values()), result)
 
 
+def has_opening_stock(plan: ImportPlan) -> bool:
+    """Return whether the file gives a quantity to an item that it creates."""
+    return any(item is None and parsed.stock and parsed.stock.quantities for parsed, item in plan.matches)
+
+
 def list_new_category_names(plan: ImportPlan, category_names: Mapping[UUID, str]) -> list[str]:
     known_names = {"", *map(normalize_name, category_names.values())}
     new_names = []
