@@ -7,8 +7,9 @@ from awning.core.clock import get_current_time
 from awning.features.order_emails import messages, outbox
 from awning.features.stores import service as stores
 from awning.integrations.mailer import RecipientRefusedError
+from awning.models.orders import OrderEmail
 from awning.services import Services
-from awning.workflows.batches import process_each
+from awning.workflows.batches import process_due_rows
 
 logger = logging.getLogger(__name__)
 
@@ -31,6 +32,4 @@ def send_order_email(services: Services, email_id: UUID) -> None:
 
 
 def send_due_order_emails(services: Services) -> None:
-    with services.database.begin_system_transaction() as session:
-        email_ids = outbox.list_due_email_ids(session, get_current_time())
-    process_each(services, send_order_email, email_ids)
+    process_due_rows(services, send_order_email, OrderEmail.next_attempt_at)

@@ -14,7 +14,7 @@ from awning.models.orders import Order, OrderEmailKind, PaymentState
 from awning.models.payments import PAYABLE_STATUSES, GatewayConnection, Payment, PaymentStatus, RefundCause
 from awning.services import Services
 from awning.workflows import notifications
-from awning.workflows.batches import process_each
+from awning.workflows.batches import process_due_rows
 from awning.workflows.gateway_setup import get_gateway
 
 
@@ -96,6 +96,4 @@ def check_payment(services: Services, payment_id: UUID) -> None:
 
 def check_due_payments(services: Services) -> None:
     """Query the payments that a webhook named, and every unpaid one at intervals in case its webhook was lost."""
-    with services.database.begin_system_transaction() as session:
-        payment_ids = payment_records.list_due_payment_ids(session, get_current_time())
-    process_each(services, check_payment, payment_ids)
+    process_due_rows(services, check_payment, Payment.next_check_at)

@@ -13,7 +13,7 @@ from awning.models.orders import PaymentState
 from awning.models.payments import Payment, Refund, RefundStatus
 from awning.services import Services
 from awning.workflows import notifications
-from awning.workflows.batches import process_each
+from awning.workflows.batches import process_due_rows
 from awning.workflows.payment_sync import load_gateway_account
 
 KEYS_REFUSED_RESULT = RefundResult(RefundStatus.FAILED, "The gateway refused your keys. Update them in Payments")
@@ -62,6 +62,4 @@ def send_refund(services: Services, refund_id: UUID) -> None:
 
 
 def send_due_refunds(services: Services) -> None:
-    with services.database.begin_system_transaction() as session:
-        refund_ids = refund_records.list_due_refund_ids(session, get_current_time())
-    process_each(services, send_refund, refund_ids)
+    process_due_rows(services, send_refund, Refund.next_attempt_at)

@@ -19,7 +19,7 @@ from awning.models.customers import Customer
 from awning.models.stores import Store
 from awning.models.subscriptions import Subscription, SubscriptionNotice, SubscriptionNoticeKind
 from awning.services import Services
-from awning.workflows.batches import process_each
+from awning.workflows.batches import process_due_rows
 
 
 def build_message(
@@ -57,7 +57,9 @@ def build_email(settings: Settings, store: Store, customer: Customer, message: I
 
 def send_notice(services: Services, notice_id: UUID) -> None:
     with services.database.begin_system_transaction() as session:
-        notice = session.get_one(SubscriptionNotice, notice_id)
+        notice = notices.claim_due_notice(session, notice_id, get_current_time())
+        if notice is None:
+            return
         store = stores.get_store(session, notice.store_id)
         subscription = session.get_one(Subscription, notice.subscription_id)
         customer = session.get_one(Customer, subscription.customer_id)
@@ -75,13 +77,7 @@ def send_notice(services: Services, notice_id: UUID) -> None:
         notices.delete_notice(session, notice_id)
 
 
-def claim_notice_id(services: Services) -> UUID | None:
-    with services.database.begin_system_transaction() as session:
-        notice = notices.claim_due_notice(session, get_current_time())
-        return notice.id if notice else None
-
-
 def send_subscription_notices(services: Services) -> None:
     with services.database.begin_system_transaction() as session:
         notices.delete_expired_notices(session, get_current_time())
-    process_each(services, send_notice, iter(lambda: claim_notice_id(services), None))
+    process_due_rows(services, send_notice, SubscriptionNotice.next_attempt_at)

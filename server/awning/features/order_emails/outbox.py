@@ -1,6 +1,5 @@
 """Emails about an order. Each is written in the transaction of its cause, and deleted once it is sent."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from awning.core.access import Role
+from awning.core.due_rows import lock_due_row
 from awning.models.members import Member, MemberStatus
 from awning.models.orders import Order, OrderEmail, OrderEmailKind
 
@@ -36,15 +36,10 @@ def queue_staff_reminders(session: Session, order: Order, now: datetime) -> None
     )
 
 
-def list_due_email_ids(session: Session, now: datetime) -> Sequence[UUID]:
-    is_due = OrderEmail.next_attempt_at <= now
-    return session.scalars(select(OrderEmail.id).where(is_due).order_by(OrderEmail.next_attempt_at)).all()
-
-
 def claim_due_email(session: Session, email_id: UUID, now: datetime) -> OrderEmail | None:
     """Schedule the following attempt and return the email, unless another process has claimed this attempt."""
-    order_email = session.get(OrderEmail, email_id, with_for_update={"skip_locked": True})
-    if order_email is None or order_email.next_attempt_at > now:
+    order_email = lock_due_row(session, OrderEmail, email_id, OrderEmail.next_attempt_at, now)
+    if order_email is None:
         return None
     order_email.attempt_count += 1
     order_email.next_attempt_at = now + min(RETRY_DELAY_STEP * order_email.attempt_count, MAX_RETRY_DELAY)

@@ -1,12 +1,12 @@
 """The rows of `payments`. Whoever changes one holds its order's lock, except to schedule a check."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from awning.core.due_rows import lock_due_row
 from awning.core.errors import NotFoundError
 from awning.features.payments.rules import calculate_next_check
 from awning.integrations.gateways.interface import PaymentResult
@@ -90,14 +90,10 @@ def copy_to_order(payment: Payment, order: Order) -> None:
     order.last_payment_status = payment.status
 
 
-def list_due_payment_ids(session: Session, now: datetime) -> Sequence[UUID]:
-    return session.scalars(select(Payment.id).where(Payment.next_check_at <= now).order_by(Payment.next_check_at)).all()
-
-
 def claim_due_payment(session: Session, payment_id: UUID, now: datetime) -> Payment | None:
     """Schedule the following check and return the payment, unless another process has claimed this check."""
-    payment = session.get(Payment, payment_id, with_for_update={"skip_locked": True})
-    if payment is None or payment.next_check_at is None or payment.next_check_at > now:
+    payment = lock_due_row(session, Payment, payment_id, Payment.next_check_at, now)
+    if payment is None:
         return None
     payment.next_check_at = calculate_next_check(payment, now)
     return payment

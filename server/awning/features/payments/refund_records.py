@@ -1,6 +1,5 @@
 """The rows of `refunds`. Whoever changes one holds its order's lock, except to schedule an attempt."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from awning.core.database import ScopedSession
+from awning.core.due_rows import lock_due_row
 from awning.core.errors import NotFoundError
 from awning.core.ids import generate_id
 from awning.core.pagination import Page, PageRequest, build_page, limit_to_page
@@ -115,15 +115,10 @@ def mark_settled_in_cash(refund: Refund) -> None:
     refund.next_attempt_at = None
 
 
-def list_due_refund_ids(session: Session, now: datetime) -> Sequence[UUID]:
-    is_due = Refund.next_attempt_at <= now
-    return session.scalars(select(Refund.id).where(is_due).order_by(Refund.next_attempt_at)).all()
-
-
 def claim_due_refund(session: Session, refund_id: UUID, now: datetime) -> Refund | None:
     """Schedule the following attempt and return the refund, unless another process has claimed this attempt."""
-    refund = session.get(Refund, refund_id, with_for_update={"skip_locked": True})
-    if refund is None or refund.next_attempt_at is None or refund.next_attempt_at > now:
+    refund = lock_due_row(session, Refund, refund_id, Refund.next_attempt_at, now)
+    if refund is None:
         return None
     refund.attempt_count += 1
     retry_delay = min(RETRY_DELAY_STEP * refund.attempt_count**2, MAX_RETRY_DELAY)

@@ -3,9 +3,10 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
+from awning.core.due_rows import lock_due_row
 from awning.models.subscriptions import Subscription, SubscriptionNotice, SubscriptionNoticeKind
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
@@ -24,15 +25,9 @@ def queue_notice(session: Session, subscription: Subscription, kind: Subscriptio
     )
 
 
-def claim_due_notice(session: Session, now: datetime) -> SubscriptionNotice | None:
-    """Return a notice to send, and schedule its retry so that no other process takes it meanwhile."""
-    notice = session.scalar(
-        select(SubscriptionNotice)
-        .where(SubscriptionNotice.next_attempt_at <= now)
-        .order_by(SubscriptionNotice.next_attempt_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
+def claim_due_notice(session: Session, notice_id: UUID, now: datetime) -> SubscriptionNotice | None:
+    """Schedule the following attempt and return the notice, unless another process has claimed this attempt."""
+    notice = lock_due_row(session, SubscriptionNotice, notice_id, SubscriptionNotice.next_attempt_at, now)
     if notice:
         notice.next_attempt_at = now + FIRST_RETRY_DELAY * 2**notice.attempt_count
         notice.attempt_count += 1
