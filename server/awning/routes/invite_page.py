@@ -7,10 +7,8 @@ from awning.core.clock import get_current_time
 from awning.core.errors import NotFoundError
 from awning.features.members import invite_messages, invites
 from awning.features.stores import service as stores
+from awning.integrations.page_layout import PRIVATE_PAGE_HEADERS
 from awning.routes.dependencies import AppServices
-
-# The URL holds the invite's token.
-PRIVATE_PAGE_HEADERS = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer", "X-Robots-Tag": "noindex"}
 
 invite_page_router = APIRouter(include_in_schema=False)
 

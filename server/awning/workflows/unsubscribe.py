@@ -7,17 +7,16 @@ from awning.core.translation import translate_text
 from awning.features.customers.schemas import ProfileUpdate
 from awning.features.marketing.unsubscribe_links import get_signed_customer
 from awning.features.stores import service as stores
-from awning.integrations.branding import render_branded_html
+from awning.integrations.page_layout import render_branded_page
 from awning.models.stores import Store
 from awning.services import Services
 
 
 def render_page(settings: Settings, store: Store, lang: str, heading_key: str, submit_label: str | None = None) -> str:
-    return render_branded_html(
-        "confirmation.html.jinja",
+    return render_branded_page(
         settings,
         store,
-        lang,
+        lang=lang,
         heading=translate_text(lang, heading_key, storeName=store.name),
         paragraphs=[translate_text(lang, "inbox.unsubscribeHint")],
         submit_label=submit_label,

@@ -4,9 +4,9 @@ from awning.core.access import Role
 from awning.core.settings import Settings
 from awning.features.members.invites import TOKEN_LIFETIME
 from awning.features.members.schemas import Invite
-from awning.integrations.branding import render_branded_html
 from awning.integrations.email_layout import EmailLink, build_branded_email
 from awning.integrations.mailer import OutgoingEmail
+from awning.integrations.page_layout import render_branded_page
 from awning.models.stores import Palette, Store
 
 ROLE_DESCRIPTIONS = {Role.ADMIN: "an admin", Role.MANAGER: "a manager", Role.AGENT: "an agent"}
@@ -36,24 +36,21 @@ def build_email(settings: Settings, store: Store, invite: Invite, token: str, to
 
 
 def render_page(settings: Settings, store: Store, invite: Invite, token: str) -> str:
-    return render_branded_html(
-        "invite.html.jinja",
+    return render_branded_page(
         settings,
         store,
-        "en",
+        lang="en",
         heading=f"Join {store.name}",
         paragraphs=describe_invite(invite),
-        app_url=f"{settings.app_scheme}://invite/{token}",
+        button=EmailLink("Open in the app", f"{settings.app_scheme}://invite/{token}"),
     )
 
 
 def render_expired_page(settings: Settings) -> str:
-    return render_branded_html(
-        "invite.html.jinja",
+    return render_branded_page(
         settings,
         Store(name="Awning", palette=Palette.PURPLE),
-        "en",
+        lang="en",
         heading="This invite link no longer works",
         paragraphs=["It has expired, or a newer one replaced it. Ask the store to send it again."],
-        app_url=None,
     )
