@@ -3,8 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select
 
+from awning.features.orders.rules import IS_SALE, ORDER_AMOUNT
 from awning.models.customers import Customer
-from awning.models.orders import SALES_STATUSES, Order
+from awning.models.orders import Order
 
 
 def build_listed_customer_condition(store_id: UUID) -> ColumnElement[bool]:
@@ -18,9 +19,9 @@ def select_customer_sales(store_id: UUID) -> Select[UUID, int, int, datetime]:
         select(
             Order.customer_id,
             func.count().label("order_count"),
-            func.sum(Order.total_minor - Order.refunded_minor).label("spend_minor"),
+            func.sum(ORDER_AMOUNT).label("spend_minor"),
             func.max(Order.created_at).label("last_order_at"),
         )
-        .where(Order.store_id == store_id, Order.status.in_(SALES_STATUSES))
+        .where(Order.store_id == store_id, IS_SALE)
         .group_by(Order.customer_id)
     )

@@ -1,11 +1,15 @@
 """Which actions an order allows, and how its amounts follow from its lines."""
 
 from awning.core.money import allocate_amount, calculate_included_tax, divide_half_up
+from awning.features.delivery.rules import is_being_prepared
 from awning.features.orders.schemas import OrderAction
 from awning.models.delivery import TaskKind, TaskStatus
-from awning.models.orders import OPEN_STATUSES, Order, OrderStatus, PaymentState
+from awning.models.orders import OPEN_STATUSES, SALES_STATUSES, Order, OrderStatus, PaymentState
 
 MAX_SUMMARY_PHOTO_COUNT = 4
+# What counts as a sale, and its amount, in reports, customer spend and segments alike.
+IS_SALE = Order.status.in_(SALES_STATUSES)
+ORDER_AMOUNT = Order.total_minor - Order.refunded_minor
 
 
 def list_task_actions(order: Order) -> list[OrderAction]:
@@ -13,12 +17,9 @@ def list_task_actions(order: Order) -> list[OrderAction]:
         return []
     match order.task.status:
         case TaskStatus.UNASSIGNED | TaskStatus.ASSIGNED:
-            is_being_prepared = order.task.kind is TaskKind.DELIVERY and order.status is OrderStatus.ACCEPTED
-            return (
-                [OrderAction.ASSIGN]
-                if is_being_prepared
-                else [OrderAction.ASSIGN, OrderAction.PICKUP, OrderAction.FAIL]
-            )
+            if is_being_prepared(order.task, order):
+                return [OrderAction.ASSIGN]
+            return [OrderAction.ASSIGN, OrderAction.PICKUP, OrderAction.FAIL]
         case TaskStatus.PICKED:
             return [OrderAction.DELIVER, OrderAction.FAIL]
         case TaskStatus.FAILED:

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
 from awning.core.pagination import Page, PageRequest, SearchRequest, build_page, limit_to_page
+from awning.features.orders.rules import ORDER_AMOUNT
 from awning.features.promotions.codes import normalize_code
 from awning.features.promotions.errors import PromoCodeTakenError
 from awning.features.promotions.queries import ORDER_HOLDS_REDEMPTION, get_store_date, list_redemptions
@@ -46,7 +47,7 @@ def save_promo(session: Session, promo: Promo, body: PromoInput) -> Promo:
 
 def build_promo_detail(session: ScopedSession, promo: Promo) -> PromoDetail:
     order_total_minor, discount_total_minor = session.execute(
-        select(func.sum(Order.total_minor - Order.refunded_minor), func.sum(Order.discount_minor)).where(
+        select(func.sum(ORDER_AMOUNT), func.sum(Order.discount_minor)).where(
             Order.promo_id == promo.id, ORDER_HOLDS_REDEMPTION
         )
     ).one()
