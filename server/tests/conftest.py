@@ -4,10 +4,10 @@ from sqlalchemy import insert
 
 from awning.main import create_app
 from awning.migrations.runner import drop_database, migrate_database
-from awning.models.base import Base
 from awning.models.places import Place
 from dev.services import create_dev_services
 from dev.settings import build_local_settings, get_database_url
+from tests.support.database import delete_all_rows
 from tests.support.factory import Factory
 from tests.support.places import PLACE_ROWS
 from tests.support.smtp import run_smtp_server
@@ -43,10 +43,7 @@ def database(shared_app):
 def services(settings, database):
     """New stand-ins on an empty database. A test module overrides this fixture to hand in its own."""
     yield create_dev_services(settings, database)
-    with database.owner_engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            if table is not Place.__table__:
-                connection.execute(table.delete())
+    delete_all_rows(database)
 
 
 @pytest.fixture

@@ -2,11 +2,23 @@
 
 import json
 from dataclasses import dataclass
+from typing import Literal
 from uuid import UUID
 
 from awning.core.access import Permission, Role, Scope
 from awning.core.schemas import Schema
 
+EventType = Literal[
+    "agent.location",
+    "agent.updated",
+    "alert.created",
+    "campaign.updated",
+    "chat.message",
+    "chat.read",
+    "inbox.message",
+    "order.updated",
+    "task.updated",
+]
 # Tells each socket that receives it to close, so that a reconnection resolves its scope again.
 DISCONNECT_MESSAGE = "disconnect"
 
@@ -17,7 +29,7 @@ class Event:
     message: str
 
 
-def build_event(event_type: str, payload: Schema, channels: list[str]) -> Event:
+def build_event(event_type: EventType, payload: Schema, channels: list[str]) -> Event:
     return Event(channels, json.dumps({"type": event_type, "data": payload.model_dump(mode="json", by_alias=True)}))
 
 

@@ -45,10 +45,14 @@ def create_picked_order(factory, agent, **fields):
     return factory.get_order(order)
 
 
-def deliver_order(agent, order):
+def build_photo():
     content = BytesIO()
     Image.new("RGB", (8, 8)).save(content, "JPEG")
-    return agent.client.post(f"/tasks/{order.task.id}/deliver", files={"file": ("proof.jpg", content.getvalue())})
+    return content.getvalue()
+
+
+def deliver_order(agent, order):
+    return agent.client.post(f"/tasks/{order.task.id}/deliver", files={"file": ("proof.jpg", build_photo())})
 
 
 def get_member(factory, agent):
