@@ -1759,6 +1759,201 @@ declare namespace Components {
             text: string;
         }
         /**
+         * CustomerOrder
+         * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+         */
+        export interface CustomerOrder {
+            /**
+             * Itemcount
+             */
+            itemCount: number;
+            /**
+             * Subtotalminor
+             */
+            subtotalMinor: number;
+            /**
+             * Discountminor
+             */
+            discountMinor: number;
+            /**
+             * Deliveryfeeminor
+             */
+            deliveryFeeMinor: number;
+            /**
+             * Totalminor
+             */
+            totalMinor: number;
+            /**
+             * Taxminor
+             */
+            taxMinor: number;
+            /**
+             * Giftcardminor
+             */
+            giftCardMinor: number;
+            /**
+             * Amountdueminor
+             */
+            amountDueMinor: number;
+            /**
+             * Promocode
+             */
+            promoCode: /* Promocode */ string | null;
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Number
+             */
+            number: number;
+            /**
+             * Revision
+             */
+            revision: number;
+            /**
+             * Outletid
+             */
+            outletId: string; // uuid
+            status: /* OrderStatus */ OrderStatus;
+            paymentMethod: /* PaymentMethod */ PaymentMethod;
+            paymentState: /* PaymentState */ PaymentState;
+            /**
+             * Customername
+             */
+            customerName: string;
+            /**
+             * Photourls
+             */
+            photoUrls: string[];
+            /**
+             * Timezone
+             */
+            timeZone: string;
+            /**
+             * Slotstart
+             */
+            slotStart: /* Slotstart */ string /* date-time */ | null;
+            /**
+             * Slotend
+             */
+            slotEnd: /* Slotend */ string /* date-time */ | null;
+            /**
+             * Promisedat
+             */
+            promisedAt: string; // date-time
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Storeid
+             */
+            storeId: string; // uuid
+            /**
+             * Customerid
+             */
+            customerId: string; // uuid
+            fulfillmentType: /* FulfillmentType */ FulfillmentType;
+            /**
+             * Lines
+             */
+            lines: /* OrderLineDetail */ OrderLineDetail[];
+            task: /**
+             * CustomerTask
+             * A task as its order's customer sees it.
+             */
+            CustomerTask | null;
+            /**
+             * Customeractions
+             */
+            customerActions: /* OrderAction */ OrderAction[];
+            /**
+             * Note
+             */
+            note: string;
+            /**
+             * Rejectreason
+             */
+            rejectReason: /* Rejectreason */ string | null;
+            /**
+             * Cancelreason
+             */
+            cancelReason: /* Cancelreason */ string | null;
+            /**
+             * Refundedminor
+             */
+            refundedMinor: number;
+            /**
+             * Lastpaymentstatus
+             */
+            lastPaymentStatus: /* Lastpaymentstatus */ string | null;
+            /**
+             * Paymentdeadline
+             */
+            paymentDeadline: /* Paymentdeadline */ string /* date-time */ | null;
+            /**
+             * Gatewayref
+             */
+            gatewayRef: /* Gatewayref */ string | null;
+            /**
+             * Outletname
+             */
+            outletName: string;
+            /**
+             * Customerphone
+             */
+            customerPhone: string;
+            /**
+             * Addressid
+             */
+            addressId: /* Addressid */ string /* uuid */ | null;
+            /**
+             * Addressline
+             */
+            addressLine: string;
+            /**
+             * Addresslat
+             */
+            addressLat: number;
+            /**
+             * Addresslon
+             */
+            addressLon: number;
+            /**
+             * Addressapproximate
+             */
+            addressApproximate: boolean;
+            /**
+             * Addressinstructions
+             */
+            addressInstructions: string;
+            /**
+             * Distancekm
+             */
+            distanceKm: number;
+            /**
+             * Returnslotstart
+             */
+            returnSlotStart: /* Returnslotstart */ string /* date-time */ | null;
+            /**
+             * Returnslotend
+             */
+            returnSlotEnd: /* Returnslotend */ string /* date-time */ | null;
+            /**
+             * Acceptedat
+             */
+            acceptedAt: /* Acceptedat */ string /* date-time */ | null;
+            /**
+             * Readyat
+             */
+            readyAt: /* Readyat */ string /* date-time */ | null;
+            /**
+             * Deliveredat
+             */
+            deliveredAt: /* Deliveredat */ string /* date-time */ | null;
+        }
+        /**
          * CustomerSummary
          */
         export interface CustomerSummary {
@@ -1794,6 +1989,50 @@ declare namespace Components {
              * Marketingoptin
              */
             marketingOptIn: boolean;
+        }
+        /**
+         * CustomerTask
+         * A task as its order's customer sees it.
+         */
+        export interface CustomerTask {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+            kind: /* TaskKind */ TaskKind;
+            status: /* TaskStatus */ TaskStatus;
+            /**
+             * Agentid
+             */
+            agentId: /* Agentid */ string /* uuid */ | null;
+            /**
+             * Agentname
+             */
+            agentName: /* Agentname */ string | null;
+            /**
+             * Agentphone
+             */
+            agentPhone: /* Agentphone */ string | null;
+            /**
+             * Etamin
+             */
+            etaMin: /* Etamin */ number | null;
+            /**
+             * Proofphotourl
+             */
+            proofPhotoUrl: /* Proofphotourl */ string | null;
+            /**
+             * Pickedat
+             */
+            pickedAt: /* Pickedat */ string /* date-time */ | null;
+            /**
+             * Completedat
+             */
+            completedAt: /* Completedat */ string /* date-time */ | null;
         }
         /**
          * CycleSkip
@@ -3881,10 +4120,6 @@ declare namespace Components {
             lines: /* OrderLineDetail */ OrderLineDetail[];
             task: /* TaskSummary */ TaskSummary | null;
             /**
-             * Staffactions
-             */
-            staffActions: /* OrderAction */ OrderAction[];
-            /**
              * Customeractions
              */
             customerActions: /* OrderAction */ OrderAction[];
@@ -3924,10 +4159,6 @@ declare namespace Components {
              * Customerphone
              */
             customerPhone: string;
-            /**
-             * Customerordercount
-             */
-            customerOrderCount: number;
             /**
              * Addressid
              */
@@ -3976,6 +4207,14 @@ declare namespace Components {
              * Deliveredat
              */
             deliveredAt: /* Deliveredat */ string /* date-time */ | null;
+            /**
+             * Staffactions
+             */
+            staffActions: /* OrderAction */ OrderAction[];
+            /**
+             * Customerordercount
+             */
+            customerOrderCount: number;
         }
         /**
          * OrderLineDetail
@@ -5641,7 +5880,11 @@ declare namespace Components {
          * PaymentStart
          */
         export interface PaymentStart {
-            order: /* OrderDetail */ OrderDetail;
+            order: /**
+             * CustomerOrder
+             * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+             */
+            CustomerOrder;
             /**
              * Paymenturl
              */
@@ -6533,10 +6776,6 @@ declare namespace Components {
          * RefundStatus
          */
         export type RefundStatus = "pending" | "succeeded" | "failed";
-        /**
-         * ReturnTarget
-         */
-        export type ReturnTarget = "app" | "branded_app" | "website";
         /**
          * Role
          */
@@ -8606,10 +8845,6 @@ declare namespace Components {
              */
             proofPhotoUrl: /* Proofphotourl */ string | null;
             /**
-             * Failurereason
-             */
-            failureReason: /* Failurereason */ string | null;
-            /**
              * Pickedat
              */
             pickedAt: /* Pickedat */ string /* date-time */ | null;
@@ -8617,6 +8852,10 @@ declare namespace Components {
              * Completedat
              */
             completedAt: /* Completedat */ string /* date-time */ | null;
+            /**
+             * Failurereason
+             */
+            failureReason: /* Failurereason */ string | null;
             /**
              * Ordernumber
              */
@@ -8721,10 +8960,6 @@ declare namespace Components {
              */
             proofPhotoUrl: /* Proofphotourl */ string | null;
             /**
-             * Failurereason
-             */
-            failureReason: /* Failurereason */ string | null;
-            /**
              * Pickedat
              */
             pickedAt: /* Pickedat */ string /* date-time */ | null;
@@ -8732,6 +8967,10 @@ declare namespace Components {
              * Completedat
              */
             completedAt: /* Completedat */ string /* date-time */ | null;
+            /**
+             * Failurereason
+             */
+            failureReason: /* Failurereason */ string | null;
             /**
              * Ordernumber
              */
@@ -8847,10 +9086,6 @@ declare namespace Components {
              */
             proofPhotoUrl: /* Proofphotourl */ string | null;
             /**
-             * Failurereason
-             */
-            failureReason: /* Failurereason */ string | null;
-            /**
              * Pickedat
              */
             pickedAt: /* Pickedat */ string /* date-time */ | null;
@@ -8858,6 +9093,10 @@ declare namespace Components {
              * Completedat
              */
             completedAt: /* Completedat */ string /* date-time */ | null;
+            /**
+             * Failurereason
+             */
+            failureReason: /* Failurereason */ string | null;
         }
         /**
          * TimeZoneOption
@@ -9048,7 +9287,11 @@ declare namespace Paths {
             slug: /* Slug */ Parameters.Slug;
         }
         namespace Responses {
-            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $200 = /**
+             * CustomerOrder
+             * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+             */
+            Components.Schemas.CustomerOrder;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -9926,7 +10169,11 @@ declare namespace Paths {
             slug: /* Slug */ Parameters.Slug;
         }
         namespace Responses {
-            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $200 = /**
+             * CustomerOrder
+             * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+             */
+            Components.Schemas.CustomerOrder;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -11851,7 +12098,6 @@ declare namespace Paths {
              * Id
              */
             export type Id = string; // uuid
-            export type ReturnTarget = /* ReturnTarget */ Components.Schemas.ReturnTarget;
             /**
              * Slug
              */
@@ -11860,9 +12106,6 @@ declare namespace Paths {
         export interface PathParameters {
             id: /* Id */ Parameters.Id /* uuid */;
             slug: /* Slug */ Parameters.Slug;
-        }
-        export interface QueryParameters {
-            returnTarget?: Parameters.ReturnTarget;
         }
         namespace Responses {
             export type $200 = /* PaymentStart */ Components.Schemas.PaymentStart;
@@ -11908,7 +12151,11 @@ declare namespace Paths {
         }
         export type RequestBody = /* CheckoutRequest */ Components.Schemas.CheckoutRequest;
         namespace Responses {
-            export type $201 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $201 = /**
+             * CustomerOrder
+             * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+             */
+            Components.Schemas.CustomerOrder;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -11928,7 +12175,11 @@ declare namespace Paths {
             slug: /* Slug */ Parameters.Slug;
         }
         namespace Responses {
-            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $200 = /**
+             * CustomerOrder
+             * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+             */
+            Components.Schemas.CustomerOrder;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -12009,7 +12260,11 @@ declare namespace Paths {
             slug: /* Slug */ Parameters.Slug;
         }
         namespace Responses {
-            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $200 = /**
+             * CustomerOrder
+             * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+             */
+            Components.Schemas.CustomerOrder;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -12537,7 +12792,11 @@ declare namespace Paths {
             slug: /* Slug */ Parameters.Slug;
         }
         namespace Responses {
-            export type $200 = /* OrderDetail */ Components.Schemas.OrderDetail;
+            export type $200 = /**
+             * CustomerOrder
+             * An order as its customer sees it. A route with this return type sends no other field of an `OrderDetail`.
+             */
+            Components.Schemas.CustomerOrder;
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
@@ -13778,7 +14037,7 @@ export interface OperationMethods {
    * payOrder - Pay Order
    */
   'payOrder'(
-    parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
+    parameters: Parameters<Paths.PayOrder.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.PayOrder.Responses.$200>
@@ -15412,7 +15671,7 @@ export interface PathsDictionary {
      * payOrder - Pay Order
      */
     'post'(
-      parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
+      parameters: Parameters<Paths.PayOrder.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.PayOrder.Responses.$200>

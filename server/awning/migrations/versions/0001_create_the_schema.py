@@ -721,6 +721,7 @@ def upgrade() -> None:
         sa.Column("agent_id", sa.BINARY(16), nullable=True),
         sa.Column("agent_name", sa.String(length=120), nullable=True),
         sa.Column("agent_phone", sa.String(length=32), nullable=True),
+        sa.Column("agent_store_wide", sa.Boolean(), nullable=True),
         sa.Column("eta_min", sa.BigInteger(), nullable=True),
         sa.Column("dispatch_alerted", sa.Boolean(), nullable=False),
         sa.Column("cash_collected_minor", sa.BigInteger(), nullable=False),

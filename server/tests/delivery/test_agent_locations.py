@@ -103,6 +103,14 @@ def test_upload_reports_a_new_task(factory, agent):
     assert (state["orderNumber"], state["status"]) == (order.number, "assigned")
 
 
+def test_latest_position_is_erased_after_seven_days(factory, services, admin_client):
+    create_agent(factory, age_seconds=SECONDS_PER_WEEK + 60)
+
+    agent_locations.delete_expired_points(services)
+
+    assert admin_client.get("/agents").json()["items"][0]["position"] is None
+
+
 def test_points_are_deleted_after_seven_days(factory, services, agent):
     upload_points(agent, build_point(age_seconds=SECONDS_PER_WEEK + 60), build_point(age_seconds=SECONDS_PER_WEEK - 60))
 

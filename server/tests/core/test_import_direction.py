@@ -1,7 +1,7 @@
 import ast
 from pathlib import Path
 
-PACKAGE_DIRECTORY = Path(__file__).parents[1] / "awning"
+PACKAGE_DIRECTORY = Path(__file__).parents[2] / "awning"
 LAYERS = [
     {"cli"},
     {"main"},

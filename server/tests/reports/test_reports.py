@@ -14,6 +14,7 @@ from awning.features.reports.schemas import Grouping
 from awning.models.catalog import Category
 from awning.models.orders import Order
 from awning.models.promotions import Promo
+from tests.support.delivery import create_agent, create_picked_order, deliver_order
 
 
 def download_rows(client, path="/reports/sales.csv", **params):
@@ -165,3 +166,12 @@ def test_cash_refund_is_not_charged_to_the_vendor_twice(factory, admin_client):
     admin_client.post(f"/orders/{order.id}/refund", json={"amountMinor": 300})
 
     assert download_rows(admin_client, "/reports/vendors.csv")[0]["Payable"] == "0.00"
+
+
+def test_moving_an_agent_to_a_vendor_does_not_charge_the_vendor_for_earlier_cash(factory, admin_client):
+    agent = create_agent(factory)
+    deliver_order(agent, create_picked_order(factory, agent)).raise_for_status()
+
+    admin_client.patch(f"/members/{agent.id}", json={"outletId": str(factory.outlet.id)}).raise_for_status()
+
+    assert download_rows(admin_client, "/reports/vendors.csv")[0]["Cash collected"] == "0.00"

@@ -43,3 +43,11 @@ def test_deleting_an_address_leaves_its_order_unchanged(factory, customer):
 
     assert response.status_code == 204
     assert factory.get_order(order).address_line == customer.address.line
+
+
+def test_new_customer_is_not_opted_in_to_marketing(factory):
+    _, token = factory.create_user()
+
+    response = factory.build_client(token).put(f"/storefronts/{factory.store.slug}/profile", json={"name": "Sam"})
+
+    assert response.json()["marketingOptIn"] is False

@@ -77,6 +77,15 @@ def test_handover_lowers_the_cash_in_hand(factory):
     assert response.json()["cashInHandMinor"] == 400
 
 
+def test_vendor_cannot_take_the_cash_of_the_operators_agent(create_factory):
+    marketplace = create_factory(mode="multi")
+    agent = create_agent(marketplace, cash_in_hand_minor=900)
+
+    response = marketplace.create_manager().client.post(f"/agents/{agent.id}/cash-handovers", json={"amountMinor": 900})
+
+    assert response.status_code == 403
+
+
 def test_simultaneous_handovers_never_exceed_the_balance(factory, admin_client):
     agent = create_agent(factory, cash_in_hand_minor=900)
     path = f"/agents/{agent.id}/cash-handovers"

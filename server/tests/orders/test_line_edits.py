@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 
@@ -87,3 +89,24 @@ def test_customer_gets_a_chat_message(factory, customer):
 
     [message] = customer.client.get(f"/orders/{order.id}/messages").json()["items"]
     assert message["text"] == "Sorry, we’re out of Mango. We replaced it with 1 × Papaya.\nYour new total is £2.00."
+
+
+def test_shortened_visit_frees_the_rest_of_its_booking(create_factory):
+    salon = create_factory(kind="service", business_type="beauty")
+    item = salon.create_item(duration_min=30)
+    order = salon.create_order(item, qty=2)
+
+    edit_line(salon.admin_client, order, 1)
+
+    assert salon.create_order(item).slot_start == order.slot_start + timedelta(minutes=30)
+
+
+def test_longer_replacement_cannot_overlap_the_next_booking(create_factory):
+    salon = create_factory(kind="service", business_type="beauty")
+    item = salon.create_item(duration_min=30)
+    order = salon.create_order(item)
+    salon.create_order(item, slotStart=order.slot_end.isoformat())
+
+    response = edit_line(salon.admin_client, order, 1, salon.create_item(duration_min=60))
+
+    assert response.json()["code"] == "booking_overlap"

@@ -105,6 +105,16 @@ def test_eta_includes_the_stops_before_it(factory):
     assert (far_order.task.eta_min, factory.get_order(far_order).task.eta_min) == (10, 12)
 
 
+def test_cancelling_an_earlier_stop_lowers_the_eta(factory, admin_client):
+    agent = create_agent(factory, distance_km=0)
+    far_order = create_picked_order(factory, agent, customer=factory.create_customer(distance_km=2.4))
+    near_order = create_picked_order(factory, agent, customer=factory.create_customer(distance_km=1))
+
+    admin_client.post(f"/orders/{near_order.id}/cancel", json={"reason": "Customer called"})
+
+    assert factory.get_order(far_order).task.eta_min == 10
+
+
 def test_eta_follows_the_agents_position(factory):
     agent = create_agent(factory, distance_km=0, age_seconds=60)
     order = create_picked_order(factory, agent, customer=factory.create_customer(distance_km=2.4))

@@ -1,6 +1,7 @@
 import pytest
 
 from awning.models.catalog import Stock
+from tests.support.payments import connect_sandbox
 
 REASON = {"reason": "Too busy"}
 
@@ -58,6 +59,16 @@ def test_action_is_refused_in_the_wrong_status(factory, admin_client, status, ac
     order = factory.create_order(status=status)
 
     assert admin_client.post(f"/orders/{order.id}/{action}", json=REASON).json()["code"] == "order_action_not_allowed"
+
+
+@pytest.mark.parametrize("action", ["accept", "reject", "cancel"])
+def test_staff_cannot_move_an_unpaid_card_order(factory, admin_client, action):
+    connect_sandbox(factory)
+    order = factory.create_order(paymentMethod="card")
+
+    response = admin_client.post(f"/orders/{order.id}/{action}", json={"reason": "Closed"})
+
+    assert response.status_code == 409
 
 
 def test_reject_order_needs_a_reason(factory, admin_client):

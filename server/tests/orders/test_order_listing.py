@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from awning.core.clock import get_current_time
+from tests.support.payments import connect_sandbox
 
 
 def list_order_numbers(client, **params):
@@ -60,3 +61,12 @@ def test_dashboard_counts_an_open_order_past_its_promise_as_late(factory, admin_
     dashboard = admin_client.get("/dashboard").json()
 
     assert (dashboard["openOrderCount"], dashboard["lateOrderCount"]) == (2, 1)
+
+
+def test_discarded_unpaid_order_is_not_listed(factory, admin_client, customer):
+    connect_sandbox(factory)
+    order = factory.create_order(customer=customer, paymentMethod="card")
+
+    customer.client.post(f"/orders/{order.id}/cancel").raise_for_status()
+
+    assert admin_client.get("/orders").json()["items"] == []

@@ -1,9 +1,12 @@
 from collections import Counter
+from datetime import timedelta
 
 import pytest
 
-from awning.models.catalog import Item
+from awning.models.catalog import Item, Stock
 from tests.support.concurrency import run_concurrently
+from tests.support.delivery import list_slots
+from tests.support.payments import connect_sandbox
 from tests.support.places import build_position
 
 SIZE_GROUP = {"names": {"en": "Size"}, "min_selections": 1, "options": [{"names": {"en": "Large"}, "price_minor": 100}]}
@@ -132,6 +135,57 @@ def test_eleventh_placed_order_is_refused(factory, customer):
     statuses = [customer.place_order(item).status_code for _ in range(11)]
 
     assert statuses == [201] * 10 + [409]
+
+
+def test_fourth_unpaid_card_order_is_refused(factory, customer):
+    connect_sandbox(factory)
+    item = factory.create_item()
+
+    statuses = [customer.place_order(item, paymentMethod="card").status_code for _ in range(4)]
+
+    assert statuses == [201] * 3 + [409]
+
+
+@pytest.mark.parametrize(("qty", "expected_status"), [(999, 201), (1000, 422)])
+def test_line_has_at_most_999_units(factory, customer, qty, expected_status):
+    assert customer.place_order(factory.create_item(stock_qty=2000), qty).status_code == expected_status
+
+
+def test_paused_outlet_refuses_an_order_for_a_later_slot(factory, customer):
+    slot = list_slots(factory)[3]
+    factory.update_outlet(paused=True)
+
+    assert customer.place_order(factory.create_item(), slotStart=slot["start"]).json()["code"] == "outlet_paused"
+
+
+def test_cart_with_two_vendors_is_refused(factory, customer):
+    vendor_items = [factory.create_item(outlet_id=vendor.id) for vendor in (factory.outlet, factory.create_outlet())]
+    lines = [{"itemId": str(item.id), "qty": 1} for item in vendor_items]
+
+    assert customer.place_order(vendor_items[0], lines=lines).json()["code"] == "mixed_vendors"
+
+
+def test_untracked_item_that_is_marked_sold_out_is_refused(factory, customer):
+    item = factory.create_item(stock_qty=None, track_stock=False)
+    factory.insert_row(Stock, item_id=item.id, outlet_id=factory.outlet.id, marked_sold_out=True)
+
+    assert customer.place_order(item).json()["code"] == "insufficient_stock"
+
+
+@pytest.mark.parametrize(("item_rate_bps", "expected_tax_minor"), [(None, 210), (500, 60), (0, 0)])
+def test_items_tax_rate_overrides_the_stores(factory, customer, item_rate_bps, expected_tax_minor):
+    factory.update_store(tax_rate_bps=2000)
+    item = factory.create_item(price_minor=1260, tax_rate_bps=item_rate_bps)
+
+    assert customer.request_quote(item).json()["taxMinor"] == expected_tax_minor
+
+
+def test_promised_time_without_a_slot_adds_preparation_and_travel(factory):
+    factory.update_outlet(preparation_min=25)
+
+    order = factory.create_order(customer=factory.create_customer(distance_km=2.4))
+
+    assert order.promised_at - order.created_at == timedelta(minutes=25 + 10)
 
 
 def test_simultaneous_checkouts_for_one_unit_give_one_order(factory):

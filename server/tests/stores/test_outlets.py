@@ -1,5 +1,11 @@
 import pytest
 
+from awning.core.clock import get_current_time
+from awning.features.orders.checkout_schemas import QuoteRequest
+from awning.features.scheduling.errors import OutletPausedError
+from awning.models.customers import Customer
+from awning.workflows.checkout import save_draft
+from awning.workflows.quote import build_draft
 from tests.support.places import OUTLET_POSITION
 
 OUTLET_BODY = {"name": "Highbury", "address": "3 Highbury Park", "region": "North", **OUTLET_POSITION}
@@ -74,6 +80,24 @@ def test_open_orders_block_deactivation(factory, admin_client, outlet_path):
     error = admin_client.patch(outlet_path, json={"active": False}).json()
 
     assert (error["code"], error["params"]) == ("outlet_has_open_orders", {"openOrderCount": 1})
+
+
+def test_checkout_in_progress_is_refused_once_its_outlet_is_deactivated(factory, admin_client, customer, outlet_path):
+    body = QuoteRequest(**customer.build_checkout_body(factory.create_item()))
+
+    with factory.begin_transaction() as session:
+        draft = build_draft(session, factory.store, session.get(Customer, customer.id), body, get_current_time())
+        admin_client.patch(outlet_path, json={"active": False}).raise_for_status()
+
+        with pytest.raises(OutletPausedError):
+            save_draft(session, draft)
+
+
+def test_deactivated_vendors_items_leave_the_storefront(factory):
+    vendor = factory.create_outlet(active=False)
+    factory.create_item(outlet_id=vendor.id)
+
+    assert factory.visitor_client.get("/items", params={"outletId": vendor.id}).json()["items"] == []
 
 
 def test_deactivated_outlet_leaves_the_storefront(factory, admin_client, outlet_path):

@@ -1,5 +1,6 @@
 import pytest
 
+from awning.core.access import Permission
 from awning.workflows.catalog_transfer import hold_import_lock
 from tests.support.catalog import import_file, list_category_names, list_item_details, list_items, list_prices
 
@@ -190,3 +191,9 @@ def test_vendor_import_leaves_shared_items_alone(factory):
 def test_second_simultaneous_import_is_refused(factory, database, admin_client):
     with hold_import_lock(database, factory.store.id):
         assert import_file(admin_client, CLEAN_FILE).json()["code"] == "import_in_progress"
+
+
+def test_stock_of_a_new_item_needs_the_stock_permission(factory):
+    manager = factory.create_manager(perms=[Permission.MANAGE_CATALOG])
+
+    assert import_file(manager.client, "Name,Price,Stock\nBread,1.50,4").status_code == 403
