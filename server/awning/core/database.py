@@ -1,22 +1,26 @@
 """Transactions on the two MySQL accounts: the owner, and the restricted account that sees only scoped views.
 
 Every transaction takes row locks in this order, and rows of one table by ascending id:
-subscription, order, customer, stock, promo, gift card, order counter, payment, refund, task, member.
+subscription, order, customer, stock, promo, gift card, order counter, payment, refund, task, member, catalog revision.
 """
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import JSON, URL, Engine, create_engine, make_url, text
+from sqlalchemy import JSON, URL, Engine, ExceptionContext, create_engine, event, make_url, text
 from sqlalchemy.orm import Session
 
 from awning.core.access import Caller, Permission, PrincipalType, Role, Scope, resolve_permissions
+from awning.core.catalog_cache import CatalogCache
+from awning.core.catalog_revisions import detect_catalog_changes, save_catalog_revisions
 from awning.core.column_types import BinaryUuid
 from awning.core.errors import ForbiddenError, UnauthenticatedError
 from awning.core.settings import Settings
 
 MAX_ACCOUNT_NAME_LENGTH = 32
+# One per request thread. A new connection costs as much CPU time as several requests, for its TLS context.
+POOL_SIZE = 40
 BEGIN_SCOPE = text("CALL begin_scope(:token_hash, :store_id, :principal_type)").columns(
     user_id=BinaryUuid, member_id=BinaryUuid, outlet_id=BinaryUuid, customer_id=BinaryUuid, perms=JSON
 )
@@ -37,12 +41,15 @@ def build_scoped_url(settings: Settings) -> URL:
     )
 
 
-def create_pooled_engine(url: URL) -> Engine:
+def create_pooled_engine(url: URL, isolation_level: str = "READ COMMITTED", pool_size: int = POOL_SIZE) -> Engine:
     return create_engine(
         url,
-        isolation_level="READ COMMITTED",
-        pool_size=20,
-        max_overflow=20,
+        isolation_level=isolation_level,
+        skip_autocommit_rollback=True,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=10,
+        connect_args={"connect_timeout": 5, "read_timeout": 60},
         pool_recycle=1800,
         pool_use_lifo=True,
         hide_parameters=True,
@@ -51,7 +58,14 @@ def create_pooled_engine(url: URL) -> Engine:
     )
 
 
-class ScopedSession(Session):
+class TrackedSession(Session):
+    """A session that records which stores' catalogs it changes."""
+
+
+event.listen(TrackedSession, "after_flush", detect_catalog_changes)
+
+
+class ScopedSession(TrackedSession):
     """A session whose queries MySQL restricts to the rows of `scope`."""
 
     scope: Scope
@@ -63,7 +77,7 @@ def begin_scope(session: Session, caller: Caller) -> Scope:
         "store_id": caller.store_id.bytes,
         "principal_type": caller.principal_type.value,
     }
-    row = session.execute(BEGIN_SCOPE, parameters).one()
+    row = session.connection().execute(BEGIN_SCOPE, parameters).one()
     role = Role(row.role)
     if caller.token_hash is not None and row.user_id is None:
         raise UnauthenticatedError
@@ -84,6 +98,15 @@ class Database:
     def __init__(self, settings: Settings) -> None:
         self.owner_engine = create_pooled_engine(build_owner_url(settings))
         self.scoped_engine = create_pooled_engine(build_scoped_url(settings))
+        self.autocommit_engine = create_pooled_engine(build_owner_url(settings), "AUTOCOMMIT", pool_size=4)
+        self.catalog_cache = CatalogCache(self.autocommit_engine)
+        event.listen(self.owner_engine, "handle_error", self.discard_stale_connections)
+
+    def discard_stale_connections(self, context: ExceptionContext) -> None:
+        """Jobs use the owner's pool every few seconds, so it finds a MySQL restart before a request does."""
+        if context.is_disconnect:
+            self.scoped_engine.dispose()
+            self.autocommit_engine.dispose()
 
     @contextmanager
     def begin_scoped_read(self, caller: Caller, *accepted_permissions: Permission) -> Iterator[ScopedSession]:
@@ -99,17 +122,18 @@ class Database:
         """Like `begin_scoped_read`, but commit unless the block raises."""
         with self.begin_scoped_read(caller, *accepted_permissions) as session:
             yield session
+            save_catalog_revisions(session)
             # The scope row must never be committed: the pool hands this connection to other callers.
-            session.flush()
             session.execute(END_SCOPE)
             session.commit()
 
     @contextmanager
     def begin_system_transaction(self) -> Iterator[Session]:
         """Open an unscoped transaction. Its queries must filter by ids that come from a verified caller."""
-        with Session(self.owner_engine, expire_on_commit=False) as session, session.begin():
+        with TrackedSession(self.owner_engine, expire_on_commit=False) as session, session.begin():
             yield session
+            save_catalog_revisions(session)
 
     def close(self) -> None:
-        self.owner_engine.dispose()
-        self.scoped_engine.dispose()
+        for engine in (self.owner_engine, self.scoped_engine, self.autocommit_engine):
+            engine.dispose()

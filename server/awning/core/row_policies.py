@@ -67,6 +67,7 @@ POLICIES: dict[str, Policy] = {
     "categories": build_published_policy(ALL_ROWS, ALL_ROWS),
     "items": build_published_policy(SHARED_OR_OWN_OUTLET, ACTIVE_ROWS),
     "stock": build_published_policy(OWN_OUTLET, f"{ACTIVE_ITEM} AND {ACTIVE_OUTLET}"),
+    "catalog_revisions": {Role.MANAGER: ALL_ROWS},
     "banners": build_published_policy(ALL_ROWS, ACTIVE_ROWS),
     "subscription_plans": build_published_policy(ALL_ROWS, ACTIVE_ROWS),
     "orders": ORDER_PARTIES | {Role.AGENT: build_agent_task_condition("order_id", "id")},

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, String, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.core.money import CURRENCY_EXPONENTS
-from awning.models.base import Entity, StoreEntity, build_exact_string_type
+from awning.models.base import Base, Entity, StoreEntity, build_exact_string_type
 
 
 class StoreMode(StrEnum):
@@ -99,6 +99,15 @@ class Store(Entity):
     @property
     def fulfillment_type(self) -> FulfillmentType:
         return SERVICE_FULFILLMENT_TYPES.get(self.business_type, FulfillmentType.DELIVERY)
+
+
+class CatalogRevision(Base):
+    """A value that changes with the store's public catalog. It has no foreign key, which would lock the store."""
+
+    __tablename__ = "catalog_revisions"
+
+    store_id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[UUID]
 
 
 class Outlet(StoreEntity):

@@ -1,6 +1,7 @@
+from functools import partial
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from awning.core.pagination import Page
 from awning.features.storefront import service as storefront_catalog
@@ -16,9 +17,16 @@ from awning.features.storefront.schemas import (
 )
 from awning.features.stores import service as stores
 from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerCaller, PathId, VisitorCaller
+from awning.services import Services
 from awning.workflows import storefront
 
 router = APIRouter(prefix=STOREFRONT_PREFIX, tags=["storefront"])
+
+
+async def build_cached_response(services: Services, slug: str, key: str, read_page: storefront.PageReader) -> Response:
+    load_content = partial(storefront.load_public_page, services, read_page)
+    content = await services.database.catalog_cache.get_content(slug, key, load_content)
+    return Response(content, media_type="application/json")
 
 
 @router.get("")
@@ -28,22 +36,28 @@ def get_storefront(
     return storefront.get_storefront(services, caller, query)
 
 
-@router.get("/categories")
-def list_storefront_categories(
-    services: AppServices, caller: VisitorCaller, query: Annotated[CatalogQuery, Query()]
-) -> Page[StorefrontCategory]:
-    with services.database.begin_scoped_read(caller) as session:
-        return Page(
-            items=storefront_catalog.list_categories(session, stores.get_store(session, caller.store_id), query)
-        )
+@router.get("/categories", response_model=Page[StorefrontCategory])
+async def list_storefront_categories(
+    services: AppServices, slug: str, query: Annotated[CatalogQuery, Query()]
+) -> Response:
+    return await build_cached_response(
+        services,
+        slug,
+        f"categories:{query.model_dump_json()}",
+        lambda session, store: Page(items=storefront_catalog.list_categories(session, store, query)),
+    )
 
 
-@router.get("/items")
-def list_storefront_items(
-    services: AppServices, caller: VisitorCaller, query: Annotated[StorefrontItemQuery, Query()]
-) -> Page[StorefrontItem]:
-    with services.database.begin_scoped_read(caller) as session:
-        return storefront_catalog.list_items(session, stores.get_store(session, caller.store_id), query)
+@router.get("/items", response_model=Page[StorefrontItem])
+async def list_storefront_items(
+    services: AppServices, slug: str, query: Annotated[StorefrontItemQuery, Query()]
+) -> Response:
+    return await build_cached_response(
+        services,
+        slug,
+        f"items:{query.model_dump_json()}",
+        lambda session, store: storefront_catalog.list_items(session, store, query),
+    )
 
 
 @router.get("/items/{id}")
@@ -63,7 +77,11 @@ def list_ordered_items(
         return Page(items=storefront_catalog.list_ordered_items(session, store, session.scope.customer_id, query))
 
 
-@router.get("/vendors")
-def list_vendor_previews(services: AppServices, caller: VisitorCaller) -> Page[VendorPreview]:
-    with services.database.begin_scoped_read(caller) as session:
-        return Page(items=storefront_catalog.list_vendor_previews(session, caller.store_id))
+@router.get("/vendors", response_model=Page[VendorPreview])
+async def list_vendor_previews(services: AppServices, slug: str) -> Response:
+    return await build_cached_response(
+        services,
+        slug,
+        "vendors",
+        lambda session, store: Page(items=storefront_catalog.list_vendor_previews(session, store.id)),
+    )

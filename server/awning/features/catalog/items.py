@@ -2,10 +2,11 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
+from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
 from awning.features.catalog.errors import SkuTakenError, VendorFixedError
@@ -13,6 +14,10 @@ from awning.features.catalog.rules import build_search_text
 from awning.features.catalog.schemas import ItemCreate, ItemDetail, ItemUpdate
 from awning.models.catalog import Item, Stock
 from awning.models.stores import Store, StoreKind
+
+SELECT_ACTIVE_ITEMS = select(Item).where(
+    Item.store_id == bindparam("store_id"), Item.id.in_(bindparam("item_ids")), Item.active
+)
 
 
 def derive_item_fields(store: Store, item: Item) -> None:
@@ -68,7 +73,7 @@ def get_item(session: Session, store_id: UUID, item_id: UUID, *, for_update: boo
 
 
 def get_active_items(session: Session, store_id: UUID, item_ids: Collection[UUID]) -> dict[UUID, Item]:
-    items = session.scalars(select(Item).where(Item.store_id == store_id, Item.id.in_(item_ids), Item.active))
+    items = session.scalars(SELECT_ACTIVE_ITEMS, {"store_id": store_id, "item_ids": list(item_ids)})
     return {item.id: item for item in items}
 
 
@@ -88,6 +93,7 @@ def upsert_items(session: Session, store_id: UUID, item_rows: list[dict[str, Any
     """Write `item_rows` in batches. Each has the fields of `ItemCreate`, and a new id or that of a locked item."""
     if not item_rows:
         return
+    mark_catalog_changed(session, store_id)
     statement = insert(Item)
     updated_names = ItemCreate.model_fields.keys() - {"outlet_id"} | {"search_text"}
     session.connection().execute(

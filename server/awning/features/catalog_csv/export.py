@@ -11,7 +11,8 @@ from awning.core.csv_export import Cell, convert_to_decimal
 from awning.features.catalog.schemas import OptionGroup
 from awning.features.catalog_csv.cells import SOLD_OUT
 from awning.features.catalog_csv.columns import label_outlets
-from awning.models.catalog import Item, Stock
+from awning.features.inventory.schemas import StoreStock
+from awning.models.catalog import Item
 from awning.models.stores import Outlet, Store, StoreKind
 
 OPTION_GROUPS = TypeAdapter(list[OptionGroup])
@@ -26,8 +27,7 @@ class Catalog:
     outlets: Sequence[Outlet]
     category_names: Mapping[UUID, str]
     items: Sequence[Item]
-    # Keyed by item id and outlet id.
-    stock: Mapping[tuple[UUID, UUID], Stock]
+    stock: StoreStock
 
 
 def format_name(lang: str, item: Item) -> Cell:
@@ -35,12 +35,11 @@ def format_name(lang: str, item: Item) -> Cell:
 
 
 def format_stock(catalog: Catalog, outlet_id: UUID, item: Item) -> Cell:
-    stock = catalog.stock.get((item.id, outlet_id))
     if item.outlet_id not in (None, outlet_id):
         return None
     if item.track_stock:
-        return stock.qty if stock else 0
-    return SOLD_OUT if stock and stock.marked_sold_out else None
+        return catalog.stock.quantities.get(item.id, {}).get(outlet_id.hex, 0)
+    return SOLD_OUT if (item.id, outlet_id) in catalog.stock.sold_out_keys else None
 
 
 def format_option_groups(item: Item) -> Cell:

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -50,3 +51,11 @@ class StockQuery(PageRequest):
 
     item_id: UUID | None = None
     outlet_id: UUID | None = None
+
+
+@dataclass(frozen=True)
+class StoreStock:
+    # Keyed by item id, then by the `hex` of the outlet id.
+    quantities: dict[UUID, dict[str, int]]
+    # The item id and outlet id of each row that is marked as sold out.
+    sold_out_keys: set[tuple[UUID, UUID]]

@@ -2,13 +2,14 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import JSON, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.pagination import Page, limit_to_page
 from awning.features.inventory.errors import StockChangedError
-from awning.features.inventory.schemas import StockChange, StockDetail, StockQuery
+from awning.features.inventory.schemas import StockChange, StockDetail, StockQuery, StoreStock
 from awning.models.catalog import Item, Stock
 
 
@@ -48,10 +49,20 @@ def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
     return stock
 
 
-def get_store_stock(session: Session, store_id: UUID) -> dict[tuple[UUID, UUID], Stock]:
-    """Return every stock row, keyed by item id and outlet id."""
-    stock_rows = session.scalars(select(Stock).where(Stock.store_id == store_id))
-    return {(stock.item_id, stock.outlet_id): stock for stock in stock_rows}
+def get_store_stock(session: Session, store_id: UUID) -> StoreStock:
+    """Read one row per item, because a store can have a million stock rows."""
+    quantity_rows = session.execute(
+        select(Stock.item_id, func.json_objectagg(func.lower(func.hex(Stock.outlet_id)), Stock.qty, type_=JSON))
+        .where(Stock.store_id == store_id)
+        .group_by(Stock.item_id)
+    )
+    sold_out_rows = session.execute(
+        select(Stock.item_id, Stock.outlet_id).where(Stock.store_id == store_id, Stock.marked_sold_out)
+    )
+    return StoreStock(
+        quantities={item_id: quantities for item_id, quantities in quantity_rows},  # noqa: C416
+        sold_out_keys={(item_id, outlet_id) for item_id, outlet_id in sold_out_rows},
+    )
 
 
 def upsert_stock_column(
@@ -60,6 +71,7 @@ def upsert_stock_column(
     """Set `column` in batches. `values` is keyed by the ids of a locked item and of an outlet in the scope."""
     if not values:
         return
+    mark_catalog_changed(session, store_id)
     statement = insert(Stock)
     session.connection().execute(
         statement.on_duplicate_key_update({column.key: statement.inserted[column.key]}),
