@@ -75,7 +75,7 @@ class InboxMessage(StoreEntity):
         build_store_foreign_key("customer_id", "customers"),
     )
 
-    customer_id: Mapped[UUID]
+    customer_id: Mapped[UUID] = mapped_column(index=True)
     campaign_id: Mapped[UUID | None]
     title: Mapped[str] = mapped_column(Text)
     body: Mapped[str] = mapped_column(Text)

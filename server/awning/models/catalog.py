@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, String, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.models.base import Base, StoreEntity, build_exact_string_type, build_store_foreign_key
@@ -17,14 +17,18 @@ class Category(StoreEntity):
 
 class Item(StoreEntity):
     __tablename__ = "items"
+    __mapper_args__ = {"primary_key": ["id"]}
     __table_args__ = (
-        UniqueConstraint("store_id", "id"),
+        UniqueConstraint("id"),
         UniqueConstraint("store_id", "idempotency_key"),
         Index(None, "store_id", "sku"),
+        Index(None, "store_id", "category_id", "id", "outlet_id", "active"),
         build_store_foreign_key("category_id", "categories"),
         build_store_foreign_key("outlet_id", "outlets"),
     )
 
+    # It leads the table's primary key, so InnoDB keeps a store's items together and a search reads them in sequence.
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True, sort_order=-4)
     # The vendor that owns the item; NULL means that every outlet sells it.
     outlet_id: Mapped[UUID | None]
     category_id: Mapped[UUID | None]
@@ -49,6 +53,8 @@ class Stock(Base):
     __table_args__ = (
         build_store_foreign_key("item_id", "items", on_delete="CASCADE"),
         build_store_foreign_key("outlet_id", "outlets"),
+        # The low-stock count reads this index alone.
+        Index(None, "store_id", "item_id", "outlet_id", "qty", "marked_sold_out"),
         CheckConstraint("qty >= 0 AND reserved_qty >= 0", name="non_negative"),
     )
 

@@ -13,6 +13,7 @@ class ChatThread(OrderEntity):
         build_order_foreign_key(),
         UniqueConstraint("order_id"),
         Index(None, "store_id", "last_message_id"),
+        Index(None, "store_id", "outlet_id", "last_message_id"),
         Index(None, "store_id", "staff_unread_count"),
     )
 

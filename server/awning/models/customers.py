@@ -8,7 +8,12 @@ from awning.models.base import OrderEntity, StoreEntity, build_order_foreign_key
 
 class Customer(StoreEntity):
     __tablename__ = "customers"
-    __table_args__ = (UniqueConstraint("store_id", "id"), UniqueConstraint("user_id", "store_id"))
+    __table_args__ = (
+        UniqueConstraint("store_id", "id"),
+        UniqueConstraint("user_id", "store_id"),
+        # Searches and counts read this index alone.
+        Index("ix_customers_directory", "store_id", "id", "user_id", "name", "email", "phone", "marketing_opt_in"),
+    )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     name: Mapped[str] = mapped_column(default="")
@@ -42,7 +47,13 @@ class CustomerNote(StoreEntity):
 
 class OrderRating(OrderEntity):
     __tablename__ = "order_ratings"
-    __table_args__ = (build_order_foreign_key(), UniqueConstraint("order_id"), Index(None, "store_id", "id"))
+    __table_args__ = (
+        build_order_foreign_key(),
+        UniqueConstraint("order_id"),
+        Index(None, "store_id", "id"),
+        Index(None, "store_id", "customer_id", "id"),
+        Index("ix_order_ratings_summary", "store_id", "outlet_id", "id", "customer_id", "star_count"),
+    )
 
     star_count: Mapped[int]
     comment: Mapped[str] = mapped_column(String(500), default="")

@@ -53,6 +53,12 @@ class OrderLine(OrderEntity):
     __table_args__ = (
         build_order_foreign_key(),
         Index("ix_order_lines_category_customers", "store_id", "category_id", "customer_id", "order_id", "outlet_id"),
+        # Reports read this index alone. It includes the owners because the scoped view compares them.
+        Index(
+            "ix_order_lines_sales",
+            *("order_id", "store_id", "outlet_id", "customer_id", "item_id", "category_id"),
+            *("qty", "price_minor", "discount_minor", "refunded_minor"),
+        ),
     )
 
     position: Mapped[int]
@@ -103,7 +109,15 @@ class Order(StoreEntity):
             "total_minor",
             "refunded_minor",
         ),
-        Index(None, "store_id", "created_at"),
+        # The columns after `id` let reports total a period from the index alone.
+        Index(
+            "ix_orders_sales",
+            *("store_id", "created_at", "id", "status", "outlet_id", "customer_id", "region"),
+            *("total_minor", "refunded_minor", "delivery_fee_minor", "refunded_delivery_fee_minor"),
+            *("promised_at", "delivered_at"),
+        ),
+        Index(None, "store_id", "outlet_id", "customer_id", "status"),
+        Index(None, "store_id", "promo_id", "id"),
         Index(None, "status", "created_at"),
         build_store_foreign_key("outlet_id", "outlets"),
         build_store_foreign_key("customer_id", "customers"),

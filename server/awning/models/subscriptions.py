@@ -53,7 +53,7 @@ class Subscription(StoreEntity):
     __tablename__ = "subscriptions"
     __table_args__ = (build_store_foreign_key("customer_id", "customers"), Index(None, "status", "next_slot_start"))
 
-    customer_id: Mapped[UUID]
+    customer_id: Mapped[UUID] = mapped_column(index=True)
     plan_id: Mapped[UUID] = mapped_column(ForeignKey("subscription_plans.id"))
     address_id: Mapped[UUID | None] = mapped_column(ForeignKey("addresses.id", ondelete="SET NULL"))
     qty: Mapped[int]

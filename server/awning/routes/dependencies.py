@@ -1,4 +1,7 @@
-"""Request parameters that many routes declare. None of them holds a database connection."""
+"""Request parameters that many routes declare. None of them holds a database connection.
+
+The token dependencies call one another directly, because FastAPI resolves each `Depends` anew for every request.
+"""
 
 from typing import Annotated
 from uuid import UUID
@@ -37,17 +40,19 @@ async def get_client_address(connection: HTTPConnection) -> str:
 ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
-async def find_token_hash(
-    services: AppServices,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
-) -> bytes | None:
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def find_token_hash(connection: HTTPConnection, credentials: Credentials) -> bytes | None:
+    services = await get_services(connection)
     return tokens.verify_token(services.settings.secret_key, credentials.credentials) if credentials else None
 
 
 OptionalTokenHash = Annotated[bytes | None, Depends(find_token_hash)]
 
 
-async def require_token_hash(token_hash: OptionalTokenHash) -> bytes:
+async def require_token_hash(connection: HTTPConnection, credentials: Credentials) -> bytes:
+    token_hash = await find_token_hash(connection, credentials)
     if token_hash is None:
         raise UnauthenticatedError
     return token_hash
@@ -61,8 +66,8 @@ async def get_staff_caller(token_hash: TokenHash, store_id: Annotated[UUID, Path
 
 
 def get_visitor_caller(services: AppServices, token_hash: OptionalTokenHash, slug: str) -> Caller:
-    with services.database.begin_system_transaction() as session:
-        return Caller(token_hash, stores.get_store_id(session, slug), PrincipalType.CUSTOMER)
+    with services.database.autocommit_engine.connect() as connection:
+        return Caller(token_hash, stores.get_store_id(connection, slug), PrincipalType.CUSTOMER)
 
 
 def get_customer_caller(services: AppServices, token_hash: TokenHash, slug: str) -> Caller:

@@ -1,4 +1,5 @@
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
 from sqlalchemy.orm import Session
@@ -9,7 +10,7 @@ from awning.core.csv_export import Cell
 from awning.features.reports import exports, vendor_statement
 from awning.features.reports import service as reports
 from awning.features.reports.rules import SalesFilter, build_sales_filter
-from awning.features.reports.schemas import Grouping, PeriodQuery, SalesExportQuery, SalesQuery, SalesReport
+from awning.features.reports.schemas import Grouping, PeriodQuery, SalesExportQuery, SalesGroup, SalesQuery, SalesReport
 from awning.features.stores import service as stores
 from awning.services import Services
 
@@ -21,8 +22,18 @@ def begin_report(services: Services, caller: Caller, query: PeriodQuery) -> Iter
 
 
 def get_sales_report(services: Services, caller: Caller, query: SalesQuery) -> SalesReport:
-    with begin_report(services, caller, query) as (session, sales_filter):
-        return reports.build_sales_report(session, sales_filter, get_current_time())
+    """Run the report's three scans concurrently, since MySQL gives each query one core."""
+
+    def read_groups(list_groups: Callable[[Session, SalesFilter], list[SalesGroup]]) -> list[SalesGroup]:
+        with begin_report(services, caller, query) as (session, sales_filter):
+            return list_groups(session, sales_filter)
+
+    with ThreadPoolExecutor() as executor:
+        categories = executor.submit(read_groups, reports.list_category_totals)
+        top_items = executor.submit(read_groups, reports.list_top_items)
+        with begin_report(services, caller, query) as (session, sales_filter):
+            totals = reports.build_sales_totals(session, sales_filter, get_current_time())
+    return SalesReport.build_from_row(totals, categories=categories.result(), top_items=top_items.result())
 
 
 def stream_line_rows(services: Services, caller: Caller, sales_filter: SalesFilter) -> Iterator[list[Cell]]:

@@ -8,7 +8,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from awning.core.crypto import derive_key
@@ -18,6 +18,7 @@ from awning.models.accounts import AuthSession, User
 TOKEN_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
 KEY_PURPOSE = "session-token"
+SELECT_TOKEN_USER = select(User).join(AuthSession).where(AuthSession.token_hash == bindparam("token_hash"))
 
 
 def hash_token(token: str) -> bytes:
@@ -42,7 +43,7 @@ def verify_token(secret_key: SecretStr, token: str) -> bytes:
 
 
 def get_token_user(session: Session, token_hash: bytes | None) -> User:
-    user = session.scalar(select(User).join(AuthSession).where(AuthSession.token_hash == token_hash))
+    user = session.scalar(SELECT_TOKEN_USER, {"token_hash": token_hash})
     if user is None:
         raise UnauthenticatedError
     return user

@@ -17,17 +17,23 @@ from awning.models.stores import Outlet, Store
 UNCATEGORIZED_SORT = 10**9
 
 
-def build_low_stock_condition(store_id: UUID, outlet_id: UUID | None) -> ColumnElement[bool]:
+def build_low_stock_condition(session: Session, store_id: UUID, outlet_id: UUID | None) -> ColumnElement[bool]:
     """Match items that are low or sold out at `outlet_id`, or at any active outlet that sells them if it is None."""
-    is_low = case((Item.track_stock, func.coalesce(Stock.qty, 0) <= LOW_STOCK_QTY), else_=Stock.marked_sold_out)
-    return (
-        select(Outlet.id)
-        .outerjoin(Stock, (Stock.outlet_id == Outlet.id) & (Stock.item_id == Item.id))
-        .where(Outlet.store_id == store_id, Outlet.id == outlet_id if outlet_id else Outlet.active)
-        .where(Item.outlet_id.is_(None) | (Item.outlet_id == Outlet.id), is_low)
-        .correlate(Item)
-        .exists()
+    outlet_ids = session.scalars(
+        select(Outlet.id).where(Outlet.store_id == store_id, Outlet.id == outlet_id if outlet_id else Outlet.active)
+    ).all()
+    stock_count = select(func.count()).where(
+        Stock.item_id == Item.id,
+        Stock.outlet_id.in_(outlet_ids),
+        Item.outlet_id.is_(None) | (Item.outlet_id == Stock.outlet_id),
     )
+    # A tracked item with no stock row is low too, so this counts the outlets that have enough.
+    stocked_outlet_count = stock_count.where(Stock.qty > LOW_STOCK_QTY).scalar_subquery()
+    is_low = case(
+        (Item.track_stock, stocked_outlet_count < case((Item.outlet_id.is_(None), len(outlet_ids)), else_=1)),
+        else_=stock_count.where(Stock.marked_sold_out).scalar_subquery() > 0,
+    )
+    return (Item.outlet_id.is_(None) | Item.outlet_id.in_(outlet_ids)) & is_low
 
 
 def build_missing_name_condition(lang: str) -> ColumnElement[bool]:
@@ -40,7 +46,7 @@ def count_matches(condition: ColumnElement[bool]) -> ColumnElement[int]:
 
 def list_item_summaries(session: Session, store: Store, item_ids: Sequence[UUID]) -> list[ItemSummary]:
     stock_by_item_id = defaultdict(list)
-    for stock in session.scalars(select(Stock).where(Stock.item_id.in_(item_ids)).order_by(Stock.outlet_id)):
+    for stock in session.execute(select(Stock.__table__).where(Stock.item_id.in_(item_ids)).order_by(Stock.outlet_id)):
         stock_by_item_id[stock.item_id].append(stock)
     summaries = {
         item.id: ItemSummary.build_from_row(
@@ -69,7 +75,7 @@ def list_items(session: Session, store: Store, query: ItemQuery) -> ItemPage:
     if query.active is not None:
         statement = statement.where(Item.active == query.active)
     if query.low_stock:
-        statement = statement.where(build_low_stock_condition(store.id, query.outlet_id))
+        statement = statement.where(build_low_stock_condition(session, store.id, query.outlet_id))
     if query.missing_lang:
         statement = statement.where(build_missing_name_condition(query.missing_lang))
     if query.cursor:
@@ -88,7 +94,7 @@ def get_catalog_summary(session: Session, store_id: UUID, outlet_id: UUID | None
     statement = select(
         func.count(Item.id).label("item_count"),
         count_matches(Item.category_id.is_(None)).label("uncategorized_count"),
-        count_matches(build_low_stock_condition(store_id, outlet_id)).label("low_stock_count"),
+        count_matches(build_low_stock_condition(session, store_id, outlet_id)).label("low_stock_count"),
     ).where(*list_item_conditions(store_id, outlet_id))
     return CatalogSummary.model_validate(session.execute(statement).one()._asdict())
 

@@ -24,7 +24,11 @@ def list_threads(session: ScopedSession, query: ChatThreadQuery) -> Page[ChatThr
         .join(ChatMessage, ChatMessage.id == ChatThread.last_message_id)
         .join(Order, LISTED_ORDER_CONDITION)
         .where(ChatThread.store_id == session.scope.store_id)
+        # Otherwise MySQL starts from the messages, and sorts every thread.
+        .prefix_with("STRAIGHT_JOIN")
     )
+    if session.scope.outlet_id:
+        statement = statement.where(ChatThread.outlet_id == session.scope.outlet_id)
     if query.unread:
         statement = statement.where(ChatThread.staff_unread_count > 0)
     rows = session.execute(limit_to_page(statement, ChatThread.last_message_id, query)).all()

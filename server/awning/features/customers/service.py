@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -13,6 +13,9 @@ from awning.models.customers import Address, Customer
 from awning.models.stores import Store
 
 MAX_ADDRESS_COUNT = 50
+SELECT_CUSTOMER = select(Customer).filter_by(store_id=bindparam("store_id"), user_id=bindparam("user_id"))
+LOCK_CUSTOMER = SELECT_CUSTOMER.with_for_update()
+SELECT_ADDRESS = select(Address).filter_by(customer_id=bindparam("customer_id"), id=bindparam("address_id"))
 
 
 def build_default_profile(store: Store, user: User) -> Profile:
@@ -20,20 +23,16 @@ def build_default_profile(store: Store, user: User) -> Profile:
 
 
 def find_customer(session: Session, store: Store, user: User) -> Customer | None:
-    return session.scalar(select(Customer).where(Customer.store_id == store.id, Customer.user_id == user.id))
+    return session.scalar(SELECT_CUSTOMER, {"store_id": store.id, "user_id": user.id})
 
 
 def lock_or_create_customer(session: Session, store: Store, user: User) -> Customer:
-    locking_select = (
-        select(Customer).where(Customer.store_id == store.id, Customer.user_id == user.id).with_for_update()
-    )
-    if customer := session.scalar(locking_select):
+    owner_ids = {"store_id": store.id, "user_id": user.id}
+    if customer := session.scalar(LOCK_CUSTOMER, owner_ids):
         return customer
     values = build_default_profile(store, user).model_dump(exclude={"id"})
-    session.execute(
-        insert(Customer).values(store_id=store.id, user_id=user.id, **values).on_duplicate_key_update(user_id=user.id)
-    )
-    return session.scalars(locking_select).one()
+    session.execute(insert(Customer).values(owner_ids | values).on_duplicate_key_update(user_id=user.id))
+    return session.scalars(LOCK_CUSTOMER, owner_ids).one()
 
 
 def list_addresses(session: Session, customer_id: UUID | None) -> Sequence[Address]:
@@ -41,7 +40,7 @@ def list_addresses(session: Session, customer_id: UUID | None) -> Sequence[Addre
 
 
 def get_address(session: Session, customer_id: UUID | None, address_id: UUID) -> Address:
-    address = session.scalar(select(Address).where(Address.customer_id == customer_id, Address.id == address_id))
+    address = session.scalar(SELECT_ADDRESS, {"customer_id": customer_id, "address_id": address_id})
     if address is None:
         raise NotFoundError("address", address_id)
     return address

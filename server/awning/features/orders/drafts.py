@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from awning.core.distance import calculate_distance_km
@@ -19,10 +19,12 @@ from awning.models.customers import Address, Customer
 from awning.models.orders import Order, OrderLine
 from awning.models.stores import Outlet, Store
 
+SELECT_CATEGORY_NAMES = select(Category.id, Category.names).where(Category.id.in_(bindparam("category_ids")))
+
 
 def get_category_names(session: Session, store: Store, items: Collection[Item]) -> dict[UUID | None, str]:
     category_ids = {item.category_id for item in items if item.category_id}
-    rows = session.execute(select(Category.id, Category.names).where(Category.id.in_(category_ids)))
+    rows = session.execute(SELECT_CATEGORY_NAMES, {"category_ids": list(category_ids)})
     return {category_id: localize_name(names, None, store.default_lang) for category_id, names in rows}
 
 

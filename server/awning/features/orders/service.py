@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, column, func, select, table
+from sqlalchemy import Select, bindparam, column, func, select, table, update
 from sqlalchemy.orm import Session
 
 from awning.core.column_types import BinaryUuid
@@ -16,6 +16,25 @@ from awning.models.orders import Order, OrderCounter, OrderStatus, PaymentMethod
 MAX_PLACED_ORDER_COUNT = 10
 MAX_UNPAID_ORDER_COUNT = 3
 STORE_ORDER_IDS = table("store_order_ids", column("id", BinaryUuid))
+SELECT_REPEATED_ORDER_ID = select(Order.id).filter_by(
+    customer_id=bindparam("customer_id"), idempotency_key=bindparam("key")
+)
+IS_PLACED = Order.status == OrderStatus.PLACED
+COUNT_CUSTOMER_ORDERS = select(
+    func.count(),
+    func.count(func.nullif(IS_PLACED, False)),
+    func.count(func.nullif(IS_PLACED & Order.awaiting_payment, False)),
+).where(
+    Order.store_id == bindparam("store_id"),
+    Order.customer_id == bindparam("customer_id"),
+    Order.payment_state != PaymentState.FAILED,
+)
+# LAST_INSERT_ID(value) returns the new number in the reply to the update.
+TAKE_ORDER_NUMBER = (
+    update(OrderCounter)
+    .where(OrderCounter.store_id == bindparam("counter_id"))
+    .values(last_number=func.last_insert_id(OrderCounter.last_number + 1))
+)
 
 
 def select_order(order_id: UUID) -> Select[Order]:
@@ -46,9 +65,8 @@ def lock_order(session: Session, order_id: UUID) -> Order:
 
 
 def find_by_idempotency_key(session: Session, customer_id: UUID, idempotency_key: str) -> Order | None:
-    return session.scalar(
-        select(Order).where(Order.customer_id == customer_id, Order.idempotency_key == idempotency_key)
-    )
+    order_id = session.scalar(SELECT_REPEATED_ORDER_ID, {"customer_id": customer_id, "key": idempotency_key})
+    return session.get(Order, order_id) if order_id else None
 
 
 def require_staff_action(order: Order, action: OrderAction) -> None:
@@ -67,24 +85,13 @@ def create_order_counter(session: Session, store_id: UUID) -> None:
 
 def insert_order(session: Session, order: Order) -> None:
     """Number and save a draft. The caller holds the customer's lock, which serialises the limit check."""
-    is_placed = Order.status == OrderStatus.PLACED
     order_count, placed_count, unpaid_count = session.execute(
-        select(
-            func.count(),
-            func.count(func.nullif(is_placed, False)),
-            func.count(func.nullif(is_placed & Order.awaiting_payment, False)),
-        ).where(
-            Order.store_id == order.store_id,
-            Order.customer_id == order.customer_id,
-            Order.payment_state != PaymentState.FAILED,
-        )
+        COUNT_CUSTOMER_ORDERS, {"store_id": order.store_id, "customer_id": order.customer_id}
     ).one()
     if placed_count >= MAX_PLACED_ORDER_COUNT or unpaid_count >= MAX_UNPAID_ORDER_COUNT:
         raise OpenOrderLimitError(placed_count, unpaid_count)
 
-    counter = session.get_one(OrderCounter, order.store_id, with_for_update=True)
-    counter.last_number += 1
-    order.number = counter.last_number
+    order.number = session.connection().execute(TAKE_ORDER_NUMBER, {"counter_id": order.store_id}).lastrowid
     order.customer_order_count = order_count + 1
     order.payment_state = PaymentState.PAID if order.amount_due_minor == 0 else PaymentState.PENDING
     session.add(order)

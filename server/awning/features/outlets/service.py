@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from awning.core.errors import NotFoundError
@@ -14,6 +14,7 @@ from awning.models.orders import OPEN_STATUSES, Order
 from awning.models.stores import FulfillmentType, Outlet, Store
 
 MAX_OUTLET_COUNT = 500
+SELECT_OUTLETS = select(Outlet).where(Outlet.store_id == bindparam("store_id")).order_by(Outlet.id)
 
 
 def create_outlet(session: Session, store: Store, body: OutletCreate, nearest_place: PlaceDetail | None) -> Outlet:
@@ -51,7 +52,7 @@ def get_outlet(session: Session, store_id: UUID, outlet_id: UUID) -> Outlet:
 
 
 def list_outlets(session: Session, store_id: UUID) -> Sequence[Outlet]:
-    return session.scalars(select(Outlet).where(Outlet.store_id == store_id).order_by(Outlet.id)).all()
+    return session.scalars(SELECT_OUTLETS, {"store_id": store_id}).all()
 
 
 def list_active_outlets(session: Session, store_id: UUID) -> list[Outlet]:

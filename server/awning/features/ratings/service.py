@@ -36,6 +36,7 @@ def create_rating(session: Session, order: Order, body: RatingInput) -> RatingDe
 def list_filter_conditions(scope: Scope, rating_filter: RatingFilter) -> list[ColumnElement[bool]]:
     column_values = [
         (OrderRating.store_id, scope.store_id),
+        (OrderRating.outlet_id, scope.outlet_id),
         (OrderRating.customer_id, rating_filter.customer_id),
         (OrderRating.outlet_id, rating_filter.outlet_id),
         (OrderRating.order_id, rating_filter.order_id),

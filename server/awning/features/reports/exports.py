@@ -14,7 +14,7 @@ from awning.core.csv_export import Cell, convert_to_decimal
 from awning.features.reports import queries
 from awning.features.reports.rules import SalesFilter
 from awning.features.reports.schemas import Grouping
-from awning.features.reports.service import sum_by_group
+from awning.features.reports.service import list_category_totals
 from awning.models.orders import Order, OrderLine
 
 ORDER_BATCH_SIZE = 1000
@@ -87,15 +87,15 @@ def list_grouped_rows(session: Session, sales_filter: SalesFilter, grouping: Gro
 def list_catalog_rows(
     session: Session, sales_filter: SalesFilter, grouping: Grouping, fees_minor: int
 ) -> list[list[Cell]]:
-    item_rows = session.execute(queries.select_item_totals(sales_filter)).all()
     if grouping is Grouping.ITEM:
+        item_rows = session.execute(queries.select_line_totals(sales_filter, OrderLine.item_id, OrderLine.category_id))
         rows = [
             build_row(sales_filter, row.name, row.category_name, row.qty, amount_minor=row.amount_minor)
             for row in item_rows
         ]
         fee_row = build_row(sales_filter, DELIVERY_FEE_LABEL, None, None, amount_minor=fees_minor)
     else:
-        categories = sum_by_group(item_rows, "category_id", "category_name")
+        categories = list_category_totals(session, sales_filter)
         rows = [build_row(sales_filter, category.name, amount_minor=category.amount_minor) for category in categories]
         fee_row = build_row(sales_filter, DELIVERY_FEE_LABEL, amount_minor=fees_minor)
     return [*rows, fee_row] if fees_minor else rows

@@ -82,15 +82,15 @@ def select_bucket_totals(sales_filter: SalesFilter, bucket_starts: list[datetime
     ).group_by("bucket_index", sales.c.region)
 
 
-def select_item_totals(sales_filter: SalesFilter) -> AnySelect:
-    """Select one row per item and category, highest amount first."""
+def select_line_totals(sales_filter: SalesFilter, *group_columns: Any, limit: int | None = None) -> AnySelect:
+    """Select one row per group, highest amount first, with the names that the group's newest line has."""
     amount_minor = build_sum(LINE_AMOUNT).label("amount_minor")
     statement = select_from_lines(
-        sales_filter,
-        OrderLine.category_id,
-        func.max(OrderLine.name).label("name"),
-        func.max(OrderLine.category_name).label("category_name"),
-        build_sum(OrderLine.qty).label("qty"),
-        amount_minor,
+        sales_filter, func.max(OrderLine.id).label("line_id"), build_sum(OrderLine.qty).label("qty"), amount_minor
     )
-    return statement.group_by(OrderLine.item_id, OrderLine.category_id).order_by(amount_minor.desc())
+    totals = statement.group_by(*group_columns).order_by(amount_minor.desc()).limit(limit).subquery()
+    return (
+        select(OrderLine.name, OrderLine.category_name, totals.c.qty, totals.c.amount_minor)
+        .join_from(totals, OrderLine, OrderLine.id == totals.c.line_id)
+        .order_by(totals.c.amount_minor.desc())
+    )

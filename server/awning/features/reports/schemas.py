@@ -50,7 +50,7 @@ class SalesGroup(Schema):
     qty: int | None = None
 
 
-class SalesReport(Schema):
+class SalesTotals(Schema):
     total_minor: int
     # The total of the preceding period, up to the same elapsed time.
     previous_total_minor: int
@@ -61,5 +61,8 @@ class SalesReport(Schema):
     bucket_unit: BucketUnit
     buckets: list[SalesBucket]
     regions: list[SalesGroup]
+
+
+class SalesReport(SalesTotals):
     categories: list[SalesGroup]
     top_items: list[SalesGroup]

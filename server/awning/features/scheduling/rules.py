@@ -11,6 +11,8 @@ from awning.models.stores import Outlet
 MINUTES_PER_DAY = 24 * 60
 BOOKABLE_DAY_COUNT = 7
 MAX_CLOSURE_DAY_COUNT = 60
+# Reaches 24 hours ahead even when the current period started yesterday.
+STATUS_DAY_COUNT = 2
 
 
 class Interval(NamedTuple):
@@ -45,14 +47,14 @@ def list_day_periods(outlet: Outlet, local_date: date) -> list[Interval]:
     )
 
 
-def list_upcoming_periods(outlet: Outlet, earliest: datetime) -> list[Interval]:
-    """Return the periods that end after `earliest`, for `BOOKABLE_DAY_COUNT` days from the first of them."""
+def list_upcoming_periods(outlet: Outlet, earliest: datetime, day_count: int) -> list[Interval]:
+    """Return the periods that end after `earliest`, for `day_count` days from the first of them."""
     first_date = get_local_date(earliest, outlet.time_zone)
     periods: list[Interval] = []
     # The previous day's period may run past midnight.
     for day_offset in range(-1, MAX_CLOSURE_DAY_COUNT):
         local_date = first_date + timedelta(days=day_offset)
-        if periods and (local_date - get_local_date(periods[0].start, outlet.time_zone)).days > BOOKABLE_DAY_COUNT:
+        if periods and (local_date - get_local_date(periods[0].start, outlet.time_zone)).days > day_count:
             break
         periods += [period for period in list_day_periods(outlet, local_date) if period.end > earliest]
     return periods
@@ -69,7 +71,7 @@ def merge_intervals(sorted_intervals: Sequence[Interval]) -> list[Interval]:
 
 
 def get_opening_status(outlet: Outlet, now: datetime) -> OpeningStatus:
-    intervals = merge_intervals(list_upcoming_periods(outlet, now))
+    intervals = merge_intervals(list_upcoming_periods(outlet, now, STATUS_DAY_COUNT))
     if outlet.paused or not intervals:
         return OpeningStatus(open=False)
     start, end = intervals[0]
@@ -80,7 +82,7 @@ def get_opening_status(outlet: Outlet, now: datetime) -> OpeningStatus:
 
 def list_slots(outlet: Outlet, earliest: datetime, duration_min: int | None) -> list[Interval]:
     """Return the slots from `earliest` on that lie inside opening hours, whatever their remaining capacity."""
-    periods = list_upcoming_periods(outlet, earliest)
+    periods = list_upcoming_periods(outlet, earliest, BOOKABLE_DAY_COUNT)
     open_intervals = merge_intervals(periods)
     step = timedelta(minutes=outlet.slot_length_min)
     duration = timedelta(minutes=duration_min) if duration_min else step
