@@ -13142,37 +13142,157 @@ declare namespace Paths {
 
 export interface OperationMethods {
   /**
-   * getAccount - Get Account
+   * getStorefront - Get Storefront
    */
-  'getAccount'(
-    parameters?: Parameters<UnknownParamsObject> | null,
+  'getStorefront'(
+    parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetAccount.Responses.$200>
+  ): OperationResponse<Paths.GetStorefront.Responses.$200>
   /**
-   * updateAccount - Update Account
+   * listStorefrontCategories - List Storefront Categories
    */
-  'updateAccount'(
-    parameters?: Parameters<UnknownParamsObject> | null,
-    data?: Paths.UpdateAccount.RequestBody,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.UpdateAccount.Responses.$200>
-  /**
-   * deleteAccount - Delete Account
-   */
-  'deleteAccount'(
-    parameters?: Parameters<UnknownParamsObject> | null,
+  'listStorefrontCategories'(
+    parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.DeleteAccount.Responses.$204>
+  ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
   /**
-   * listDeletionBlockers - List Deletion Blockers
+   * listStorefrontItems - List Storefront Items
    */
-  'listDeletionBlockers'(
-    parameters?: Parameters<UnknownParamsObject> | null,
+  'listStorefrontItems'(
+    parameters: Parameters<Paths.ListStorefrontItems.QueryParameters & Paths.ListStorefrontItems.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListDeletionBlockers.Responses.$200>
+  ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
+  /**
+   * getStorefrontItem - Get Storefront Item
+   */
+  'getStorefrontItem'(
+    parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  /**
+   * listOrderedItems - List Ordered Items
+   */
+  'listOrderedItems'(
+    parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
+  /**
+   * listVendorPreviews - List Vendor Previews
+   */
+  'listVendorPreviews'(
+    parameters: Parameters<Paths.ListVendorPreviews.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListVendorPreviews.Responses.$200>
+  /**
+   * listOrders - List Orders
+   */
+  'listOrders'(
+    parameters: Parameters<Paths.ListOrders.QueryParameters & Paths.ListOrders.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListOrders.Responses.$200>
+  /**
+   * getOrder - Get Order
+   */
+  'getOrder'(
+    parameters: Parameters<Paths.GetOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetOrder.Responses.$200>
+  /**
+   * acceptOrder - Accept Order
+   */
+  'acceptOrder'(
+    parameters: Parameters<Paths.AcceptOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.AcceptOrder.Responses.$200>
+  /**
+   * markOrderReady - Mark Order Ready
+   */
+  'markOrderReady'(
+    parameters: Parameters<Paths.MarkOrderReady.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkOrderReady.Responses.$200>
+  /**
+   * rejectOrder - Reject Order
+   */
+  'rejectOrder'(
+    parameters: Parameters<Paths.RejectOrder.PathParameters>,
+    data?: Paths.RejectOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RejectOrder.Responses.$200>
+  /**
+   * cancelOrder - Cancel Order
+   */
+  'cancelOrder'(
+    parameters: Parameters<Paths.CancelOrder.PathParameters>,
+    data?: Paths.CancelOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CancelOrder.Responses.$200>
+  /**
+   * editOrderLine - Edit Order Line
+   */
+  'editOrderLine'(
+    parameters: Parameters<Paths.EditOrderLine.PathParameters>,
+    data?: Paths.EditOrderLine.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.EditOrderLine.Responses.$200>
+  /**
+   * listSlots - List Slots
+   */
+  'listSlots'(
+    parameters: Parameters<Paths.ListSlots.QueryParameters & Paths.ListSlots.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSlots.Responses.$200>
+  /**
+   * quoteCart - Quote Cart
+   */
+  'quoteCart'(
+    parameters: Parameters<Paths.QuoteCart.PathParameters>,
+    data?: Paths.QuoteCart.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.QuoteCart.Responses.$200>
+  /**
+   * listCustomerOrders - List Customer Orders
+   */
+  'listCustomerOrders'(
+    parameters: Parameters<Paths.ListCustomerOrders.QueryParameters & Paths.ListCustomerOrders.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListCustomerOrders.Responses.$200>
+  /**
+   * placeOrder - Place Order
+   */
+  'placeOrder'(
+    parameters: Parameters<Paths.PlaceOrder.HeaderParameters & Paths.PlaceOrder.PathParameters>,
+    data?: Paths.PlaceOrder.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.PlaceOrder.Responses.$201>
+  /**
+   * getCustomerOrder - Get Customer Order
+   */
+  'getCustomerOrder'(
+    parameters: Parameters<Paths.GetCustomerOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetCustomerOrder.Responses.$200>
+  /**
+   * cancelCustomerOrder - Cancel Customer Order
+   */
+  'cancelCustomerOrder'(
+    parameters: Parameters<Paths.CancelCustomerOrder.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CancelCustomerOrder.Responses.$200>
   /**
    * getAgentOverview - Get Agent Overview
    */
@@ -13207,6 +13327,38 @@ export interface OperationMethods {
     data?: Paths.UploadLocations.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.UploadLocations.Responses.$200>
+  /**
+   * getAccount - Get Account
+   */
+  'getAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetAccount.Responses.$200>
+  /**
+   * updateAccount - Update Account
+   */
+  'updateAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.UpdateAccount.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UpdateAccount.Responses.$200>
+  /**
+   * deleteAccount - Delete Account
+   */
+  'deleteAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteAccount.Responses.$204>
+  /**
+   * listDeletionBlockers - List Deletion Blockers
+   */
+  'listDeletionBlockers'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListDeletionBlockers.Responses.$200>
   /**
    * listAgents - List Agents
    */
@@ -13584,54 +13736,6 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.UpdateCustomerNote.Responses.$200>
   /**
-   * listSlots - List Slots
-   */
-  'listSlots'(
-    parameters: Parameters<Paths.ListSlots.QueryParameters & Paths.ListSlots.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListSlots.Responses.$200>
-  /**
-   * quoteCart - Quote Cart
-   */
-  'quoteCart'(
-    parameters: Parameters<Paths.QuoteCart.PathParameters>,
-    data?: Paths.QuoteCart.RequestBody,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.QuoteCart.Responses.$200>
-  /**
-   * listCustomerOrders - List Customer Orders
-   */
-  'listCustomerOrders'(
-    parameters: Parameters<Paths.ListCustomerOrders.QueryParameters & Paths.ListCustomerOrders.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListCustomerOrders.Responses.$200>
-  /**
-   * placeOrder - Place Order
-   */
-  'placeOrder'(
-    parameters: Parameters<Paths.PlaceOrder.HeaderParameters & Paths.PlaceOrder.PathParameters>,
-    data?: Paths.PlaceOrder.RequestBody,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.PlaceOrder.Responses.$201>
-  /**
-   * getCustomerOrder - Get Customer Order
-   */
-  'getCustomerOrder'(
-    parameters: Parameters<Paths.GetCustomerOrder.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetCustomerOrder.Responses.$200>
-  /**
-   * cancelCustomerOrder - Cancel Customer Order
-   */
-  'cancelCustomerOrder'(
-    parameters: Parameters<Paths.CancelCustomerOrder.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.CancelCustomerOrder.Responses.$200>
-  /**
    * getProfile - Get Profile
    */
   'getProfile'(
@@ -13921,62 +14025,6 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetOrderTracking.Responses.$200>
-  /**
-   * listOrders - List Orders
-   */
-  'listOrders'(
-    parameters: Parameters<Paths.ListOrders.QueryParameters & Paths.ListOrders.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListOrders.Responses.$200>
-  /**
-   * getOrder - Get Order
-   */
-  'getOrder'(
-    parameters: Parameters<Paths.GetOrder.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetOrder.Responses.$200>
-  /**
-   * acceptOrder - Accept Order
-   */
-  'acceptOrder'(
-    parameters: Parameters<Paths.AcceptOrder.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.AcceptOrder.Responses.$200>
-  /**
-   * markOrderReady - Mark Order Ready
-   */
-  'markOrderReady'(
-    parameters: Parameters<Paths.MarkOrderReady.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.MarkOrderReady.Responses.$200>
-  /**
-   * rejectOrder - Reject Order
-   */
-  'rejectOrder'(
-    parameters: Parameters<Paths.RejectOrder.PathParameters>,
-    data?: Paths.RejectOrder.RequestBody,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.RejectOrder.Responses.$200>
-  /**
-   * cancelOrder - Cancel Order
-   */
-  'cancelOrder'(
-    parameters: Parameters<Paths.CancelOrder.PathParameters>,
-    data?: Paths.CancelOrder.RequestBody,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.CancelOrder.Responses.$200>
-  /**
-   * editOrderLine - Edit Order Line
-   */
-  'editOrderLine'(
-    parameters: Parameters<Paths.EditOrderLine.PathParameters>,
-    data?: Paths.EditOrderLine.RequestBody,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.EditOrderLine.Responses.$200>
   /**
    * listOutlets - List Outlets
    */
@@ -14290,54 +14338,6 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.UpdateStock.Responses.$200>
   /**
-   * getStorefront - Get Storefront
-   */
-  'getStorefront'(
-    parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetStorefront.Responses.$200>
-  /**
-   * listStorefrontCategories - List Storefront Categories
-   */
-  'listStorefrontCategories'(
-    parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
-  /**
-   * listStorefrontItems - List Storefront Items
-   */
-  'listStorefrontItems'(
-    parameters: Parameters<Paths.ListStorefrontItems.QueryParameters & Paths.ListStorefrontItems.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
-  /**
-   * getStorefrontItem - Get Storefront Item
-   */
-  'getStorefrontItem'(
-    parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
-  /**
-   * listOrderedItems - List Ordered Items
-   */
-  'listOrderedItems'(
-    parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
-  /**
-   * listVendorPreviews - List Vendor Previews
-   */
-  'listVendorPreviews'(
-    parameters: Parameters<Paths.ListVendorPreviews.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListVendorPreviews.Responses.$200>
-  /**
    * listCurrencies - List Currencies
    */
   'listCurrencies'(
@@ -14600,41 +14600,193 @@ export interface OperationMethods {
 }
 
 export interface PathsDictionary {
-  ['/api/v1/account']: {
+  ['/api/v1/storefronts/{slug}']: {
     /**
-     * getAccount - Get Account
+     * getStorefront - Get Storefront
      */
     'get'(
-      parameters?: Parameters<UnknownParamsObject> | null,
+      parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetAccount.Responses.$200>
-    /**
-     * deleteAccount - Delete Account
-     */
-    'delete'(
-      parameters?: Parameters<UnknownParamsObject> | null,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.DeleteAccount.Responses.$204>
-    /**
-     * updateAccount - Update Account
-     */
-    'patch'(
-      parameters?: Parameters<UnknownParamsObject> | null,
-      data?: Paths.UpdateAccount.RequestBody,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.UpdateAccount.Responses.$200>
+    ): OperationResponse<Paths.GetStorefront.Responses.$200>
   }
-  ['/api/v1/account/deletion-blockers']: {
+  ['/api/v1/storefronts/{slug}/categories']: {
     /**
-     * listDeletionBlockers - List Deletion Blockers
+     * listStorefrontCategories - List Storefront Categories
      */
     'get'(
-      parameters?: Parameters<UnknownParamsObject> | null,
+      parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListDeletionBlockers.Responses.$200>
+    ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/items']: {
+    /**
+     * listStorefrontItems - List Storefront Items
+     */
+    'get'(
+      parameters: Parameters<Paths.ListStorefrontItems.QueryParameters & Paths.ListStorefrontItems.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/items/{id}']: {
+    /**
+     * getStorefrontItem - Get Storefront Item
+     */
+    'get'(
+      parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/ordered-items']: {
+    /**
+     * listOrderedItems - List Ordered Items
+     */
+    'get'(
+      parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/vendors']: {
+    /**
+     * listVendorPreviews - List Vendor Previews
+     */
+    'get'(
+      parameters: Parameters<Paths.ListVendorPreviews.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListVendorPreviews.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders']: {
+    /**
+     * listOrders - List Orders
+     */
+    'get'(
+      parameters: Parameters<Paths.ListOrders.QueryParameters & Paths.ListOrders.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListOrders.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}']: {
+    /**
+     * getOrder - Get Order
+     */
+    'get'(
+      parameters: Parameters<Paths.GetOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/accept']: {
+    /**
+     * acceptOrder - Accept Order
+     */
+    'post'(
+      parameters: Parameters<Paths.AcceptOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.AcceptOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/ready']: {
+    /**
+     * markOrderReady - Mark Order Ready
+     */
+    'post'(
+      parameters: Parameters<Paths.MarkOrderReady.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkOrderReady.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/reject']: {
+    /**
+     * rejectOrder - Reject Order
+     */
+    'post'(
+      parameters: Parameters<Paths.RejectOrder.PathParameters>,
+      data?: Paths.RejectOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RejectOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/cancel']: {
+    /**
+     * cancelOrder - Cancel Order
+     */
+    'post'(
+      parameters: Parameters<Paths.CancelOrder.PathParameters>,
+      data?: Paths.CancelOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CancelOrder.Responses.$200>
+  }
+  ['/api/v1/stores/{storeId}/orders/{id}/edit-line']: {
+    /**
+     * editOrderLine - Edit Order Line
+     */
+    'post'(
+      parameters: Parameters<Paths.EditOrderLine.PathParameters>,
+      data?: Paths.EditOrderLine.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.EditOrderLine.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/slots']: {
+    /**
+     * listSlots - List Slots
+     */
+    'get'(
+      parameters: Parameters<Paths.ListSlots.QueryParameters & Paths.ListSlots.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSlots.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/quote']: {
+    /**
+     * quoteCart - Quote Cart
+     */
+    'post'(
+      parameters: Parameters<Paths.QuoteCart.PathParameters>,
+      data?: Paths.QuoteCart.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.QuoteCart.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders']: {
+    /**
+     * placeOrder - Place Order
+     */
+    'post'(
+      parameters: Parameters<Paths.PlaceOrder.HeaderParameters & Paths.PlaceOrder.PathParameters>,
+      data?: Paths.PlaceOrder.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.PlaceOrder.Responses.$201>
+    /**
+     * listCustomerOrders - List Customer Orders
+     */
+    'get'(
+      parameters: Parameters<Paths.ListCustomerOrders.QueryParameters & Paths.ListCustomerOrders.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListCustomerOrders.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}']: {
+    /**
+     * getCustomerOrder - Get Customer Order
+     */
+    'get'(
+      parameters: Parameters<Paths.GetCustomerOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetCustomerOrder.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/orders/{id}/cancel']: {
+    /**
+     * cancelCustomerOrder - Cancel Customer Order
+     */
+    'post'(
+      parameters: Parameters<Paths.CancelCustomerOrder.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CancelCustomerOrder.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/agent']: {
     /**
@@ -14677,6 +14829,42 @@ export interface PathsDictionary {
       data?: Paths.UploadLocations.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.UploadLocations.Responses.$200>
+  }
+  ['/api/v1/account']: {
+    /**
+     * getAccount - Get Account
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetAccount.Responses.$200>
+    /**
+     * deleteAccount - Delete Account
+     */
+    'delete'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteAccount.Responses.$204>
+    /**
+     * updateAccount - Update Account
+     */
+    'patch'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.UpdateAccount.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UpdateAccount.Responses.$200>
+  }
+  ['/api/v1/account/deletion-blockers']: {
+    /**
+     * listDeletionBlockers - List Deletion Blockers
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListDeletionBlockers.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/agents']: {
     /**
@@ -15130,64 +15318,6 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.UpdateCustomerNote.Responses.$200>
   }
-  ['/api/v1/storefronts/{slug}/slots']: {
-    /**
-     * listSlots - List Slots
-     */
-    'get'(
-      parameters: Parameters<Paths.ListSlots.QueryParameters & Paths.ListSlots.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListSlots.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/quote']: {
-    /**
-     * quoteCart - Quote Cart
-     */
-    'post'(
-      parameters: Parameters<Paths.QuoteCart.PathParameters>,
-      data?: Paths.QuoteCart.RequestBody,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.QuoteCart.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/orders']: {
-    /**
-     * placeOrder - Place Order
-     */
-    'post'(
-      parameters: Parameters<Paths.PlaceOrder.HeaderParameters & Paths.PlaceOrder.PathParameters>,
-      data?: Paths.PlaceOrder.RequestBody,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.PlaceOrder.Responses.$201>
-    /**
-     * listCustomerOrders - List Customer Orders
-     */
-    'get'(
-      parameters: Parameters<Paths.ListCustomerOrders.QueryParameters & Paths.ListCustomerOrders.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListCustomerOrders.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/orders/{id}']: {
-    /**
-     * getCustomerOrder - Get Customer Order
-     */
-    'get'(
-      parameters: Parameters<Paths.GetCustomerOrder.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetCustomerOrder.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/orders/{id}/cancel']: {
-    /**
-     * cancelCustomerOrder - Cancel Customer Order
-     */
-    'post'(
-      parameters: Parameters<Paths.CancelCustomerOrder.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.CancelCustomerOrder.Responses.$200>
-  }
   ['/api/v1/storefronts/{slug}/profile']: {
     /**
      * getProfile - Get Profile
@@ -15529,76 +15659,6 @@ export interface PathsDictionary {
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetOrderTracking.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/orders']: {
-    /**
-     * listOrders - List Orders
-     */
-    'get'(
-      parameters: Parameters<Paths.ListOrders.QueryParameters & Paths.ListOrders.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListOrders.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/orders/{id}']: {
-    /**
-     * getOrder - Get Order
-     */
-    'get'(
-      parameters: Parameters<Paths.GetOrder.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetOrder.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/orders/{id}/accept']: {
-    /**
-     * acceptOrder - Accept Order
-     */
-    'post'(
-      parameters: Parameters<Paths.AcceptOrder.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.AcceptOrder.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/orders/{id}/ready']: {
-    /**
-     * markOrderReady - Mark Order Ready
-     */
-    'post'(
-      parameters: Parameters<Paths.MarkOrderReady.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.MarkOrderReady.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/orders/{id}/reject']: {
-    /**
-     * rejectOrder - Reject Order
-     */
-    'post'(
-      parameters: Parameters<Paths.RejectOrder.PathParameters>,
-      data?: Paths.RejectOrder.RequestBody,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.RejectOrder.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/orders/{id}/cancel']: {
-    /**
-     * cancelOrder - Cancel Order
-     */
-    'post'(
-      parameters: Parameters<Paths.CancelOrder.PathParameters>,
-      data?: Paths.CancelOrder.RequestBody,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.CancelOrder.Responses.$200>
-  }
-  ['/api/v1/stores/{storeId}/orders/{id}/edit-line']: {
-    /**
-     * editOrderLine - Edit Order Line
-     */
-    'post'(
-      parameters: Parameters<Paths.EditOrderLine.PathParameters>,
-      data?: Paths.EditOrderLine.RequestBody,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.EditOrderLine.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/outlets']: {
     /**
@@ -15973,66 +16033,6 @@ export interface PathsDictionary {
       data?: Paths.UpdateStock.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.UpdateStock.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}']: {
-    /**
-     * getStorefront - Get Storefront
-     */
-    'get'(
-      parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetStorefront.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/categories']: {
-    /**
-     * listStorefrontCategories - List Storefront Categories
-     */
-    'get'(
-      parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/items']: {
-    /**
-     * listStorefrontItems - List Storefront Items
-     */
-    'get'(
-      parameters: Parameters<Paths.ListStorefrontItems.QueryParameters & Paths.ListStorefrontItems.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/items/{id}']: {
-    /**
-     * getStorefrontItem - Get Storefront Item
-     */
-    'get'(
-      parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/ordered-items']: {
-    /**
-     * listOrderedItems - List Ordered Items
-     */
-    'get'(
-      parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/vendors']: {
-    /**
-     * listVendorPreviews - List Vendor Previews
-     */
-    'get'(
-      parameters: Parameters<Paths.ListVendorPreviews.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListVendorPreviews.Responses.$200>
   }
   ['/api/v1/currencies']: {
     /**

@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "catalog_revisions",
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("revision", sa.BINARY(16), nullable=False),
+        sa.PrimaryKeyConstraint("store_id"),
+    )
+    op.create_table(
         "connection_scopes",
         sa.Column("connection_id", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
@@ -208,6 +214,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("store_id", "id", name=op.f("uq_customers_store_id_id")),
         sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_customers_user_id_store_id")),
     )
+    op.create_index(
+        "ix_customers_directory",
+        "customers",
+        ["store_id", "id", "user_id", "name", "email", "phone", "marketing_opt_in"],
+        unique=False,
+    )
     op.create_table(
         "gateway_connections",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -364,10 +376,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("campaign_id", "customer_id", name=op.f("uq_inbox_messages_campaign_id_customer_id")),
     )
+    op.create_index(op.f("ix_inbox_messages_customer_id"), "inbox_messages", ["customer_id"], unique=False)
     op.create_table(
         "items",
-        sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("outlet_id", sa.BINARY(16), nullable=True),
         sa.Column("category_id", sa.BINARY(16), nullable=True),
         sa.Column("names", sa.JSON(none_as_null=True), nullable=False),
@@ -393,9 +406,15 @@ def upgrade() -> None:
             ["store_id", "outlet_id"], ["outlets.store_id", "outlets.id"], name=op.f("fk_items_store_id_outlet_id")
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_items_store_id")),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("store_id", "id", name=op.f("uq_items_store_id_id")),
+        sa.PrimaryKeyConstraint("store_id", "id"),
+        sa.UniqueConstraint("id", name=op.f("uq_items_id")),
         sa.UniqueConstraint("store_id", "idempotency_key", name=op.f("uq_items_store_id_idempotency_key")),
+    )
+    op.create_index(
+        op.f("ix_items_store_id_category_id_id_outlet_id_active"),
+        "items",
+        ["store_id", "category_id", "id", "outlet_id", "active"],
+        unique=False,
     )
     op.create_index(op.f("ix_items_store_id_sku"), "items", ["store_id", "sku"], unique=False)
     op.create_table(
@@ -545,9 +564,34 @@ def upgrade() -> None:
         ["store_id", "customer_id", "id", "status", "outlet_id", "created_at", "total_minor", "refunded_minor"],
         unique=False,
     )
+    op.create_index(
+        "ix_orders_sales",
+        "orders",
+        [
+            "store_id",
+            "created_at",
+            "id",
+            "status",
+            "outlet_id",
+            "customer_id",
+            "region",
+            "total_minor",
+            "refunded_minor",
+            "delivery_fee_minor",
+            "refunded_delivery_fee_minor",
+            "promised_at",
+            "delivered_at",
+        ],
+        unique=False,
+    )
     op.create_index(op.f("ix_orders_status_created_at"), "orders", ["status", "created_at"], unique=False)
-    op.create_index(op.f("ix_orders_store_id_created_at"), "orders", ["store_id", "created_at"], unique=False)
     op.create_index(op.f("ix_orders_store_id_id"), "orders", ["store_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_store_id_outlet_id_customer_id_status"),
+        "orders",
+        ["store_id", "outlet_id", "customer_id", "status"],
+        unique=False,
+    )
     op.create_index(op.f("ix_orders_store_id_outlet_id_id"), "orders", ["store_id", "outlet_id", "id"], unique=False)
     op.create_index(
         op.f("ix_orders_store_id_outlet_id_status_id"),
@@ -555,6 +599,7 @@ def upgrade() -> None:
         ["store_id", "outlet_id", "status", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_orders_store_id_promo_id_id"), "orders", ["store_id", "promo_id", "id"], unique=False)
     op.create_index(op.f("ix_orders_store_id_status_id"), "orders", ["store_id", "status", "id"], unique=False)
     op.create_table(
         "agent_locations",
@@ -688,6 +733,12 @@ def upgrade() -> None:
         op.f("ix_chat_threads_store_id_last_message_id"), "chat_threads", ["store_id", "last_message_id"], unique=False
     )
     op.create_index(
+        op.f("ix_chat_threads_store_id_outlet_id_last_message_id"),
+        "chat_threads",
+        ["store_id", "outlet_id", "last_message_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_chat_threads_store_id_staff_unread_count"),
         "chat_threads",
         ["store_id", "staff_unread_count"],
@@ -749,6 +800,9 @@ def upgrade() -> None:
         op.f("ix_delivery_tasks_status_store_id_id"), "delivery_tasks", ["status", "store_id", "id"], unique=False
     )
     op.create_index(op.f("ix_delivery_tasks_store_id_id"), "delivery_tasks", ["store_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_delivery_tasks_store_id_outlet_id_id"), "delivery_tasks", ["store_id", "outlet_id", "id"], unique=False
+    )
     op.create_table(
         "location_points",
         sa.Column("agent_id", sa.BINARY(16), nullable=False),
@@ -836,6 +890,23 @@ def upgrade() -> None:
         ["store_id", "category_id", "customer_id", "order_id", "outlet_id"],
         unique=False,
     )
+    op.create_index(
+        "ix_order_lines_sales",
+        "order_lines",
+        [
+            "order_id",
+            "store_id",
+            "outlet_id",
+            "customer_id",
+            "item_id",
+            "category_id",
+            "qty",
+            "price_minor",
+            "discount_minor",
+            "refunded_minor",
+        ],
+        unique=False,
+    )
     op.create_table(
         "order_ratings",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -854,7 +925,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("order_id", name=op.f("uq_order_ratings_order_id")),
     )
+    op.create_index(
+        op.f("ix_order_ratings_store_id_customer_id_id"),
+        "order_ratings",
+        ["store_id", "customer_id", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_order_ratings_store_id_id"), "order_ratings", ["store_id", "id"], unique=False)
+    op.create_index(
+        "ix_order_ratings_summary",
+        "order_ratings",
+        ["store_id", "outlet_id", "id", "customer_id", "star_count"],
+        unique=False,
+    )
     op.create_table(
         "payments",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -971,6 +1054,12 @@ def upgrade() -> None:
             ["store_id", "outlet_id"], ["outlets.store_id", "outlets.id"], name=op.f("fk_stock_store_id_outlet_id")
         ),
         sa.PrimaryKeyConstraint("item_id", "outlet_id"),
+    )
+    op.create_index(
+        op.f("ix_stock_store_id_item_id_outlet_id_qty_marked_sold_out"),
+        "stock",
+        ["store_id", "item_id", "outlet_id", "qty", "marked_sold_out"],
+        unique=False,
     )
     op.create_table(
         "subscription_plans",
@@ -1094,6 +1183,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_subscriptions_store_id")),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(op.f("ix_subscriptions_customer_id"), "subscriptions", ["customer_id"], unique=False)
     op.create_index(
         op.f("ix_subscriptions_status_next_slot_start"), "subscriptions", ["status", "next_slot_start"], unique=False
     )
