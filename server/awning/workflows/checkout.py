@@ -9,6 +9,7 @@ from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import CheckoutRequest
 from awning.features.orders.errors import PaymentMethodUnavailableError, TotalChangedError
 from awning.features.orders.schemas import OrderDetail
+from awning.features.outlets.locks import lock_for_checkout
 from awning.features.promotions import redemption
 from awning.features.promotions.errors import GiftCardBalanceChangedError
 from awning.features.scheduling import service as scheduling
@@ -34,6 +35,7 @@ def save_draft(session: Session, draft: Draft) -> None:
     order = draft.order
     if blocker := find_blocker(draft):
         raise blocker
+    lock_for_checkout(session, order.outlet_id)
     reservations.reserve_stock(session, order)
     today = get_local_date(order.created_at, draft.store.time_zone)
     redemption.consume_promo(session, order, today)

@@ -8,8 +8,9 @@ from sqlalchemy import ColumnElement, Select, func, select
 from awning.core.database import ScopedSession
 from awning.features.customer_directory.rules import build_listed_customer_condition, select_customer_sales
 from awning.features.marketing.schemas import CustomerCounts, SegmentFilters
+from awning.features.orders.rules import IS_SALE
 from awning.models.customers import Customer
-from awning.models.orders import SALES_STATUSES, Order, OrderLine
+from awning.models.orders import Order, OrderLine
 
 
 def filter_by_sales(statement: Select[UUID], store_id: UUID, filters: SegmentFilters, now: datetime) -> Select[UUID]:
@@ -36,19 +37,18 @@ def filter_by_sales(statement: Select[UUID], store_id: UUID, filters: SegmentFil
 
 def select_member_ids(store_id: UUID, filters: SegmentFilters, now: datetime) -> Select[UUID]:
     statement = select(Customer.id).where(build_listed_customer_condition(store_id))
-    is_sale = Order.status.in_(SALES_STATUSES)
     if filters.lang:
         statement = statement.where(Customer.lang == filters.lang)
     if filters.outlet_id:
         outlet_customer_ids = select(Order.customer_id).where(
-            Order.store_id == store_id, Order.outlet_id == filters.outlet_id, is_sale
+            Order.store_id == store_id, Order.outlet_id == filters.outlet_id, IS_SALE
         )
         statement = statement.where(Customer.id.in_(outlet_customer_ids))
     if filters.category_id:
         category_customer_ids = (
             select(OrderLine.customer_id)
             .join(Order, Order.id == OrderLine.order_id)
-            .where(OrderLine.store_id == store_id, OrderLine.category_id == filters.category_id, is_sale)
+            .where(OrderLine.store_id == store_id, OrderLine.category_id == filters.category_id, IS_SALE)
         )
         statement = statement.where(Customer.id.in_(category_customer_ids))
     return filter_by_sales(statement, store_id, filters, now)

@@ -10,12 +10,12 @@ from typing import Any
 from sqlalchemy import BigInteger, ColumnElement, Select, SQLColumnExpression, cast, func, literal, select
 
 from awning.core.column_types import UtcDateTime
+from awning.features.orders.rules import IS_SALE, ORDER_AMOUNT
 from awning.features.reports.rules import SalesFilter
-from awning.models.orders import SALES_STATUSES, Order, OrderLine
+from awning.models.orders import Order, OrderLine
 
 AnySelect = Select[*tuple[Any, ...]]
 
-ORDER_AMOUNT = Order.total_minor - Order.refunded_minor
 FEE_AMOUNT = Order.delivery_fee_minor - Order.refunded_delivery_fee_minor
 LINE_AMOUNT = OrderLine.price_minor * OrderLine.qty - OrderLine.discount_minor - OrderLine.refunded_minor
 
@@ -33,7 +33,7 @@ def select_from_orders(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
             Order.store_id == sales_filter.store.id,
             Order.created_at >= sales_filter.start,
             Order.created_at < sales_filter.end,
-            Order.status.in_(SALES_STATUSES),
+            IS_SALE,
         )
     )
     if sales_filter.region:

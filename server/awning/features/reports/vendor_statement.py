@@ -8,7 +8,6 @@ from awning.core.money import BASIS_POINTS_PER_UNIT
 from awning.features.reports.queries import build_sum, select_from_orders
 from awning.features.reports.rules import SalesFilter
 from awning.models.delivery import DeliveryTask, TaskKind, TaskStatus
-from awning.models.members import Member
 from awning.models.orders import Order, OrderStatus, PaymentMethod
 from awning.models.payments import Refund, RefundDestination
 
@@ -29,8 +28,7 @@ IS_DELIVERED_BY_OPERATOR = exists().where(
     DeliveryTask.order_id == Order.id,
     DeliveryTask.kind == TaskKind.DELIVERY,
     DeliveryTask.status == TaskStatus.DELIVERED,
-    Member.id == DeliveryTask.agent_id,
-    Member.outlet_id.is_(None),
+    DeliveryTask.agent_store_wide.is_(True),
 )
 CASH_HANDED_BACK = (
     select(build_sum(Refund.amount_minor))

@@ -31,7 +31,7 @@ IS_SOLD_OUT = case(
 
 def build_sold_at_condition(store: Store, outlet_id: UUID | None) -> ColumnElement[bool]:
     """Match the items that `outlet_id` sells, or that any active outlet sells if it is None."""
-    is_owned = Item.outlet_id == outlet_id if outlet_id else Item.outlet_id.in_(select(Outlet.id))
+    is_owned = Item.outlet_id.in_(select(Outlet.id).filter_by(id=outlet_id) if outlet_id else select(Outlet.id))
     return (Item.store_id == store.id) & (Item.outlet_id.is_(None) | is_owned)
 
 
