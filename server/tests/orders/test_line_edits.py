@@ -1,3 +1,4 @@
+from tests.support.payments import connect_sandbox, create_paid_order, summarize_refunds
 from datetime import timedelta
 
 import pytest
@@ -66,6 +67,15 @@ def test_sold_out_replacement_is_refused(factory, admin_client):
     response = edit_line(admin_client, factory.create_order(), 1, factory.create_item(stock_qty=0))
 
     assert response.json()["code"] == "insufficient_stock"
+
+
+def test_difference_is_refunded_to_the_card(factory, admin_client):
+    connect_sandbox(factory)
+    order = create_paid_order(factory, factory.create_item(price_minor=250), qty=3)
+
+    edit_line(admin_client, order, 1)
+
+    assert summarize_refunds(factory, order) == [("card", 500, "pending")]
 
 
 def test_quantity_cannot_rise(factory, admin_client):
