@@ -21,12 +21,22 @@
 .tile {
   position: relative;
 }
+/* Later tiles are laid out only as they near the viewport. The padding leaves room for a focus ring. */
+.tile:nth-child(n + 5) {
+  margin: -6px;
+  padding: 6px;
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 260px;
+}
+.tile:nth-child(n + 5) .tile-action {
+  inset: 6px 6px auto;
+}
 .tile > a {
   display: grid;
   border-radius: 20px;
 }
 .tile > a:hover .photo {
-  box-shadow: var(--shadow);
+  scale: 1.03;
 }
 .tile .price {
   margin-block-start: 12px;

@@ -187,6 +187,12 @@ a.card:hover {
   box-shadow: var(--shadow);
   text-align: start;
 }
+.page > .halves,
+.about,
+.site-footer {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 240px;
+}
 .site-footer {
   border-block-start: 1px solid var(--border);
   background: var(--surface);

@@ -95,4 +95,5 @@ window.addEventListener("pageshow", ({ persisted }) => {
   if (document.getElementById("cart-bar")) refreshPage(location.href).catch(showNetworkError);
 });
 
-revealSelections(document);
+// Reading positions any earlier would force a layout before the first paint.
+window.addEventListener("load", () => revealSelections(document));
