@@ -1,29 +1,43 @@
 """Wires the application together."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import ExitStack, asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
+from awning.core.database import Database, build_owner_url
 from awning.core.schemas import ErrorBody
+from awning.core.settings import Settings
 from awning.features.uploads.service import PUBLIC_URL_PREFIX
+from awning.integrations.event_relay import relay_events
 from awning.jobs import create_scheduler
 from awning.routes import API_PREFIX, list_routers
 from awning.routes.error_handlers import register_error_handlers
 from awning.routes.health import health_router
 from awning.routes.invite_page import invite_page_router
+from awning.routes.middleware.body_limits import BodyLimitMiddleware
+from awning.routes.middleware.request_log import RequestLogMiddleware
+from awning.routes.middleware.request_rate import RequestRateMiddleware
 from awning.routes.unsubscribe import unsubscribe_router
-from awning.services import Services
+from awning.services import Services, create_services
+from awning.website.app import mount_website
+from awning.website.assets import ImmutableFiles
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    app.state.scheduler.start()
-    yield
-    app.state.scheduler.shutdown()
-    app.state.services.database.close()
+    services: Services = app.state.services
+    with ExitStack() as stack:
+        stack.callback(services.database.close)
+        if redis_url := services.settings.redis_url:
+            # Pub/sub ignores Redis database numbers, so the channel name separates deployments.
+            channel = f"awning:events:{build_owner_url(services.settings).database}"
+            stack.enter_context(relay_events(services.publisher, redis_url, channel))
+        app.state.scheduler.start()
+        yield
+        services.stop_requested.set()
+        app.state.scheduler.shutdown()
 
 
 def create_api() -> FastAPI:
@@ -50,5 +64,16 @@ def create_app(services: Services) -> FastAPI:
     app.include_router(health_router)
     app.include_router(invite_page_router)
     app.include_router(unsubscribe_router)
-    app.mount(PUBLIC_URL_PREFIX, StaticFiles(directory=services.public_files.directory))
+    app.mount(PUBLIC_URL_PREFIX, ImmutableFiles(directory=services.public_files.directory))
+    mount_website(app)
+    # A request passes through these in reverse order.
+    app.add_middleware(BodyLimitMiddleware)
+    if max_request_count := services.settings.requests_per_address_per_minute:
+        app.add_middleware(RequestRateMiddleware, max_request_count)
+    app.add_middleware(RequestLogMiddleware)
     return app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(create_services(settings, Database(settings)))

@@ -1,5 +1,6 @@
 """The dependencies that an entry point hands to `create_app`."""
 
+import threading
 from dataclasses import dataclass
 
 from awning.core.database import Database
@@ -25,6 +26,8 @@ class Services:
     public_files: FileStorage
     private_files: FileStorage
     push_sender: PushSender
+    # Set at shutdown, so that a running job stops after its current row.
+    stop_requested: threading.Event
 
 
 def create_services(settings: Settings, database: Database) -> Services:
@@ -40,4 +43,5 @@ def create_services(settings: Settings, database: Database) -> Services:
         push_sender=InboxPushSender(database, publisher),
         public_files=FileStorage(settings.upload_directory / "public"),
         private_files=FileStorage(settings.upload_directory / "private"),
+        stop_requested=threading.Event(),
     )

@@ -8,6 +8,7 @@ import typer
 import uvicorn
 
 from awning.migrations.runner import drop_database
+from awning.routes.events import MAX_CLIENT_MESSAGE_BYTE_COUNT
 from dev.database import explain_database_errors, prepare_database, refuse_foreign_database
 from dev.settings import load_dev_settings
 
@@ -51,6 +52,7 @@ def run_server(
             reload=reload,
             reload_dirs=reload_directories,
             access_log=False,
+            ws_max_size=MAX_CLIENT_MESSAGE_BYTE_COUNT,
         )
 
 

@@ -29,6 +29,8 @@ def build_local_settings(database_url: str, public_base_url: str, upload_directo
         upload_directory=upload_directory,
         smtp_host="127.0.0.1",
         mail_from_address="no-reply@example.com",
+        # Every local client, including a whole test run, has the same address.
+        requests_per_address_per_minute=os.environ.get("REQUESTS_PER_ADDRESS_PER_MINUTE", 0),
     )
 
 

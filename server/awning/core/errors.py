@@ -68,3 +68,10 @@ class RateLimitedError(AppError):
 class ServiceUnavailableError(AppError):
     status_code = 503
     code = "service_unavailable"
+
+
+class DatabaseUnavailableError(ServiceUnavailableError):
+    code = "database_unavailable"
+
+    def __init__(self) -> None:
+        super().__init__("database is temporarily unavailable; retry the request", params={"retryAfterSeconds": 2})

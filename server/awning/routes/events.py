@@ -7,8 +7,10 @@ from uuid import UUID
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 
 from awning.core.access import Caller, PrincipalType
+from awning.core.database_errors import convert_database_error
 from awning.core.errors import AppError
 from awning.core.schemas import Schema
 from awning.features.accounts import tokens
@@ -17,6 +19,7 @@ from awning.routes.dependencies import AppServices
 from awning.services import Services
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+MAX_CLIENT_MESSAGE_BYTE_COUNT = 4096
 # A close code is this base plus the equivalent HTTP status.
 CLOSE_CODE_BASE = 4000
 CLOSE_CODE_BAD_REQUEST = 4400
@@ -34,8 +37,11 @@ class SocketCredentials(Schema):
 def resolve_channels(services: Services, credentials: SocketCredentials) -> list[str]:
     token_hash = tokens.verify_token(services.settings.secret_key, credentials.token)
     caller = Caller(token_hash, credentials.store_id, credentials.principal_type)
-    with services.database.begin_scoped_read(caller) as session:
-        return sorted([events.get_session_channel(token_hash), *events.list_scope_channels(session.scope)])
+    try:
+        with services.database.begin_scoped_read(caller) as session:
+            return sorted([events.get_session_channel(token_hash), *events.list_scope_channels(session.scope)])
+    except SQLAlchemyError as error:
+        raise convert_database_error(error) from error
 
 
 async def forward_messages(socket: WebSocket, queue: asyncio.Queue[str]) -> None:

@@ -129,6 +129,8 @@ def run_email_worker(services: Services, store: Store, campaign: Campaign) -> No
     """Claim one recipient at a time, so that each opt-in is checked just before its email."""
     try:
         for _ in range(EMAILS_PER_WORKER):
+            if services.stop_requested.is_set():
+                return
             customers = claim_customers(services, campaign, limit=1)
             if customers is None:
                 return

@@ -1,0 +1,1 @@
+"""Pure ASGI middleware, which runs on every request."""
