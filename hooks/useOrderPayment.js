@@ -6,6 +6,7 @@ import { useApiMutation } from "./useApi";
 import { applyCustomerOrderUpdate } from "./useCustomerOrders";
 import { api } from "../api/client";
 import { useStore } from "../state/store";
+import { getBrandedSlug } from "../utils/brandedApp";
 
 const INLINE_PAYMENT_ERROR_CODES = ["amount_not_payable_by_card", "gateway_unavailable", "payment_method_unavailable"];
 // The server also queries the gateway on a schedule, and the screen shows a lost connection or a removed order itself.
@@ -15,7 +16,8 @@ const BROWSER_OPTIONS = { preferEphemeralSession: true };
 
 /** Opens the gateway's page if there is one, and resolves to the order once the customer has left that page. */
 async function payInBrowser(params) {
-  const { order, paymentUrl, returnUrl } = (await api.payOrder(params)).data;
+  const returnTarget = getBrandedSlug() ? "branded_app" : "app";
+  const { order, paymentUrl, returnUrl } = (await api.payOrder({ ...params, returnTarget })).data;
   if (!paymentUrl) return { data: order };
   applyCustomerOrderUpdate(order);
   await openAuthSessionAsync(paymentUrl, returnUrl, BROWSER_OPTIONS);

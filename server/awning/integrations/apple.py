@@ -52,11 +52,12 @@ class AppleClient:
     ) -> None:
         self.credentials = credentials
         self.callback_url = settings.public_base_url + CALLBACK_PATH
-        self.app_return_url = f"{settings.app_scheme}://auth/apple"
+        app_schemes = [settings.app_scheme, *(app.app_scheme for app in settings.branded_apps.values())]
+        self.app_return_urls = {f"{scheme}://auth/apple" for scheme in app_schemes}
         self.http_client = httpx2.Client(base_url=ISSUER, timeout=REQUEST_TIMEOUT_SECONDS, transport=transport)
 
     def is_return_url_allowed(self, return_url: str) -> bool:
-        return return_url == self.app_return_url
+        return return_url in self.app_return_urls
 
     def build_authorization_url(self, state: str, nonce: str) -> str:
         # Apple grants these scopes only with form_post, which is why the server receives the result and not the app.

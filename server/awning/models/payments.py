@@ -24,6 +24,7 @@ PAYABLE_STATUSES = (PaymentStatus.OPEN, PaymentStatus.DECLINED)
 
 class ReturnTarget(StrEnum):
     APP = auto()
+    BRANDED_APP = auto()
     WEBSITE = auto()
 
 

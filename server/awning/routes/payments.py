@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Depends, Query, Request
 from fastapi.responses import RedirectResponse
 
 from awning.core.errors import PayloadTooLargeError
@@ -14,6 +14,8 @@ from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerC
 from awning.workflows import gateway_webhooks, payment
 
 MAX_WEBHOOK_BYTE_COUNT = 2**20
+
+ReturnTargetQuery = Annotated[ReturnTarget, Query(alias="returnTarget")]
 
 router = APIRouter(tags=["payments"])
 
@@ -31,8 +33,10 @@ WebhookBody = Annotated[bytes, Depends(read_webhook_body)]
 
 
 @router.post(STOREFRONT_PREFIX + "/orders/{id}/pay")
-def pay_order(services: AppServices, caller: CustomerCaller, order_id: PathId) -> PaymentStart:
-    return payment.pay_order(services, caller, order_id, ReturnTarget.APP)
+def pay_order(
+    services: AppServices, caller: CustomerCaller, order_id: PathId, return_target: ReturnTargetQuery = ReturnTarget.APP
+) -> PaymentStart:
+    return payment.pay_order(services, caller, order_id, return_target)
 
 
 @router.post(STOREFRONT_PREFIX + "/orders/{id}/refresh-payment")

@@ -47,9 +47,10 @@ def authorize_request(services: Services, caller: Caller, order_id: UUID) -> Non
 
 
 def build_target_url(settings: Settings, store: Store, payment: Payment) -> str:
-    if payment.return_target is ReturnTarget.APP:
-        return f"{settings.app_scheme}://s/{store.slug}/payments/{payment.order_id}"
-    return f"{stores.build_store_url(settings, store)}/orders/{payment.order_id}"
+    if payment.return_target is ReturnTarget.WEBSITE:
+        return f"{stores.build_store_url(settings, store)}/orders/{payment.order_id}"
+    scheme = settings.app_scheme if payment.return_target is ReturnTarget.APP else settings.get_app_scheme(store.slug)
+    return f"{scheme}://s/{store.slug}/payments/{payment.order_id}"
 
 
 def get_or_create_payment(session: Session, store: Store, order: Order, return_target: ReturnTarget) -> Payment:
