@@ -6777,6 +6777,10 @@ declare namespace Components {
          */
         export type RefundStatus = "pending" | "succeeded" | "failed";
         /**
+         * ReturnTarget
+         */
+        export type ReturnTarget = "app" | "branded_app" | "website";
+        /**
          * Role
          */
         export type Role = "admin" | "manager" | "agent" | "customer" | "public";
@@ -12098,6 +12102,7 @@ declare namespace Paths {
              * Id
              */
             export type Id = string; // uuid
+            export type ReturnTarget = /* ReturnTarget */ Components.Schemas.ReturnTarget;
             /**
              * Slug
              */
@@ -12106,6 +12111,9 @@ declare namespace Paths {
         export interface PathParameters {
             id: /* Id */ Parameters.Id /* uuid */;
             slug: /* Slug */ Parameters.Slug;
+        }
+        export interface QueryParameters {
+            returnTarget?: Parameters.ReturnTarget;
         }
         namespace Responses {
             export type $200 = /* PaymentStart */ Components.Schemas.PaymentStart;
@@ -14085,7 +14093,7 @@ export interface OperationMethods {
    * payOrder - Pay Order
    */
   'payOrder'(
-    parameters: Parameters<Paths.PayOrder.PathParameters>,
+    parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.PayOrder.Responses.$200>
@@ -15731,7 +15739,7 @@ export interface PathsDictionary {
      * payOrder - Pay Order
      */
     'post'(
-      parameters: Parameters<Paths.PayOrder.PathParameters>,
+      parameters: Parameters<Paths.PayOrder.QueryParameters & Paths.PayOrder.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.PayOrder.Responses.$200>

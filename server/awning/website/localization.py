@@ -9,6 +9,7 @@ from typing import Any
 from zoneinfo import ZoneInfo
 
 from babel import Locale, dates, localedata, numbers
+from babel.core import get_global
 
 from awning.core import translation
 from awning.core.clock import get_current_time, get_local_date
@@ -41,6 +42,12 @@ def negotiate_lang(store: Storefront, browser_locales: list[Locale]) -> str:
 def choose_date_locale(lang: str, browser_locales: list[Locale]) -> Locale:
     """Return the browser's regional variant of `lang`, which decides between 12-hour and 24-hour times."""
     return next((locale for locale in browser_locales if locale.language == lang), translation.load_locale(lang))
+
+
+def get_script(lang: str) -> str:
+    """Return the ISO 15924 code of the script that `lang` is written in."""
+    locale = translation.load_locale(lang)
+    return locale.script or str(get_global("likely_subtags")[locale.language].split("_")[1])
 
 
 @dataclass(frozen=True)

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from awning.features.delivery.location_schemas import OrderTracking
-from awning.features.orders.schemas import OrderDetail
+from awning.features.orders.schemas import CustomerOrder
 from awning.models.delivery import TaskKind, TaskStatus
 from awning.models.orders import OrderStatus
 from awning.models.stores import FulfillmentType, StoreMode
@@ -14,14 +14,14 @@ MAX_POSITION_AGE = timedelta(minutes=5)
 ARRIVAL_DISTANCE_KM = 0.05
 
 
-def is_collected(order: OrderDetail) -> bool:
+def is_collected(order: CustomerOrder) -> bool:
     task = order.task
     return task is not None and (
         task.kind is TaskKind.DELIVERY or task.status in (TaskStatus.PICKED, TaskStatus.DELIVERED)
     )
 
 
-def get_stage_key(order: OrderDetail, agent_name: str) -> str:
+def get_stage_key(order: CustomerOrder, agent_name: str) -> str:
     if order.status is OrderStatus.PLACED:
         return "tracking.waiting"
     if order.status is OrderStatus.OUT_FOR_DELIVERY:
@@ -35,7 +35,7 @@ def get_stage_key(order: OrderDetail, agent_name: str) -> str:
     return "tracking.confirmed" if order.slot_start else "tracking.preparing"
 
 
-def describe_arrival(formatter: Formatter, order: OrderDetail, tracking: OrderTracking, now: datetime) -> str | None:
+def describe_arrival(formatter: Formatter, order: CustomerOrder, tracking: OrderTracking, now: datetime) -> str | None:
     if order.status is OrderStatus.OUT_FOR_DELIVERY and tracking.agent and now - tracking.agent.at < MAX_POSITION_AGE:
         if tracking.distance_km is not None and tracking.distance_km < ARRIVAL_DISTANCE_KM:
             return formatter.translate_text("tracking.arrived")
@@ -54,7 +54,7 @@ def describe_arrival(formatter: Formatter, order: OrderDetail, tracking: OrderTr
 
 
 def describe_progress(
-    formatter: Formatter, order: OrderDetail, tracking: OrderTracking, now: datetime
+    formatter: Formatter, order: CustomerOrder, tracking: OrderTracking, now: datetime
 ) -> tuple[str | None, str]:
     """Return the caption, if there is more to say than the title, and the title."""
     if order.task and order.task.status is TaskStatus.FAILED:

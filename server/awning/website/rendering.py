@@ -9,6 +9,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from awning.core.languages import LANGUAGES
 from awning.core.settings import Settings
 from awning.website import assets
+from awning.website.localization import get_script
 from awning.website.seo import PageMetadata
 from awning.website.visitor import Visitor
 
@@ -19,7 +20,7 @@ TEMPLATES = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-TEMPLATES.globals.update(languages=LANGUAGES, static_url=assets.STATIC_URL_PREFIX)
+TEMPLATES.globals.update(get_script=get_script, languages=LANGUAGES, static_url=assets.STATIC_URL_PREFIX)
 TEMPLATES.filters.update(thumbnail=assets.get_thumbnail_url)
 
 

@@ -800,9 +800,6 @@ def upgrade() -> None:
         op.f("ix_delivery_tasks_status_store_id_id"), "delivery_tasks", ["status", "store_id", "id"], unique=False
     )
     op.create_index(op.f("ix_delivery_tasks_store_id_id"), "delivery_tasks", ["store_id", "id"], unique=False)
-    op.create_index(
-        op.f("ix_delivery_tasks_store_id_outlet_id_id"), "delivery_tasks", ["store_id", "outlet_id", "id"], unique=False
-    )
     op.create_table(
         "location_points",
         sa.Column("agent_id", sa.BINARY(16), nullable=False),
@@ -956,7 +953,7 @@ def upgrade() -> None:
         sa.Column("currency", sa.String(length=3), nullable=False),
         sa.Column(
             "return_target",
-            sa.Enum("app", "website", name="returntarget", native_enum=False, length=32),
+            sa.Enum("app", "branded_app", "website", name="returntarget", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("gateway_ref", sa.String(length=255, collation="utf8mb4_bin"), nullable=True),

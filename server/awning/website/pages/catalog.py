@@ -5,10 +5,12 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.orm import Session
 
 from awning.core.errors import NotFoundError
 from awning.features.marketing import banners
+from awning.features.marketing.schemas import StorefrontBanner
 from awning.features.storefront import service as storefront_catalog
 from awning.features.storefront.schemas import (
     StorefrontItemDetail,
@@ -19,7 +21,7 @@ from awning.features.stores import service as stores
 from awning.features.subscriptions import plans
 from awning.models.catalog import Category
 from awning.models.stores import Store, StoreMode
-from awning.website import seo
+from awning.website import cached_catalog, seo
 from awning.website.cookies import CookieName
 from awning.website.rendering import redirect_to_page, render_page
 from awning.website.visitor import CurrentVisitor, Visitor
@@ -53,15 +55,18 @@ def get_item(session: Session, store: Store, visitor: Visitor, item_id: UUID) ->
     return item
 
 
-@router.get("")
-def show_landing_page(visitor: CurrentVisitor) -> Response:
-    query = build_query(visitor, visitor.outlet, limit=LANDING_ITEM_COUNT)
+def list_banners(visitor: Visitor) -> list[StorefrontBanner]:
     with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        store = stores.get_store(session, visitor.store.id)
-        store_banners = banners.list_storefront_banners(session, store, visitor.lang)
-        categories = storefront_catalog.list_categories(session, store, query)
-        page = storefront_catalog.list_items(session, store, query)
-        vendors = storefront_catalog.list_vendor_previews(session, store.id) if store.mode is StoreMode.MULTI else []
+        return banners.list_storefront_banners(session, stores.get_store(session, visitor.store.id), visitor.lang)
+
+
+@router.get("")
+async def show_landing_page(visitor: CurrentVisitor) -> Response:
+    query = build_query(visitor, visitor.outlet, limit=LANDING_ITEM_COUNT)
+    categories = await cached_catalog.list_categories(visitor, query)
+    page = await cached_catalog.list_items(visitor, query)
+    store_banners = await run_in_threadpool(list_banners, visitor)
+    vendors = await cached_catalog.list_vendor_previews(visitor) if visitor.store.mode is StoreMode.MULTI else []
     metadata = seo.build_store_metadata(visitor)
     return render_page(
         visitor, "landing", metadata=metadata, banners=store_banners, categories=categories, page=page, vendors=vendors
@@ -69,13 +74,11 @@ def show_landing_page(visitor: CurrentVisitor) -> Response:
 
 
 @router.get("/outlets/{outlet_id}")
-def show_outlet(visitor: CurrentVisitor, outlet_id: UUID) -> Response:
+async def show_outlet(visitor: CurrentVisitor, outlet_id: UUID) -> Response:
     outlet = select_outlet(visitor, outlet_id)
     query = build_query(visitor, outlet, limit=PAGE_SIZE)
-    with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        store = stores.get_store(session, visitor.store.id)
-        categories = storefront_catalog.list_categories(session, store, query)
-        page = storefront_catalog.list_items(session, store, query)
+    categories = await cached_catalog.list_categories(visitor, query)
+    page = await cached_catalog.list_items(visitor, query)
     metadata = seo.build_outlet_metadata(visitor, outlet)
     return render_page(visitor, "outlet", metadata=metadata, outlet=outlet, categories=categories, page=page)
 
@@ -84,15 +87,13 @@ def show_outlet(visitor: CurrentVisitor, outlet_id: UUID) -> Response:
 @router.get("/categories/{category_id}")
 @router.get("/outlets/{outlet_id}/items")
 @router.get("/outlets/{outlet_id}/categories/{category_id}")
-def show_item_list(
+async def show_item_list(
     visitor: CurrentVisitor, outlet_id: UUID | None = None, category_id: UUID | None = None, cursor: UUID | None = None
 ) -> Response:
     outlet = select_outlet(visitor, outlet_id) if outlet_id else None
     query = build_query(visitor, outlet or visitor.outlet, category_id=category_id, cursor=cursor, limit=PAGE_SIZE)
-    with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        store = stores.get_store(session, visitor.store.id)
-        categories = storefront_catalog.list_categories(session, store, query)
-        page = storefront_catalog.list_items(session, store, query)
+    categories = await cached_catalog.list_categories(visitor, query)
+    page = await cached_catalog.list_items(visitor, query)
     category = next((category for category in categories if category.id == category_id), None)
     if category_id and category is None:
         raise NotFoundError("category", category_id)
@@ -113,14 +114,13 @@ def show_item_list(
 
 
 @router.get("/search")
-def show_search_results(
+async def show_search_results(
     visitor: CurrentVisitor, q: Annotated[str, Query(max_length=120)] = "", cursor: UUID | None = None
 ) -> Response:
     query = build_query(visitor, visitor.outlet, q=q, cursor=cursor, limit=PAGE_SIZE)
     if not query.q:
         return redirect_to_page(visitor, "/items")
-    with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        page = storefront_catalog.list_items(session, stores.get_store(session, visitor.store.id), query)
+    page = await cached_catalog.list_items(visitor, query)
     return render_page(visitor, "search", search_text=query.q, page=page)
 
 

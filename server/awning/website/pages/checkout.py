@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 from awning.core.errors import AppError, UnprocessableError
 from awning.features.customers.schemas import ProfileUpdate
 from awning.features.orders.checkout_schemas import CheckoutRequest
-from awning.features.orders.schemas import OrderAction, OrderDetail
+from awning.features.orders.schemas import CustomerOrder, OrderAction
 from awning.website.checkout_state import CheckoutChoices, resolve_choices
 from awning.website.cookies import CookieName
 from awning.website.forms import FormValues, parse_form
@@ -41,7 +41,7 @@ def render_checkout(visitor: Visitor, choices: CheckoutChoices, error: AppError 
     )
 
 
-def place_order(visitor: Visitor, choices: CheckoutChoices, values: dict[str, str]) -> OrderDetail:
+def place_order(visitor: Visitor, choices: CheckoutChoices, values: dict[str, str]) -> CustomerOrder:
     services, caller = visitor.services, visitor.require_caller()
     body = parse_form(CheckoutRequest, values | {"lines": visitor.cart.lines, "paymentMethod": choices.payment_method})
     profile_changes = choices.model_dump(include={"name", "marketing_opt_in"}, exclude_defaults=True)

@@ -24,10 +24,7 @@ body {
   min-height: 100dvh;
   background: var(--background);
   color: var(--text);
-  font:
-    0.9375rem/1.5 Poppins,
-    system-ui,
-    sans-serif;
+  font: 0.9375rem / var(--script-line-height, 1.5) var(--body-font);
   overflow-wrap: break-word;
 }
 h1,
@@ -36,9 +33,9 @@ h3,
 .heading,
 .price,
 .brand {
-  font-family: "League Spartan", Poppins, system-ui, sans-serif;
+  font-family: var(--heading-font);
   font-weight: 700;
-  line-height: 1.2;
+  line-height: var(--script-line-height, 1.2);
 }
 h1,
 .headline {

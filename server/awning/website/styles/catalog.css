@@ -44,7 +44,7 @@
 .tile-name {
   display: -webkit-box;
   overflow: hidden;
-  line-height: 1.4;
+  line-height: var(--script-line-height, 1.4);
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
 }

@@ -54,3 +54,20 @@
   src: url("../static/fonts/league-spartan-700-latin-ext.woff2");
   unicode-range: U+100-24F, U+1E00-1EFF;
 }
+
+:root {
+  --body-font: Poppins, system-ui, sans-serif;
+  --heading-font: "League Spartan", var(--body-font);
+}
+/* The brand fonts lack these scripts, and Latin letters such as ƙ, ọ and ə that these languages use. */
+:root:not([data-script="Latn"], [data-script="Deva"]),
+:root:is([lang="az"], [lang="ha"], [lang="ig"], [lang="vi"], [lang="yo"]) {
+  --body-font: system-ui, sans-serif;
+  --heading-font: var(--body-font);
+}
+:root:not([data-script="Latn"], [data-script="Cyrl"], [data-script="Grek"]) {
+  --script-line-height: 1.55;
+}
+:root:is([data-script="Mymr"], [data-script="Khmr"]) {
+  --script-line-height: 1.9;
+}

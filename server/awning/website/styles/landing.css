@@ -30,7 +30,7 @@
 .hero h1 {
   max-width: 100%;
   font-size: clamp(2.25rem, 5.4vw, 4.25rem);
-  line-height: 1.05;
+  line-height: var(--script-line-height, 1.05);
 }
 .hero p {
   max-width: 54ch;
@@ -90,7 +90,7 @@
   max-width: 132px;
   font-size: clamp(0.75rem, 1.2vw, 0.9375rem);
   font-weight: 600;
-  line-height: 1.3;
+  line-height: var(--script-line-height, 1.3);
   text-align: center;
 }
 .category-rail .photo {
@@ -118,7 +118,7 @@
 }
 .banner .heading {
   font-size: clamp(1.25rem, 2.2vw, 1.875rem);
-  line-height: 1.1;
+  line-height: var(--script-line-height, 1.1);
 }
 .banner .photo {
   flex: none;

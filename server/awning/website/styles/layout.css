@@ -131,10 +131,12 @@ a.card:hover {
   width: 44px;
 }
 .brand bdi {
-  max-height: 2.3em;
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
   padding-block-start: 0.15em;
   overflow: hidden;
-  line-height: 1.05;
+  line-height: var(--script-line-height, 1.05);
 }
 .search {
   position: relative;

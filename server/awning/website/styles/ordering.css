@@ -100,7 +100,7 @@ progress::-moz-progress-bar {
   margin-inline: -12px;
   color: var(--text-muted);
   font-size: 0.75rem;
-  line-height: 1.3;
+  line-height: var(--script-line-height, 1.3);
   text-align: center;
   hyphens: auto;
 }
