@@ -4,16 +4,20 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import Photo from "./Photo";
 import Text from "./Text";
+import { useTypography } from "../hooks/useTypography";
 import { useStore } from "../state/store";
 import { colors, layout, radii, spacing } from "../theme";
 import { bannerGradients } from "../theme/bannerGradients";
 
 const BASE_HEIGHT = 124;
 const MAX_FONT_SCALE = 1.4;
+const MAX_TITLE_LINE_COUNT = 3;
 const LONG_TITLE_LENGTH = 24;
 
 export function useBannerHeight() {
-  return BASE_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const { heading, captionStrong } = useTypography();
+  const contentHeight = MAX_TITLE_LINE_COUNT * heading.lineHeight + captionStrong.lineHeight + 2 * spacing.lg;
+  return Math.max(BASE_HEIGHT, contentHeight) * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
 }
 
 /** A headline beside a picture, on the theme's gradient. With no `title`, the picture fills the card. */
@@ -34,7 +38,7 @@ export default function BannerCard({ title, imageUrl, theme, linkItemId }) {
       <View style={styles.text}>
         <Text
           variant={title.length > LONG_TITLE_LENGTH ? "heading" : "title"}
-          numberOfLines={3}
+          numberOfLines={MAX_TITLE_LINE_COUNT}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >

@@ -31,6 +31,7 @@ function TabBar({ tabs, state, navigation, insets }) {
               variant={isSelected ? "captionStrong" : "caption"}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
             >
               {label}

@@ -11,6 +11,7 @@ const store = buildStore({ defaultLang: "de", langs: ["de", "hi", "zh-Hans", "zh
 it.each([
   ["the phone's language", { languageCode: "hi" }, undefined, "hi"],
   ["the phone's script", { languageCode: "zh", languageScriptCode: "Hant" }, undefined, "zh-Hant"],
+  ["Traditional Chinese in Taiwan", { languageCode: "zh", languageTag: "zh-TW" }, undefined, "zh-Hant"],
   ["the default when the phone's language is not enabled", { languageCode: "fr" }, undefined, "de"],
   ["the customer's choice over the phone's language", { languageCode: "hi" }, "de", "de"],
   ["the phone's language when the choice was disabled", { languageCode: "hi" }, "ar", "hi"],

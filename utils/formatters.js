@@ -1,7 +1,7 @@
 import { differenceInCalendarDays, parseISO } from "date-fns";
 import { getLocales } from "expo-localization";
 
-import { isolateAmount, isolateText, joinRange } from "./bidi";
+import { isolateAmount, isolateText } from "./bidi";
 
 // Formats numbers and times for a language that the phone's `Intl` lacks. It has a 24-hour clock.
 const FALLBACK_LOCALE = "en-GB";
@@ -18,6 +18,12 @@ function getIntlFormatter(type, locale, options) {
   return intlFormatters.get(key);
 }
 
+/** `Intl` answers in the fallback locale if it lacks `locale`, and with "M01" if it has only part of its data. */
+function hasMonthNames(locale) {
+  const formatter = getIntlFormatter("DateTimeFormat", [locale, FALLBACK_LOCALE], { month: "long", timeZone: "UTC" });
+  return !["January", "M01"].includes(formatter.format(new Date(0)));
+}
+
 /** Returns the calendar date of `instant` in `timeZone`, as `yyyy-MM-dd`. */
 export function getLocalDate(instant, timeZone) {
   const options = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" };
@@ -28,14 +34,14 @@ export function getLocalDate(instant, timeZone) {
 export function createFormatters({ t, language, store, timeZone }) {
   // The phone's regional variant of the language decides details such as the 24-hour clock.
   const regionalLocale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
-  const hasLocaleData = Intl.DateTimeFormat.supportedLocalesOf(regionalLocale).length > 0;
+  const hasLocaleData = language === "en" || hasMonthNames(regionalLocale);
   const locale = hasLocaleData ? regionalLocale : FALLBACK_LOCALE;
 
   const formatNumber = (value, options) => getIntlFormatter("NumberFormat", locale, options).format(value);
   const formatInstant = (instant, options) =>
     getIntlFormatter("DateTimeFormat", locale, { timeZone, ...options }).format(new Date(instant));
   const formatTime = (instant) => isolateText(formatInstant(instant, { hour: "numeric", minute: "2-digit" }));
-  const formatTimeRange = (start, end) => joinRange(formatTime(start), formatTime(end));
+  const formatTimeRange = (start, end) => `${formatTime(start)}–${formatTime(end)}`;
 
   function formatMoney(amountMinor) {
     const amount = formatNumber(amountMinor / 10 ** store.currencyExponent, {

@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
+import { useTypography } from "../../hooks/useTypography";
 import { usePalette, useStore } from "../../state/store";
 import { layout, radii, spacing } from "../../theme";
 import Icon from "../Icon";
@@ -27,12 +29,21 @@ function RailSegment({ visible, filled }) {
   );
 }
 
-/** The five-step rail of an order that was not rejected or cancelled. */
+/**
+ * The five-step rail of an order that was not rejected or cancelled.
+ * If the five labels do not fit on one line, only the current step has a label.
+ */
 export default function OrderProgress({ status }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const context = useStore().fulfillmentType;
   const currentIndex = STEPS.indexOf(status);
+  const { lineHeight } = useTypography().caption;
+  const [isCompact, setIsCompact] = useState(false);
+
+  function detectWrapping({ nativeEvent }) {
+    if (Math.round(nativeEvent.layout.height / lineHeight) > 1) setIsCompact(true);
+  }
 
   return (
     <View accessible role="img" aria-label={t(`order.${status}`, { context })} style={styles.rail}>
@@ -57,15 +68,18 @@ export default function OrderProgress({ status }) {
               </View>
               <RailSegment visible={index < STEPS.length - 1} filled={index < currentIndex} />
             </View>
-            <Text
-              variant={index === currentIndex ? "captionStrong" : "caption"}
-              color={index === currentIndex ? "text" : "textMuted"}
-              align="center"
-              maxFontSizeMultiplier={1.1}
-              style={styles.label}
-            >
-              {t(`order.${step}`, { context })}
-            </Text>
+            {(!isCompact || index === currentIndex) && (
+              <Text
+                onLayout={detectWrapping}
+                variant={index === currentIndex ? "captionStrong" : "caption"}
+                color={index === currentIndex ? "text" : "textMuted"}
+                align="center"
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {t(`order.${step}`, { context })}
+              </Text>
+            )}
           </View>
         );
       })}
@@ -79,5 +93,5 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", alignItems: "center" },
   segment: { flex: 1, height: 3 },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.full },
-  label: { letterSpacing: -0.2 },
+  label: { paddingHorizontal: 1, letterSpacing: -0.2 },
 });

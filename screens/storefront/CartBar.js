@@ -60,7 +60,14 @@ function CartButton({ lines }) {
         style={[layout.tightRow, styles.bar, shadows.floating, { backgroundColor: primary }]}
       >
         <UnitCount unitCount={unitCount} />
-        <Text variant="button" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3} style={layout.fill}>
+        <Text
+          variant="button"
+          color="onPrimary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          style={layout.fill}
+        >
           {t("shop.viewCart")}
         </Text>
         <Text variant="button" color="onPrimary" maxFontSizeMultiplier={1.3}>

@@ -14,6 +14,7 @@ import { useDestination } from "../../../hooks/useAddresses";
 import { useCatalogOutlet } from "../../../hooks/useShopCatalog";
 import { useStore } from "../../../state/store";
 import { colors, layout, radii, sizes, spacing } from "../../../theme";
+import { isolateText } from "../../../utils/bidi";
 import LanguageSheet from "../LanguageSheet";
 import { useDeliveryEstimate } from "../useDeliveryEstimate";
 
@@ -25,7 +26,7 @@ export default function ShopHeader() {
   const estimate = useDeliveryEstimate(useCatalogOutlet());
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
-  const destinationLabel = place && [place.label.split(", ")[0], estimate].filter(Boolean).join(" · ");
+  const destinationLabel = place && [isolateText(place.label.split(", ")[0]), estimate].filter(Boolean).join(" · ");
 
   return (
     <GradientHeader>

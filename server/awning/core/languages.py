@@ -13,7 +13,6 @@ class Language:
     native_name: str
     direction: str
     plural_categories: list[str]
-    numbering_system: str
 
 
 LANGUAGES = {

@@ -30,12 +30,17 @@ def load_locale(lang: str) -> Locale:
     return Locale.parse(lang, sep="-")
 
 
+def wrap_in_isolate(text: str) -> str:
+    return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
+
+
 def isolate_text(lang: str, text: str) -> str:
     """In a right-to-left `lang`, stop `text` and the text around it from reordering each other."""
     # Plain digits need no isolation, and a sign-in code must be copied without invisible characters.
     if LANGUAGES[lang].direction == "ltr" or text.isdecimal():
         return text
-    return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
+    # The mark keeps a sentence right to left when it starts with a Latin name.
+    return "\N{RIGHT-TO-LEFT MARK}" + wrap_in_isolate(text)
 
 
 def translate_text(lang: str, key: str, **values: str | int) -> str:
@@ -60,5 +65,7 @@ def format_money(amount_minor: int, currency: str, lang: str) -> str:
     fraction_pattern = f".{'0' * exponent}" if exponent else ""
     pattern = locale.currency_formats["standard"].pattern.replace(".00", fraction_pattern)
     amount = format_currency(Decimal(amount_minor).scaleb(-exponent), currency, pattern, locale, currency_digits=False)
+    if LANGUAGES[lang].direction == "ltr":
+        return amount
     # Right to left, a symbol such as "US$" would show as "$US".
-    return isolate_text(lang, LATIN_CURRENCY_SYMBOL_PATTERN.sub(lambda match: isolate_text(lang, match[0]), amount))
+    return isolate_text(lang, LATIN_CURRENCY_SYMBOL_PATTERN.sub(lambda match: wrap_in_isolate(match[0]), amount))

@@ -59,6 +59,8 @@ TRANSLATIONS = {
     "House blend coffee": ("हाउस ब्लेंड कॉफ़ी", "قهوة بخلطتنا الخاصة", "Kaffee-Hausmischung"),
     "Green tea": ("ग्रीन टी", "شاي أخضر", "Grüner Tee"),
     "Coconut water": ("नारियल पानी", "ماء جوز الهند", "Kokoswasser"),
+    "Baked fresh this morning": ("आज सुबह ताज़ा बेक किया", "طازج من فرن الصباح", "Heute früh frisch gebacken"),
+    "Mango season is\N{NO-BREAK SPACE}here": ("आम का मौसम आ गया", "بدأ موسم المانجو", "Die Mangosaison ist da"),
 }
 
 

@@ -11,6 +11,7 @@ from awning.features.marketing import banners, campaigns, mailing_lists
 from awning.features.marketing.schemas import BannerInput, CampaignInput, SegmentFilters, SegmentInput
 from awning.models.campaigns import Campaign, InboxMessage
 from awning.workflows import campaign_sending
+from dev.demo.grocer_translations import translate_names
 from dev.demo.images import load_illustration, upload_image
 from dev.demo.stores import DemoStore
 
@@ -25,7 +26,10 @@ def get_item_id(demo: DemoStore, item_name: str) -> UUID:
 def add_banner(demo: DemoStore, title: str, theme: str, illustration_name: str, item_name: str) -> None:
     image_url = upload_image(demo.services, load_illustration(illustration_name, BANNER_PICTURE_EDGE_PIXELS))
     body = BannerInput(
-        titles={"en": title}, theme=theme, image_url=image_url, link_item_id=get_item_id(demo, item_name)
+        titles=translate_names({"en": title}),
+        theme=theme,
+        image_url=image_url,
+        link_item_id=get_item_id(demo, item_name),
     )
     with demo.services.database.begin_scoped_transaction(demo.admin) as session:
         banners.create_banner(session, body)
