@@ -12,7 +12,7 @@ from awning.features.order_emails.receipts import format_placement_time
 
 PACKAGE_DIRECTORY = Path(awning.__file__).parent
 # These start with the name of a section, and are not keys.
-EVENT_TYPES = {"chat.read", "inbox.message", "order.updated"}
+EVENT_TYPES = {"chat.read", "inbox.message", "order.updated", "payment.captured", "payment.failed"}
 
 
 def list_used_keys():
