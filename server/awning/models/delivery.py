@@ -33,6 +33,7 @@ class DeliveryTask(OrderEntity):
         build_store_foreign_key("agent_id", "members"),
         Index(None, "status", "store_id", "id"),
         Index(None, "store_id", "id"),
+        Index(None, "store_id", "outlet_id", "id"),
         Index(None, "agent_id", "completed_at"),
     )
 
