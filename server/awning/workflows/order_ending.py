@@ -38,6 +38,9 @@ def end_order(session: Session, order: Order, status: OrderStatus, reason: str |
     delivery.fail_open_task(session, order, reason or "", now)
     if order.awaiting_payment:
         order.payment_state = PaymentState.FAILED
+        # Submitting the same cart again must place a new order, but must not start a second subscription.
+        if order.subscription_id is None:
+            order.idempotency_key = None
     else:
         outbox.queue_email(session, order, EMAIL_KINDS[status], now, refund_minor)
 

@@ -203,3 +203,12 @@ def test_repeated_idempotency_key_gives_the_same_order(factory, customer):
     responses = run_concurrently(lambda key: customer.place_order(item, headers={"Idempotency-Key": key}), ["k"] * 10)
 
     assert len({response.json()["id"] for response in responses}) == 1
+
+
+def test_idempotency_key_of_a_removed_order_places_a_new_one(factory, customer):
+    connect_sandbox(factory)
+    item = factory.create_item()
+    fields = {"headers": {"Idempotency-Key": "k"}, "paymentMethod": "card"}
+    customer.client.post(f"/orders/{customer.place_order(item, **fields).json()['id']}/cancel").raise_for_status()
+
+    assert customer.place_order(item, **fields).json()["status"] == "placed"
