@@ -27,6 +27,13 @@ def test_new_plan_is_offered_to_visitors(factory, plan):
     assert [(offer["intervalDays"], offer["priceMinor"]) for offer in list_offers(factory, plan)] == [(7, 200)]
 
 
+def test_plan_of_a_hidden_item_is_not_offered(factory):
+    item = factory.create_item(active=False)
+    create_plan(factory, item)
+
+    assert factory.visitor_client.get(f"/items/{item.id}/subscription-plans").json()["items"] == []
+
+
 def test_inactive_plan_is_not_offered(factory, admin_client, plan):
     admin_client.patch(f"/subscription-plans/{plan['id']}", json={"active": False})
 

@@ -46,7 +46,8 @@ def list_plans(session: ScopedSession, query: PageRequest) -> Page[PlanDetail]:
 
 
 def list_offers(session: ScopedSession, item_id: UUID) -> list[PlanSummary]:
-    statement = select(SubscriptionPlan).filter_by(item_id=item_id, active=True)
+    """The views hide inactive items, so the join leaves out their plans."""
+    statement = select(SubscriptionPlan).filter_by(item_id=item_id, active=True).join(SubscriptionPlan.item)
     return list(map(PlanSummary.model_validate, session.scalars(statement.order_by(SubscriptionPlan.interval_days))))
 
 
