@@ -3,7 +3,7 @@ import { toast } from "sonner-native";
 
 import DeliveryScreen from "./DeliveryScreen";
 import { dispatchLiveEvent } from "../../api/eventSocket";
-import { buildOrder, buildPage } from "../../test/builders";
+import { buildMembership, buildOrder, buildPage, buildStore } from "../../test/builders";
 import { buildAgent, buildPickedTask, buildPosition, buildTask } from "../../test/deliveryBuilders";
 import { renderScreen } from "../../test/renderScreen";
 import { buildErrorResponse } from "../../test/stubApi";
@@ -12,8 +12,10 @@ const MapView = jest.fn(() => null);
 const getMapProps = () => MapView.mock.lastCall[0];
 const unassignedTask = buildTask({ status: "unassigned", agentId: null, agentName: null });
 
-function renderDelivery({ agents = [buildAgent()], tasks = [], trails = [], ...responses }) {
+function renderDelivery({ agents = [buildAgent()], tasks = [], trails = [], store, membership, ...responses }) {
   renderScreen(DeliveryScreen, {
+    store,
+    membership,
     adapters: { MapView },
     responses: {
       listOutlets: buildPage([]),
@@ -97,6 +99,19 @@ it("confirms a handover of the displayed amount", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Confirm handover" }));
 
   await waitFor(() => expect(confirmCashHandover.mock.calls[0][0].body).toEqual({ amountMinor: 5420 }));
+});
+
+it("offers a vendor no handover of a store-wide agent's cash", async () => {
+  const store = buildStore({ mode: "multi" });
+  const membership = buildMembership({ store, role: "manager", outletId: "outlet-1" });
+  const agent = buildAgent({ outletId: null, cashInHandMinor: 5420 });
+  renderDelivery({ agents: [agent], store, membership });
+
+  fireEvent.press(screen.getByText("Agents"));
+  fireEvent.press(await screen.findByText("£54.20"));
+  await screen.findByText(agent.email, { exact: false });
+
+  expect(screen.queryByText("Confirm cash handover")).not.toBeOnTheScreen();
 });
 
 it("explains why an agent who carries goods cannot be removed", async () => {

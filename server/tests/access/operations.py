@@ -7,7 +7,6 @@ from string import Template
 from typing import NamedTuple
 
 from awning.core.access import GRANTABLE_PERMISSIONS, Permission
-from awning.main import create_api
 from tests.access.dataset import CHAT_TEXT, CODE_VERIFIER, FAILURE_REASON
 from tests.support.delivery import build_photo
 from tests.support.factory import STORE_FIELDS
@@ -36,7 +35,7 @@ class Access(NamedTuple):
 PUBLIC =            Access(OK,         OK,  OK,    OK,  OK,    OK,  OK,    OK,  OK)
 SIGNED_IN =         Access(401,        OK,  OK,    OK,  OK,    OK,  OK,    OK,  OK)
 WITHOUT_BLOCKERS =  Access(401,        409, 409,   409, OK,    OK,  OK,    OK,  409)
-NON_MEMBERS =       Access(401,        OK,  OK,    409, 409,   409, 409,   409, OK)
+NON_MEMBERS =       Access(401,        409, OK,    409, 409,   409, 409,   409, OK)
 OWN_CUSTOMER =      Access(401,        OK,  404,   404, 404,   404, 404,   404, 404)
 ORDER_PARTIES =     Access(401,        OK,  404,   OK,  404,   OK,  404,   OK,  404)
 MEMBERS =           Access(401,        403, 403,   OK,  OK,    OK,  OK,    OK,  403)
@@ -121,8 +120,8 @@ OPERATIONS = {
     "resendInvite": Operation(OWN_OUTLET, DELIVERY, id="$invited_agent"),
     "removeMember": Operation(OWN_OUTLET, DELIVERY, id="$invited_agent"),
     "getInvite": Operation(PUBLIC),
-    # The customer has an invite of their own.
-    "acceptInvite": Operation(NON_MEMBERS._replace(customer=409)),
+    # `customer` counts as a member, because another invite is waiting for them.
+    "acceptInvite": Operation(NON_MEMBERS),
     "listWaitingInvites": Operation(SIGNED_IN),
     "acceptWaitingInvite": Operation(OWN_CUSTOMER, id="$invite_to_customer"),
     # Catalog
@@ -287,11 +286,11 @@ OPERATIONS = {
 
 
 @cache
-def list_routes():
+def list_routes(app):
     """Return the method and path of each operation id in the OpenAPI document."""
     return {
         operation["operationId"]: (method, path)
-        for path, operations in create_api().openapi()["paths"].items()
+        for path, operations in app.openapi()["paths"].items()
         for method, operation in operations.items()
     }
 
@@ -304,7 +303,7 @@ def send_operation(dataset, operation_id, actor, store=None):
     """Send the operation's request as `actor`, to the paths of `store` if given, and then undo its changes."""
     operation = OPERATIONS[operation_id]
     store = store or dataset.factory.store
-    method, path = list_routes()[operation_id]
+    method, path = list_routes(dataset.factory.app)[operation_id]
     row_id, query, body = json.loads(
         Template(json.dumps([operation.id, operation.query, operation.body])).substitute(dataset.values)
     )
@@ -323,6 +322,6 @@ def send_operation(dataset, operation_id, actor, store=None):
         data=operation.form,
         files=operation.file and {"file": operation.file},
     )
-    if method != "get":
+    if method != "get" and not response.is_error:
         dataset.snapshot.restore_rows()
     return response

@@ -27,8 +27,8 @@ def describe_response(dataset, caller_name, response):
     return dataset.list_leaked_values(caller_name, response.text) or get_outcome(response)
 
 
-def test_every_operation_has_an_access_rule():
-    assert OPERATIONS.keys() == list_routes().keys()
+def test_every_operation_has_an_access_rule(shared_app):
+    assert OPERATIONS.keys() == list_routes(shared_app).keys()
 
 
 @pytest.mark.parametrize("operation_id", OPERATIONS)

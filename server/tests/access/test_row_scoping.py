@@ -63,6 +63,7 @@ ROLE_TABLE = {
     "gift_cards": Visibility("id = :gift_card"),
     "staff_alerts": Visibility(OWN_OUTLET, agent="task_id = :failed_task"),
     "staff_alert_reads": Visibility("member_id = :manager", agent="member_id = :agent"),
+    "catalog_revisions": Visibility("TRUE"),
     "gateway_connections": Visibility(),
     "segments": Visibility(),
     "campaigns": Visibility(),

@@ -800,6 +800,9 @@ def upgrade() -> None:
         op.f("ix_delivery_tasks_status_store_id_id"), "delivery_tasks", ["status", "store_id", "id"], unique=False
     )
     op.create_index(op.f("ix_delivery_tasks_store_id_id"), "delivery_tasks", ["store_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_delivery_tasks_store_id_outlet_id_id"), "delivery_tasks", ["store_id", "outlet_id", "id"], unique=False
+    )
     op.create_table(
         "location_points",
         sa.Column("agent_id", sa.BINARY(16), nullable=False),
