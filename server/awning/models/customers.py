@@ -11,8 +11,7 @@ class Customer(StoreEntity):
     __table_args__ = (
         UniqueConstraint("store_id", "id"),
         UniqueConstraint("user_id", "store_id"),
-        # Searches and counts read this index alone.
-        Index("ix_customers_directory", "store_id", "id", "user_id", "name", "email", "phone", "marketing_opt_in"),
+        Index(None, "store_id", "user_id", "marketing_opt_in"),
     )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))

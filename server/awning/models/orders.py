@@ -56,7 +56,7 @@ class OrderLine(OrderEntity):
         # Reports read this index alone. It includes the owners because the scoped view compares them.
         Index(
             "ix_order_lines_sales",
-            *("order_id", "store_id", "outlet_id", "customer_id", "item_id", "category_id"),
+            *("store_id", "sold_at", "order_id", "outlet_id", "customer_id", "item_id", "category_id"),
             *("qty", "price_minor", "discount_minor", "refunded_minor"),
         ),
     )
@@ -81,6 +81,8 @@ class OrderLine(OrderEntity):
     tax_rate_bps: Mapped[int]
     discount_minor: Mapped[int] = mapped_column(default=0)
     refunded_minor: Mapped[int] = mapped_column(default=0)
+    # The order's `created_at` while its status is one of `SALES_STATUSES`, so that reports total lines without a join.
+    sold_at: Mapped[datetime | None]
 
     @property
     def total_minor(self) -> int:

@@ -56,13 +56,19 @@ def select_member_ids(store_id: UUID, filters: SegmentFilters, now: datetime) ->
 
 def count_members(session: ScopedSession, filters: SegmentFilters, now: datetime) -> CustomerCounts:
     scope = session.scope
-    member_ids = select_member_ids(scope.store_id, filters, now)
-    if scope.outlet_id:
-        # The view applies the scope too, but customer by customer. This lets MySQL start from the outlet's orders.
-        is_outlet_order = (Order.store_id == scope.store_id) & (Order.outlet_id == scope.outlet_id)
-        member_ids = member_ids.where(Customer.id.in_(select(Order.customer_id).where(is_outlet_order)))
-    statement = member_ids.with_only_columns(
+    members = select_member_ids(scope.store_id, filters, now).add_columns(Customer.marketing_opt_in).subquery()
+    statement = select(
         func.count().label("customer_count"),
-        func.count(func.nullif(Customer.marketing_opt_in, False)).label("opted_in_count"),
+        func.count(func.nullif(members.c.marketing_opt_in, False)).label("opted_in_count"),
     )
+    if scope.outlet_id:
+        # The view applies the scope too, but customer by customer. This makes MySQL start from the outlet's orders.
+        outlet_customers = (
+            select(Order.customer_id)
+            .filter_by(store_id=scope.store_id, outlet_id=scope.outlet_id)
+            .distinct()
+            .subquery()
+        )
+        statement = statement.join_from(outlet_customers, members, members.c.id == outlet_customers.c.customer_id)
+        statement = statement.prefix_with("STRAIGHT_JOIN")
     return CustomerCounts.model_validate(session.execute(statement).one())

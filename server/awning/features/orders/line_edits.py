@@ -42,6 +42,7 @@ def build_replacement(session: Session, store: Store, line: OrderLine, item_id: 
     cart_line = CartLine(item_id=item.id, qty=qty, option_ids=list_default_option_ids(item), note=line.note)
     [replacement] = build_lines(session, store, {item.id: item}, [cart_line])
     replacement.position = line.position
+    replacement.sold_at = line.sold_at
     replacement.price_minor = min(replacement.price_minor, line.price_minor)
     return replacement
 

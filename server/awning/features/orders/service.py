@@ -11,7 +11,7 @@ from awning.features.orders.errors import OpenOrderLimitError, OrderActionNotAll
 from awning.features.orders.rules import list_customer_actions, list_staff_actions
 from awning.features.orders.schemas import OrderAction, OrderDetail
 from awning.features.payments.rules import get_payment_deadline
-from awning.models.orders import Order, OrderCounter, OrderStatus, PaymentMethod, PaymentState
+from awning.models.orders import SALES_STATUSES, Order, OrderCounter, OrderStatus, PaymentMethod, PaymentState
 
 MAX_PLACED_ORDER_COUNT = 10
 MAX_UNPAID_ORDER_COUNT = 3
@@ -100,6 +100,9 @@ def insert_order(session: Session, order: Order) -> None:
 
 def change_status(order: Order, status: OrderStatus, now: datetime, reason: str | None = None) -> None:
     """Record a transition that `require_staff_action` or `require_customer_action` has allowed."""
+    if (status in SALES_STATUSES) != (order.status in SALES_STATUSES):
+        for line in order.lines:
+            line.sold_at = order.created_at if status in SALES_STATUSES else None
     order.status = status
     match status:
         case OrderStatus.ACCEPTED:

@@ -7,7 +7,7 @@ from itertools import groupby
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import tuple_
+from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session
 
 from awning.core.csv_export import Cell, convert_to_decimal
@@ -50,11 +50,15 @@ def list_order_keys(session: Session, sales_filter: SalesFilter, previous_key: O
 def generate_line_rows(session: Session, sales_filter: SalesFilter, order_keys: list[OrderKey]) -> Iterator[list[Cell]]:
     order_columns = (Order.created_at, Order.number, Order.outlet_name, Order.region, queries.FEE_AMOUNT)
     line_columns = (OrderLine.category_name, OrderLine.name, OrderLine.qty, queries.LINE_AMOUNT.label("amount_minor"))
-    rows = session.execute(
-        queries.select_from_lines(sales_filter, *order_columns, *line_columns)
+    statement = (
+        select(*order_columns, *line_columns)
+        .join_from(Order, OrderLine, OrderLine.order_id == Order.id)
         .where(Order.id.in_([order_id for _, order_id in order_keys]))
         .order_by(Order.created_at, Order.id, OrderLine.position)
     )
+    if sales_filter.category_id:
+        statement = statement.where(OrderLine.category_id == sales_filter.category_id)
+    rows = session.execute(statement)
     time_zone = ZoneInfo(sales_filter.store.time_zone)
     for (created_at, *order_cells, fee_minor), lines in groupby(rows, key=lambda row: row[: len(order_columns)]):
         cells = [f"{created_at.astimezone(time_zone):%Y-%m-%d %H:%M}", *order_cells]

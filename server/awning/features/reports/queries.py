@@ -44,7 +44,15 @@ def select_from_orders(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
 
 
 def select_from_lines(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
-    statement = select_from_orders(sales_filter, *columns).join(OrderLine, OrderLine.order_id == Order.id)
+    statement = select(*columns).where(
+        OrderLine.store_id == sales_filter.store.id,
+        OrderLine.sold_at >= sales_filter.start,
+        OrderLine.sold_at < sales_filter.end,
+    )
+    if sales_filter.region:
+        statement = statement.where(OrderLine.order_id.in_(select_from_orders(sales_filter, Order.id).correlate(None)))
+    if sales_filter.outlet_id:
+        statement = statement.where(OrderLine.outlet_id == sales_filter.outlet_id)
     if sales_filter.category_id:
         statement = statement.where(OrderLine.category_id == sales_filter.category_id)
     return statement
@@ -57,7 +65,7 @@ def select_order_sales(sales_filter: SalesFilter) -> AnySelect:
         statement = select_from_lines(
             sales_filter, *columns, func.sum(LINE_AMOUNT).label("amount_minor"), literal(0).label("fee_minor")
         )
-        return statement.group_by(Order.id, *columns)
+        return statement.join_from(OrderLine, Order, Order.id == OrderLine.order_id).group_by(Order.id, *columns)
     return select_from_orders(sales_filter, *columns, ORDER_AMOUNT.label("amount_minor"), FEE_AMOUNT.label("fee_minor"))
 
 

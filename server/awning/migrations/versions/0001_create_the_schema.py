@@ -215,9 +215,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_customers_user_id_store_id")),
     )
     op.create_index(
-        "ix_customers_directory",
+        op.f("ix_customers_store_id_user_id_marketing_opt_in"),
         "customers",
-        ["store_id", "id", "user_id", "name", "email", "phone", "marketing_opt_in"],
+        ["store_id", "user_id", "marketing_opt_in"],
         unique=False,
     )
     op.create_table(
@@ -876,6 +876,7 @@ def upgrade() -> None:
         sa.Column("tax_rate_bps", sa.BigInteger(), nullable=False),
         sa.Column("discount_minor", sa.BigInteger(), nullable=False),
         sa.Column("refunded_minor", sa.BigInteger(), nullable=False),
+        sa.Column("sold_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["order_id", "store_id", "outlet_id", "customer_id"],
@@ -894,8 +895,9 @@ def upgrade() -> None:
         "ix_order_lines_sales",
         "order_lines",
         [
-            "order_id",
             "store_id",
+            "sold_at",
+            "order_id",
             "outlet_id",
             "customer_id",
             "item_id",
