@@ -12,11 +12,12 @@ from awning.models.stores import Palette, Store
 ROLE_DESCRIPTIONS = {Role.ADMIN: "an admin", Role.MANAGER: "a manager", Role.AGENT: "an agent"}
 
 
-def describe_invite(invite: Invite) -> list[str]:
+def describe_invite(settings: Settings, invite: Invite) -> list[str]:
+    app_name = invite.store.name if invite.store.slug in settings.branded_apps else "Awning"
     outlet_clause = f" at {invite.outlet_name}" if invite.outlet_name else ""
     return [
         f"{invite.store.name} has invited you to be {ROLE_DESCRIPTIONS[invite.role]}{outlet_clause}.",
-        "Install the Awning app on your phone, then open this invite there.",
+        f"Install the {app_name} app on your phone, then open this invite there.",
     ]
 
 
@@ -28,7 +29,7 @@ def build_email(settings: Settings, store: Store, invite: Invite, token: str, to
         lang="en",
         heading=f"Join {store.name}",
         paragraphs=[
-            *describe_invite(invite),
+            *describe_invite(settings, invite),
             f"The link works for {TOKEN_LIFETIME.days} days. You can also just sign in as {to}.",
         ],
         button=EmailLink("Accept the invite", f"{settings.public_base_url}/invite/{token}"),
@@ -41,8 +42,8 @@ def render_page(settings: Settings, store: Store, invite: Invite, token: str) ->
         store,
         lang="en",
         heading=f"Join {store.name}",
-        paragraphs=describe_invite(invite),
-        button=EmailLink("Open in the app", f"{settings.app_scheme}://invite/{token}"),
+        paragraphs=describe_invite(settings, invite),
+        button=EmailLink("Open in the app", f"{settings.get_app_scheme(store.slug)}://invite/{token}"),
     )
 
 
