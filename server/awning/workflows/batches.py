@@ -12,6 +12,8 @@ logger = logging.getLogger(__name__)
 def process_each(services: Services, process_row: Callable[[Services, UUID], None], row_ids: Iterable[UUID]) -> None:
     """Call `process_row` for each of `row_ids`. A failure is logged and does not block the remaining rows."""
     for row_id in row_ids:
+        if services.stop_requested.is_set():
+            return
         try:
             process_row(services, row_id)
         except Exception:
