@@ -12,7 +12,7 @@ from awning.core.clock import get_current_time
 from awning.features.reports import exports
 from awning.features.reports.schemas import Grouping
 from awning.models.catalog import Category
-from awning.models.orders import Order
+from awning.models.orders import Order, OrderLine
 from awning.models.promotions import Promo
 from tests.support.delivery import create_agent, create_picked_order, deliver_order
 
@@ -26,10 +26,16 @@ def get_report(client, **params):
     return client.get("/reports/sales", params=params).raise_for_status().json()
 
 
+def backdate_sale(factory, order, placed_at):
+    factory.update_row(Order, order.id, created_at=placed_at)
+    for line in order.lines:
+        factory.update_row(OrderLine, line.id, sold_at=placed_at)
+
+
 def create_sale(factory, price_minor, placed_at=None, **order_fields):
     order = factory.create_order(factory.create_item(price_minor=price_minor), **{"status": "accepted"} | order_fields)
     if placed_at:
-        factory.update_row(Order, order.id, created_at=placed_at)
+        backdate_sale(factory, order, placed_at)
     return order
 
 
@@ -54,7 +60,7 @@ def create_random_sales(factory, random):
         )
         refund_body = {"amountMinor": random.randint(1, order.total_minor // 2)}
         factory.admin_client.post(f"/orders/{order.id}/refund", json=refund_body).raise_for_status()
-        factory.update_row(Order, order.id, created_at=get_current_time() - timedelta(days=random.randint(0, 9)))
+        backdate_sale(factory, order, get_current_time() - timedelta(days=random.randint(0, 9)))
     date_filters = [{}, {"from": (get_current_time() - timedelta(days=4)).date().isoformat()}]
     outlet_filters = [{}, {"region": "North"}, {"outletId": str(outlets[0].id)}]
     category_filters = [{}, {"categoryId": str(categories[0].id)}]
@@ -87,6 +93,24 @@ def test_sales_are_net_of_refunds(factory, admin_client):
     admin_client.post(f"/orders/{order.id}/refund", json={"amountMinor": 300})
 
     assert get_report(admin_client)["totalMinor"] == 700
+
+
+def test_cancelled_sale_leaves_the_top_items(factory, admin_client):
+    order = create_sale(factory, 1000)
+
+    admin_client.post(f"/orders/{order.id}/cancel", json={"reason": "Too busy"})
+
+    assert get_report(admin_client)["topItems"] == []
+
+
+def test_replacement_line_counts_in_the_top_items(factory, admin_client):
+    order = create_sale(factory, 1000)
+    replacement = factory.create_item(names={"en": "Limes"}, price_minor=400)
+
+    edit = {"lineId": str(order.lines[0].id), "qty": 1, "replacementItemId": str(replacement.id)}
+    admin_client.post(f"/orders/{order.id}/edit-line", json=edit)
+
+    assert get_report(admin_client)["topItems"] == [{"name": "Limes", "amountMinor": 400, "qty": 1}]
 
 
 def test_region_filter_exports_only_that_region(factory, admin_client):
