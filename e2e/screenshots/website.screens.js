@@ -17,6 +17,7 @@ const getStore = (slug) => createClient().get(`/storefronts/${slug}`);
 /** Also saves the whole page at each width under screenshots/website/, and expects no horizontal overflow. */
 async function capturePage(page, name) {
   await page.waitForLoadState();
+  await expect(page).not.toHaveTitle(/That didn’t work/);
   await captureScreen(page, `website-${name}`);
   await page
     .locator("img")
@@ -98,7 +99,7 @@ test("marketplace and services", async ({ openApp }) => {
   await capturePage(laundryPage, "14-round-trip-checkout");
 });
 
-test("right to left", async ({ openApp }) => {
+test("other languages", async ({ openApp }) => {
   const customer = await signInDemoActor(CUSTOMER_EMAIL);
   const page = await openWebsite(openApp, customer);
   await addToWebsiteCart(page, "Ripe avocados");
@@ -106,6 +107,13 @@ test("right to left", async ({ openApp }) => {
   await capturePage(page, "15-arabic-landing");
   await page.goto(buildWebsiteUrl(customer.store, "/checkout"));
   await capturePage(page, "16-arabic-checkout");
+  await page.goto(buildWebsiteUrl(customer.store, `/orders/${(await customer.api.get("/orders")).items[0].id}`));
+  await capturePage(page, "23-arabic-order");
+  await page.goto(buildWebsiteUrl(customer.store, "?lang=hi"));
+  await capturePage(page, "24-hindi-landing");
+  await page.goto(buildWebsiteUrl(customer.store, "/checkout?lang=de"));
+  await page.getByRole("radio", { name: "Morgen" }).check();
+  await capturePage(page, "25-german-checkout");
 });
 
 test("empty, declined and missing pages", async ({ openApp, admin, customer }) => {

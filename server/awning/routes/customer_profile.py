@@ -1,7 +1,6 @@
 from fastapi import APIRouter
 
 from awning.core.pagination import Page
-from awning.features.customers import service as customers
 from awning.features.customers.schemas import AddressDetail, AddressInput, Profile, ProfileUpdate
 from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerCaller, PathId
 from awning.workflows import customer_profile
@@ -21,9 +20,7 @@ def update_profile(services: AppServices, caller: CustomerCaller, body: ProfileU
 
 @router.get("/addresses")
 def list_addresses(services: AppServices, caller: CustomerCaller) -> Page[AddressDetail]:
-    with services.database.begin_scoped_read(caller) as session:
-        addresses = customers.list_addresses(session, session.scope.customer_id)
-        return Page(items=[AddressDetail.model_validate(address) for address in addresses])
+    return Page(items=customer_profile.list_addresses(services, caller))
 
 
 @router.post("/addresses", status_code=201)
@@ -35,13 +32,9 @@ def create_address(services: AppServices, caller: CustomerCaller, body: AddressI
 def update_address(
     services: AppServices, caller: CustomerCaller, address_id: PathId, body: AddressInput
 ) -> AddressDetail:
-    with services.database.begin_scoped_transaction(caller) as session:
-        address = customers.get_address(session, session.scope.customer_id, address_id)
-        body.copy_to_row(address)
-        return AddressDetail.model_validate(address)
+    return customer_profile.update_address(services, caller, address_id, body)
 
 
 @router.delete("/addresses/{id}", status_code=204)
 def delete_address(services: AppServices, caller: CustomerCaller, address_id: PathId) -> None:
-    with services.database.begin_scoped_transaction(caller) as session:
-        session.delete(customers.get_address(session, session.scope.customer_id, address_id))
+    customer_profile.delete_address(services, caller, address_id)

@@ -27,7 +27,7 @@ class CrossOriginRequestError(ForbiddenError):
 
 async def require_same_origin(connection: HTTPConnection, services: AppServices) -> None:
     """Prevent CSRF. Browsers send `Origin` with every POST and WebSocket handshake, and pages cannot set it."""
-    if connection.scope.get("method") == "GET":
+    if connection.scope.get("method") in ("GET", "HEAD"):
         return
     origin = connection.headers.get("Origin")
     public_scheme = services.settings.public_base_url.partition(":")[0]

@@ -1,16 +1,15 @@
 """The headline of an open order's page."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from awning.features.delivery.location_schemas import OrderTracking
+from awning.features.delivery.rules import MAX_LOCATION_AGE
 from awning.features.orders.schemas import CustomerOrder
 from awning.models.delivery import TaskKind, TaskStatus
 from awning.models.orders import OrderStatus
 from awning.models.stores import FulfillmentType, StoreMode
 from awning.website.localization import Formatter
 
-# An ETA from an older position would promise a time that nothing supports.
-MAX_POSITION_AGE = timedelta(minutes=5)
 ARRIVAL_DISTANCE_KM = 0.05
 
 
@@ -36,7 +35,7 @@ def get_stage_key(order: CustomerOrder, agent_name: str) -> str:
 
 
 def describe_arrival(formatter: Formatter, order: CustomerOrder, tracking: OrderTracking, now: datetime) -> str | None:
-    if order.status is OrderStatus.OUT_FOR_DELIVERY and tracking.agent and now - tracking.agent.at < MAX_POSITION_AGE:
+    if order.status is OrderStatus.OUT_FOR_DELIVERY and tracking.agent and now - tracking.agent.at < MAX_LOCATION_AGE:
         if tracking.distance_km is not None and tracking.distance_km < ARRIVAL_DISTANCE_KM:
             return formatter.translate_text("tracking.arrived")
         if tracking.eta_min:

@@ -1,10 +1,10 @@
 """What search engines and link previews read from a page, including its schema.org data."""
 
 from dataclasses import dataclass
-from decimal import Decimal
 from typing import Any
 from urllib.parse import urljoin
 
+from awning.core.csv_export import convert_to_decimal
 from awning.features.scheduling.schemas import OpeningPeriod
 from awning.features.storefront.schemas import Storefront, StorefrontItemDetail, StorefrontOutlet
 from awning.models.stores import StoreMode
@@ -94,7 +94,7 @@ def build_item_metadata(visitor: Visitor, item: StorefrontItemDetail) -> PageMet
     offer = build_entity(
         "Offer",
         url=f"{store.url}/items/{item.id}",
-        price=str(Decimal(item.price_minor).scaleb(-store.currency_exponent)),
+        price=str(convert_to_decimal(item.price_minor, store.currency_exponent)),
         priceCurrency=store.currency,
         availability=f"{SCHEMA_ORG_URL}/{'OutOfStock' if item.sold_out else 'InStock'}",
         seller=build_entity("Organization", name=store.name),

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from awning.core.access import Caller
 from awning.features.accounts import tokens
 from awning.features.customers import service as customers
@@ -29,3 +31,21 @@ def create_address(services: Services, caller: Caller, body: AddressInput) -> Ad
         user = tokens.get_token_user(session, caller.token_hash)
         customer = customers.lock_or_create_customer(session, stores.get_store(session, caller.store_id), user)
         return AddressDetail.model_validate(customers.create_address(session, customer, body))
+
+
+def list_addresses(services: Services, caller: Caller) -> list[AddressDetail]:
+    with services.database.begin_scoped_read(caller) as session:
+        addresses = customers.list_addresses(session, session.scope.customer_id)
+        return [AddressDetail.model_validate(address) for address in addresses]
+
+
+def update_address(services: Services, caller: Caller, address_id: UUID, body: AddressInput) -> AddressDetail:
+    with services.database.begin_scoped_transaction(caller) as session:
+        address = customers.get_address(session, session.scope.customer_id, address_id)
+        body.copy_to_row(address)
+        return AddressDetail.model_validate(address)
+
+
+def delete_address(services: Services, caller: Caller, address_id: UUID) -> None:
+    with services.database.begin_scoped_transaction(caller) as session:
+        session.delete(customers.get_address(session, session.scope.customer_id, address_id))

@@ -1,7 +1,6 @@
 from fastapi import APIRouter, Response
 
 from awning.core.pagination import MAX_PAGE_SIZE, PageRequest
-from awning.website.pages.addresses import list_addresses
 from awning.website.rendering import render_page
 from awning.website.visitor import CurrentVisitor
 from awning.workflows import customer_profile, subscriptions
@@ -16,6 +15,6 @@ def show_account(visitor: CurrentVisitor) -> Response:
         visitor,
         "account",
         profile=customer_profile.get_profile(services, caller),
-        addresses=list_addresses(visitor),
+        addresses=customer_profile.list_addresses(services, caller),
         subscriptions=subscriptions.list_subscriptions(services, caller, PageRequest(limit=MAX_PAGE_SIZE)).items,
     )

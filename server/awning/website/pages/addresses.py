@@ -46,13 +46,6 @@ class AddressForm(Schema):
     instructions: Note = ""
 
 
-def list_addresses(visitor: Visitor) -> list[AddressDetail]:
-    with visitor.services.database.begin_scoped_read(visitor.require_caller()) as session:
-        return [
-            AddressDetail.model_validate(row) for row in customers.list_addresses(session, session.scope.customer_id)
-        ]
-
-
 def find_places(visitor: Visitor, form: PlaceSearchForm) -> tuple[PlaceChoice | None, list[PlaceChoice]]:
     """Return the selected place, and the search results with those near the store first."""
     with visitor.services.database.begin_system_transaction() as session:
@@ -96,9 +89,7 @@ def save_address(visitor: Visitor, address_id: UUID | None, form: AddressForm) -
     )
     if address_id is None:
         return customer_profile.create_address(services, caller, body).id
-    with services.database.begin_scoped_transaction(caller) as session:
-        body.copy_to_row(customers.get_address(session, session.scope.customer_id, address_id))
-    return address_id
+    return customer_profile.update_address(services, caller, address_id, body).id
 
 
 @router.get("/new")
@@ -139,6 +130,5 @@ def submit_address_form(
 
 @router.post("/{address_id}/delete")
 def delete_address(visitor: CurrentVisitor, address_id: UUID) -> Response:
-    with visitor.services.database.begin_scoped_transaction(visitor.require_caller()) as session:
-        session.delete(customers.get_address(session, session.scope.customer_id, address_id))
+    customer_profile.delete_address(visitor.services, visitor.require_caller(), address_id)
     return redirect_to_page(visitor, "/account")

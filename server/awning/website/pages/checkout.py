@@ -9,7 +9,6 @@ from awning.features.orders.schemas import CustomerOrder, OrderAction
 from awning.website.checkout_state import CheckoutChoices, resolve_choices
 from awning.website.cookies import CookieName
 from awning.website.forms import FormValues, parse_form
-from awning.website.pages.addresses import list_addresses
 from awning.website.pages.payments import pay_order
 from awning.website.rendering import redirect_to_page, render_page
 from awning.website.visitor import CurrentVisitor, Visitor
@@ -19,7 +18,7 @@ router = APIRouter(prefix="/checkout")
 
 
 def render_checkout(visitor: Visitor, choices: CheckoutChoices, error: AppError | None = None) -> Response:
-    addresses = list_addresses(visitor)
+    addresses = customer_profile.list_addresses(visitor.services, visitor.require_caller())
     if not addresses:
         return redirect_to_page(visitor, "/addresses/new", next=visitor.build_url("/checkout"))
     if all(address.id != choices.address_id for address in addresses):
