@@ -5919,6 +5919,10 @@ declare namespace Components {
              */
             lon: number;
             /**
+             * Approximate
+             */
+            approximate: boolean;
+            /**
              * Region
              */
             region: string;

@@ -2,12 +2,14 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
 from pydantic import ValidationError
 from pydantic_settings import SettingsError
+from rich.console import Console
 from rich.progress import MofNCompleteColumn, Progress, SpinnerColumn
 from sqlalchemy.exc import OperationalError
 
@@ -15,6 +17,8 @@ from awning.core.database import Database
 from awning.core.logs import build_log_config
 from awning.core.settings import Settings
 from awning.features.places.bundled_data import has_places, load_bundled_places
+from awning.features.places.import_files import PlaceFileError
+from awning.features.places.importing import LocalityIndex, import_place_file
 from awning.migrations.runner import MigrationError, migrate_database, require_migrated_database
 from awning.routes.events import MAX_CLIENT_MESSAGE_BYTE_COUNT
 
@@ -82,6 +86,28 @@ def run_migrations() -> None:
         migrate_database(settings)
         load_place_data(Database(settings))
     typer.echo("The database is up to date.")
+
+
+@cli.command("import-places")
+def import_places(paths: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)]) -> None:
+    """Add OpenAddresses CSV files and GeoNames postal code files to address search."""
+    settings = load_settings()
+    database = Database(settings)
+    with exit_on_database_error():
+        require_migrated_database(settings)
+        with database.begin_system_transaction() as session:
+            localities = LocalityIndex(session)
+        for path in paths:
+            try:
+                with Console(stderr=True).status("Importing places"), database.begin_system_transaction() as session:
+                    report = import_place_file(session, path, localities)
+            except PlaceFileError as error:
+                raise SystemExit(f"{path}: {error}") from error
+            typer.echo(f"{path}: {report.created_count} places added, {report.existing_count} already present")
+            for cause, row_count in report.skipped_row_counts.items():
+                typer.echo(f"  {row_count} skipped: {cause}")
+            if report.created_count + report.existing_count == 0:
+                raise SystemExit(f"{path}: no row is usable")
 
 
 @cli.command("serve")

@@ -25,5 +25,10 @@ def build_log_config(log_level: str) -> dict[str, Any]:
         "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "line", "filters": [add_request_id]}},
         # Below WARNING, libraries log URLs and query parameters.
         "root": {"handlers": ["stderr"], "level": "WARNING"},
-        "loggers": {name: {"level": log_level.upper()} for name in ("awning", "uvicorn.error")},
+        "loggers": {
+            "awning": {"level": log_level.upper()},
+            "uvicorn.error": {"level": log_level.upper()},
+            # The scheduler warns each time a job outlasts its interval, which any backlog causes.
+            "apscheduler.scheduler": {"level": "ERROR"},
+        },
     }

@@ -1,4 +1,4 @@
-from sqlalchemy import Index, String
+from sqlalchemy import Index, String, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.models.base import Base, build_exact_string_type
@@ -17,3 +17,5 @@ class Place(Base):
     country_code: Mapped[str] = mapped_column(String(2))
     time_zone: Mapped[str] = mapped_column(String(64))
     population: Mapped[int] = mapped_column(default=0)
+    # False for a house. Any other place's position is the centre of a locality, street or postcode.
+    approximate: Mapped[bool] = mapped_column(server_default=true())

@@ -20,6 +20,7 @@ class PlaceDetail(Schema):
     label: str
     lat: float
     lon: float
+    approximate: bool
     region: str
     time_zone: str
     currency: str | None

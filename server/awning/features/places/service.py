@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from awning.core.distance import Located, Point
 from awning.features.places.rules import calculate_rank, list_phrases, normalize_search_text
 from awning.features.places.schemas import PlaceDetail, PlaceQuery
+from awning.features.places.street_names import simplify_address
 from awning.models.places import Place
 
 MIN_QUERY_LENGTH = 2
@@ -26,6 +27,7 @@ def build_place_detail(place: Place) -> PlaceDetail:
         label=place.label,
         lat=place.lat,
         lon=place.lon,
+        approximate=place.approximate,
         region=place.region,
         time_zone=place.time_zone,
         currency=next(iter(get_territory_currencies(place.country_code)), None),
@@ -39,9 +41,10 @@ def search_places(session: Session, query: PlaceQuery) -> list[PlaceDetail]:
         return []
     words = search_text.split()
     last_part = normalize_search_text(query.q.rpartition(",")[2])
-    prefixes = {prefix for prefix in (search_text, last_part) if len(prefix) >= MIN_QUERY_LENGTH}
+    address = " ".join(simplify_address(normalize_search_text(part)) for part in query.q.split(",")).strip()
+    prefixes = {prefix for prefix in (search_text, last_part, address) if len(prefix) >= MIN_QUERY_LENGTH}
     conditions = [
-        Place.search_name.in_(list_phrases(words)),
+        Place.search_name.in_({*list_phrases(words), *list_phrases(address.split())}),
         *(Place.search_name.like(f"{text}%") for text in prefixes),
     ]
 

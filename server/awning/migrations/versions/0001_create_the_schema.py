@@ -42,6 +42,7 @@ def upgrade() -> None:
         sa.Column("country_code", sa.String(length=2), nullable=False),
         sa.Column("time_zone", sa.String(length=64), nullable=False),
         sa.Column("population", sa.BigInteger(), nullable=False),
+        sa.Column("approximate", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_places_lat_lon"), "places", ["lat", "lon"], unique=False)
