@@ -3,7 +3,7 @@ import { AxiosError, isAxiosError } from "axios";
 import { OpenAPIClientAxios } from "openapi-client-axios";
 
 import definition from "./openapi.json";
-import { setToken, useSessionStore } from "../state/session";
+import { expireSession, useSessionStore } from "../state/session";
 import { usePendingRouteStore } from "../state/workspace";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -19,9 +19,17 @@ export class ApiError extends Error {
   }
 }
 
+const mapValues = (object, convertValue) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convertValue(value)]));
+
+// The client clones and dereferences its whole definition at start-up, but needs no schema to build a request.
+function removeSchemas({ operationId, parameters = [] }) {
+  return { operationId, parameters: parameters.map(({ name, in: location }) => ({ name, in: location })) };
+}
+
 /** @type {import("./schema").Client} one method per operation id, each resolving to the axios response */
 export const api = new OpenAPIClientAxios({
-  definition,
+  definition: { paths: mapValues(definition.paths, (operations) => mapValues(operations, removeSchemas)) },
   axiosConfigDefaults: {
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
@@ -61,7 +69,7 @@ api.interceptors.response.use(undefined, (error) => {
   // A late 401 for a previous token must not end the current session.
   const usedCurrentToken = error.config?.headers.Authorization === getAuthorizationHeaders().Authorization;
   if (error.response?.status === 401 && usedCurrentToken) {
-    setToken(null);
+    expireSession();
     usePendingRouteStore.setState({ route: { name: "SignIn" } });
   }
   throw convertAxiosError(error);

@@ -11,7 +11,9 @@ const EMPTY_CART = { id: null, lines: [], note: "", promoCode: null };
 
 export const useCartsBySlug = createPersistedStore("cart", {});
 
-subscribeToSignOut(() => useCartsBySlug.setState({}, true));
+subscribeToSignOut(({ isExpired }) => {
+  if (!isExpired) useCartsBySlug.setState({}, true);
+});
 
 /** Returns the open store's cart, or the part of it that `select` picks. */
 export function useCart(select = (cart) => cart) {

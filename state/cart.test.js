@@ -1,5 +1,5 @@
 import { addCartLine, clearCart, getCart, removeCartUnit, updateCart } from "./cart";
-import { setToken } from "./session";
+import { expireSession, setToken } from "./session";
 import { buildLine } from "../test/storefrontBuilders";
 
 const SLUG = "corner-shop";
@@ -55,4 +55,13 @@ it("clears the cart at sign-out", () => {
   setToken(null);
 
   expect(listQuantities()).toEqual([]);
+});
+
+it("keeps the cart when the session expires", () => {
+  setToken("token-1");
+  addCartLine(SLUG, buildLine());
+
+  expireSession();
+
+  expect(listQuantities()).toEqual([1]);
 });
