@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient, replaceEqualDeep } from "@tanstack/react-query";
 import { t } from "i18next";
 import { toast } from "sonner-native";
 
@@ -39,4 +39,10 @@ export const queryClient = new QueryClient({
 /** Marks the cached results of `operationIds` as stale, and refetches those on screen. */
 export function invalidateOperations(operationIds) {
   return queryClient.invalidateQueries({ predicate: ({ queryKey }) => operationIds.includes(queryKey[0]) });
+}
+
+/** Returns the later revision of an order, since a fetch, an action's response and a live event can race. */
+export function keepLaterRevision(cachedOrder, order) {
+  const isOutdated = cachedOrder?.id === order.id && cachedOrder.revision > order.revision;
+  return isOutdated ? cachedOrder : replaceEqualDeep(cachedOrder, order);
 }

@@ -1,7 +1,5 @@
-import { replaceEqualDeep } from "@tanstack/react-query";
-
 import { useApiPages, useApiQuery } from "./useApi";
-import { invalidateOperations, queryClient } from "../api/queryClient";
+import { invalidateOperations, keepLaterRevision, queryClient } from "../api/queryClient";
 import { useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
 
@@ -10,10 +8,6 @@ const DEPENDENT_OPERATION_IDS = ["listCustomerOrders", "listOrderedItems", "list
 
 // The key has no slug, because a live event does not carry one.
 const buildOrderKey = (id) => ["getCustomerOrder", { id }];
-
-// A fetch, an action's response and a live event can arrive in any order.
-const keepLaterRevision = (cachedOrder, order) =>
-  cachedOrder?.revision > order.revision ? cachedOrder : replaceEqualDeep(cachedOrder, order);
 
 export function useCustomerOrders(filters) {
   const params = { slug: useStore().slug, ...filters };

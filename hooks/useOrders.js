@@ -2,7 +2,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 
 import { useApiList, useApiMutation, useApiPages, useApiQuery } from "./useApi";
 import { api } from "../api/client";
-import { invalidateOperations, queryClient } from "../api/queryClient";
+import { invalidateOperations, keepLaterRevision, queryClient } from "../api/queryClient";
 import { useSelectedOutletId } from "../state/outlet";
 import { useMembership, usePermission, useStore } from "../state/store";
 import { playSuccessHaptic } from "../utils/haptics";
@@ -58,13 +58,17 @@ export function useOrder(orderId) {
   const isPermitted = (action) =>
     (ACTION_PERMISSIONS[action] ?? ["manage_orders"]).some((permission) => permissions.includes(permission));
   const select = (order) => ({ ...order, staffActions: order.staffActions.filter(isPermitted) });
-  return useApiQuery("getOrder", { storeId: store.id, id: orderId }, { persist: true, select });
+  return useApiQuery(
+    "getOrder",
+    { storeId: store.id, id: orderId },
+    { persist: true, select, structuralSharing: keepLaterRevision },
+  );
 }
 
 /** Caches an order from a response or a live event, unless a later revision is cached, and refreshes the lists. */
 export function applyOrderUpdate(order) {
   queryClient.setQueryData(["getOrder", { storeId: order.storeId, id: order.id }], (cachedOrder) =>
-    cachedOrder?.revision > order.revision ? cachedOrder : order,
+    keepLaterRevision(cachedOrder, order),
   );
   return invalidateOperations(ORDER_LIST_OPERATION_IDS);
 }
