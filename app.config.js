@@ -32,6 +32,7 @@ module.exports = {
     googleServicesFile: hasFirebaseFiles ? firebaseFiles.android : undefined,
     adaptiveIcon: { foregroundImage: brand.markPath, backgroundColor: brand.color },
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   plugins: [
     ["expo-splash-screen", { image: brand.markPath, imageWidth: 240, backgroundColor: brand.color }],
@@ -42,6 +43,8 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission:
           "While you’re on duty, the store uses your location to send you the nearest deliveries.",
         locationAlwaysPermission: false,
+        // The app never asks for motion data, but the App Store requires a description for every linked framework.
+        motionUsagePermission: "Motion data can improve your position while you deliver orders.",
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -56,6 +59,8 @@ module.exports = {
       },
     ],
     ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    // Without this, Android draws the opaque app icon as a blank square in the status bar.
+    ["expo-notifications", { icon: brand.markPath, color: brand.color }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "react-native-maps",

@@ -106,6 +106,7 @@ export default function MapView({
             key={id}
             coordinate={convertToCoordinate({ lat, lon })}
             anchor={{ x: 0.5, y: 0.5 }}
+            accessibilityLabel={pin.label}
             draggable={Boolean(onSelectPosition)}
             onDragEnd={(event) => onSelectPosition(readEventPosition(event))}
             onPress={onPress}

@@ -1,4 +1,4 @@
-import { addEventListener, configure } from "@react-native-community/netinfo";
+import { addEventListener, configure, refresh } from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
@@ -15,7 +15,12 @@ export function trackConnectivity() {
     addEventListener((state) => setOnline(state.isConnected !== false && state.isInternetReachable !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (status) => setFocused(status === "active"));
+    const subscription = AppState.addEventListener("change", (status) => {
+      // iOS reports `inactive` under every system dialog, while the app is still visible and connected.
+      setFocused(status !== "background");
+      // NetInfo misses network changes while the app is suspended.
+      if (status === "active") refresh();
+    });
     return () => subscription.remove();
   });
 }

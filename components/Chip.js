@@ -6,7 +6,8 @@ import Touchable from "./Touchable";
 import { usePalette } from "../state/store";
 import { layout, radii, sizes, spacing } from "../theme";
 
-export default function Chip({ label, icon, trailingIcon, count = 0, selected = false, ...props }) {
+/** A chip with `selected` is a toggle. Phones read its state from `accessibilityState`, browsers from `aria-pressed`. */
+export default function Chip({ label, icon, trailingIcon, count = 0, selected, ...props }) {
   const palette = usePalette();
   const color = selected ? "onPrimary" : "text";
   const stateStyle = selected
@@ -14,7 +15,13 @@ export default function Chip({ label, icon, trailingIcon, count = 0, selected = 
     : { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
-    <Touchable hitSlop={spacing.xs} accessibilityState={{ selected }} style={[styles.chip, stateStyle]} {...props}>
+    <Touchable
+      hitSlop={spacing.xs}
+      accessibilityState={{ selected }}
+      aria-pressed={selected}
+      style={[styles.chip, stateStyle]}
+      {...props}
+    >
       {icon && <Icon name={icon} size={18} color={color} />}
       {label && (
         <Text variant="chip" color={color} numberOfLines={1} style={styles.label}>

@@ -6,7 +6,7 @@ import { usePalette } from "../state/store";
 import { colors, layout, radii } from "../theme";
 
 /** A `ListRow` with a radio button, or a checkbox when `multiple`. */
-export default function ChoiceRow({ selected, multiple, ...props }) {
+export default function ChoiceRow({ selected = false, multiple, ...props }) {
   const { primary } = usePalette();
   const selectedStyle = multiple
     ? { borderColor: primary, backgroundColor: primary }

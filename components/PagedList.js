@@ -46,6 +46,7 @@ export default function PagedList({ query, header, empty, skeleton, bottomPaddin
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshList}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ ...styles.content, paddingBottom: bottomPadding }}

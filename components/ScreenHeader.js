@@ -1,24 +1,30 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import IconButton from "./IconButton";
 import Text from "./Text";
+import { useBackHandler } from "../hooks/useBackHandler";
 import { layout, sizes, spacing } from "../theme";
 
-export default function ScreenHeader({ title, subtitle, action, hasBackButton = true, onBack }) {
+function BackButton({ onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = onBack ?? (() => navigation.goBack());
+
+  useBackHandler(useIsFocused() && onBack !== undefined, goBack);
+
+  return <IconButton icon="arrow-back" label={t("common.back")} onPress={goBack} />;
+}
+
+/** `onBack` replaces leaving the screen, for both the header's back button and Android's. */
+export default function ScreenHeader({ title, subtitle, action, hasBackButton = true, onBack }) {
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[layout.tightRow, styles.header, { paddingTop: insets.top + spacing.md }]}>
-      <View style={styles.side}>
-        {hasBackButton && (
-          <IconButton icon="arrow-back" label={t("common.back")} onPress={onBack ?? (() => navigation.goBack())} />
-        )}
-      </View>
+      <View style={styles.side}>{hasBackButton && <BackButton onBack={onBack} />}</View>
       <View style={layout.fill}>
         {title ? (
           <Text variant="title" role="heading" align="center" numberOfLines={2}>

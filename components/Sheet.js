@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Illustration from "./Illustration";
 import Text from "./Text";
 import { useBackHandler } from "../hooks/useBackHandler";
+import { registerOpenSheet } from "../state/openSheets";
 import { colors, radii, spacing } from "../theme";
 
 const ANIMATION_CONFIG = { duration: 220 };
@@ -29,8 +30,11 @@ export function SheetBackground({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
-/** A modal bottom sheet as tall as its content. Its children are mounted only while it is on screen. */
-export default function Sheet({ visible, title, illustration, onClose, children }) {
+/**
+ * A modal bottom sheet as tall as its content. Its children are mounted only while it is on screen.
+ * With `hasOwnGestures`, drags go to the children, and only the handle moves the sheet.
+ */
+export default function Sheet({ visible, title, illustration, hasOwnGestures = false, onClose, children }) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
   // The portal passes new props on one render later, so the closing animation can hold an outdated `onClose`.
@@ -41,6 +45,8 @@ export default function Sheet({ visible, title, illustration, onClose, children 
   if (visible && !isMounted) setIsMounted(true);
 
   useBackHandler(visible, onClose);
+
+  useEffect(() => (visible ? registerOpenSheet() : undefined), [visible]);
 
   useEffect(() => {
     isVisibleRef.current = visible;
@@ -63,6 +69,9 @@ export default function Sheet({ visible, title, illustration, onClose, children 
         key={sheetKey}
         role="dialog"
         aria-modal={visible}
+        // React Native's `View` does not pass `aria-modal` on to iOS.
+        accessibilityViewIsModal={visible}
+        onAccessibilityEscape={onClose}
         aria-hidden={!visible}
         aria-label={title}
         style={[StyleSheet.absoluteFill, !visible && styles.inert]}
@@ -74,6 +83,7 @@ export default function Sheet({ visible, title, illustration, onClose, children 
           accessibilityLabel={null}
           animationConfigs={ANIMATION_CONFIG}
           enablePanDownToClose
+          enableContentPanningGesture={!hasOwnGestures}
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.xl}
           backdropComponent={Backdrop}

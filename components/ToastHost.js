@@ -1,3 +1,4 @@
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
@@ -23,7 +24,9 @@ const buildToastOptions = (typography) => ({
 });
 
 export default function ToastHost() {
+  // The keyboard would cover a toast at the bottom, such as the one for a failed save.
+  const position = useKeyboardState(({ isVisible }) => isVisible) ? "top-center" : "bottom-center";
   const offset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
   const toastOptions = buildToastOptions(useTypography());
-  return <Toaster theme="dark" position="bottom-center" offset={offset} icons={ICONS} toastOptions={toastOptions} />;
+  return <Toaster theme="dark" position={position} offset={offset} icons={ICONS} toastOptions={toastOptions} />;
 }

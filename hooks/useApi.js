@@ -8,6 +8,12 @@ import { invalidateOperations, showTimeoutToast } from "../api/queryClient";
 
 /** @typedef {import("../api/schema").OperationMethods} Operations */
 
+const TRANSIENT_LIFETIME_MS = 10 * 60 * 1000;
+
+function buildCacheOptions(persist) {
+  return persist ? { meta: { persist } } : { meta: { persist }, gcTime: TRANSIENT_LIFETIME_MS };
+}
+
 /**
  * Reads one operation. Its query key is `[operationId, params]`. With `persist`, the result stays readable offline.
  *
@@ -20,7 +26,7 @@ export function useApiQuery(operationId, params = {}, { persist = false, ...opti
   return useQuery({
     queryKey: [operationId, params],
     queryFn: async () => (await api[operationId](params)).data,
-    meta: { persist },
+    ...buildCacheOptions(persist),
     ...options,
   });
 }
@@ -41,7 +47,7 @@ export function useApiPages(operationId, params = {}, { persist = false, ...opti
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectAllItems,
-    meta: { persist },
+    ...buildCacheOptions(persist),
     ...options,
   });
 }

@@ -1,11 +1,10 @@
-import { PortalProvider } from "@gorhom/portal";
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 
 import { useWorkspaceLanguage } from "./useWorkspaceLanguage";
-import AlertSheet from "../components/AlertSheet";
+import SheetHost from "../components/SheetHost";
 import { STAFF_LANGUAGE } from "../locales/i18n";
 import { usePalette } from "../state/store";
 import { usePendingRouteStore } from "../state/workspace";
@@ -36,15 +35,14 @@ export default function StackHost({ screens, overlay, language = STAFF_LANGUAGE 
       onReady={() => setIsReady(true)}
     >
       <StatusBar style="dark" />
-      <PortalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
         {overlay}
-        <AlertSheet />
-      </PortalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -8,6 +8,8 @@ import { parseStoreLink } from "../utils/storeLinks";
 
 const INVITE_LINK_PATTERN = /^\w+:\/\/(?:[^/]*\/)?invite\/(\w+)/;
 
+let hasOpenedLaunchLink = false;
+
 function openLink(url) {
   const [, inviteToken] = url?.match(INVITE_LINK_PATTERN) ?? [];
   if (inviteToken) openInvite(inviteToken);
@@ -18,8 +20,9 @@ function openLink(url) {
 /** Opens the link that launched the app, and each one that arrives later. */
 export function useIncomingLinks() {
   useEffect(() => {
-    // After a reload the phone reports the same launch link again.
-    if (!getResumedReload()) getInitialURL().then(openLink);
+    // The phone reports the same launch link again after a reload, or a retry from the error screen.
+    if (!hasOpenedLaunchLink && !getResumedReload()) getInitialURL().then(openLink);
+    hasOpenedLaunchLink = true;
     const subscription = addEventListener("url", ({ url }) => openLink(url));
     return () => subscription.remove();
   }, []);

@@ -1,4 +1,3 @@
-import { PortalProvider } from "@gorhom/portal";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
@@ -8,7 +7,7 @@ import { Text, View } from "react-native";
 import { buildMembership, buildStore } from "./builders";
 import { stubApi } from "./stubApi";
 import { queryClient } from "../api/queryClient";
-import AlertSheet from "../components/AlertSheet";
+import SheetHost from "../components/SheetHost";
 import { AdaptersContext } from "../state/adapters";
 import { MembershipContext, StoreContext } from "../state/store";
 
@@ -33,15 +32,14 @@ export function renderScreen(
             <NavigationContainer
               initialState={{ index: 1, routes: [{ name: "Previous" }, { name: "ScreenUnderTest" }] }}
             >
-              <PortalProvider>
+              <SheetHost>
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
                   {["Previous", ...otherRouteNames].map((name) => (
                     <Stack.Screen key={name} name={name} component={RouteName} />
                   ))}
                 </Stack.Navigator>
-                <AlertSheet />
-              </PortalProvider>
+              </SheetHost>
             </NavigationContainer>
           </MembershipContext>
         </StoreContext>

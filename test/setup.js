@@ -1,7 +1,7 @@
 import "../locales/i18n";
 
-import { onlineManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { setServerUrl } from "../api/client";
@@ -25,17 +25,22 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+// FlashList reports its load time one frame after it renders, which is often after a test's last `act`.
+jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({ useOnListLoad: () => {} }));
 
 setUpTests();
 // A first render transforms modules on demand, which can outlast the default of one second.
 configure({ asyncUtilTimeout: 20_000 });
 setServerUrl("http://server.test");
 
-// A finite garbage collection time leaves timers that keep Jest running.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
+// Queries update their components from timers, outside the test's own `act` calls.
+notifyManager.setNotifyFunction((notify) => act(notify));
+// Garbage collection timers would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
 });
 
 beforeEach(() => {

@@ -7,14 +7,24 @@ import { isolateAmount, isolateText } from "./bidi";
 const FALLBACK_LOCALE = "en-GB";
 const RELATIVE_DAY_KEYS = { "-1": "common.yesterday", 0: "common.today", 1: "common.tomorrow" };
 
-// Constructing an Intl formatter costs far more than using one.
+// Resolving a locale and constructing a formatter are slow native calls on a phone.
+const localesByLanguage = new Map();
 const intlFormatters = new Map();
+
+function createIntlFormatter(type, locale, options) {
+  try {
+    // Digits are 0-9 in every language, as they are in order numbers, codes and the server's emails.
+    return new Intl[type](locale, { numberingSystem: "latn", ...options });
+  } catch (error) {
+    if (!options?.timeZone) throw error;
+    // An old phone lacks recent zone names, such as Europe/Kyiv. Its own zone is the best guess for a local store.
+    return createIntlFormatter(type, locale, { ...options, timeZone: undefined });
+  }
+}
 
 function getIntlFormatter(type, locale, options) {
   const key = JSON.stringify([type, locale, options]);
-  // Digits are 0-9 in every language, as they are in order numbers, codes and the server's emails.
-  if (!intlFormatters.has(key))
-    intlFormatters.set(key, new Intl[type](locale, { numberingSystem: "latn", ...options }));
+  if (!intlFormatters.has(key)) intlFormatters.set(key, createIntlFormatter(type, locale, options));
   return intlFormatters.get(key);
 }
 
@@ -22,6 +32,13 @@ function getIntlFormatter(type, locale, options) {
 function hasMonthNames(locale) {
   const formatter = getIntlFormatter("DateTimeFormat", [locale, FALLBACK_LOCALE], { month: "long", timeZone: "UTC" });
   return !["January", "M01"].includes(formatter.format(new Date(0)));
+}
+
+function resolveLocale(language) {
+  // The phone's regional variant of the language decides details such as the 24-hour clock.
+  const regionalLocale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+  const hasLocaleData = language === "en" || hasMonthNames(regionalLocale);
+  return { locale: hasLocaleData ? regionalLocale : FALLBACK_LOCALE, hasLocaleData };
 }
 
 /** Returns the calendar date of `instant` in `timeZone`, as `yyyy-MM-dd`. */
@@ -32,10 +49,8 @@ export function getLocalDate(instant, timeZone) {
 }
 
 export function createFormatters({ t, language, store, timeZone }) {
-  // The phone's regional variant of the language decides details such as the 24-hour clock.
-  const regionalLocale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
-  const hasLocaleData = language === "en" || hasMonthNames(regionalLocale);
-  const locale = hasLocaleData ? regionalLocale : FALLBACK_LOCALE;
+  if (!localesByLanguage.has(language)) localesByLanguage.set(language, resolveLocale(language));
+  const { locale, hasLocaleData } = localesByLanguage.get(language);
 
   const formatNumber = (value, options) => getIntlFormatter("NumberFormat", locale, options).format(value);
   const formatInstant = (instant, options) =>

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -14,7 +13,6 @@ import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";
 import { useAccount } from "../../hooks/useAccount";
-import { useBackHandler } from "../../hooks/useBackHandler";
 import { confirmDiscard } from "../../hooks/useDiscardGuard";
 import { useCreateStore } from "../../hooks/useStores";
 import { closeWorkspace } from "../../state/workspace";
@@ -38,7 +36,6 @@ export default function StoreSetupScreen({ navigation }) {
     if (stepIndex > 0) setStepIndex(stepIndex - 1);
     else if (!isDirty || (await confirmDiscard(t))) closeWorkspace();
   }
-  useBackHandler(useIsFocused() && canGoBack, goBack);
 
   // Only the mounted step's fields are validated.
   const submitStep = form.handleSubmit((values) =>

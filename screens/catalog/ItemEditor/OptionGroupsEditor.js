@@ -10,7 +10,6 @@ import EmptyState from "../../../components/EmptyState";
 import FormTextField from "../../../components/form/FormTextField";
 import HorizontalScroller from "../../../components/HorizontalScroller";
 import Screen from "../../../components/Screen";
-import { useBackHandler } from "../../../hooks/useBackHandler";
 import { confirmDiscard, useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useStore } from "../../../state/store";
 import { getLanguage } from "../../../utils/languages";
@@ -54,7 +53,6 @@ export default function OptionGroupsEditor({ groups, onChange, onClose }) {
   async function requestClose() {
     if (!isDirty || (await confirmDiscard(t))) onClose();
   }
-  useBackHandler(true, requestClose);
   // The iOS back gesture leaves the whole item editor.
   useDiscardGuard(true);
 
