@@ -2,11 +2,11 @@ import QueryFallback from "./QueryFallback";
 import Screen from "./Screen";
 import Skeleton from "./Skeleton";
 
-/** What an editor shows until `query` has the values that its form starts from. */
-export default function QueryScreen({ query }) {
+/** What a screen shows until `query` has data. `cardHeights` gives the skeleton the shape of the content. */
+export default function QueryScreen({ query, title, cardHeights = [190, 140, 140] }) {
   return (
-    <Screen>
-      <QueryFallback query={query} skeleton={<Skeleton cardHeights={[190, 140, 140]} />} />
+    <Screen title={title}>
+      <QueryFallback query={query} skeleton={<Skeleton cardHeights={cardHeights} />} />
     </Screen>
   );
 }

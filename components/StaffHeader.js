@@ -5,20 +5,14 @@ import { StyleSheet, View } from "react-native";
 import GradientHeader from "./GradientHeader";
 import Icon from "./Icon";
 import Photo from "./Photo";
-import SelectSheet from "./SelectSheet";
 import StaffInboxButtons from "./StaffInboxButtons";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { useOutlets } from "../hooks/useOutlets";
-import { selectOutlet, useSelectedOutletId } from "../state/outlet";
+import { useSelectedOutletId } from "../state/outlet";
 import { useStore } from "../state/store";
 import { layout, sizes, spacing } from "../theme";
-
-function describeOutletStatus(t, outlet) {
-  if (!outlet.active) return t("header.inactive");
-  if (outlet.paused) return t("header.paused");
-  return t(outlet.openingStatus.open ? "header.open" : "header.closed");
-}
+import OutletSheet, { describeOutletStatus } from "./OutletSheet";
 
 /** The header of the merchant's tabs: the store, the outlet filter and the inbox buttons. */
 export default function StaffHeader({ card }) {
@@ -30,14 +24,6 @@ export default function StaffHeader({ card }) {
 
   const canSelectOutlet = outlets.length > 1;
   const shownOutlet = canSelectOutlet ? outlets.find((outlet) => outlet.id === selectedOutletId) : outlets[0];
-  const outletOptions = [
-    { value: undefined, label: t("header.allOutlets") },
-    ...outlets.map((outlet) => ({
-      value: outlet.id,
-      label: outlet.name,
-      subtitle: `${describeOutletStatus(t, outlet)} · ${outlet.address}`,
-    })),
-  ];
 
   return (
     <GradientHeader card={card}>
@@ -57,14 +43,7 @@ export default function StaffHeader({ card }) {
         </Touchable>
         <StaffInboxButtons />
       </View>
-      <SelectSheet
-        visible={isSheetOpen}
-        title={t("header.chooseOutlet")}
-        options={outletOptions}
-        value={selectedOutletId}
-        onSelect={(outletId) => selectOutlet(store.id, outletId)}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      <OutletSheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </GradientHeader>
   );
 }

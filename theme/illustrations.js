@@ -19,7 +19,6 @@ export const illustrations = {
   customers: require("../assets/illustrations/customers.webp"),
   delivery: require("../assets/illustrations/delivery.webp"),
   discounts: require("../assets/illustrations/discounts.webp"),
-  document: require("../assets/illustrations/document.webp"),
   dry_cleaning: require("../assets/illustrations/dry_cleaning.webp"),
   electronics: require("../assets/illustrations/electronics.webp"),
   error: require("../assets/illustrations/error.webp"),

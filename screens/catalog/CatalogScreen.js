@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -35,7 +35,7 @@ export default function CatalogScreen() {
   const findCategory = (id) => categories.find((category) => category.id === id);
   const filterParams = { categoryId: findCategory(filter)?.id, lowStock: filter === LOW_STOCK_FILTER || undefined };
   const query = useItems({ outletId, ...(searchText ? { q: searchText } : filterParams) });
-  const shownOutlets = outlets.filter((outlet) => !outletId || outlet.id === outletId);
+  const shownOutlets = useMemo(() => outlets.filter(({ id }) => !outletId || id === outletId), [outlets, outletId]);
   useLiveStock();
 
   function renderCategoryHeader(categoryId) {

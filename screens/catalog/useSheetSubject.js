@@ -1,11 +1,11 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 /** The state of a sheet about one list entry. `subject` outlives `closeSheet`, so that the sheet can animate out. */
 export function useSheetSubject() {
   const [state, setState] = useState({ subject: null, isOpen: false });
   return {
     ...state,
-    openSheet: (subject) => setState({ subject, isOpen: true }),
+    openSheet: useCallback((subject) => setState({ subject, isOpen: true }), []),
     closeSheet: () => setState(({ subject }) => ({ subject, isOpen: false })),
   };
 }

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import CheckoutForm from "./Checkout/CheckoutForm";
 import EmptyCart from "./EmptyCart";
 import OutletNotice from "../../components/OutletNotice";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
 import { useAddresses } from "../../hooks/useAddresses";
 import { useProfile } from "../../hooks/useProfile";
 import { useCartOutlet, useCartQuote } from "../../hooks/useQuote";
@@ -21,13 +20,8 @@ export default function CheckoutScreen() {
   const pendingQuery = [profileQuery, useAddresses()].find(({ data }) => !data) ?? (cartQuery.isPending && cartQuery);
 
   if (isCartEmpty) return <EmptyCart />;
-  if (pendingQuery) {
-    return (
-      <Screen title={t("checkout.title")}>
-        <QueryFallback query={pendingQuery} skeleton={<Skeleton cardHeights={[74, 120, 96, 96]} />} />
-      </Screen>
-    );
-  }
+  if (pendingQuery)
+    return <QueryScreen query={pendingQuery} title={t("checkout.title")} cardHeights={[74, 120, 96, 96]} />;
   if (!outlet) {
     return (
       <Screen title={t("checkout.title")}>

@@ -7,11 +7,10 @@ import RatingsRow from "./RatingsRow";
 import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import PagedList from "../../components/PagedList";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
-import Skeleton from "../../components/Skeleton";
 import { useCustomer } from "../../hooks/useCustomers";
 import { useOrders } from "../../hooks/useOrders";
 import { usePermission } from "../../state/store";
@@ -25,13 +24,7 @@ export default function CustomerScreen({ route }) {
   const canEditNote = usePermission("manage_store");
   const customer = query.data;
 
-  if (!customer) {
-    return (
-      <Screen title={t("customers.profileTitle")}>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[210, 138, 74]} />} />
-      </Screen>
-    );
-  }
+  if (!customer) return <QueryScreen query={query} title={t("customers.profileTitle")} cardHeights={[210, 138, 74]} />;
 
   return (
     <Screen

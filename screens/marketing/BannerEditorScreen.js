@@ -1,22 +1,19 @@
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import HeadlineFields from "./BannerEditor/HeadlineFields";
 import ThemeField from "./BannerEditor/ThemeField";
-import DeleteButton from "./DeleteButton";
 import BannerCard from "../../components/BannerCard";
 import Card from "../../components/Card";
+import DeleteButton from "../../components/DeleteButton";
+import FormImageField from "../../components/form/FormImageField";
 import FormItemField from "../../components/form/FormItemField";
 import FormScreen from "../../components/form/FormScreen";
-import ImageTile from "../../components/ImageTile";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import SwitchRow from "../../components/SwitchRow";
-import Text from "../../components/Text";
 import { useBanners, useDeleteBanner, useSaveBanner } from "../../hooks/useBanners";
 import { useStore } from "../../state/store";
-import { layout } from "../../theme";
 
 function buildFormValues(store, banner) {
   const emptyTitles = Object.fromEntries(store.langs.map((lang) => [lang, ""]));
@@ -58,12 +55,12 @@ function BannerForm({ banner }) {
       <Card>
         <HeadlineFields control={control} required={!values.imageUrl} />
         <ThemeField control={control} />
-        <View style={layout.row}>
-          <ImageTile url={values.imageUrl} addLabel={t("banners.addPicture")} onChange={changeImage} />
-          <Text variant="caption" color="textMuted" style={layout.fill}>
-            {t("banners.pictureHint")}
-          </Text>
-        </View>
+        <FormImageField
+          control={control}
+          name="imageUrl"
+          addLabel={t("banners.addPicture")}
+          hint={t("banners.pictureHint")}
+        />
         <FormItemField
           control={control}
           name="linkItemId"

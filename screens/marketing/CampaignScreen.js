@@ -5,13 +5,12 @@ import CampaignSummary from "./Campaign/CampaignSummary";
 import DraftActions from "./Campaign/DraftActions";
 import StopButton from "./Campaign/StopButton";
 import TestEmailButton from "./Campaign/TestEmailButton";
-import DeleteButton from "./DeleteButton";
 import Button from "../../components/Button";
+import DeleteButton from "../../components/DeleteButton";
 import OfflineBanner from "../../components/OfflineBanner";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
-import Skeleton from "../../components/Skeleton";
 import { useCampaign, useDeleteCampaign } from "../../hooks/useCampaigns";
 
 function CampaignActions({ campaign, onEdit }) {
@@ -29,13 +28,7 @@ export default function CampaignScreen({ navigation, route }) {
   const deleteCampaign = useDeleteCampaign();
   const campaign = query.data;
 
-  if (!campaign) {
-    return (
-      <Screen title={t("campaigns.detailTitle")}>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[74, 280]} />} />
-      </Screen>
-    );
-  }
+  if (!campaign) return <QueryScreen query={query} title={t("campaigns.detailTitle")} cardHeights={[74, 280]} />;
 
   const isDraft = campaign.status === "draft";
   const openEditor = () => navigation.navigate("CampaignEditor", { campaignId });

@@ -1,12 +1,12 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import DeleteButton from "./DeleteButton";
 import FilterFields from "./SegmentEditor/FilterFields";
 import MemberCount from "./SegmentEditor/MemberCount";
 import { EMPTY_FILTERS } from "./useSegmentFilters";
 import Card from "../../components/Card";
 import Chip from "../../components/Chip";
+import DeleteButton from "../../components/DeleteButton";
 import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
 import HorizontalScroller from "../../components/HorizontalScroller";

@@ -1,9 +1,9 @@
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import AreaMap from "./AreaMap";
 import Card from "../../components/Card";
+import FieldRow from "../../components/form/FieldRow";
 import FormMoneyField from "../../components/form/FormMoneyField";
 import FormNumberField from "../../components/form/FormNumberField";
 import FormScreen from "../../components/form/FormScreen";
@@ -12,7 +12,7 @@ import RowGroup from "../../components/RowGroup";
 import SwitchRow from "../../components/SwitchRow";
 import { useOutlet, useOutletAction } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
-import { layout, spacing } from "../../theme";
+import { layout } from "../../theme";
 
 const MAX_RADIUS_KM = 500;
 
@@ -65,7 +65,7 @@ function AreaForm({ outlet }) {
         />
       </Card>
       <Card>
-        <View style={styles.fieldRow}>
+        <FieldRow>
           <FormMoneyField
             control={control}
             name="deliveryFeeMinor"
@@ -73,7 +73,7 @@ function AreaForm({ outlet }) {
             style={layout.fill}
           />
           <FormMoneyField control={control} name="minOrderMinor" label={t("outlets.minimum")} style={layout.fill} />
-        </View>
+        </FieldRow>
         <FormMoneyField
           control={control}
           name="freeDeliveryThresholdMinor"
@@ -97,7 +97,3 @@ export default function OutletAreaScreen({ route }) {
   const query = useOutlet(route.params.outletId);
   return query.data ? <AreaForm outlet={query.data} /> : <QueryScreen query={query} />;
 }
-
-const styles = StyleSheet.create({
-  fieldRow: { flexDirection: "row", gap: spacing.md },
-});

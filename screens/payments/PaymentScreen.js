@@ -9,9 +9,8 @@ import EmptyState from "../../components/EmptyState";
 import OfflineBanner from "../../components/OfflineBanner";
 import CancelOrderButton from "../../components/order/CancelOrderButton";
 import HelpButton from "../../components/order/HelpButton";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
 import { useCustomerOrder } from "../../hooks/useCustomerOrders";
 import { useOrderPayment } from "../../hooks/useOrderPayment";
 
@@ -43,13 +42,7 @@ export default function PaymentScreen({ route, navigation }) {
       </Screen>
     );
   }
-  if (!order || isSettled) {
-    return (
-      <Screen>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[300, 120]} />} />
-      </Screen>
-    );
-  }
+  if (!order || isSettled) return <QueryScreen query={query} cardHeights={[300, 120]} />;
 
   return (
     <Screen

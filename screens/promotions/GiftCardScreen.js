@@ -7,10 +7,9 @@ import RedemptionList from "./RedemptionList";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import ListRow from "../../components/ListRow";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useGiftCard, useGiftCardAction, useGiftCardRedemptions } from "../../hooks/useGiftCards";
 import { showAlertSheet } from "../../state/alertSheet";
@@ -89,12 +88,6 @@ export default function GiftCardScreen({ navigation, route }) {
   const { giftCardId } = route.params;
   const query = useGiftCard(giftCardId);
 
-  if (!query.data) {
-    return (
-      <Screen title={t("giftCards.detailTitle")}>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[200, 74, 74]} />} />
-      </Screen>
-    );
-  }
+  if (!query.data) return <QueryScreen query={query} title={t("giftCards.detailTitle")} cardHeights={[200, 74, 74]} />;
   return <GiftCardDetail giftCard={query.data} onEdit={() => navigation.navigate("GiftCardEditor", { giftCardId })} />;
 }

@@ -8,15 +8,15 @@ import { useGiftCards } from "../../hooks/useGiftCards";
 
 export default function GiftCardsScreen({ navigation }) {
   const { t } = useTranslation("staff");
-  const [searchText, setSearchText] = useState("");
-  const debouncedSearchText = useDebouncedValue(searchText);
+  const [typedText, setTypedText] = useState("");
+  const searchText = useDebouncedValue(typedText.trim());
 
   return (
     <CodeListScreen
       title={t("giftCards.title")}
-      query={useGiftCards(debouncedSearchText)}
-      isFiltered={debouncedSearchText !== ""}
-      search={{ value: searchText, onChangeText: setSearchText, placeholder: t("giftCards.search") }}
+      query={useGiftCards(searchText)}
+      isFiltered={searchText !== ""}
+      search={{ value: typedText, onChangeText: setTypedText, placeholder: t("giftCards.search") }}
       emptyState={{
         illustration: "gift_cards",
         title: t("giftCards.emptyTitle"),

@@ -8,9 +8,8 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import IconButton from "../../components/IconButton";
 import MetricRow from "../../components/MetricRow";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
 import { useFormatters } from "../../hooks/useFormatters";
 import { usePromo, usePromoAction, usePromoRedemptions } from "../../hooks/usePromos";
 import { showAlertSheet } from "../../state/alertSheet";
@@ -64,13 +63,7 @@ export default function PromoScreen({ navigation, route }) {
   const promo = query.data;
   const openEditor = () => navigation.navigate("PromoEditor", { promoId });
 
-  if (!promo) {
-    return (
-      <Screen title={t("promos.detailTitle")}>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[112, 80, 74, 74]} />} />
-      </Screen>
-    );
-  }
+  if (!promo) return <QueryScreen query={query} title={t("promos.detailTitle")} cardHeights={[112, 80, 74, 74]} />;
 
   return (
     <Screen

@@ -8,15 +8,15 @@ import { usePromos } from "../../hooks/usePromos";
 
 export default function PromosScreen({ navigation }) {
   const { t } = useTranslation("staff");
-  const [searchText, setSearchText] = useState("");
-  const debouncedSearchText = useDebouncedValue(searchText);
+  const [typedText, setTypedText] = useState("");
+  const searchText = useDebouncedValue(typedText.trim());
 
   return (
     <CodeListScreen
       title={t("promos.title")}
-      query={usePromos(debouncedSearchText)}
-      isFiltered={debouncedSearchText !== ""}
-      search={{ value: searchText, onChangeText: setSearchText, placeholder: t("promos.search") }}
+      query={usePromos(searchText)}
+      isFiltered={searchText !== ""}
+      search={{ value: typedText, onChangeText: setTypedText, placeholder: t("promos.search") }}
       emptyState={{ illustration: "discounts", title: t("promos.emptyTitle"), message: t("promos.emptyMessage") }}
       createLabel={t("promos.new")}
       onCreate={() => navigation.navigate("PromoEditor")}

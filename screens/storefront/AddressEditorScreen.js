@@ -4,16 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import AddressFields from "./AddressEditor/AddressFields";
 import Button from "../../components/Button";
+import DeleteButton from "../../components/DeleteButton";
 import FormPlaceField from "../../components/form/FormPlaceField";
-import IconButton from "../../components/IconButton";
 import Notice from "../../components/Notice";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import { useAddresses, useDeleteAddress, useDestination, useSaveAddress } from "../../hooks/useAddresses";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useProfile } from "../../hooks/useProfile";
 import { useIsOutsideDeliveryArea } from "../../hooks/useStorefront";
-import { showAlertSheet } from "../../state/alertSheet";
 import { useStore } from "../../state/store";
 import { appendLocality } from "../../utils/addresses";
 
@@ -51,21 +50,15 @@ function AddressForm({ addressId }) {
     saveAddress.mutate(body, { onSuccess: closeScreen });
   });
 
-  async function confirmDeletion() {
-    const alert = { title: t("checkout.deleteAddressTitle"), confirmLabel: t("common.delete"), destructive: true };
-    if (await showAlertSheet(alert)) deleteAddress.mutate(undefined, { onSuccess: closeScreen });
-  }
-
   return (
     <Screen
       title={t(addressId ? "checkout.editAddress" : "checkout.addAddress")}
       action={
         addressId && (
-          <IconButton
-            icon="trash-outline"
-            label={t("common.delete")}
+          <DeleteButton
+            question={t("checkout.deleteAddressTitle")}
             disabled={deleteAddress.isPending}
-            onPress={confirmDeletion}
+            onConfirm={() => deleteAddress.mutate(undefined, { onSuccess: closeScreen })}
           />
         )
       }
@@ -86,12 +79,6 @@ function AddressForm({ addressId }) {
 export default function AddressEditorScreen({ route }) {
   const pendingQuery = [useAddresses(), useProfile()].find(({ data }) => !data);
 
-  if (pendingQuery) {
-    return (
-      <Screen>
-        <QueryFallback query={pendingQuery} />
-      </Screen>
-    );
-  }
+  if (pendingQuery) return <QueryScreen query={pendingQuery} />;
   return <AddressForm addressId={route.params?.addressId} />;
 }

@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 import SubscriberRow from "./Plan/SubscriberRow";
 import PlanCard from "./PlanCard";
 import Button from "../../components/Button";
+import DeleteButton from "../../components/DeleteButton";
 import EmptyState from "../../components/EmptyState";
-import IconButton from "../../components/IconButton";
 import PagedList from "../../components/PagedList";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
-import Skeleton from "../../components/Skeleton";
 import { useEndPlan, useSubscribers, useSubscriptionPlan } from "../../hooks/useSubscriptionPlans";
-import { showAlertSheet } from "../../state/alertSheet";
 
 export default function PlanScreen({ navigation, route }) {
   const { t } = useTranslation("staff");
@@ -21,30 +19,21 @@ export default function PlanScreen({ navigation, route }) {
   const endPlan = useEndPlan(planId);
   const plan = query.data;
 
-  async function confirmEnd() {
-    const isConfirmed = await showAlertSheet({
-      title: t("plans.endTitle"),
-      message: t("plans.endMessage"),
-      confirmLabel: t("plans.end"),
-      destructive: true,
-    });
-    if (isConfirmed) endPlan.mutate(undefined, { onSuccess: () => navigation.goBack() });
-  }
-
-  if (!plan) {
-    return (
-      <Screen title={t("plans.detailTitle")}>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[126, 80, 80]} />} />
-      </Screen>
-    );
-  }
+  if (!plan) return <QueryScreen query={query} title={t("plans.detailTitle")} cardHeights={[126, 80, 80]} />;
 
   return (
     <Screen
       title={t("plans.detailTitle")}
       scrollable={false}
       action={
-        <IconButton icon="trash-outline" label={t("plans.end")} disabled={endPlan.isPending} onPress={confirmEnd} />
+        <DeleteButton
+          label={t("plans.end")}
+          question={t("plans.endTitle")}
+          message={t("plans.endMessage")}
+          confirmLabel={t("plans.end")}
+          disabled={endPlan.isPending}
+          onConfirm={() => endPlan.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        />
       }
       footer={
         plan.itemId && (

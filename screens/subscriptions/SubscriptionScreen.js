@@ -7,9 +7,8 @@ import SubscriptionCard from "./SubscriptionCard";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import OfflineBanner from "../../components/OfflineBanner";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
 import { usePlaceSubscriptionOrder, useSubscription } from "../../hooks/useSubscriptions";
 import { buildOrderRoute } from "../../utils/orders";
 
@@ -35,13 +34,8 @@ export default function SubscriptionScreen({ navigation, route }) {
     if (payImmediately) followPaymentLink();
   }, [payImmediately]);
 
-  if (!subscription) {
-    return (
-      <Screen title={t("subscription.detailTitle")}>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[150, 74, 140]} />} />
-      </Screen>
-    );
-  }
+  if (!subscription)
+    return <QueryScreen query={query} title={t("subscription.detailTitle")} cardHeights={[150, 74, 140]} />;
 
   const isOngoing = subscription.status !== "cancelled";
   const footer = (

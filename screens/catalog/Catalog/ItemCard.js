@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -60,7 +61,7 @@ function StockControl({ item, outlets, onEditStock }) {
 }
 
 /** Opens the editor, or the stock sheet for a member who may change only the item's stock. */
-export default function ItemCard({ item, outlets, onEditStock }) {
+function ItemCard({ item, outlets, onEditStock }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
@@ -103,6 +104,8 @@ export default function ItemCard({ item, outlets, onEditStock }) {
     </Card>
   );
 }
+
+export default memo(ItemCard);
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.xs, padding: 10 },

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
 import ListRow from "../../../components/ListRow";
-import { colors, radii, spacing } from "../../../theme";
+import ProgressBar from "../../../components/ProgressBar";
+import { colors } from "../../../theme";
 
 export default function UploadProgress({ fileName, progress, processingLabel }) {
   const { t } = useTranslation("staff");
@@ -19,15 +20,11 @@ export default function UploadProgress({ fileName, progress, processingLabel }) 
         trailing={<ActivityIndicator color={colors.primary} aria-hidden />}
         style={styles.file}
       />
-      <View accessible role="progressbar" aria-label={status} aria-valuenow={percent} style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar fraction={progress} label={status} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   file: { paddingVertical: 0 },
-  track: { overflow: "hidden", borderRadius: radii.full, backgroundColor: colors.primaryTint },
-  bar: { height: spacing.sm, borderRadius: radii.full, backgroundColor: colors.primary },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import CategoryField from "./CategoryField";
-import FieldRow from "./FieldRow";
 import Card from "../../../components/Card";
+import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormNumberField from "../../../components/form/FormNumberField";
 import FormSelectField from "../../../components/form/FormSelectField";

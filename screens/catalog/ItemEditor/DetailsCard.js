@@ -1,8 +1,8 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import FieldRow from "./FieldRow";
 import Card from "../../../components/Card";
+import FieldRow from "../../../components/form/FieldRow";
 import FormNumberField from "../../../components/form/FormNumberField";
 import FormTextField from "../../../components/form/FormTextField";
 import RowGroup from "../../../components/RowGroup";

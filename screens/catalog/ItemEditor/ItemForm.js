@@ -10,12 +10,11 @@ import PhotoField from "./PhotoField";
 import StockCard from "./StockCard";
 import TranslationsRow from "./TranslationsRow";
 import { useItemForm } from "./useItemForm";
+import DeleteButton from "../../../components/DeleteButton";
 import FormScreen from "../../../components/form/FormScreen";
-import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import { useCreateItem, useDeleteItem, useUpdateItem } from "../../../hooks/useItems";
-import { showAlertSheet } from "../../../state/alertSheet";
 import { useStore } from "../../../state/store";
 import { localizeName } from "../../../utils/languages";
 import { listSellingOutlets } from "../stock";
@@ -45,16 +44,6 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
     return { itemId: item?.id, ...buildBody(values), stock: stockEdits.listChanges(sellingOutlets, values.trackStock) };
   }
 
-  async function confirmDeletion(onDeleted) {
-    const isConfirmed = await showAlertSheet({
-      title: t("itemEditor.deleteTitle", { itemName: localizeName(item.names, store.defaultLang) }),
-      message: t("itemEditor.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      destructive: true,
-    });
-    if (isConfirmed) deleteItem.mutate(item.id, { onSuccess: onDeleted });
-  }
-
   if (isEditingOptions) {
     return (
       <OptionGroupsEditor
@@ -79,10 +68,11 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
       successMessage={item ? undefined : t("itemEditor.added")}
       renderAction={(closeScreen) =>
         item && (
-          <IconButton
-            icon="trash-outline"
+          <DeleteButton
             label={t("itemEditor.delete")}
-            onPress={() => confirmDeletion(closeScreen)}
+            question={t("itemEditor.deleteTitle", { itemName: localizeName(item.names, store.defaultLang) })}
+            message={t("itemEditor.deleteMessage")}
+            onConfirm={() => deleteItem.mutate(item.id, { onSuccess: closeScreen })}
           />
         )
       }

@@ -2,10 +2,10 @@ import { useController, useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import FieldRow from "./FieldRow";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
+import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormTextField from "../../../components/form/FormTextField";
 import IconButton from "../../../components/IconButton";

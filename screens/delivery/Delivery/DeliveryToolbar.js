@@ -4,16 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import IconButton from "../../../components/IconButton";
-import SelectSheet from "../../../components/SelectSheet";
+import OutletSheet from "../../../components/OutletSheet";
 import { useOutlets } from "../../../hooks/useOutlets";
-import { selectOutlet, useSelectedOutletId } from "../../../state/outlet";
-import { useStore } from "../../../state/store";
+import { useSelectedOutletId } from "../../../state/outlet";
 import { layout, spacing } from "../../../theme";
 
 export default function DeliveryToolbar({ chips, action }) {
   const { t } = useTranslation("staff");
   const insets = useSafeAreaInsets();
-  const store = useStore();
   const selectedOutletId = useSelectedOutletId();
   const { data: outlets = [] } = useOutlets();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -30,17 +28,7 @@ export default function DeliveryToolbar({ chips, action }) {
         />
       )}
       {action}
-      <SelectSheet
-        visible={isSheetOpen}
-        title={t("header.chooseOutlet")}
-        options={[
-          { value: undefined, label: t("header.allOutlets") },
-          ...outlets.map((outlet) => ({ value: outlet.id, label: outlet.name, subtitle: outlet.address })),
-        ]}
-        value={selectedOutletId}
-        onSelect={(outletId) => selectOutlet(store.id, outletId)}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      <OutletSheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
 }

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import ListRow from "../../../components/ListRow";
 import MetricRow from "../../../components/MetricRow";
 import Notice from "../../../components/Notice";
+import ProgressBar from "../../../components/ProgressBar";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { colors, radii } from "../../../theme";
 import { CAMPAIGN_CHANNELS } from "../campaignChannels";
 import CampaignStatusBadge from "../CampaignStatusBadge";
 import { useFilterLabels } from "../useSegmentFilters";
@@ -16,21 +16,8 @@ import { useFilterLabels } from "../useSegmentFilters";
 function SendingProgress({ campaign }) {
   const { t } = useTranslation("staff");
   const completedCount = campaign.sentCount + campaign.failedCount + campaign.skippedCount;
-  const percent = Math.floor((100 * completedCount) / campaign.recipientCount);
 
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("campaigns.status.sending")}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
-    </View>
-  );
+  return <ProgressBar fraction={completedCount / campaign.recipientCount} label={t("campaigns.status.sending")} />;
 }
 
 function SendingResults({ campaign }) {
@@ -83,6 +70,4 @@ export default function CampaignSummary({ campaign }) {
 
 const styles = StyleSheet.create({
   audience: { paddingVertical: 0 },
-  track: { borderRadius: radii.full, backgroundColor: colors.primaryTint },
-  bar: { minWidth: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.primary },
 });

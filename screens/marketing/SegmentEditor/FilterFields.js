@@ -1,8 +1,9 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
+import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormNumberField from "../../../components/form/FormNumberField";
 import FormSelectField from "../../../components/form/FormSelectField";
@@ -36,10 +37,10 @@ function RangeFields({ control, quantity, Field = FormNumberField, min = 0, ...f
       <Text variant="heading" role="heading">
         {title}
       </Text>
-      <View style={styles.bounds}>
+      <FieldRow>
         {renderField("min", min)}
         {renderField("max", lowerBound || min)}
-      </View>
+      </FieldRow>
     </Card>
   );
 }
@@ -71,5 +72,4 @@ export default function FilterFields({ control }) {
 
 const styles = StyleSheet.create({
   range: { gap: spacing.xs },
-  bounds: { flexDirection: "row", gap: spacing.md },
 });

@@ -1,25 +1,20 @@
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import FormImageField from "../../../components/form/FormImageField";
 import FormNumberField from "../../../components/form/FormNumberField";
 import FormTextField from "../../../components/form/FormTextField";
-import ImageTile from "../../../components/ImageTile";
-import Text from "../../../components/Text";
-import { layout } from "../../../theme";
 
 export default function VendorFields({ control }) {
   const { t } = useTranslation("staff");
-  const { field: imageField } = useController({ control, name: "imageUrl" });
 
   return (
     <>
-      <View style={layout.row}>
-        <ImageTile url={imageField.value} addLabel={t("outlets.addPicture")} onChange={imageField.onChange} />
-        <Text variant="caption" color="textMuted" style={layout.fill}>
-          {t("outlets.pictureHint")}
-        </Text>
-      </View>
+      <FormImageField
+        control={control}
+        name="imageUrl"
+        addLabel={t("outlets.addPicture")}
+        hint={t("outlets.pictureHint")}
+      />
       <FormTextField control={control} name="description" label={t("outlets.description")} multiline maxLength={500} />
       <FormNumberField
         control={control}

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
+import FieldRow from "../../../components/form/FieldRow";
 import FormNumberField from "../../../components/form/FormNumberField";
 import { useStore } from "../../../state/store";
-import { layout, spacing } from "../../../theme";
+import { layout } from "../../../theme";
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -15,7 +15,7 @@ export default function SlotFields({ control }) {
 
   return (
     <Card>
-      <View style={styles.fieldRow}>
+      <FieldRow>
         <FormNumberField
           name="preparationMin"
           label={t("outlets.preparation", { context })}
@@ -29,7 +29,7 @@ export default function SlotFields({ control }) {
           max={MINUTES_PER_DAY}
           {...minuteProps}
         />
-      </View>
+      </FieldRow>
       <FormNumberField
         control={control}
         name="slotCapacity"
@@ -53,7 +53,3 @@ export default function SlotFields({ control }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fieldRow: { flexDirection: "row", gap: spacing.md },
-});

@@ -1,12 +1,13 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
+import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormNumberField from "../../../components/form/FormNumberField";
 import SwitchRow from "../../../components/SwitchRow";
-import { layout, spacing } from "../../../theme";
+import { layout } from "../../../theme";
 import OptionalDateField from "../OptionalDateField";
 
 const MAX_USE_COUNT = 10 ** 9;
@@ -20,7 +21,7 @@ export default function LimitFields({ control }) {
   return (
     <>
       <Card>
-        <View style={styles.fieldRow}>
+        <FieldRow>
           <FormMoneyField
             control={control}
             name="minOrderMinor"
@@ -37,7 +38,7 @@ export default function LimitFields({ control }) {
             max={MAX_USE_COUNT}
             style={layout.fill}
           />
-        </View>
+        </FieldRow>
         <SwitchRow
           title={t("promos.oncePerCustomer")}
           subtitle={t("promos.oncePerCustomerHint")}
@@ -66,6 +67,5 @@ export default function LimitFields({ control }) {
 }
 
 const styles = StyleSheet.create({
-  fieldRow: { flexDirection: "row", gap: spacing.md },
   switchRow: { paddingVertical: 0 },
 });

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
+import ProgressBar from "../../../components/ProgressBar";
 import SectionHeader from "../../../components/SectionHeader";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { colors, layout, radii } from "../../../theme";
+import { layout } from "../../../theme";
 
 export default function Breakdown({ title, groups }) {
   const { formatMoney, formatNumber } = useFormatters();
@@ -19,9 +20,7 @@ export default function Breakdown({ title, groups }) {
             <Text style={layout.fill}>{qty ? `${formatNumber(qty)} × ${name}` : name}</Text>
             <Text variant="label">{formatMoney(amountMinor)}</Text>
           </View>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${(amountMinor / largestMinor) * 100}%` }]} />
-          </View>
+          <ProgressBar fraction={amountMinor / largestMinor} />
         </View>
       ))}
     </Card>
@@ -30,6 +29,4 @@ export default function Breakdown({ title, groups }) {
 
 const styles = StyleSheet.create({
   group: { gap: 2 },
-  track: { borderRadius: radii.full, backgroundColor: colors.primaryTint },
-  bar: { height: 6, borderRadius: radii.full, backgroundColor: colors.primary },
 });

@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import ChoiceRow from "../../../components/ChoiceRow";
+import FormImageField from "../../../components/form/FormImageField";
 import FormTextField from "../../../components/form/FormTextField";
 import Illustration from "../../../components/Illustration";
-import ImageTile from "../../../components/ImageTile";
 import PageIntro from "../../../components/PageIntro";
 import RowGroup from "../../../components/RowGroup";
-import Text from "../../../components/Text";
-import { layout, sizes } from "../../../theme";
+import { sizes } from "../../../theme";
 
 const MODE_ILLUSTRATIONS = { single: "other", multi: "marketplace" };
 
@@ -20,7 +18,6 @@ export default function IdentityStep() {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const { control } = useFormContext();
-  const { field: logoField } = useController({ name: "logoUrl" });
   const { field: modeField } = useController({ name: "mode" });
 
   return (
@@ -28,12 +25,7 @@ export default function IdentityStep() {
       <PageIntro title={t("setup.identityTitle")} message={t("setup.identityMessage")} />
       <Card>
         <FormTextField control={control} name="name" label={t("setup.storeName")} required autoCapitalize="words" />
-        <View style={layout.row}>
-          <ImageTile url={logoField.value} addLabel={t("setup.addLogo")} onChange={logoField.onChange} />
-          <Text variant="caption" color="textMuted" style={layout.fill}>
-            {t("setup.logoHint")}
-          </Text>
-        </View>
+        <FormImageField control={control} name="logoUrl" addLabel={t("setup.addLogo")} hint={t("setup.logoHint")} />
       </Card>
       <RowGroup>
         {Object.entries(MODE_ILLUSTRATIONS).map(([mode, illustration]) => (

@@ -1,7 +1,6 @@
 import { isOrderLate } from "../../../utils/orders";
+import { isPositionStale } from "../../../utils/tasks";
 
-// An ETA from an older position would promise a time that nothing supports.
-const MAX_POSITION_AGE_MS = 5 * 60_000;
 const ARRIVAL_DISTANCE_KM = 0.05;
 
 /** Returns whether the customer of a round trip has handed over their items. */
@@ -21,7 +20,7 @@ function getStageKey(order) {
 }
 
 function describeArrival({ t, formatters, order, tracking, currentTime }) {
-  const hasRecentPosition = tracking?.agent && currentTime - Date.parse(tracking.agent.at) < MAX_POSITION_AGE_MS;
+  const hasRecentPosition = tracking?.agent && !isPositionStale(tracking.agent, currentTime);
   if (order.status === "out_for_delivery" && hasRecentPosition) {
     if (tracking.distanceKm < ARRIVAL_DISTANCE_KM) return t("tracking.arrived");
     if (tracking.etaMin) return t("tracking.arrivesIn", { minutes: tracking.etaMin });

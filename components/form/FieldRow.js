@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../theme";
+import { spacing } from "../../theme";
 
 /** Lays out fields side by side, aligned at the top so that an error under one does not move the other. */
 export default function FieldRow({ children }) {

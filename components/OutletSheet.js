@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+
+import SelectSheet from "./SelectSheet";
+import { useOutlets } from "../hooks/useOutlets";
+import { selectOutlet, useSelectedOutletId } from "../state/outlet";
+import { useStore } from "../state/store";
+
+export function describeOutletStatus(t, outlet) {
+  if (!outlet.active) return t("header.inactive");
+  if (outlet.paused) return t("header.paused");
+  return t(outlet.openingStatus.open ? "header.open" : "header.closed");
+}
+
+/** Changes the outlet that `useSelectedOutletId` returns. */
+export default function OutletSheet({ visible, onClose }) {
+  const { t } = useTranslation("staff");
+  const storeId = useStore().id;
+  const selectedOutletId = useSelectedOutletId();
+  const { data: outlets = [] } = useOutlets();
+  const options = outlets.map((outlet) => ({
+    value: outlet.id,
+    label: outlet.name,
+    subtitle: `${describeOutletStatus(t, outlet)} · ${outlet.address}`,
+  }));
+
+  return (
+    <SelectSheet
+      visible={visible}
+      title={t("header.chooseOutlet")}
+      options={[{ value: undefined, label: t("header.allOutlets") }, ...options]}
+      value={selectedOutletId}
+      onSelect={(outletId) => selectOutlet(storeId, outletId)}
+      onClose={onClose}
+    />
+  );
+}

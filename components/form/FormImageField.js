@@ -1,0 +1,20 @@
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+
+import { layout } from "../../theme";
+import ImageTile from "../ImageTile";
+import Text from "../Text";
+
+/** A react-hook-form field whose value is an uploaded image's URL, or null. */
+export default function FormImageField({ control, name, addLabel, hint }) {
+  const { field } = useController({ control, name });
+
+  return (
+    <View style={layout.row}>
+      <ImageTile url={field.value} addLabel={addLabel} onChange={field.onChange} />
+      <Text variant="caption" color="textMuted" style={layout.fill}>
+        {hint}
+      </Text>
+    </View>
+  );
+}
