@@ -52,6 +52,14 @@ export function addCartLine(slug, line) {
   else updateCart(slug, { lines: [...lines, line] });
 }
 
+/** Puts `line` at the index of the line `lineKey`, unless it merges into another line. */
+export function replaceCartLine(slug, lineKey, line) {
+  const isMerged = line.key !== lineKey && getCart(slug).lines.some(({ key }) => key === line.key);
+  if (isMerged) addCartLine(slug, line);
+  const changes = isMerged ? { qty: 0 } : line;
+  updateCartLines(slug, ({ key }) => (key === lineKey ? changes : {}));
+}
+
 /** Removes one unit from the most recently added line of `itemId`. */
 export function removeCartUnit(slug, itemId) {
   const line = getCart(slug).lines.findLast((cartLine) => cartLine.itemId === itemId);

@@ -1,4 +1,4 @@
-import { addCartLine, clearCart, getCart, removeCartUnit, updateCart } from "./cart";
+import { addCartLine, clearCart, getCart, removeCartUnit, replaceCartLine, updateCart } from "./cart";
 import { expireSession, setToken } from "./session";
 import { buildLine } from "../test/storefrontBuilders";
 
@@ -64,4 +64,22 @@ it("keeps the cart when the session expires", () => {
   expireSession();
 
   expect(listQuantities()).toEqual([1]);
+});
+
+it("keeps an edited line at its index", () => {
+  addCartLine(SLUG, buildLine());
+  addCartLine(SLUG, buildLine({ itemId: "item-2" }));
+
+  replaceCartLine(SLUG, buildLine().key, buildLine({ note: "Very ripe", qty: 2 }));
+
+  expect(listQuantities()).toEqual([2, 1]);
+});
+
+it("merges an edited line into the line that it now matches", () => {
+  addCartLine(SLUG, buildLine());
+  addCartLine(SLUG, buildLine({ note: "Very ripe" }));
+
+  replaceCartLine(SLUG, buildLine().key, buildLine({ note: "Very ripe", qty: 2 }));
+
+  expect(listQuantities()).toEqual([3]);
 });
