@@ -1,5 +1,5 @@
 import { createItem, placeOrder } from "./support/api";
-import { test as baseTest, expect, getButton, getVisibleText } from "./support/fixtures";
+import { expect, getButton, getVisibleText, test as baseTest } from "./support/fixtures";
 import { advanceOrder, openTracking, sendChatMessage } from "./support/tracking";
 
 const test = baseTest.extend({
@@ -30,7 +30,7 @@ test("a customer opens a staff message from its toast", async ({ openApp, admin,
   await admin.api.post(`/orders/${order.id}/messages`, { text: "Which bell should we ring?" });
   await getVisibleText(page, /^View$/).click();
 
-  await expect.poll(() => customer.api.get(`/orders/${order.id}/messages/unread-count`)).toEqual({ unreadCount: 0 });
+  await expect.poll(() => customer.api.get("/unread-chats")).toMatchObject({ items: [] });
 });
 
 test("a customer follows an order to delivered and rates it", async ({ openApp, admin, customer, order }) => {

@@ -4,11 +4,12 @@ import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 import { toast } from "sonner-native";
 
-import { useApiPages, useApiQuery } from "./useApi";
+import { useApiList, useApiPages, useApiQuery } from "./useApi";
 import { useErrorMessage } from "./useErrorMessage";
 import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
 import { invalidateOperations, queryClient } from "../api/queryClient";
+import { useIsSignedIn } from "../state/session";
 import { useMembership, usePermission, useStore } from "../state/store";
 import {
   addUnsentMessage,
@@ -24,7 +25,7 @@ const OPERATION_IDS = {
 };
 
 export function refreshChatUnreadCounts() {
-  return invalidateOperations(["listChatThreads", "getChatUnreadCount", "getCustomerChatUnreadCount"]);
+  return invalidateOperations(["listChatThreads", "getChatUnreadCount", "listUnreadCustomerChats"]);
 }
 
 /** Returns the `senderType` of the messages that the user sends from the open workspace. */
@@ -41,8 +42,13 @@ export function useStaffUnreadMessageCount() {
   return useApiQuery("getChatUnreadCount", { storeId: useStore().id }, { enabled }).data?.unreadCount ?? 0;
 }
 
+/** Counts the customer's unread messages about `orderId`, or about every order if it is omitted. */
 export function useCustomerUnreadMessageCount(orderId) {
-  return useApiQuery("getCustomerChatUnreadCount", { slug: useStore().slug, id: orderId }).data?.unreadCount ?? 0;
+  const options = { enabled: useIsSignedIn(), refetchOnMount: false };
+  const { data: chats = [] } = useApiList("listUnreadCustomerChats", { slug: useStore().slug }, options);
+  return chats
+    .filter((chat) => !orderId || chat.orderId === orderId)
+    .reduce((count, chat) => count + chat.unreadCount, 0);
 }
 
 function useThreadOperations(orderId) {

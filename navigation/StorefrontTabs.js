@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import TabHost from "./TabHost";
+import { useCustomerUnreadMessageCount } from "../hooks/useChat";
 import { useUnreadInboxCount } from "../hooks/useInbox";
 import CustomerAccountScreen from "../screens/storefront/CustomerAccountScreen";
 import MarketplaceScreen from "../screens/storefront/MarketplaceScreen";
@@ -15,6 +16,7 @@ export default function StorefrontTabs({ navigation }) {
   const { t } = useTranslation();
   const { mode, fulfillmentType: context } = useStore();
   const unreadCount = useUnreadInboxCount();
+  const unreadMessageCount = useCustomerUnreadMessageCount();
   const HomeScreen = mode === "multi" ? MarketplaceScreen : ShopScreen;
 
   // Open screens hold the previous user's data, so a sign-out starts again from the shop.
@@ -25,7 +27,13 @@ export default function StorefrontTabs({ navigation }) {
       tabs={[
         { name: "Shop", label: t("shop.shop"), icon: "storefront", component: HomeScreen },
         { name: "Search", label: t("common.search"), icon: "search", component: SearchScreen },
-        { name: "Orders", label: t("shop.orders", { context }), icon: "receipt", component: OrderHistoryScreen },
+        {
+          name: "Orders",
+          label: t("shop.orders", { context }),
+          icon: "receipt",
+          component: OrderHistoryScreen,
+          badgeCount: unreadMessageCount,
+        },
         {
           name: "CustomerAccount",
           label: t("account.title"),

@@ -17,3 +17,17 @@ it("opens the cart with a past order's lines", async () => {
 
   expect(getCart("corner-shop").lines).toMatchObject([line]);
 });
+
+it("shows the unread messages about an order", async () => {
+  renderStorefrontScreen(OrderHistoryScreen, {
+    responses: {
+      listCustomerOrders: buildPage([buildOrder()]),
+      listUnreadCustomerChats: buildPage([
+        { orderId: "order-1", unreadCount: 2 },
+        { orderId: "order-2", unreadCount: 1 },
+      ]),
+    },
+  });
+
+  expect(await screen.findByRole("button", { name: "Help, 2" })).toBeOnTheScreen();
+});

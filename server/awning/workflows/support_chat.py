@@ -48,8 +48,3 @@ def mark_thread_read(services: Services, caller: Caller, order_id: UUID, last_re
         order = get_chat_order(session, caller, order_id)
         event = chat.mark_thread_read(session, order, caller.principal_type, last_read_message_id)
     services.publisher.publish_event(event)
-
-
-def count_customer_unread_messages(services: Services, caller: Caller, order_id: UUID) -> int:
-    with services.database.begin_scoped_read(caller) as session:
-        return listing.count_customer_unread_messages(session, get_chat_order(session, caller, order_id))

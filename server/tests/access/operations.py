@@ -172,7 +172,7 @@ OPERATIONS = {
     "getOrderRating": Operation(OWN_CUSTOMER, id="$delivered_order"),
     "rateOrder": Operation(OWN_CUSTOMER, id="$unrated_order", body={"starCount": 4}),
     "listCustomerChatMessages": Operation(OWN_CUSTOMER, id="$delivered_order"),
-    "getCustomerChatUnreadCount": Operation(OWN_CUSTOMER, id="$delivered_order"),
+    "listUnreadCustomerChats": Operation(SIGNED_IN),
     "sendCustomerChatMessage": Operation(OWN_CUSTOMER, id="$delivered_order", body={"text": CHAT_TEXT}),
     "markCustomerChatRead": Operation(OWN_CUSTOMER, id="$delivered_order", body=READ_MARKER),
     # A customer's subscriptions

@@ -88,14 +88,14 @@ def test_concurrent_first_messages_share_one_thread(factory, customer, order):
 def test_staff_message_is_unread_only_for_the_customer(factory, customer, order):
     send_message(factory.admin, order)
 
-    assert customer.client.get(f"/orders/{order.id}/messages/unread-count").json() == {"unreadCount": 1}
+    assert customer.client.get("/unread-chats").json()["items"] == [{"orderId": str(order.id), "unreadCount": 1}]
     assert get_staff_unread_count(factory.admin) == 0
 
 
 def test_customer_read_clears_the_customer_count(factory, customer, order):
     mark_read(customer, order, send_message(factory.admin, order).json())
 
-    assert customer.client.get(f"/orders/{order.id}/messages/unread-count").json() == {"unreadCount": 0}
+    assert customer.client.get("/unread-chats").json()["items"] == []
 
 
 def test_message_after_the_last_read_one_stays_unread(factory, customer, order):

@@ -3,10 +3,11 @@ from sqlalchemy.orm import Session
 
 from awning.core.database import ScopedSession
 from awning.core.pagination import Page, PageRequest, build_page, limit_to_page
-from awning.features.chat.schemas import ChatMessageDetail, ChatThreadQuery, ChatThreadSummary
+from awning.features.chat.schemas import ChatMessageDetail, ChatReadState, ChatThreadQuery, ChatThreadSummary
 from awning.models.chat import ChatMessage, ChatThread
 from awning.models.orders import Order, PaymentState
 
+MAX_UNREAD_THREAD_COUNT = 100
 LISTED_ORDER_CONDITION = (Order.id == ChatThread.order_id) & (Order.payment_state != PaymentState.FAILED)
 
 
@@ -57,3 +58,14 @@ def count_staff_unread_messages(session: ScopedSession) -> int:
 
 def count_customer_unread_messages(session: Session, order: Order) -> int:
     return session.scalar(select(ChatThread.customer_unread_count).where(ChatThread.order_id == order.id)) or 0
+
+
+def list_unread_customer_threads(session: ScopedSession) -> list[ChatReadState]:
+    rows = session.execute(
+        select(ChatThread.order_id, ChatThread.customer_unread_count)
+        .join(Order, LISTED_ORDER_CONDITION)
+        .where(Order.customer_id == session.scope.customer_id, ChatThread.customer_unread_count > 0)
+        .order_by(Order.id.desc())
+        .limit(MAX_UNREAD_THREAD_COUNT)
+    )
+    return [ChatReadState(order_id=order_id, unread_count=unread_count) for order_id, unread_count in rows]
