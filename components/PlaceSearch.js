@@ -45,7 +45,7 @@ function PlaceResults({ query, onSelect }) {
 }
 
 /** Search as you type over the server's place data, with the phone's position as the alternative. */
-export default function PlaceSearch({ nearPosition, onSelect }) {
+export default function PlaceSearch({ nearPosition, autoFocus, onSelect }) {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState("");
   const searchText = useDebouncedValue(typedText.trim());
@@ -54,7 +54,12 @@ export default function PlaceSearch({ nearPosition, onSelect }) {
 
   return (
     <View style={layout.stack}>
-      <SearchField value={typedText} onChangeText={setTypedText} placeholder={t("location.search")} />
+      <SearchField
+        autoFocus={autoFocus}
+        value={typedText}
+        onChangeText={setTypedText}
+        placeholder={t("location.search")}
+      />
       {searchText.length >= MIN_PLACE_QUERY_LENGTH && <PlaceResults query={query} onSelect={onSelect} />}
       <Button
         small

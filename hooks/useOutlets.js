@@ -8,9 +8,13 @@ import { useStore } from "../state/store";
 
 const OPENING_STATUS_REFRESH_MS = 60_000;
 
-export function useOutlets() {
+export function useOutlets(options) {
   const storeId = useStore().id;
-  return useApiList("listOutlets", { storeId }, { persist: true, refetchInterval: OPENING_STATUS_REFRESH_MS });
+  return useApiList(
+    "listOutlets",
+    { storeId },
+    { persist: true, refetchInterval: OPENING_STATUS_REFRESH_MS, ...options },
+  );
 }
 
 export function useOutlet(outletId) {

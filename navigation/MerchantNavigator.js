@@ -30,7 +30,8 @@ import { useMembership } from "../state/store";
 
 function MerchantTabs() {
   const { t } = useTranslation("staff");
-  const { permissions } = useMembership();
+  const { store, permissions } = useMembership();
+  const context = store.fulfillmentType;
   const newOrders = useNewOrders();
   const hasPermission = (permission) => permissions.includes(permission);
 
@@ -39,21 +40,21 @@ function MerchantTabs() {
       tabs={[
         hasPermission("manage_orders") && {
           name: "Orders",
-          label: t("tabs.orders"),
+          label: t("tabs.orders", { context }),
           icon: "receipt",
           component: OrdersScreen,
           badgeCount: newOrders.length,
         },
         (hasPermission("manage_stock") || hasPermission("manage_catalog")) && {
           name: "Catalog",
-          label: t("tabs.catalog"),
+          label: t("tabs.catalog", { context: store.kind }),
           icon: "grid",
           component: CatalogScreen,
         },
         hasPermission("manage_delivery") && {
           name: "Delivery",
-          label: t("tabs.delivery"),
-          icon: "bicycle",
+          label: t("tabs.delivery", { context }),
+          icon: context === "visit" ? "map" : "bicycle",
           component: DeliveryScreen,
         },
         hasPermission("manage_store") && {

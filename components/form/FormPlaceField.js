@@ -15,7 +15,15 @@ import PlaceSearch from "../PlaceSearch";
  * A required position: a search result or the phone's, refined with a pin.
  * The value is null or `{label, lat, lon, approximate}`, with the other fields of the place it came from.
  */
-export default function FormPlaceField({ control, name, nearPosition, pinIcon = "home", radiusKm, onPlaceSelected }) {
+export default function FormPlaceField({
+  control,
+  name,
+  nearPosition,
+  pinIcon = "home",
+  radiusKm,
+  autoFocus,
+  onPlaceSelected,
+}) {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
   const [isSearching, setIsSearching] = useState(false);
@@ -31,7 +39,7 @@ export default function FormPlaceField({ control, name, nearPosition, pinIcon = 
   if (!place || isSearching) {
     return (
       <View style={layout.stack}>
-        <PlaceSearch nearPosition={nearPosition} onSelect={selectPlace} />
+        <PlaceSearch nearPosition={nearPosition} autoFocus={autoFocus || isSearching} onSelect={selectPlace} />
         <FieldMessage error={fieldState.error?.message} />
         {place && <Button variant="mutedLink" label={t("common.cancel")} onPress={() => setIsSearching(false)} />}
       </View>

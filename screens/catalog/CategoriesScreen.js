@@ -6,18 +6,21 @@ import { useSheetSubject } from "./useSheetSubject";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
-import Icon from "../../components/Icon";
 import IconButton from "../../components/IconButton";
 import ListRow from "../../components/ListRow";
 import PagedList from "../../components/PagedList";
+import Photo from "../../components/Photo";
 import Screen from "../../components/Screen";
+import { useApiList } from "../../hooks/useApi";
 import { useCategories, useDeleteCategory, useReorderCategories } from "../../hooks/useCategories";
 import { showAlertSheet } from "../../state/alertSheet";
-import { layout, spacing } from "../../theme";
+import { useStore } from "../../state/store";
+import { layout, sizes, spacing } from "../../theme";
 
 export default function CategoriesScreen() {
   const { t } = useTranslation("staff");
   const query = useCategories();
+  const { data: shopCategories } = useApiList("listStorefrontCategories", { slug: useStore().slug });
   const reorderCategories = useReorderCategories();
   const deleteCategory = useDeleteCategory();
   const sheet = useSheetSubject();
@@ -43,11 +46,12 @@ export default function CategoriesScreen() {
   const renderCategory = ({ item: category, index }) => (
     <Card style={styles.card}>
       <ListRow
+        leading={<Photo url={shopCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.control} />}
         title={category.name}
         subtitle={t("common.itemCount", { count: category.itemCount })}
-        trailing={<Icon name="create-outline" size={20} color="textMuted" />}
+        trailing={false}
         onPress={() => sheet.openSheet(category)}
-        style={[layout.fill, styles.name]}
+        style={layout.fill}
       />
       <IconButton
         variant="tint"
@@ -95,6 +99,5 @@ export default function CategoriesScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: 2 },
-  name: { paddingEnd: spacing.sm },
+  card: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: 0 },
 });

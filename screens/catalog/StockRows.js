@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { FieldMessage } from "../../components/form/FieldFrame";
 import Stepper from "../../components/Stepper";
 import SwitchRow from "../../components/SwitchRow";
 import Text from "../../components/Text";
 import TextInput from "../../components/TextInput";
+import { FieldMessage } from "../../components/form/FieldFrame";
 import { colors, fonts, layout, sizes, spacing } from "../../theme";
 import { normalizeDigits } from "../../utils/numbers";
 
@@ -18,6 +18,7 @@ function QuantityRow({ outlet, stock, onChange }) {
   const { fontScale } = useWindowDimensions();
   const label = t("stock.atOutlet", { outletName: outlet.name });
   const text = String(stock.qty ?? "");
+  const reservedHint = stock.reservedQty > 0 && t("stock.reserved", { qty: stock.reservedQty });
 
   function changeText(typedText) {
     const digits = normalizeDigits(typedText).trim();
@@ -29,7 +30,7 @@ function QuantityRow({ outlet, stock, onChange }) {
       <View style={[layout.row, styles.row]}>
         <View style={layout.fill}>
           <Text>{outlet.name}</Text>
-          <FieldMessage hint={stock.reservedQty > 0 && t("stock.reserved", { qty: stock.reservedQty })} />
+          <FieldMessage hint={stock.qty ? reservedHint : t("stock.soldOutHint")} />
         </View>
         <Stepper label={label} value={stock.qty ?? 0} max={MAX_STOCK_QTY} onChange={onChange}>
           <View style={[styles.quantity, { width: Math.max(text.length, MIN_DIGIT_COUNT) * DIGIT_WIDTH * fontScale }]}>

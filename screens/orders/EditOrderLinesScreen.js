@@ -7,11 +7,12 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ItemPickerSheet from "../../components/ItemPickerSheet";
 import Notice from "../../components/Notice";
-import OrderLines from "../../components/order/OrderLines";
-import OrderTotals from "../../components/order/OrderTotals";
 import QueryFallback from "../../components/QueryFallback";
 import Screen from "../../components/Screen";
+import OrderLines from "../../components/order/OrderLines";
+import OrderTotals from "../../components/order/OrderTotals";
 import { useOrder } from "../../hooks/useOrders";
+import { useStore } from "../../state/store";
 import { layout } from "../../theme";
 
 function EditableLines({ order }) {
@@ -26,7 +27,7 @@ function EditableLines({ order }) {
       <Notice
         tone="info"
         icon="information-circle-outline"
-        message={t(isEditable ? "lineEdits.hint" : "lineEdits.locked")}
+        message={t(isEditable ? "lineEdits.hint" : "lineEdits.locked", { context: order.fulfillmentType })}
       />
       {order.lines.map((line) => (
         <Card key={line.id} role="group" aria-label={line.name}>
@@ -77,11 +78,12 @@ function EditableLines({ order }) {
 
 export default function EditOrderLinesScreen({ navigation, route }) {
   const { t } = useTranslation("staff");
+  const context = useStore().fulfillmentType;
   const query = useOrder(route.params.orderId);
 
   return (
     <Screen
-      title={t("orders.actions.edit_lines")}
+      title={t("orders.actions.edit_lines", { context })}
       footer={<Button label={t("common.done")} onPress={() => navigation.goBack()} />}
     >
       {query.data ? <EditableLines order={query.data} /> : <QueryFallback query={query} />}

@@ -9,27 +9,32 @@ import OrderFilters, { ORDER_FILTERS } from "./Orders/OrderFilters";
 import RejectOrderSheet from "./RejectOrderSheet";
 import EmptyState from "../../components/EmptyState";
 import NoResults from "../../components/NoResults";
+import OfflineBanner from "../../components/OfflineBanner";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
 import StaffHeader from "../../components/StaffHeader";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useDashboard, useOrders } from "../../hooks/useOrders";
+import { useStore } from "../../state/store";
 
 export default function OrdersScreen() {
   const { t } = useTranslation("staff");
+  const context = useStore().fulfillmentType;
   const [filterName, setFilterName] = useState("open");
   const [typedText, setTypedText] = useState("");
   const [orderToReject, setOrderToReject] = useState(null);
   const searchText = useDebouncedValue(typedText.trim());
-  const { data: dashboard } = useDashboard();
+  const dashboardQuery = useDashboard();
+  const dashboard = dashboardQuery.data;
   const query = useOrders(searchText ? { q: searchText } : ORDER_FILTERS[filterName]);
 
-  const header = <StaffHeader card={<DashboardMetrics dashboard={dashboard} />} />;
+  const header = <StaffHeader card={<DashboardMetrics query={dashboardQuery} />} />;
 
   if (dashboard && !dashboard.hasOrders) {
     return (
       <Screen header={header}>
+        <OfflineBanner query={dashboardQuery} />
         <GettingStarted dashboard={dashboard} />
       </Screen>
     );
@@ -60,9 +65,9 @@ export default function OrdersScreen() {
             <EmptyState
               illustration="orders"
               title={t("orders.emptyFilterTitle")}
-              message={t("orders.emptyFilterMessage")}
-              actionLabel={t("orders.showAll")}
-              onAction={() => setFilterName("all")}
+              message={t("orders.emptyFilterMessage", { context })}
+              actionLabel={t("orders.showAll", { context })}
+              onAction={filterName === "all" ? undefined : () => setFilterName("all")}
             />
           )
         }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import OrdersScreen from "./OrdersScreen";
 import { buildOrder, buildPage } from "../../test/builders";
@@ -18,4 +18,15 @@ it("offers no Accept button for an unpaid card order", async () => {
   await screen.findByText("Awaiting payment");
 
   expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+});
+
+it("marks an accepted order ready from the list", async () => {
+  const markOrderReady = jest.fn(() => buildOrder({ status: "ready" }));
+  renderScreen(OrdersScreen, {
+    responses: { listOrders: buildPage([buildOrder({ status: "accepted" })]), markOrderReady },
+  });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Mark ready" }));
+
+  await waitFor(() => expect(markOrderReady).toHaveBeenCalledTimes(1));
 });

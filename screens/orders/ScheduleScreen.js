@@ -53,7 +53,8 @@ export default function ScheduleScreen() {
   const { t } = useTranslation("staff");
   const { DateTimePicker } = useAdapters();
   const { formatCalendarDate } = useFormatters();
-  const today = getLocalDate(useCurrentTime(), useStore().timeZone);
+  const { timeZone, fulfillmentType: context } = useStore();
+  const today = getLocalDate(useCurrentTime(), timeZone);
   const [date, setDate] = useState(today);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const query = useSchedule(date);
@@ -81,7 +82,7 @@ export default function ScheduleScreen() {
           <EmptyState
             illustration="subscriptions"
             title={t("schedule.emptyTitle")}
-            message={t("schedule.emptyMessage")}
+            message={t("schedule.emptyMessage", { context })}
             actionLabel={t("schedule.nextDay")}
             onAction={() => setDate(addCalendarDays(date, 1))}
           />

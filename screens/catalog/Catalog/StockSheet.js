@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/Button";
+import Card from "../../../components/Card";
 import Sheet from "../../../components/Sheet";
 import { useUpdateStock } from "../../../hooks/useItems";
-import { listSellingOutlets } from "../stock";
 import StockRows from "../StockRows";
+import { listSellingOutlets } from "../stock";
 import { useStockEdits } from "../useStockEdits";
 
 function StockForm({ item, outlets, onSaved }) {
@@ -19,7 +20,9 @@ function StockForm({ item, outlets, onSaved }) {
 
   return (
     <>
-      <StockRows outlets={outlets} trackStock={item.trackStock} edits={edits} />
+      <Card>
+        <StockRows outlets={outlets} trackStock={item.trackStock} edits={edits} />
+      </Card>
       <Button label={t("stock.save")} loading={updateStock.isPending} onPress={saveStock} />
     </>
   );

@@ -14,41 +14,45 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { usePermission } from "../../../state/store";
 import { layout } from "../../../theme";
 import { callPhone } from "../../../utils/phone";
+import { useOrderOutletName } from "../useOrderOutletName";
 
 export default function OrderCustomerCard({ order }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
+  const outletName = useOrderOutletName(order);
+  const canViewCustomer = usePermission("manage_orders");
   const canChat = usePermission("reply_to_chat");
+  const openCustomer = () => navigation.navigate("Customer", { customerId: order.customerId });
 
   return (
     <Card>
-      <ListRow
-        leading={<Avatar name={order.customerName} />}
-        title={order.customerName}
-        subtitle={t("orders.customerOrderCount", { count: order.customerOrderCount })}
-        trailing={
-          <View style={layout.tightRow}>
-            {order.customerPhone ? (
-              <IconButton
-                variant="tint"
-                icon="call-outline"
-                label={t("common.call")}
-                onPress={() => callPhone(order.customerPhone)}
-              />
-            ) : null}
-            {canChat && (
-              <IconButton
-                variant="tint"
-                icon="chatbubble-ellipses-outline"
-                label={t("orders.chat")}
-                onPress={() => navigation.navigate("Chat", { orderId: order.id })}
-              />
-            )}
-          </View>
-        }
-        style={styles.customer}
-      />
+      <View style={layout.tightRow}>
+        <ListRow
+          leading={<Avatar name={order.customerName} />}
+          title={order.customerName}
+          subtitle={t("orders.customerOrderCount", { count: order.customerOrderCount })}
+          trailing={false}
+          onPress={canViewCustomer ? openCustomer : undefined}
+          style={styles.customer}
+        />
+        {order.customerPhone ? (
+          <IconButton
+            variant="tint"
+            icon="call-outline"
+            label={t("common.call")}
+            onPress={() => callPhone(order.customerPhone)}
+          />
+        ) : null}
+        {canChat && (
+          <IconButton
+            variant="tint"
+            icon="chatbubble-ellipses-outline"
+            label={t("orders.chat")}
+            onPress={() => navigation.navigate("Chat", { orderId: order.id })}
+          />
+        )}
+      </View>
       <Divider />
       <View style={layout.tightRow}>
         <Icon name="location-outline" size={18} color="textMuted" />
@@ -64,11 +68,17 @@ export default function OrderCustomerCard({ order }) {
           {formatDistance(order.distanceKm)}
         </Text>
       </View>
+      {outletName ? (
+        <View style={layout.tightRow}>
+          <Icon name="storefront-outline" size={18} color="textMuted" />
+          <Text style={layout.fill}>{t("orders.fromOutlet", { outletName })}</Text>
+        </View>
+      ) : null}
       {order.addressInstructions ? <Notice icon="chatbox-outline" message={order.addressInstructions} /> : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  customer: { paddingVertical: 0 },
+  customer: { flex: 1, paddingVertical: 0 },
 });

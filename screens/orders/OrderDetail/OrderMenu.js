@@ -5,9 +5,9 @@ import { View } from "react-native";
 
 import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
-import RefundSheet from "../../../components/order/RefundSheet";
 import ReasonSheet from "../../../components/ReasonSheet";
 import Sheet from "../../../components/Sheet";
+import RefundSheet from "../../../components/order/RefundSheet";
 import { useOrderAction, useTaskAction } from "../../../hooks/useOrders";
 import { useReceipt } from "../../../hooks/useReceipt";
 
@@ -19,6 +19,7 @@ export default function OrderMenu({ order }) {
   const [openSheetName, setOpenSheetName] = useState(null);
   const cancelOrder = useOrderAction("cancelOrder");
   const failTask = useTaskAction("failTask");
+  const context = order.fulfillmentType;
   const closeSheet = () => setOpenSheetName(null);
 
   const isAllowed = (action) => order.staffActions.includes(action);
@@ -41,14 +42,18 @@ export default function OrderMenu({ order }) {
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t("orders.moreActions")} onPress={() => setOpenSheetName("menu")} />
-      <Sheet visible={openSheetName === "menu"} title={t("order.title", { number: order.number })} onClose={closeSheet}>
+      <Sheet
+        visible={openSheetName === "menu"}
+        title={t("orders.title", { context, number: order.number })}
+        onClose={closeSheet}
+      >
         <View>
           {menuItems.map((item) => (
             <ListRow
               key={item.name}
               icon={item.icon}
               tone={item.tone}
-              title={t(`orders.actions.${item.name}`, { context: order.fulfillmentType })}
+              title={t(`orders.actions.${item.name}`, { context })}
               onPress={() => selectItem(item)}
             />
           ))}
@@ -57,14 +62,14 @@ export default function OrderMenu({ order }) {
       <RefundSheet order={order} visible={openSheetName === "refund"} onClose={closeSheet} />
       <ReasonSheet
         visible={openSheetName === "cancel"}
-        {...t("orders.cancelSheet", { returnObjects: true })}
+        {...t("orders.cancelSheet", { context, returnObjects: true })}
         loading={cancelOrder.isPending}
         onSubmit={(reason) => cancelOrder.mutate({ orderId: order.id, reason }, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />
       <ReasonSheet
         visible={openSheetName === "fail"}
-        {...t("orders.failSheet", { returnObjects: true })}
+        {...t("orders.failSheet", { context, returnObjects: true })}
         loading={failTask.isPending}
         onSubmit={(reason) => failTask.mutate({ taskId: order.task.id, reason }, { onSuccess: closeSheet })}
         onClose={closeSheet}

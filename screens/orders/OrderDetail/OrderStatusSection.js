@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import Card from "../../../components/Card";
 import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
-import OrderProgress from "../../../components/order/OrderProgress";
 import RowGroup from "../../../components/RowGroup";
+import OrderProgress from "../../../components/order/OrderProgress";
+import TripSlots from "../../../components/order/TripSlots";
 import { ENDED_STATUSES, isAwaitingPayment } from "../../../utils/orders";
 
 export default function OrderStatusSection({ order }) {
@@ -28,6 +29,7 @@ export default function OrderStatusSection({ order }) {
       {order.task?.status === "failed" && (
         <Notice tone="danger" message={t("orders.failedNotice", { reason: order.task.failureReason })} />
       )}
+      {order.fulfillmentType === "round_trip" && <TripSlots order={order} />}
     </>
   );
 }

@@ -6,17 +6,18 @@ import Divider from "../../../components/Divider";
 import { SkeletonBlock } from "../../../components/Skeleton";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useStore } from "../../../state/store";
 import { shadows, spacing } from "../../../theme";
 
 const MAX_LARGE_VALUE_LENGTH = 9;
 
-function Metric({ label, value, color }) {
+function Metric({ label, value = "–", color, loading }) {
   return (
     <View accessible style={styles.metric}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      {value === undefined ? (
+      {loading ? (
         <SkeletonBlock width={48} height={33} />
       ) : (
         <Text
@@ -31,20 +32,26 @@ function Metric({ label, value, color }) {
   );
 }
 
-export default function DashboardMetrics({ dashboard }) {
+export default function DashboardMetrics({ query: { data: dashboard, isLoading } }) {
   const { t } = useTranslation("staff");
+  const context = useStore().fulfillmentType;
   const { formatMoney } = useFormatters();
 
   return (
     <Card style={[styles.card, shadows.raised]}>
-      <Metric label={t("orders.salesToday")} value={dashboard && formatMoney(dashboard.salesTodayMinor)} />
+      <Metric
+        label={t("orders.salesToday")}
+        value={dashboard && formatMoney(dashboard.salesTodayMinor)}
+        loading={isLoading}
+      />
       <Divider vertical />
-      <Metric label={t("orders.openOrders")} value={dashboard?.openOrderCount} />
+      <Metric label={t("orders.openOrders", { context })} value={dashboard?.openOrderCount} loading={isLoading} />
       <Divider vertical />
       <Metric
         label={t("orders.late")}
         value={dashboard?.lateOrderCount}
         color={dashboard?.lateOrderCount ? "danger" : "text"}
+        loading={isLoading}
       />
     </Card>
   );

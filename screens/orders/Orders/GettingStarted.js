@@ -12,20 +12,27 @@ import SectionHeader from "../../../components/SectionHeader";
 import { useOutlets } from "../../../hooks/useOutlets";
 import { useShareStore } from "../../../hooks/useShareStore";
 import { useStoreDetail } from "../../../hooks/useStores";
-import { usePermission } from "../../../state/store";
+import { usePermission, useStore } from "../../../state/store";
+import { openStorefront } from "../../../state/workspace";
 import { spacing } from "../../../theme";
 
 function Checklist({ dashboard }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const { data: outlets } = useOutlets();
+  const { kind, mode } = useStore();
+  const outletCount = useOutlets().data?.length ?? 1;
   const { data: store } = useStoreDetail();
   const { shareStore } = useShareStore();
 
   const steps = [
-    { title: t("gettingStarted.createStore", { count: outlets?.length ?? 1 }), isDone: true },
+    { title: t("gettingStarted.createStore", { context: mode, count: outletCount }), isDone: true },
+    mode === "multi" && {
+      title: t("gettingStarted.addVendor"),
+      isDone: outletCount > 1,
+      onPress: () => navigation.navigate("Outlets"),
+    },
     {
-      title: t("gettingStarted.addFirstItems"),
+      title: t("gettingStarted.addFirstItems", { context: kind }),
       isDone: dashboard.hasItems,
       onPress: () => navigation.navigate("ItemEditor"),
     },
@@ -35,7 +42,7 @@ function Checklist({ dashboard }) {
       onPress: () => navigation.navigate("PaymentSettings"),
     },
     { title: t("gettingStarted.shareLink"), isDone: store?.linkShared, onPress: shareStore },
-  ];
+  ].filter(Boolean);
   const progress = t("gettingStarted.progress", {
     doneCount: steps.filter((step) => step.isDone).length,
     stepCount: steps.length,
@@ -72,16 +79,27 @@ export default function GettingStarted({ dashboard }) {
   const navigation = useNavigation();
   const shouldAddItems = usePermission("manage_catalog") && !dashboard.hasItems;
   const isAdmin = usePermission("manage_store");
+  const { slug, kind, fulfillmentType: context } = useStore();
+  const nextStep = shouldAddItems
+    ? {
+        message: t("gettingStarted.noItemsMessage", { context: kind }),
+        actionLabel: t("gettingStarted.addItems", { context: kind }),
+        actionIcon: "add",
+        onAction: () => navigation.navigate("ItemEditor"),
+      }
+    : {
+        message: t("gettingStarted.noOrdersMessage", { context }),
+        actionLabel: t("more.viewStore"),
+        actionIcon: "bag-handle-outline",
+        onAction: () => openStorefront(slug),
+      };
 
   return (
     <>
       <EmptyState
         illustration="orders"
-        title={t("gettingStarted.noOrders")}
-        message={t(shouldAddItems ? "gettingStarted.noItemsMessage" : "gettingStarted.noOrdersMessage")}
-        actionLabel={t("gettingStarted.addItems")}
-        actionIcon="add"
-        onAction={shouldAddItems ? () => navigation.navigate("ItemEditor") : undefined}
+        title={t("shop.noOrders", { context })}
+        {...nextStep}
         style={styles.emptyState}
       />
       {isAdmin && <Checklist dashboard={dashboard} />}
@@ -90,7 +108,7 @@ export default function GettingStarted({ dashboard }) {
 }
 
 const styles = StyleSheet.create({
-  emptyState: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  emptyState: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   checklist: { gap: spacing.sm, paddingBottom: spacing.sm },
   step: { paddingVertical: spacing.sm },
 });

@@ -3,20 +3,23 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import ReadyButton from "./ReadyButton";
 import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
+import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
 import OrderStatusBadge from "../../../components/order/OrderStatusBadge";
 import OrderThumbnails from "../../../components/order/OrderThumbnails";
 import PaymentBadge from "../../../components/order/PaymentBadge";
-import Text from "../../../components/Text";
-import Touchable from "../../../components/Touchable";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useStore } from "../../../state/store";
 import { layout, spacing } from "../../../theme";
 import { formatTimeAgo } from "../../../utils/elapsedTime";
 import { isAwaitingAnswer, isOrderLate } from "../../../utils/orders";
 import AnswerButtons from "../AnswerButtons";
 import { useOrderDeadline } from "../useOrderDeadline";
+import { useOrderOutletName } from "../useOrderOutletName";
 
 function OrderCard({ order, onReject }) {
   const { t } = useTranslation("staff");
@@ -24,6 +27,9 @@ function OrderCard({ order, onReject }) {
   const currentTime = useCurrentTime();
   const { formatMoney, formatDayAndTime } = useFormatters(order.timeZone);
   const deadline = useOrderDeadline(order);
+  const outletName = useOrderOutletName(order);
+  // A service order becomes ready on its day or after its collection, so only its own screen offers that.
+  const canMarkReady = useStore().fulfillmentType === "delivery" && order.status === "accepted";
   const timing = deadline
     ? [formatTimeAgo(t, order.createdAt, currentTime), deadline]
     : [formatDayAndTime(order.createdAt)];
@@ -40,7 +46,7 @@ function OrderCard({ order, onReject }) {
           <Text variant="heading">{formatMoney(order.totalMinor)}</Text>
         </View>
         <Text variant="caption" color="textMuted">
-          {[order.customerName, ...timing].join(" · ")}
+          {[order.customerName, ...timing, outletName].filter(Boolean).join(" · ")}
         </Text>
         <View style={[layout.spreadRow, styles.contents]}>
           <OrderThumbnails photoUrls={order.photoUrls} />
@@ -51,6 +57,7 @@ function OrderCard({ order, onReject }) {
       {isAwaitingAnswer(order) && (
         <AnswerButtons key={order.id} small order={order} onReject={onReject} style={styles.actions} />
       )}
+      {canMarkReady && <ReadyButton key={order.id} order={order} style={styles.actions} />}
     </Card>
   );
 }
@@ -64,5 +71,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: spacing.xs, padding: spacing.card },
   contents: { paddingTop: spacing.xs },
-  actions: { marginTop: -2, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+  actions: { marginTop: -2, marginHorizontal: spacing.card, marginBottom: spacing.card },
 });

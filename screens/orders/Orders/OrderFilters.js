@@ -48,7 +48,7 @@ export default function OrderFilters({ dashboard, filterName, onFilterChange, se
           autoFocus
           value={searchText}
           onChangeText={onSearchTextChange}
-          placeholder={t("orders.searchPlaceholder")}
+          placeholder={t("orders.searchPlaceholder", { context })}
           style={layout.fill}
         />
         <Button variant="link" label={t("common.cancel")} onPress={closeSearch} />

@@ -2,22 +2,23 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import Card from "../../../components/Card";
+import PageIntro from "../../../components/PageIntro";
 import FormPlaceField from "../../../components/form/FormPlaceField";
 import FormTextField from "../../../components/form/FormTextField";
-import PageIntro from "../../../components/PageIntro";
 
 export default function AddressStep() {
   const { t } = useTranslation("staff");
-  const { control, setValue } = useFormContext();
+  const { control, getValues, setValue } = useFormContext();
   const hasPlace = Boolean(useWatch({ name: "place" }));
 
   return (
     <>
-      <PageIntro title={t("setup.addressTitle")} message={t("setup.addressMessage")} />
+      <PageIntro title={t("setup.addressTitle")} message={t("setup.addressMessage", { context: getValues("mode") })} />
       <FormPlaceField
         control={control}
         name="place"
         pinIcon="storefront"
+        autoFocus
         onPlaceSelected={(place) => setValue("currency", place.currency ?? null)}
       />
       {hasPlace && (

@@ -4,12 +4,12 @@ import { View } from "react-native";
 
 import Card from "../../../components/Card";
 import Chip from "../../../components/Chip";
-import FormSelectField from "../../../components/form/FormSelectField";
 import PageIntro from "../../../components/PageIntro";
 import QueryFallback from "../../../components/QueryFallback";
 import SectionHeader from "../../../components/SectionHeader";
 import Skeleton from "../../../components/Skeleton";
 import Text from "../../../components/Text";
+import FormSelectField from "../../../components/form/FormSelectField";
 import { useCurrencies } from "../../../hooks/useStores";
 import { layout } from "../../../theme";
 import { languages } from "../../../utils/languages";
@@ -53,13 +53,16 @@ function StarterCategories() {
 
 export default function PreferencesStep() {
   const { t } = useTranslation("staff");
-  const { control } = useFormContext();
+  const { control, getValues } = useFormContext();
   const currenciesQuery = useCurrencies();
   const currencyOptions = currenciesQuery.data?.map(({ code, name }) => ({ value: code, label: name, subtitle: code }));
 
   return (
     <>
-      <PageIntro title={t("setup.preferencesTitle")} message={t("setup.preferencesMessage")} />
+      <PageIntro
+        title={t("setup.preferencesTitle", { context: getValues("kind") })}
+        message={t("setup.preferencesMessage")}
+      />
       <Card>
         <FormSelectField control={control} name="defaultLang" label={t("setup.language")} options={LANGUAGE_OPTIONS} />
         <FormSelectField

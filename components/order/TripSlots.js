@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { isCollected } from "./describeProgress";
-import Badge from "../../../components/Badge";
-import ListRow from "../../../components/ListRow";
-import RowGroup from "../../../components/RowGroup";
-import { useFormatters } from "../../../hooks/useFormatters";
+import { useFormatters } from "../../hooks/useFormatters";
+import { isCollected } from "../../utils/orders";
+import Badge from "../Badge";
+import ListRow from "../ListRow";
+import RowGroup from "../RowGroup";
 
 /** The collection and the return of a round trip. */
 export default function TripSlots({ order }) {

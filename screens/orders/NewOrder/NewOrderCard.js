@@ -1,0 +1,106 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { setAudioModeAsync, useAudioPlayer } from "expo-audio";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { FadeInUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Button from "../../../components/Button";
+import IconButton from "../../../components/IconButton";
+import Illustration from "../../../components/Illustration";
+import Text from "../../../components/Text";
+import OrderThumbnails from "../../../components/order/OrderThumbnails";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useStore } from "../../../state/store";
+import { colors, layout, radii, shadows, sizes, spacing } from "../../../theme";
+import AnswerButtons from "../AnswerButtons";
+import { useOrderDeadline } from "../useOrderDeadline";
+import { useOrderOutletName } from "../useOrderOutletName";
+
+const SOUND_INTERVAL_MS = 4000;
+
+function useRepeatingSound() {
+  const player = useAudioPlayer(require("../../../assets/new-order.wav"));
+
+  useEffect(() => {
+    const playSound = () => player.seekTo(0).then(() => player.play());
+    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
+    player.play();
+    const timer = setInterval(playSound, SOUND_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [player]);
+}
+
+export default function NewOrderCard({ order, otherOrderCount, onReject, onDismiss }) {
+  const { t } = useTranslation("staff");
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { kind, fulfillmentType: context } = useStore();
+  const { formatMoney } = useFormatters();
+  const details = [order.customerName, useOrderDeadline(order), useOrderOutletName(order)];
+  const title = t("newOrder.title", { context, number: order.number });
+  useRepeatingSound();
+
+  function viewOrder() {
+    onDismiss([order]);
+    navigation.dispatch(StackActions.push("OrderDetail", { orderId: order.id }));
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      role="alert"
+      aria-label={title}
+      style={[styles.overlay, shadows.floating, { top: insets.top + spacing.sm }]}
+    >
+      <View style={[layout.row, styles.header]}>
+        <Illustration name="bell" size={sizes.touchTarget} />
+        <View style={layout.fill}>
+          <Text variant="title" color="onPrimary">
+            {title}
+          </Text>
+          <Text variant="caption" color="onPrimary" numberOfLines={2}>
+            {details.filter(Boolean).join(" · ")}
+          </Text>
+          {otherOrderCount > 0 && (
+            <Text variant="captionStrong" color="accent">
+              {t("newOrder.moreWaiting", { count: otherOrderCount })}
+            </Text>
+          )}
+        </View>
+        <IconButton icon="close" variant="onPrimary" label={t("newOrder.dismiss")} onPress={() => onDismiss()} />
+      </View>
+      <View style={styles.body}>
+        <View style={layout.row}>
+          <View>
+            <Text variant="heading">{formatMoney(order.totalMinor)}</Text>
+            <Text variant="caption" color="textMuted">
+              {t("catalog.itemCount", { context: kind, count: order.itemCount })}
+            </Text>
+          </View>
+          <OrderThumbnails photoUrls={order.photoUrls} />
+          <Button variant="link" label={t("orders.view")} onPress={viewOrder} />
+        </View>
+        <AnswerButtons key={order.id} small order={order} onReject={onReject} />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    start: spacing.sm,
+    end: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    padding: spacing.card,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.text,
+  },
+  body: { gap: spacing.md, padding: spacing.card },
+});
