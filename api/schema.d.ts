@@ -1327,6 +1327,19 @@ declare namespace Components {
             lastReadMessageId: string; // uuid
         }
         /**
+         * ChatReadState
+         */
+        export interface ChatReadState {
+            /**
+             * Unreadcount
+             */
+            unreadCount: number;
+            /**
+             * Orderid
+             */
+            orderId: string; // uuid
+        }
+        /**
          * ChatThreadSummary
          */
         export interface ChatThreadSummary {
@@ -5430,6 +5443,19 @@ declare namespace Components {
              * Items
              */
             items: /* ChatMessageDetail */ ChatMessageDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor?: /* Nextcursor */ string /* uuid */ | null;
+        }
+        /**
+         * Page[ChatReadState]
+         */
+        export interface PageChatReadState {
+            /**
+             * Items
+             */
+            items: /* ChatReadState */ ChatReadState[];
             /**
              * Nextcursor
              */
@@ -10141,26 +10167,6 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
-    namespace GetCustomerChatUnreadCount {
-        namespace Parameters {
-            /**
-             * Id
-             */
-            export type Id = string; // uuid
-            /**
-             * Slug
-             */
-            export type Slug = string;
-        }
-        export interface PathParameters {
-            id: /* Id */ Parameters.Id /* uuid */;
-            slug: /* Slug */ Parameters.Slug;
-        }
-        namespace Responses {
-            export type $200 = /* ChatUnreadCount */ Components.Schemas.ChatUnreadCount;
-            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
-        }
-    }
     namespace GetCustomerOrder {
         namespace Parameters {
             /**
@@ -11961,6 +11967,21 @@ declare namespace Paths {
             export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
         }
     }
+    namespace ListUnreadCustomerChats {
+        namespace Parameters {
+            /**
+             * Slug
+             */
+            export type Slug = string;
+        }
+        export interface PathParameters {
+            slug: /* Slug */ Parameters.Slug;
+        }
+        namespace Responses {
+            export type $200 = /* Page[ChatReadState] */ Components.Schemas.PageChatReadState;
+            export type $4XX = /* ErrorBody */ Components.Schemas.ErrorBody;
+        }
+    }
     namespace ListVendorPreviews {
         namespace Parameters {
             /**
@@ -13708,13 +13729,13 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.MarkCustomerChatRead.Responses.$204>
   /**
-   * getCustomerChatUnreadCount - Get Customer Chat Unread Count
+   * listUnreadCustomerChats - List Unread Customer Chats
    */
-  'getCustomerChatUnreadCount'(
-    parameters: Parameters<Paths.GetCustomerChatUnreadCount.PathParameters>,
+  'listUnreadCustomerChats'(
+    parameters: Parameters<Paths.ListUnreadCustomerChats.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetCustomerChatUnreadCount.Responses.$200>
+  ): OperationResponse<Paths.ListUnreadCustomerChats.Responses.$200>
   /**
    * listCustomers - List Customers
    */
@@ -15280,15 +15301,15 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.MarkCustomerChatRead.Responses.$204>
   }
-  ['/api/v1/storefronts/{slug}/orders/{id}/messages/unread-count']: {
+  ['/api/v1/storefronts/{slug}/unread-chats']: {
     /**
-     * getCustomerChatUnreadCount - Get Customer Chat Unread Count
+     * listUnreadCustomerChats - List Unread Customer Chats
      */
     'get'(
-      parameters: Parameters<Paths.GetCustomerChatUnreadCount.PathParameters>,
+      parameters: Parameters<Paths.ListUnreadCustomerChats.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetCustomerChatUnreadCount.Responses.$200>
+    ): OperationResponse<Paths.ListUnreadCustomerChats.Responses.$200>
   }
   ['/api/v1/stores/{storeId}/customers']: {
     /**

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { showAlertSheet } from "../state/alertSheet";
-import { addCartLine, clearCart, getCart } from "../state/cart";
+import { addCartLine, clearCart, getCart, replaceCartLine } from "../state/cart";
 import { useStore } from "../state/store";
 import { buildCartLine, calculateUnitPrice, findOwningOutletId } from "../utils/cartLines";
 import { playTapHaptic } from "../utils/haptics";
@@ -17,9 +17,9 @@ export function confirmNewCart(t, message) {
 
 /**
  * Returns a function that adds a catalog item with `{qty, options, note}`, and resolves to whether it was added.
- * `vendorId` supplies an item that every vendor sells.
+ * `vendorId` supplies an item that every vendor sells. With `replacedLineKey`, the item replaces that cart line.
  */
-export function useAddToCart(vendorId) {
+export function useAddToCart(vendorId, replacedLineKey) {
   const { t, i18n } = useTranslation();
   const { slug } = useStore();
 
@@ -32,7 +32,9 @@ export function useAddToCart(vendorId) {
     }
     const names = { [i18n.language]: item.name };
     const priceMinor = calculateUnitPrice(item, choices.options ?? []);
-    addCartLine(slug, buildCartLine({ ...item, ...choices, itemId: item.id, outletId, names, priceMinor }));
+    const line = buildCartLine({ ...item, ...choices, itemId: item.id, outletId, names, priceMinor });
+    if (replacedLineKey) replaceCartLine(slug, replacedLineKey, line);
+    else addCartLine(slug, line);
     playTapHaptic();
     return true;
   };

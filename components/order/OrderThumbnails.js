@@ -4,9 +4,9 @@ import { sizes } from "../../theme";
 import Photo from "../Photo";
 
 /** The first photos of an order. It fills its row, and shows as many as fit. */
-export default function OrderThumbnails({ photoUrls }) {
+export default function OrderThumbnails({ photoUrls, style }) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {(photoUrls.length > 0 ? photoUrls : [null]).map((url, index) => (
         <Photo key={index} url={url} size={sizes.chip} style={styles.photo} />
       ))}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import ProfileCard from "./Account/ProfileCard";
 import WorkspaceList from "./Account/WorkspaceList";
 import ListRow from "../../components/ListRow";
 import OfflineBanner from "../../components/OfflineBanner";
+import ProfileCard from "../../components/ProfileCard";
 import QueryFallback from "../../components/QueryFallback";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";

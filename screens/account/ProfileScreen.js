@@ -1,19 +1,19 @@
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import Button from "../../components/Button";
 import Card from "../../components/Card";
-import FormTextField from "../../components/form/FormTextField";
-import ListRow from "../../components/ListRow";
+import ProfileCard from "../../components/ProfileCard";
 import QueryScreen from "../../components/QueryScreen";
-import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
+import FormTextField from "../../components/form/FormTextField";
 import { useAccount, useUpdateAccount } from "../../hooks/useAccount";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 
 function ProfileForm({ user }) {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useForm({ defaultValues: { name: user.name, phone: user.phone } });
+  const typedName = useWatch({ control, name: "name" });
   const closeScreen = useDiscardGuard(formState.isDirty);
   const updateAccount = useUpdateAccount();
   const submitForm = handleSubmit((values) => updateAccount.mutate(values, { onSuccess: closeScreen }));
@@ -23,6 +23,7 @@ function ProfileForm({ user }) {
       title={t("account.profile")}
       footer={<Button label={t("common.save")} loading={updateAccount.isPending} onPress={submitForm} />}
     >
+      <ProfileCard user={{ ...user, name: typedName.trim() }} />
       <Card>
         <FormTextField
           control={control}
@@ -34,9 +35,6 @@ function ProfileForm({ user }) {
         />
         <FormTextField control={control} name="phone" type="phone" label={t("common.phone")} />
       </Card>
-      <RowGroup>
-        <ListRow icon="mail-outline" title={t("auth.email")} subtitle={user.email} />
-      </RowGroup>
     </Screen>
   );
 }

@@ -1,16 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Badge from "../../components/Badge";
+import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
+import GradientHeader from "../../components/GradientHeader";
+import IconTile from "../../components/IconTile";
 import ListRow from "../../components/ListRow";
+import MetricRow from "../../components/MetricRow";
 import PagedList from "../../components/PagedList";
+import Photo from "../../components/Photo";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
-import { useTaskHistory } from "../../hooks/useAgentTasks";
+import Text from "../../components/Text";
+import { useAgentOverview, useTaskHistory } from "../../hooks/useAgentTasks";
 import { useFormatters } from "../../hooks/useFormatters";
-import { layout } from "../../theme";
+import { layout, shadows, sizes } from "../../theme";
 import { getTaskContext } from "../../utils/tasks";
 
 function HistoryRow({ task, previousTask }) {
@@ -30,8 +36,13 @@ function HistoryRow({ task, previousTask }) {
       {isFirstOfDay && <SectionHeader title={day} />}
       <RowGroup>
         <ListRow
-          icon={isDelivered ? "checkmark" : "close"}
-          tone={isDelivered ? "success" : "neutral"}
+          leading={
+            isDelivered ? (
+              <Photo url={task.photoUrls[0]} size={sizes.touchTarget} />
+            ) : (
+              <IconTile icon="close" tone="danger" />
+            )
+          }
           title={`#${task.orderNumber} · ${task.customerName}`}
           subtitle={subtitleParts.filter(Boolean).join(" · ")}
           trailing={
@@ -43,12 +54,36 @@ function HistoryRow({ task, previousTask }) {
   );
 }
 
+function HistoryHeader() {
+  const { t } = useTranslation("staff");
+  const { formatMoney } = useFormatters();
+  const { data: overview } = useAgentOverview();
+  const metrics = [
+    { label: t("agent.history.doneToday"), value: overview?.deliveredTodayCount },
+    { label: t("agents.cashInHand"), value: overview && formatMoney(overview.cashInHandMinor) },
+  ];
+
+  return (
+    <GradientHeader
+      card={
+        <Card style={shadows.raised}>
+          <MetricRow metrics={metrics} />
+        </Card>
+      }
+    >
+      <Text variant="metric" role="heading" color="onPrimary" style={styles.title}>
+        {t("agent.tabs.history")}
+      </Text>
+    </GradientHeader>
+  );
+}
+
 export default function HistoryScreen() {
   const { t } = useTranslation("staff");
   const query = useTaskHistory();
 
   return (
-    <Screen title={t("agent.tabs.history")} scrollable={false}>
+    <Screen header={<HistoryHeader />} scrollable={false}>
       <PagedList
         query={query}
         renderItem={({ item, index }) => <HistoryRow task={item} previousTask={query.data[index - 1]} />}
@@ -63,3 +98,7 @@ export default function HistoryScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginVertical: 6 },
+});

@@ -2,14 +2,15 @@ import { useTranslation } from "react-i18next";
 
 import CartLineRow from "./Cart/CartLineRow";
 import SpendingProgress from "./Cart/SpendingProgress";
+import SuggestedItems from "./Cart/SuggestedItems";
 import EmptyCart from "./EmptyCart";
 import Button from "../../components/Button";
-import QuoteErrorNotice from "../../components/checkout/QuoteErrorNotice";
-import QuoteTotals from "../../components/checkout/QuoteTotals";
 import IconButton from "../../components/IconButton";
 import OutletNotice from "../../components/OutletNotice";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
+import QuoteErrorNotice from "../../components/checkout/QuoteErrorNotice";
+import QuoteTotals from "../../components/checkout/QuoteTotals";
 import { useCartOutlet, useCartQuote } from "../../hooks/useQuote";
 import { showAlertSheet } from "../../state/alertSheet";
 import { clearCart, updateCartLines, useCart } from "../../state/cart";
@@ -67,6 +68,7 @@ export default function CartScreen({ navigation }) {
         ))}
       </RowGroup>
       <QuoteTotals query={query} />
+      {outlet && <SuggestedItems lines={lines} />}
     </Screen>
   );
 }

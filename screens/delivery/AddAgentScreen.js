@@ -2,6 +2,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
 import FormScreen from "../../components/form/FormScreen";
 import FormSelectField from "../../components/form/FormSelectField";
@@ -34,34 +35,43 @@ export default function AddAgentScreen() {
         message={t("agents.inviteHint")}
         style={styles.intro}
       />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t("common.name")}
-        required
-        maxLength={120}
-        autoCapitalize="words"
-      />
-      <FormTextField control={control} name="email" type="email" label={t("auth.email")} required autoComplete="off" />
-      <FormTextField
-        control={control}
-        name="phone"
-        type="phone"
-        label={t("common.phone")}
-        hint={t("agents.phoneHint")}
-        autoComplete="off"
-      />
-      {outlets.length > 1 && (
-        <FormSelectField
+      <Card>
+        <FormTextField
           control={control}
-          name="outletId"
-          label={t("agents.worksFor")}
-          options={[
-            { value: null, label: t("header.allOutlets") },
-            ...outlets.map((outlet) => ({ value: outlet.id, label: outlet.name })),
-          ]}
+          name="name"
+          label={t("common.name")}
+          required
+          maxLength={120}
+          autoCapitalize="words"
         />
-      )}
+        <FormTextField
+          control={control}
+          name="email"
+          type="email"
+          label={t("auth.email")}
+          required
+          autoComplete="off"
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          type="phone"
+          label={t("common.phone")}
+          hint={t("agents.phoneHint")}
+          autoComplete="off"
+        />
+        {outlets.length > 1 && (
+          <FormSelectField
+            control={control}
+            name="outletId"
+            label={t("agents.worksFor")}
+            options={[
+              { value: null, label: t("header.allOutlets") },
+              ...outlets.map((outlet) => ({ value: outlet.id, label: outlet.name })),
+            ]}
+          />
+        )}
+      </Card>
     </FormScreen>
   );
 }

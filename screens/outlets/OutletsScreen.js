@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import MemberRow from "./MemberRow";
 import OutletCard from "./Outlets/OutletCard";
+import OutletsMap from "./Outlets/OutletsMap";
 import Button from "../../components/Button";
 import PagedList from "../../components/PagedList";
 import RowGroup from "../../components/RowGroup";
@@ -37,7 +38,12 @@ export default function OutletsScreen({ navigation }) {
       {tab === "outlets" && (
         <PagedList
           query={outletsQuery}
-          header={header}
+          header={
+            <>
+              {header}
+              {outletsQuery.data && <OutletsMap outlets={outletsQuery.data} />}
+            </>
+          }
           skeleton={<Skeleton cardHeights={[116, 116, 116]} />}
           renderItem={({ item }) => <OutletCard outlet={item} />}
         />

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import CartBar, { CART_BAR_CLEARANCE } from "./CartBar";
 import ItemGridSkeleton from "./ItemGridSkeleton";
-import ItemTile from "./ItemTile";
 import EmptyState from "../../components/EmptyState";
+import ItemTile from "../../components/ItemTile";
 import PagedList from "../../components/PagedList";
 import { useStore } from "../../state/store";
 import { spacing } from "../../theme";

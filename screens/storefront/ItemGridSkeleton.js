@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { ITEM_PHOTO_ASPECT_RATIO } from "../../components/ItemTile";
 import Skeleton, { SkeletonBlock } from "../../components/Skeleton";
 import { layout, radii, spacing } from "../../theme";
-
-export const ITEM_PHOTO_ASPECT_RATIO = 1.35;
 
 function TileSkeleton() {
   return (

@@ -22,6 +22,7 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useShopItem } from "../../hooks/useShopCatalog";
 import { useAdapters } from "../../state/adapters";
+import { useCart } from "../../state/cart";
 import { useStore } from "../../state/store";
 import { colors, layout, radii, sizes, spacing } from "../../theme";
 import { calculateUnitPrice } from "../../utils/cartLines";
@@ -40,19 +41,21 @@ function FloatingHeader({ item }) {
   );
 }
 
-function ItemDetail({ item, query, vendorId }) {
+function ItemDetail({ item, query, vendorId, lineKey }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const addToCart = useAddToCart(vendorId);
-  const [qty, setQty] = useState(1);
-  const [optionIds, setOptionIds] = useState([]);
-  const [note, setNote] = useState("");
+  const editedLine = useCart(({ lines }) => lines.find(({ key }) => key === lineKey));
+  const addToCart = useAddToCart(vendorId, editedLine?.key);
+  const initialNote = editedLine?.note ?? "";
+  const [qty, setQty] = useState(editedLine?.qty ?? 1);
+  const [optionIds, setOptionIds] = useState(editedLine?.options.map(({ id }) => id) ?? []);
+  const [note, setNote] = useState(initialNote);
   const [showsErrors, setShowsErrors] = useState(false);
-  const closeScreen = useDiscardGuard(note.trim() !== "");
+  const closeScreen = useDiscardGuard(note.trim() !== initialNote);
   const areOptionsPending = item.hasOptions && query.isPlaceholderData;
   const options = listSelectedOptions(item.optionGroups, optionIds);
-  const addLabel = `${t("shop.add")} · ${formatMoney(calculateUnitPrice(item, options) * qty)}`;
+  const submitLabel = `${t(lineKey ? "common.save" : "shop.add")} · ${formatMoney(calculateUnitPrice(item, options) * qty)}`;
 
   async function submitItem() {
     // A second tap can land while the screen slides away.
@@ -75,7 +78,7 @@ function ItemDetail({ item, query, vendorId }) {
         ) : (
           <View style={layout.row}>
             <Stepper label={item.name} min={1} value={qty} onChange={setQty} style={styles.stepper} />
-            <Button label={addLabel} disabled={areOptionsPending} onPress={submitItem} style={layout.fill} />
+            <Button label={submitLabel} disabled={areOptionsPending} onPress={submitItem} style={layout.fill} />
           </View>
         )
       }
@@ -110,9 +113,10 @@ function ItemSkeleton() {
   );
 }
 
+/** With `route.params.lineKey`, it edits that cart line instead of adding one. */
 export default function ItemScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { itemId, vendorId } = route.params;
+  const { itemId, vendorId, lineKey } = route.params;
   const query = useShopItem(itemId, vendorId);
 
   if (query.error?.status === 404) {
@@ -135,7 +139,7 @@ export default function ItemScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <ItemDetail key={itemId} item={query.data} query={query} vendorId={vendorId} />;
+  return <ItemDetail key={itemId} item={query.data} query={query} vendorId={vendorId} lineKey={lineKey} />;
 }
 
 const styles = StyleSheet.create({

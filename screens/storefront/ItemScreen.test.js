@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import ItemScreen from "./ItemScreen";
 import { getCart } from "../../state/cart";
 import { renderStorefrontScreen } from "../../test/renderStorefrontScreen";
-import { buildShopItem } from "../../test/storefrontBuilders";
+import { buildLine, buildShopItem } from "../../test/storefrontBuilders";
 
 const OPTIONS = [
   { id: "olives", names: { en: "Olives" }, priceMinor: 50 },
@@ -57,4 +57,19 @@ it("says when a linked item has been removed", async () => {
   renderStorefrontScreen(ItemScreen, { params: { itemId: "item-1" } });
 
   expect(await screen.findByText("No longer available")).toBeOnTheScreen();
+});
+
+it("changes the note of a cart line", async () => {
+  const line = buildLine({ qty: 2, note: "Firm" });
+  renderStorefrontScreen(ItemScreen, {
+    cartLines: [line],
+    params: { itemId: "item-1", lineKey: line.key },
+    responses: { getStorefrontItem: buildShopItem() },
+  });
+
+  fireEvent.changeText(await screen.findByDisplayValue("Firm"), "Very ripe");
+  fireEvent.press(screen.getByRole("button", { name: "Save · £5.00" }));
+  await screen.findByText("Route: Previous");
+
+  expect(getCart("corner-shop").lines).toMatchObject([{ qty: 2, note: "Very ripe" }]);
 });

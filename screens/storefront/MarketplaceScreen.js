@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import CartBar, { CART_BAR_CLEARANCE } from "./CartBar";
 import { EmptyCatalog } from "./ItemGrid";
 import CategoryRail from "./Shop/CategoryRail";
-import OpenOrderNotice from "./Shop/OpenOrderNotice";
+import OpenOrderCard from "./Shop/OpenOrderCard";
 import OrderAgainRail from "./Shop/OrderAgainRail";
 import ShopHeader from "./Shop/ShopHeader";
 import VendorCard from "./Vendor/VendorCard";
@@ -33,7 +33,7 @@ export default function MarketplaceScreen() {
         header={
           <>
             {outlets[0]?.coversAddress === false && <OutsideAreaNotice />}
-            <OpenOrderNotice />
+            <OpenOrderCard />
             <BannerCarousel />
             <CategoryRail />
             <OrderAgainRail />

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import ItemGrid from "./ItemGrid";
 import CategoryRail from "./Shop/CategoryRail";
-import OpenOrderNotice from "./Shop/OpenOrderNotice";
+import OpenOrderCard from "./Shop/OpenOrderCard";
 import OrderAgainRail from "./Shop/OrderAgainRail";
 import ShopHeader from "./Shop/ShopHeader";
 import { queryClient } from "../../api/queryClient";
@@ -29,7 +29,7 @@ export default function ShopScreen() {
         header={
           <>
             <OutletNotice outlet={outlet} />
-            <OpenOrderNotice />
+            <OpenOrderCard />
             <BannerCarousel />
             <CategoryRail />
             <OrderAgainRail />

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import CategoryChips from "./CategoryChips";
 import ItemGrid from "./ItemGrid";
 import VendorFacts from "./Vendor/VendorFacts";
+import VendorHeader from "./Vendor/VendorHeader";
 import OutletNotice from "../../components/OutletNotice";
 import Screen from "../../components/Screen";
 import { useCatalogOutlet, useShopItems } from "../../hooks/useShopCatalog";
@@ -23,13 +23,13 @@ export default function VendorScreen({ route }) {
   }
 
   return (
-    <Screen title={vendor.name} subtitle={vendor.description || vendor.address} scrollable={false}>
+    <Screen header={<VendorHeader vendor={vendor} />} scrollable={false}>
       <ItemGrid
         query={query}
         vendorId={vendorId}
         header={
           <>
-            <VendorFacts vendor={vendor} style={styles.facts} />
+            <VendorFacts vendor={vendor} />
             <OutletNotice outlet={vendor} />
             <CategoryChips vendorId={vendorId} value={categoryId} onChange={setCategoryId} />
           </>
@@ -38,7 +38,3 @@ export default function VendorScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: { justifyContent: "center" },
-});

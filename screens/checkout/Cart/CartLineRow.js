@@ -1,50 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import Icon from "../../../components/Icon";
 import IconButton from "../../../components/IconButton";
 import Photo from "../../../components/Photo";
 import Stepper from "../../../components/Stepper";
 import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { setCartLineQty } from "../../../state/cart";
 import { useStore } from "../../../state/store";
-import { layout, sizes, spacing } from "../../../theme";
+import { layout, spacing } from "../../../theme";
 import { describeItemSize } from "../../../utils/cartLines";
 import { localizeName } from "../../../utils/languages";
 
 /** `orderableQty` is how many of the line's units the outlet can supply. */
 export default function CartLineRow({ line, orderableQty }) {
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
   const { slug, defaultLang } = useStore();
   const { formatMoney } = useFormatters();
   const getName = ({ names }) => localizeName(names, i18n.language, defaultLang);
   const details = [describeItemSize(t, line), ...line.options.map(getName), line.note].filter(Boolean).join(" · ");
   const isUnavailable = orderableQty === 0;
   const changeQty = (qty) => setCartLineQty(slug, line.key, qty);
+  const editLine = () =>
+    navigation.navigate("Item", { itemId: line.itemId, vendorId: line.outletId, lineKey: line.key });
 
   return (
     <View style={[layout.row, styles.row]}>
-      <Photo url={line.photoUrl} size={sizes.control} style={isUnavailable && styles.unavailablePhoto} />
-      <View style={layout.fill}>
-        <Text variant="label" color={isUnavailable ? "textMuted" : "text"}>
-          {getName(line)}
-        </Text>
-        {details ? (
-          <Text variant="caption" color="textMuted">
-            {details}
+      <Touchable
+        accessibilityHint={t("common.edit")}
+        disabled={isUnavailable}
+        onPress={editLine}
+        style={[layout.row, layout.fill]}
+      >
+        <Photo url={line.photoUrl} size={60} style={isUnavailable && styles.unavailablePhoto} />
+        <View style={layout.fill}>
+          <Text variant="label" color={isUnavailable ? "textMuted" : "text"}>
+            {getName(line)}
           </Text>
-        ) : null}
-        {!isUnavailable && (
-          <Text variant="label" color="primaryDark">
-            {formatMoney(line.priceMinor * line.qty)}
-          </Text>
-        )}
-        {orderableQty < line.qty && (
-          <Text variant="captionStrong" color="danger" role="alert">
-            {isUnavailable ? t("shop.unavailable") : t("shop.onlyLeft", { availableQty: orderableQty })}
-          </Text>
-        )}
-      </View>
+          {details ? (
+            <Text variant="caption" color="textMuted">
+              {details}
+            </Text>
+          ) : null}
+          {!isUnavailable && (
+            <View style={layout.tightRow}>
+              <Text variant="label" color="primaryDark">
+                {formatMoney(line.priceMinor * line.qty)}
+              </Text>
+              <Icon name="create-outline" size={16} color="textMuted" />
+            </View>
+          )}
+          {orderableQty < line.qty && (
+            <Text variant="captionStrong" color="danger" role="alert">
+              {isUnavailable ? t("shop.unavailable") : t("shop.onlyLeft", { availableQty: orderableQty })}
+            </Text>
+          )}
+        </View>
+      </Touchable>
       {isUnavailable ? (
         <IconButton
           icon="trash-outline"

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import AddressSheet from "../../../components/AddressSheet";
-import Avatar from "../../../components/Avatar";
 import CountBadge from "../../../components/CountBadge";
 import ListRow from "../../../components/ListRow";
+import ProfileCard from "../../../components/ProfileCard";
 import QueryFallback from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
 import SwitchRow from "../../../components/SwitchRow";
@@ -24,17 +24,10 @@ export default function CustomerSections() {
 
   if (!query.data) return <QueryFallback query={query} />;
 
-  const { name, email, phone, marketingOptIn } = query.data;
+  const { marketingOptIn } = query.data;
   return (
     <>
-      <RowGroup>
-        <ListRow
-          leading={<Avatar name={name || email} size={56} />}
-          title={name || t("account.profile")}
-          subtitle={[email, phone].filter(Boolean).join("\n")}
-          onPress={() => navigation.navigate("Profile")}
-        />
-      </RowGroup>
+      <ProfileCard user={query.data} onPress={() => navigation.navigate("Profile")} />
       <RowGroup>
         <ListRow
           icon="location-outline"

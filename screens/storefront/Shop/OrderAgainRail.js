@@ -2,12 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import LastOrderCard from "./LastOrderCard";
 import HorizontalScroller from "../../../components/HorizontalScroller";
+import ItemTile from "../../../components/ItemTile";
 import SectionHeader from "../../../components/SectionHeader";
 import { useOrderedItems } from "../../../hooks/useShopCatalog";
 import { useStore } from "../../../state/store";
 import { spacing } from "../../../theme";
-import ItemTile from "../ItemTile";
 
 export default function OrderAgainRail() {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export default function OrderAgainRail() {
         actionLabel={t("shop.seeAll")}
         onAction={() => navigation.navigate("Orders")}
       />
+      <LastOrderCard />
       <HorizontalScroller>
         {items.map((item) => (
           <ItemTile key={item.id} item={item} style={styles.tile} />

@@ -3,19 +3,20 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ITEM_PHOTO_ASPECT_RATIO } from "./ItemGridSkeleton";
-import Badge from "../../components/Badge";
-import Icon from "../../components/Icon";
-import Photo from "../../components/Photo";
-import Stepper from "../../components/Stepper";
-import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
-import { useAddToCart } from "../../hooks/useAddToCart";
-import { useFormatters } from "../../hooks/useFormatters";
-import { removeCartUnit, useCart } from "../../state/cart";
-import { useStore } from "../../state/store";
-import { colors, layout, radii, shadows, sizes, spacing } from "../../theme";
-import { countUnits, describeItemSize } from "../../utils/cartLines";
+import Badge from "./Badge";
+import Icon from "./Icon";
+import Photo from "./Photo";
+import Stepper from "./Stepper";
+import Text from "./Text";
+import Touchable from "./Touchable";
+import { useAddToCart } from "../hooks/useAddToCart";
+import { useFormatters } from "../hooks/useFormatters";
+import { removeCartUnit, useCart } from "../state/cart";
+import { useStore } from "../state/store";
+import { colors, layout, radii, shadows, sizes, spacing } from "../theme";
+import { countUnits, describeItemSize } from "../utils/cartLines";
+
+export const ITEM_PHOTO_ASPECT_RATIO = 1.35;
 
 function QuantityControl({ item, vendorId, onChooseOptions }) {
   const { t } = useTranslation();

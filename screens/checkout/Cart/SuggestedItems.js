@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import HorizontalScroller from "../../../components/HorizontalScroller";
+import ItemTile from "../../../components/ItemTile";
+import SectionHeader from "../../../components/SectionHeader";
+import { useShopItems } from "../../../hooks/useShopCatalog";
+import { spacing } from "../../../theme";
+import { findOwningOutletId } from "../../../utils/cartLines";
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Items of the cart's outlet that are not among `lines`. */
+export default function SuggestedItems({ lines }) {
+  const { t } = useTranslation();
+  const vendorId = findOwningOutletId(lines);
+  const { data: items = [] } = useShopItems({ vendorId });
+  const suggestedItems = items.filter(({ id, soldOut }) => !soldOut && !lines.some(({ itemId }) => itemId === id));
+
+  if (suggestedItems.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t("website.related")} />
+      <HorizontalScroller>
+        {suggestedItems.slice(0, MAX_SUGGESTION_COUNT).map((item) => (
+          <ItemTile key={item.id} item={item} vendorId={vendorId} style={styles.tile} />
+        ))}
+      </HorizontalScroller>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 136, marginEnd: spacing.xs },
+});
