@@ -5,8 +5,10 @@ from http import HTTPStatus
 from fastapi import APIRouter, FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.requests import HTTPConnection
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 
+from awning.core.database_errors import convert_database_error
 from awning.core.errors import AppError, NotFoundError, UnauthenticatedError, UnprocessableError
 from awning.core.schemas import ErrorBody
 from awning.core.translation import FALLBACK_LANG, translate_text
@@ -67,7 +69,14 @@ def handle_validation_error(request: Request, error: RequestValidationError) -> 
     return handle_app_error(request, UnprocessableError("request parameters are invalid"))
 
 
+def handle_database_error(request: Request, error: SQLAlchemyError) -> Response:
+    return handle_app_error(request, convert_database_error(error))
+
+
 def handle_other_error(request: Request, error: Exception) -> Response:
+    # FastAPI wraps an error that is raised while it reads the body.
+    if isinstance(error.__cause__, AppError):
+        return handle_app_error(request, error.__cause__)
     status_code = error.status_code if isinstance(error, HTTPException) else HTTPStatus.INTERNAL_SERVER_ERROR
     return render_error(request, status_code, ErrorBody(code="unknown", message=type(error).__name__, params={}))
 
@@ -75,6 +84,7 @@ def handle_other_error(request: Request, error: Exception) -> Response:
 def register_error_pages(website: FastAPI) -> None:
     website.exception_handler(AppError)(handle_app_error)
     website.exception_handler(UnauthenticatedError)(handle_unauthenticated_error)
+    website.exception_handler(SQLAlchemyError)(handle_database_error)
     website.exception_handler(RequestValidationError)(handle_validation_error)
     website.exception_handler(HTTPException)(handle_other_error)
     website.exception_handler(Exception)(handle_other_error)

@@ -34,6 +34,7 @@
 }
 .hero p {
   max-width: 54ch;
+  text-wrap: pretty;
   font-size: clamp(0.9375rem, 1.4vw, 1.125rem);
   overflow-wrap: anywhere;
 }

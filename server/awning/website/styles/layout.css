@@ -211,6 +211,18 @@ a.card:hover {
   column-gap: 24px;
 }
 
+@media (max-width: 359.9px) {
+  .site-header nav {
+    gap: 2px;
+  }
+  .brand {
+    gap: 8px;
+  }
+  .brand .photo {
+    width: 36px;
+    border-radius: 12px;
+  }
+}
 @media (max-width: 759.9px) {
   .wide-only {
     display: none;
