@@ -15,6 +15,12 @@ export function isOrderLate(order, currentTime) {
   );
 }
 
+/** Returns whether the customer of a round trip has handed over their items. */
+export function isCollected({ status, task }) {
+  if (status === "placed") return false;
+  return task.kind === "delivery" || ["picked", "delivered"].includes(task.status);
+}
+
 /** Returns the route that opens once the customer has placed an order. */
 export function buildOrderRoute({ id: orderId, customerActions }) {
   return customerActions.includes("pay")

@@ -1,13 +1,7 @@
-import { isOrderLate } from "../../../utils/orders";
+import { isCollected, isOrderLate } from "../../../utils/orders";
 import { isPositionStale } from "../../../utils/tasks";
 
 const ARRIVAL_DISTANCE_KM = 0.05;
-
-/** Returns whether the customer of a round trip has handed over their items. */
-export function isCollected({ status, task }) {
-  if (status === "placed") return false;
-  return task.kind === "delivery" || ["picked", "delivered"].includes(task.status);
-}
 
 function getStageKey(order) {
   const { status, fulfillmentType, task } = order;
