@@ -3,6 +3,7 @@
 import email
 import email.policy
 import json
+import signal
 import subprocess
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -21,6 +22,16 @@ SMTP_PASSWORD = "smtp-test-password"
 class SmtpServer:
     port: int
     output_directory: Path
+    process: subprocess.Popen
+
+    @contextmanager
+    def suspend_process(self):
+        """Accept connections without answering them."""
+        self.process.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self.process.send_signal(signal.SIGCONT)
 
     def create_mailer(self, settings, **setting_overrides):
         smtp_settings = {
@@ -52,6 +63,6 @@ def run_smtp_server(output_directory):
     command = ["node", SCRIPT_PATH, output_directory, SMTP_USERNAME, SMTP_PASSWORD]
     with subprocess.Popen(command, stdout=subprocess.PIPE) as process:
         try:
-            yield SmtpServer(int(process.stdout.readline()), output_directory)
+            yield SmtpServer(int(process.stdout.readline()), output_directory, process)
         finally:
             process.terminate()
