@@ -14,7 +14,7 @@ export function describeOutletStatus(t, outlet) {
 /** Changes the outlet that `useSelectedOutletId` returns. */
 export default function OutletSheet({ visible, onClose }) {
   const { t } = useTranslation("staff");
-  const storeId = useStore().id;
+  const { id: storeId, mode: context } = useStore();
   const selectedOutletId = useSelectedOutletId();
   const { data: outlets = [] } = useOutlets();
   const options = outlets.map((outlet) => ({
@@ -26,8 +26,8 @@ export default function OutletSheet({ visible, onClose }) {
   return (
     <SelectSheet
       visible={visible}
-      title={t("header.chooseOutlet")}
-      options={[{ value: undefined, label: t("header.allOutlets") }, ...options]}
+      title={t("header.chooseOutlet", { context })}
+      options={[{ value: undefined, label: t("header.allOutlets", { context }) }, ...options]}
       value={selectedOutletId}
       onSelect={(outletId) => selectOutlet(storeId, outletId)}
       onClose={onClose}

@@ -18,7 +18,13 @@ export const IsInSheetContext = createContext(false);
 function Backdrop(props) {
   const { t } = useTranslation();
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={t("common.close")} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t("common.close")}
+      style={[props.style, styles.backdrop]}
+    />
   );
 }
 
@@ -109,6 +115,7 @@ export default function Sheet({ visible, title, illustration, hasOwnGestures = f
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.text },
   illustration: { alignSelf: "center" },
   inert: { pointerEvents: "none" },
   background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import GradientHeader from "./GradientHeader";
 import Icon from "./Icon";
+import OutletSheet, { describeOutletStatus } from "./OutletSheet";
 import Photo from "./Photo";
 import StaffInboxButtons from "./StaffInboxButtons";
 import Text from "./Text";
@@ -12,7 +13,6 @@ import { useOutlets } from "../hooks/useOutlets";
 import { useSelectedOutletId } from "../state/outlet";
 import { useStore } from "../state/store";
 import { layout, sizes, spacing } from "../theme";
-import OutletSheet, { describeOutletStatus } from "./OutletSheet";
 
 /** The header of the merchant's tabs: the store, the outlet filter and the inbox buttons. */
 export default function StaffHeader({ card }) {
@@ -36,7 +36,9 @@ export default function StaffHeader({ card }) {
           <View style={styles.outlet}>
             <Icon name="location-outline" size={14} color="onPrimary" />
             <Text variant="caption" color="onPrimary" numberOfLines={1} style={styles.outletName}>
-              {shownOutlet ? `${shownOutlet.name} · ${describeOutletStatus(t, shownOutlet)}` : t("header.allOutlets")}
+              {shownOutlet
+                ? `${shownOutlet.name} · ${describeOutletStatus(t, shownOutlet)}`
+                : t("header.allOutlets", { context: store.mode })}
             </Text>
             {canSelectOutlet && <Icon name="chevron-down" size={14} color="onPrimary" />}
           </View>

@@ -84,13 +84,13 @@ test("catalog states", async ({ openApp }) => {
   await captureScreen(page, "catalog-13-error");
   await page.unroute("**/items?*");
   await getButton(page, "Retry").click();
-  await getVisibleText(page, "No items yet").waitFor();
+  await getVisibleText(page, "No services yet").waitFor();
   await captureScreen(page, "catalog-14-empty");
   await getButton(page, "Manage catalog").click();
   await captureScreen(page, "catalog-17-menu");
   await getButton(page, /^Categories/).click();
   await getButton(page, "Back").click();
-  await getButton(page, "Add an item").click();
-  await getButton(page, "Save item").click();
+  await getButton(page, "Add a service").click();
+  await getButton(page, "Save service").click();
   await captureScreen(page, "catalog-15-editor-errors");
 });

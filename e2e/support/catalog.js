@@ -1,7 +1,7 @@
 import { getButton } from "./fixtures";
 
 export async function openCatalog(page) {
-  await page.getByRole("tab", { name: "Catalog" }).click();
+  await page.getByRole("tab", { name: /Catalog|Services/ }).click();
 }
 
 export async function openCatalogAction(page, actionName) {

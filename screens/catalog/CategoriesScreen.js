@@ -20,7 +20,8 @@ import { layout, sizes, spacing } from "../../theme";
 export default function CategoriesScreen() {
   const { t } = useTranslation("staff");
   const query = useCategories();
-  const { data: shopCategories } = useApiList("listStorefrontCategories", { slug: useStore().slug });
+  const { slug, kind } = useStore();
+  const { data: shopCategories } = useApiList("listStorefrontCategories", { slug });
   const reorderCategories = useReorderCategories();
   const deleteCategory = useDeleteCategory();
   const sheet = useSheetSubject();
@@ -48,7 +49,7 @@ export default function CategoriesScreen() {
       <ListRow
         leading={<Photo url={shopCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.control} />}
         title={category.name}
-        subtitle={t("common.itemCount", { count: category.itemCount })}
+        subtitle={t("catalog.itemCount", { context: kind, count: category.itemCount })}
         trailing={false}
         onPress={() => sheet.openSheet(category)}
         style={layout.fill}

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { GRANTABLE_PERMISSIONS } from "./permissions";
 import Card from "../../components/Card";
 import ChoiceRow from "../../components/ChoiceRow";
-import FormSelectField from "../../components/form/FormSelectField";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
 import SwitchRow from "../../components/SwitchRow";
+import FormSelectField from "../../components/form/FormSelectField";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
 
@@ -63,7 +63,7 @@ function PermissionSwitches({ control }) {
 /** The `role`, `outletId` and `perms` fields of a member. `roles` are those on offer. */
 export default function MemberAccessFields({ control, roles }) {
   const { t } = useTranslation("staff");
-  const context = useStore().mode;
+  const { mode, fulfillmentType } = useStore();
   const { field: roleField } = useController({ control, name: "role" });
 
   return (
@@ -73,8 +73,8 @@ export default function MemberAccessFields({ control, roles }) {
           <ChoiceRow
             key={role}
             icon={ROLE_ICONS[role]}
-            title={t(`team.roles.${role}`)}
-            subtitle={t(`team.roleHints.${role}`, { context })}
+            title={t(`team.roles.${role}`, { context: fulfillmentType })}
+            subtitle={t(`team.roleHints.${role}`, { context: role === "agent" ? fulfillmentType : mode })}
             selected={role === roleField.value}
             onPress={() => roleField.onChange(role)}
           />

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import AddressStep from "./StoreSetup/AddressStep";
-import { buildStoreBody, DEFAULT_SETUP_VALUES } from "./StoreSetup/buildStoreBody";
 import BusinessTypeStep from "./StoreSetup/BusinessTypeStep";
 import IdentityStep from "./StoreSetup/IdentityStep";
 import PreferencesStep from "./StoreSetup/PreferencesStep";
 import ReviewStep from "./StoreSetup/ReviewStep";
+import { buildStoreBody, DEFAULT_SETUP_VALUES } from "./StoreSetup/buildStoreBody";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";
@@ -27,6 +27,7 @@ export default function StoreSetupScreen({ navigation }) {
   const { isDirty } = form.formState;
   const createStore = useCreateStore();
   const [stepIndex, setStepIndex] = useState(0);
+  const [returnsToReview, setReturnsToReview] = useState(false);
 
   const Step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -37,10 +38,18 @@ export default function StoreSetupScreen({ navigation }) {
     else if (!isDirty || (await confirmDiscard(t))) closeWorkspace();
   }
 
+  function editStep(targetStep) {
+    setReturnsToReview(true);
+    setStepIndex(STEPS.indexOf(targetStep));
+  }
+
   // Only the mounted step's fields are validated.
-  const submitStep = form.handleSubmit((values) =>
-    isLastStep ? createStore.mutate(buildStoreBody(values)) : setStepIndex(stepIndex + 1),
-  );
+  const submitStep = form.handleSubmit((values) => {
+    if (isLastStep) createStore.mutate(buildStoreBody(values));
+    // A new address also sets the currency, which the next step confirms.
+    else if (returnsToReview && Step !== AddressStep) setStepIndex(STEPS.indexOf(ReviewStep));
+    else setStepIndex(stepIndex + 1);
+  });
 
   return (
     <Screen
@@ -67,7 +76,7 @@ export default function StoreSetupScreen({ navigation }) {
         ))}
       </View>
       <FormProvider {...form}>
-        <Step onEditStep={(targetStep) => setStepIndex(STEPS.indexOf(targetStep))} />
+        <Step onEditStep={editStep} />
       </FormProvider>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import CartBar, { CART_BAR_CLEARANCE } from "./CartBar";
 import { EmptyCatalog } from "./ItemGrid";
 import CategoryRail from "./Shop/CategoryRail";
+import DashboardNotice from "./Shop/DashboardNotice";
 import OpenOrderCard from "./Shop/OpenOrderCard";
 import OrderAgainRail from "./Shop/OrderAgainRail";
 import ShopHeader from "./Shop/ShopHeader";
@@ -32,6 +33,7 @@ export default function MarketplaceScreen() {
         data={vendors}
         header={
           <>
+            <DashboardNotice />
             {outlets[0]?.coversAddress === false && <OutsideAreaNotice />}
             <OpenOrderCard />
             <BannerCarousel />

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import ItemGrid from "./ItemGrid";
 import CategoryRail from "./Shop/CategoryRail";
+import DashboardNotice from "./Shop/DashboardNotice";
 import OpenOrderCard from "./Shop/OpenOrderCard";
 import OrderAgainRail from "./Shop/OrderAgainRail";
 import ShopHeader from "./Shop/ShopHeader";
@@ -28,6 +29,7 @@ export default function ShopScreen() {
         query={{ ...query, refetch: refetchScreen }}
         header={
           <>
+            <DashboardNotice />
             <OutletNotice outlet={outlet} />
             <OpenOrderCard />
             <BannerCarousel />

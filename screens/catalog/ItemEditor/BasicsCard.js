@@ -24,7 +24,13 @@ export default function BasicsCard({ control, outlets, item }) {
 
   return (
     <Card>
-      <FormTextField control={control} name={`names.${store.defaultLang}`} label={nameLabel} required />
+      <FormTextField
+        control={control}
+        name={`names.${store.defaultLang}`}
+        label={nameLabel}
+        required
+        autoFocus={!item}
+      />
       <FieldRow>
         <FormMoneyField
           control={control}

@@ -11,9 +11,9 @@ import StockCard from "./StockCard";
 import TranslationsRow from "./TranslationsRow";
 import { useItemForm } from "./useItemForm";
 import DeleteButton from "../../../components/DeleteButton";
-import FormScreen from "../../../components/form/FormScreen";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
+import FormScreen from "../../../components/form/FormScreen";
 import { useCreateItem, useDeleteItem, useUpdateItem } from "../../../hooks/useItems";
 import { useStore } from "../../../state/store";
 import { localizeName } from "../../../utils/languages";
@@ -23,6 +23,7 @@ import { useStockEdits } from "../useStockEdits";
 export default function ItemForm({ item, outlets, initialCategoryId }) {
   const { t } = useTranslation("staff");
   const store = useStore();
+  const context = store.kind;
   const { form, buildBody } = useItemForm(item, outlets, initialCategoryId);
   const { control } = form;
   const { field: optionGroups } = useController({ control, name: "optionGroups" });
@@ -58,18 +59,18 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
 
   return (
     <FormScreen
-      title={t(item ? "itemEditor.editTitle" : "itemEditor.newTitle")}
+      title={t(item ? "itemEditor.editTitle" : "itemEditor.newTitle", { context })}
       form={form}
       hasOtherEdits={stockEdits.isDirty}
       mutation={{ ...(item ? updateItem : createItem), isPending: isBusy }}
       buildVariables={buildVariables}
       onError={handleSaveError}
-      submitLabel={item ? undefined : t("itemEditor.save")}
-      successMessage={item ? undefined : t("itemEditor.added")}
+      submitLabel={item ? undefined : t("itemEditor.save", { context })}
+      successMessage={item ? undefined : t("itemEditor.added", { context })}
       renderAction={(closeScreen) =>
         item && (
           <DeleteButton
-            label={t("itemEditor.delete")}
+            label={t("itemEditor.delete", { context })}
             question={t("itemEditor.deleteTitle", { itemName: localizeName(item.names, store.defaultLang) })}
             message={t("itemEditor.deleteMessage")}
             onConfirm={() => deleteItem.mutate(item.id, { onSuccess: closeScreen })}

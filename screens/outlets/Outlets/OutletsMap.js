@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getInitials } from "../../../components/Avatar";
 import { useAdapters } from "../../../state/adapters";
 import { radii } from "../../../theme";
 
@@ -12,7 +11,8 @@ export default function OutletsMap({ outlets }) {
     id,
     lat,
     lon,
-    initials: getInitials(name),
+    icon: "storefront",
+    caption: name,
     label: name,
     color: active ? "primary" : "neutral",
   }));

@@ -13,7 +13,11 @@ export default function AddressStep() {
 
   return (
     <>
-      <PageIntro title={t("setup.addressTitle")} message={t("setup.addressMessage", { context: getValues("mode") })} />
+      <PageIntro
+        illustration={hasPlace ? undefined : "map"}
+        title={t("setup.addressTitle")}
+        message={t("setup.addressMessage", { context: getValues("mode") })}
+      />
       <FormPlaceField
         control={control}
         name="place"
