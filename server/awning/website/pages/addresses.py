@@ -26,7 +26,7 @@ router = APIRouter(prefix="/addresses")
 
 class PlaceChoice(Position):
     label: str = Field(max_length=500)
-    # True for a locality's centre, and false for the browser's position.
+    # True for a locality's centre, and false for a street address or the browser's position.
     approximate: bool
     # True for the position of the address being edited, whose label is its line.
     saved: bool
@@ -55,7 +55,7 @@ def find_places(visitor: Visitor, form: PlaceSearchForm) -> tuple[PlaceChoice | 
             return PlaceChoice.build_from_row(form.browser_position, label=label, approximate=False, saved=False), []
         store_position = visitor.store.outlets[0].model_dump(include={"lat", "lon"}) if visitor.store.outlets else {}
         results = places.search_places(session, PlaceQuery(q=form.place_query, **store_position))
-        return form.place, [PlaceChoice.build_from_row(result, approximate=True, saved=False) for result in results]
+        return form.place, [PlaceChoice.build_from_row(result, saved=False) for result in results]
 
 
 def render_form(visitor: Visitor, address_id: UUID | None, values: dict[str, str], errors: dict[str, str]) -> Response:
