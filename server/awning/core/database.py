@@ -50,6 +50,8 @@ def create_pooled_engine(url: URL, isolation_level: str = "READ COMMITTED", pool
         max_overflow=0,
         pool_timeout=10,
         connect_args={"connect_timeout": 5, "read_timeout": 60},
+        # Closing a connection already rolls back its open transaction.
+        pool_reset_on_return=None,
         pool_recycle=1800,
         pool_use_lifo=True,
         hide_parameters=True,

@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
+from pydantic_core import to_json
 
 from awning.core.access import Permission
 from awning.core.clock import get_current_time
@@ -9,18 +10,17 @@ from awning.features.orders import listing
 from awning.features.orders import service as orders
 from awning.features.orders.schemas import LineEdit, OrderAction, OrderDetail, OrderQuery, OrderSummary, ReasonInput
 from awning.routes.dependencies import STAFF_PREFIX, AppServices, PathId, StaffCaller
+from awning.routes.responses import EncodedJsonResponse
 from awning.workflows import line_edits, order_actions, order_ending
 from awning.workflows.notifications import ORDER_READ_PERMISSIONS
 
 router = APIRouter(prefix=STAFF_PREFIX + "/orders", tags=["orders"])
 
 
-@router.get("")
-def list_orders(
-    services: AppServices, caller: StaffCaller, query: Annotated[OrderQuery, Query()]
-) -> Page[OrderSummary]:
+@router.get("", response_model=Page[OrderSummary])
+def list_orders(services: AppServices, caller: StaffCaller, query: Annotated[OrderQuery, Query()]) -> Response:
     with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
-        return listing.list_orders(session, query, get_current_time())
+        return EncodedJsonResponse(to_json(listing.list_orders(session, query, get_current_time()), by_alias=True))
 
 
 @router.get("/{id}")

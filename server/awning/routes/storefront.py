@@ -17,6 +17,7 @@ from awning.features.storefront.schemas import (
 )
 from awning.features.stores import service as stores
 from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerCaller, PathId, VisitorCaller
+from awning.routes.responses import EncodedJsonResponse
 from awning.services import Services
 from awning.workflows import storefront
 
@@ -25,8 +26,7 @@ router = APIRouter(prefix=STOREFRONT_PREFIX, tags=["storefront"])
 
 async def build_cached_response(services: Services, slug: str, key: str, read_page: storefront.PageReader) -> Response:
     load_content = partial(storefront.load_public_page, services, read_page)
-    content = await services.database.catalog_cache.get_content(slug, key, load_content)
-    return Response(content, media_type="application/json")
+    return EncodedJsonResponse(await services.database.catalog_cache.get_content(slug, key, load_content))
 
 
 @router.get("")

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from awning.features.inventory.errors import InsufficientStockError
@@ -14,6 +14,12 @@ from awning.models.orders import Order, OrderStatus
 IS_REQUESTED = (Stock.outlet_id == bindparam("outlet_id")) & Stock.item_id.in_(bindparam("item_ids"))
 SELECT_AVAILABILITY = select(Stock.item_id, Stock.qty - Stock.reserved_qty, Stock.marked_sold_out).where(IS_REQUESTED)
 LOCK_STOCK = select(Stock).where(IS_REQUESTED).order_by(Stock.item_id).with_for_update()
+RESERVE_UNITS = (
+    update(Stock)
+    .filter_by(item_id=bindparam("stock_item_id"), outlet_id=bindparam("stock_outlet_id"))
+    .where(Stock.qty - Stock.reserved_qty >= bindparam("ordered_qty"))
+    .values(reserved_qty=Stock.reserved_qty + bindparam("ordered_qty"))
+)
 
 
 def get_available_quantities(session: Session, outlet_id: UUID, items: Collection[Item]) -> dict[UUID, int]:
@@ -28,32 +34,40 @@ def get_available_quantities(session: Session, outlet_id: UUID, items: Collectio
     return quantities
 
 
-def lock_order_stock(session: Session, order: Order) -> Sequence[tuple[Stock, int]]:
-    """Return each locked stock row with the units that `order` holds of it. A deleted item has no row."""
+def count_stock_units(order: Order) -> Counter[UUID]:
+    """Return the units that `order` holds of each item whose stock is tracked."""
     quantities: Counter[UUID] = Counter()
     for line in order.lines:
         quantities += {line.item_id: line.stock_qty}
+    return quantities
+
+
+def lock_order_stock(session: Session, order: Order) -> Sequence[tuple[Stock, int]]:
+    """Return each locked stock row with the units that `order` holds of it. A deleted item has no row."""
+    quantities = count_stock_units(order)
     if not quantities:
         return []
     stock_rows = session.scalars(LOCK_STOCK, {"outlet_id": order.outlet_id, "item_ids": list(quantities)})
     return [(stock, quantities[stock.item_id]) for stock in stock_rows]
 
 
-def require_quantity(order: Order, item_id: UUID, qty: int, available_qty: int) -> None:
-    if qty > available_qty:
-        item_name = next(line.name for line in order.lines if line.item_id == item_id)
-        raise InsufficientStockError(item_id, item_name, max(available_qty, 0))
+def build_shortage_error(order: Order, item_id: UUID, available_qty: int) -> InsufficientStockError:
+    item_name = next(line.name for line in order.lines if line.item_id == item_id)
+    return InsufficientStockError(item_id, item_name, max(available_qty, 0))
 
 
 def reserve_stock(session: Session, order: Order) -> None:
-    for stock, qty in lock_order_stock(session, order):
-        require_quantity(order, stock.item_id, qty, stock.qty - stock.reserved_qty)
-        stock.reserved_qty += qty
+    for item_id, qty in sorted(count_stock_units(order).items()):
+        parameters = {"stock_item_id": item_id, "stock_outlet_id": order.outlet_id, "ordered_qty": qty}
+        if session.connection().execute(RESERVE_UNITS, parameters).rowcount == 0:
+            stock = session.get(Stock, (item_id, order.outlet_id), populate_existing=True)
+            raise build_shortage_error(order, item_id, stock.qty - stock.reserved_qty if stock else 0)
 
 
 def commit_reservation(session: Session, order: Order) -> None:
     for stock, qty in lock_order_stock(session, order):
-        require_quantity(order, stock.item_id, qty, stock.qty)
+        if qty > stock.qty:
+            raise build_shortage_error(order, stock.item_id, stock.qty)
         stock.qty -= qty
         stock.reserved_qty -= qty
 
