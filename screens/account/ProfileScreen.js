@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import FormTextField from "../../components/form/FormTextField";
 import ProfileCard from "../../components/ProfileCard";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
-import FormTextField from "../../components/form/FormTextField";
 import { useAccount, useUpdateAccount } from "../../hooks/useAccount";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 

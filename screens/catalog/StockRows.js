@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { FieldMessage } from "../../components/form/FieldFrame";
 import Stepper from "../../components/Stepper";
 import SwitchRow from "../../components/SwitchRow";
 import Text from "../../components/Text";
 import TextInput from "../../components/TextInput";
-import { FieldMessage } from "../../components/form/FieldFrame";
 import { colors, fonts, layout, sizes, spacing } from "../../theme";
 import { normalizeDigits } from "../../utils/numbers";
 

@@ -9,13 +9,13 @@ import Card from "../../components/Card";
 import Divider from "../../components/Divider";
 import Notice from "../../components/Notice";
 import OfflineBanner from "../../components/OfflineBanner";
-import QueryScreen from "../../components/QueryScreen";
-import Screen from "../../components/Screen";
 import AgentAssignment from "../../components/order/AgentAssignment";
 import OrderLines from "../../components/order/OrderLines";
 import OrderRefunds from "../../components/order/OrderRefunds";
 import OrderTotals from "../../components/order/OrderTotals";
 import PaymentBadge from "../../components/order/PaymentBadge";
+import QueryScreen from "../../components/QueryScreen";
+import Screen from "../../components/Screen";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useOrder } from "../../hooks/useOrders";
 

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { GRANTABLE_PERMISSIONS } from "./permissions";
 import Card from "../../components/Card";
 import ChoiceRow from "../../components/ChoiceRow";
+import FormSelectField from "../../components/form/FormSelectField";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
 import SwitchRow from "../../components/SwitchRow";
-import FormSelectField from "../../components/form/FormSelectField";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
 

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import AddressStep from "./StoreSetup/AddressStep";
+import { buildStoreBody, DEFAULT_SETUP_VALUES } from "./StoreSetup/buildStoreBody";
 import BusinessTypeStep from "./StoreSetup/BusinessTypeStep";
 import IdentityStep from "./StoreSetup/IdentityStep";
 import PreferencesStep from "./StoreSetup/PreferencesStep";
 import ReviewStep from "./StoreSetup/ReviewStep";
-import { buildStoreBody, DEFAULT_SETUP_VALUES } from "./StoreSetup/buildStoreBody";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";

@@ -4,8 +4,8 @@ import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import Sheet from "../../../components/Sheet";
 import { useUpdateStock } from "../../../hooks/useItems";
-import StockRows from "../StockRows";
 import { listSellingOutlets } from "../stock";
+import StockRows from "../StockRows";
 import { useStockEdits } from "../useStockEdits";
 
 function StockForm({ item, outlets, onSaved }) {

@@ -5,9 +5,9 @@ import { View } from "react-native";
 
 import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
+import RefundSheet from "../../../components/order/RefundSheet";
 import ReasonSheet from "../../../components/ReasonSheet";
 import Sheet from "../../../components/Sheet";
-import RefundSheet from "../../../components/order/RefundSheet";
 import { useOrderAction, useTaskAction } from "../../../hooks/useOrders";
 import { useReceipt } from "../../../hooks/useReceipt";
 

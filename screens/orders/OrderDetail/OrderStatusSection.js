@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import Card from "../../../components/Card";
 import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
-import RowGroup from "../../../components/RowGroup";
 import OrderProgress from "../../../components/order/OrderProgress";
 import TripSlots from "../../../components/order/TripSlots";
+import RowGroup from "../../../components/RowGroup";
 import { ENDED_STATUSES, isAwaitingPayment } from "../../../utils/orders";
 
 export default function OrderStatusSection({ order }) {

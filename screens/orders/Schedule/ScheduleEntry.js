@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
-import Text from "../../../components/Text";
 import OrderStatusBadge from "../../../components/order/OrderStatusBadge";
+import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStore } from "../../../state/store";
 import { colors, layout, radii, sizes, spacing } from "../../../theme";

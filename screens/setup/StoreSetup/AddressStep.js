@@ -2,9 +2,9 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import Card from "../../../components/Card";
-import PageIntro from "../../../components/PageIntro";
 import FormPlaceField from "../../../components/form/FormPlaceField";
 import FormTextField from "../../../components/form/FormTextField";
+import PageIntro from "../../../components/PageIntro";
 
 export default function AddressStep() {
   const { t } = useTranslation("staff");

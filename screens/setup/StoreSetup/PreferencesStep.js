@@ -4,12 +4,12 @@ import { View } from "react-native";
 
 import Card from "../../../components/Card";
 import Chip from "../../../components/Chip";
+import FormSelectField from "../../../components/form/FormSelectField";
 import PageIntro from "../../../components/PageIntro";
 import QueryFallback from "../../../components/QueryFallback";
 import SectionHeader from "../../../components/SectionHeader";
 import Skeleton from "../../../components/Skeleton";
 import Text from "../../../components/Text";
-import FormSelectField from "../../../components/form/FormSelectField";
 import { useCurrencies } from "../../../hooks/useStores";
 import { layout } from "../../../theme";
 import { languages } from "../../../utils/languages";

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
 import IconTile from "../../../components/IconTile";
-import Text from "../../../components/Text";
 import OrderThumbnails from "../../../components/order/OrderThumbnails";
+import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useLastDeliveredOrder, useReorder } from "../../../hooks/useReorder";
 import { useStore } from "../../../state/store";
