@@ -6,6 +6,8 @@ from awning.core.row_policies import POLICIES, Policy
 
 # Updating one of these would move a row into another scope, or let an upsert take over a hidden row.
 OWNERSHIP_COLUMNS = frozenset({"id", "store_id", "customer_id", "outlet_id"})
+# Scoped transactions upsert into these tables. MariaDB, unlike MySQL, then requires UPDATE on every inserted column.
+UPSERTED_TABLES = frozenset({"catalog_revisions", "items", "staff_alert_reads", "stock"})
 
 BEGIN_SCOPE_PROCEDURE = """
 CREATE PROCEDURE {scoped_schema}.begin_scope(
@@ -58,8 +60,10 @@ def build_view_statement(table: Table, policy: Policy) -> str:
     )
 
 
-def build_grant_statement(table: Table) -> str:
+def build_grant_statement(table: Table, *, is_mariadb: bool) -> str:
     fixed_columns = OWNERSHIP_COLUMNS - {"outlet_id"} if table.name == "members" else OWNERSHIP_COLUMNS
+    if is_mariadb and table.name in UPSERTED_TABLES:
+        fixed_columns = frozenset()
     updatable_columns = ", ".join(f"`{column.name}`" for column in table.columns if column.name not in fixed_columns)
     return (
         f"GRANT SELECT, INSERT, DELETE, UPDATE ({updatable_columns}) ON {{scoped_schema}}.{table.name} TO {{accounts}}"
@@ -96,9 +100,10 @@ def install_row_scoping(connection: Connection, metadata: MetaData, owner_url: U
             definition,
             f"GRANT EXECUTE ON PROCEDURE {{scoped_schema}}.{name} TO {{accounts}}",
         ]
+    is_mariadb = "MariaDB" in connection.scalars(text("SELECT VERSION()")).one()
     for table_name, policy in POLICIES.items():
         table = metadata.tables[table_name]
-        statements += [build_view_statement(table, policy), build_grant_statement(table)]
+        statements += [build_view_statement(table, policy), build_grant_statement(table, is_mariadb=is_mariadb)]
     statements += [ORDER_IDS_VIEW, "GRANT SELECT ON {scoped_schema}.store_order_ids TO {accounts}"]
 
     placeholders = build_placeholders(owner_url, scoped_url, accounts)

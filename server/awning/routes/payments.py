@@ -6,14 +6,11 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Request
 from fastapi.responses import RedirectResponse
 
-from awning.core.errors import PayloadTooLargeError
 from awning.features.orders.schemas import CustomerOrder
 from awning.features.payments.schemas import PaymentStart
 from awning.models.payments import ReturnTarget
 from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerCaller, PathId
 from awning.workflows import gateway_webhooks, payment
-
-MAX_WEBHOOK_BYTE_COUNT = 2**20
 
 ReturnTargetQuery = Annotated[ReturnTarget, Query(alias="returnTarget")]
 
@@ -21,12 +18,7 @@ router = APIRouter(tags=["payments"])
 
 
 async def read_webhook_body(request: Request) -> bytes:
-    body = bytearray()
-    async for chunk in request.stream():
-        body += chunk
-        if len(body) > MAX_WEBHOOK_BYTE_COUNT:
-            raise PayloadTooLargeError(MAX_WEBHOOK_BYTE_COUNT)
-    return bytes(body)
+    return await request.body()
 
 
 WebhookBody = Annotated[bytes, Depends(read_webhook_body)]

@@ -88,7 +88,8 @@ def generate_bad_requests(openapi, dataset, operation_id, request):
         if media_type in PART_NAMES:
             schemas_by_part[PART_NAMES[media_type]] = generator.resolve_schema(content["schema"])
     for part, schema in schemas_by_part.items():
-        for location, value in generator.generate_child_mutations(schema, request[part] or {}):
+        generate_mutations = generator.generate_mutations if part == "body" else generator.generate_child_mutations
+        for location, value in generate_mutations(schema, request[part] or {}):
             yield Mutation(part + location, request | {part: value})
     if request["file"]:
         for location, content in generate_file_mutations(request["file"], random):

@@ -2,6 +2,7 @@
 
 import asyncio
 import secrets
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -15,6 +16,9 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_UPLOAD_BYTE_COUNT = 10 * 2**20
 MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PIXELS_BY_SUFFIX = {".webp": 1200, "-small.webp": 400}
+
+# An image at the pixel limit takes 200 MB per decoded copy, so further uploads are queued.
+encoding_executor = ThreadPoolExecutor(max_workers=2)
 
 
 def decode_image(content: bytes) -> Image.Image:
@@ -47,7 +51,8 @@ async def store_image(storage: FileStorage, content: bytes) -> str:
     if len(content) > MAX_UPLOAD_BYTE_COUNT:
         raise PayloadTooLargeError(MAX_UPLOAD_BYTE_COUNT)
     stem = secrets.token_hex(16)
-    for suffix, variant in (await asyncio.to_thread(encode_variants, content)).items():
+    variants = await asyncio.wrap_future(encoding_executor.submit(encode_variants, content))
+    for suffix, variant in variants.items():
         await storage.save_file(stem + suffix, variant)
     return f"{stem}.webp"
 
