@@ -1,9 +1,19 @@
-import { buildPosition, createAdmin, createCustomer, createItem, placeOrder, signInDemoActor } from "../support/api";
+import {
+  buildEmail,
+  buildPosition,
+  createAdmin,
+  createCustomer,
+  createItem,
+  fetchSignInCode,
+  placeOrder,
+  signInDemoActor,
+} from "../support/api";
 import { createAgent } from "../support/delivery";
-import { getButton, getVisibleText, test } from "../support/fixtures";
+import { expect, getButton, getVisibleText, test } from "../support/fixtures";
 import { loadStrings } from "../support/languages";
 import { captureScreen } from "../support/screenshots";
 import { advanceOrder } from "../support/tracking";
+import { buildWebsiteUrl, openWebsite } from "../support/website";
 
 const DEMO_LANGUAGES = ["en", "hi", "ar", "de"];
 const LANGUAGES = process.env.SCREENSHOT_LANGUAGES?.split(",") ?? [
@@ -23,6 +33,16 @@ async function enableDemoLanguages(langs) {
   await admin.api.patch("", { langs: [...new Set(langs)] });
 }
 
+async function captureWebsitePage(page, name) {
+  await captureScreen(page, name);
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ ...viewport, width: 320 });
+  expect.soft(await page.locator("html").evaluate((html) => html.scrollWidth), `width of ${name}`).toBe(320);
+  await page.setViewportSize(viewport);
+}
+
+// Playwright injects a stylesheet for each screenshot.
+test.use({ bypassCSP: true });
 test.describe.configure({ mode: "default" });
 test.beforeAll(() => enableDemoLanguages([...DEMO_LANGUAGES, ...LANGUAGES]));
 test.afterAll(() => enableDemoLanguages(DEMO_LANGUAGES));
@@ -60,5 +80,43 @@ for (const language of LANGUAGES) {
     const page = await openApp(customer, { path: `/s/${admin.store.slug}/orders/${order.id}` });
     await getVisibleText(page, "Ravi").first().waitFor();
     await captureScreen(page, `languages-${language}-5-tracking`);
+    const websitePage = await openWebsite(openApp, customer, `/orders/${order.id}`);
+    await captureWebsitePage(websitePage, `languages-${language}-9-website-order`);
+  });
+
+  test(`website in ${language}`, async ({ openApp }) => {
+    const customer = await createCustomer({ slug: "fern-and-fig" });
+    const [item] = (await customer.api.get("/items?q=Sourdough")).items;
+    const page = await openWebsite(openApp, customer, `?lang=${language}`);
+    await captureWebsitePage(page, `languages-${language}-6-website`);
+    await page.goto(buildWebsiteUrl(customer.store, `/items/${item.id}`));
+    await page.getByRole("radio").last().check();
+    await captureWebsitePage(page, `languages-${language}-7-website-item`);
+    await page.getByRole("spinbutton").fill("5");
+    await getButton(page, shop.add).click();
+    await page.getByRole("link", { name: shop.viewCart }).first().click();
+    await page.getByRole("link", { name: checkout.title }).click();
+    await captureWebsitePage(page, `languages-${language}-8-website-checkout`);
   });
 }
+
+test("signing in and editing an address right to left", async ({ openApp }) => {
+  const { account, auth, location, shop } = loadStrings("ar");
+  const email = buildEmail();
+  const page = await openApp({}, { path: "/s/fern-and-fig", locale: "ar" });
+  await page.getByRole("tab", { name: account.title }).click();
+  await getButton(page, auth.signIn).click();
+  await page.getByRole("textbox", { name: auth.email }).fill(email);
+  await getButton(page, auth.sendCode).click();
+  await page.getByRole("textbox", { name: auth.code }).fill("123");
+  await captureScreen(page, "languages-ar-sign-in-code");
+  await page.getByRole("textbox", { name: auth.code }).fill(await fetchSignInCode(email));
+  await getVisibleText(page, shop.addresses).waitFor();
+  await captureScreen(page, "languages-ar-account");
+  await getVisibleText(page, shop.addresses).click();
+  await page.getByPlaceholder(location.search).last().fill("Highbury");
+  await getButton(page, /^Highbury/)
+    .first()
+    .click();
+  await captureScreen(page, "languages-ar-address");
+});

@@ -21,22 +21,26 @@ from awning.features.storefront.schemas import Storefront
 
 LANGUAGE_TAG_PATTERN = re.compile(r"\b[a-z]{2,3}(?:-[A-Z][a-z]{3})?(?:-[A-Z]{2})?\b")
 MAX_ACCEPT_LANGUAGE_LENGTH = 200
+# Tags that browsers send for a locale which has another name in Babel.
+TAG_ALIASES = {"no": "nb", "tl": "fil", "zh-HK": "zh-Hant", "zh-MO": "zh-Hant", "zh-TW": "zh-Hant", "zh-CN": "zh-Hans"}
 RELATIVE_DAY_KEYS = {-1: "common.yesterday", 0: "common.today", 1: "common.tomorrow"}
 WEBSITE_ERROR_KEYS = {"cart_full": "website.cartFull", "cross_origin_request": "website.formExpired"}
 
 
 def parse_accept_language(header: str) -> list[Locale]:
     """Return the known locales of `header`, which browsers list in order of preference."""
-    tags = LANGUAGE_TAG_PATTERN.findall(header[:MAX_ACCEPT_LANGUAGE_LENGTH])
+    tags = [TAG_ALIASES.get(tag, tag) for tag in LANGUAGE_TAG_PATTERN.findall(header[:MAX_ACCEPT_LANGUAGE_LENGTH])]
     known_tags = [tag if localedata.exists(tag.replace("-", "_")) else tag.partition("-")[0] for tag in tags]
     return [translation.load_locale(tag) for tag in known_tags if localedata.exists(tag.replace("-", "_"))]
 
 
 def negotiate_lang(store: Storefront, browser_locales: list[Locale]) -> str:
-    matching_langs = (
-        lang for locale in browser_locales for lang in store.langs if lang.partition("-")[0] == locale.language
-    )
-    return next(matching_langs, store.default_lang)
+    for locale in browser_locales:
+        if (lang_with_script := f"{locale.language}-{locale.script}") in store.langs:
+            return lang_with_script
+        if matching_langs := [lang for lang in store.langs if lang.partition("-")[0] == locale.language]:
+            return matching_langs[0]
+    return store.default_lang
 
 
 def choose_date_locale(lang: str, browser_locales: list[Locale]) -> Locale:
@@ -87,10 +91,12 @@ class Formatter:
         return str(dates.get_day_names("wide", "stand-alone", self.date_locale)[weekday])
 
     def format_time_of_day(self, time_of_day: str) -> str:
-        return dates.format_time(time.fromisoformat(time_of_day), "short", locale=self.date_locale)
+        text = dates.format_time(time.fromisoformat(time_of_day), "short", locale=self.date_locale)
+        return translation.isolate_text(self.lang, text)
 
     def format_time(self, instant: datetime, time_zone: str) -> str:
-        return dates.format_time(instant, "short", ZoneInfo(time_zone), self.date_locale)
+        text = dates.format_time(instant, "short", ZoneInfo(time_zone), self.date_locale)
+        return translation.isolate_text(self.lang, text)
 
     def format_day(self, instant: datetime, time_zone: str) -> str:
         local_date, today = get_local_date(instant, time_zone), get_local_date(get_current_time(), time_zone)
