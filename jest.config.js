@@ -11,13 +11,23 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
 ];
 
-module.exports = {
-  preset: "jest-expo",
+const sharedConfig = {
   resolver: "react-native-worklets/jest/resolver",
-  testMatch: ["**/*.test.js"],
-  testTimeout: 120_000,
   modulePathIgnorePatterns: ["<rootDir>/server/(\\.venv|var|build)", "<rootDir>/dist"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+};
+
+// Every test runs as iOS. Android repeats those that start the app and render every screen, and adds its own.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...sharedConfig, displayName: "iOS", preset: "jest-expo", testMatch: ["**/*.test.js", "!**/*.android.test.js"] },
+    {
+      ...sharedConfig,
+      preset: "jest-expo/android",
+      testMatch: ["**/*.android.test.js", "<rootDir>/App.test.js", "<rootDir>/navigation/screens.test.js"],
+    },
+  ],
 };
