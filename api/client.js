@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { AxiosError, isAxiosError } from "axios";
+import { AxiosError, create as createAxios, isAxiosError } from "axios";
 import { OpenAPIClientAxios } from "openapi-client-axios";
 
 import definition from "./openapi.json";
@@ -19,23 +19,24 @@ export class ApiError extends Error {
   }
 }
 
-const mapValues = (object, convertValue) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convertValue(value)]));
-
-// The client clones and dereferences its whole definition at start-up, but needs no schema to build a request.
+/** Keeps what is needed to build a request. */
 function removeSchemas({ operationId, parameters = [] }) {
   return { operationId, parameters: parameters.map(({ name, in: location }) => ({ name, in: location })) };
 }
 
 /** @type {import("./schema").Client} one method per operation id, each resolving to the axios response */
-export const api = new OpenAPIClientAxios({
-  definition: { paths: mapValues(definition.paths, (operations) => mapValues(operations, removeSchemas)) },
-  axiosConfigDefaults: {
-    timeout: REQUEST_TIMEOUT_MS,
-    paramsSerializer: { indexes: null },
-    transitional: { clarifyTimeoutError: true },
-  },
-}).initSync();
+export const api = createAxios({
+  timeout: REQUEST_TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+  transitional: { clarifyTimeoutError: true },
+});
+
+// `initSync` copies every schema and takes time quadratic in its operation count, so it gets one bare path at a time.
+for (const [path, pathItem] of Object.entries(definition.paths)) {
+  const operations = Object.entries(pathItem).map(([method, operation]) => [method, removeSchemas(operation)]);
+  const paths = { [path]: Object.fromEntries(operations) };
+  new OpenAPIClientAxios({ definition: { paths }, axiosInstance: api }).initSync();
+}
 
 export function setServerUrl(serverUrl) {
   if (!serverUrl) throw new Error("serverUrl is empty; set AWNING_SERVER_URL when building the app");

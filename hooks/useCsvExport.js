@@ -1,7 +1,5 @@
-import { onlineManager } from "@tanstack/react-query";
-
 import { useApiMutation } from "./useApi";
-import { api, ApiError, getAuthorizationHeaders } from "../api/client";
+import { api, getAuthorizationHeaders } from "../api/client";
 import { useAdapters } from "../state/adapters";
 import { useStore } from "../state/store";
 
@@ -11,12 +9,14 @@ export function useCsvExport() {
   const storeId = useStore().id;
 
   return useApiMutation({
-    request: async ({ operationId, params, fileName }) => {
-      if (!onlineManager.isOnline())
-        throw new ApiError({ code: "offline", message: `${operationId} requested offline` });
-      const url = api.getUri(api.api.getAxiosConfigForOperation(operationId, [{ storeId, ...params }]));
-      await files.shareDownload({ url, headers: getAuthorizationHeaders(), fileName, mimeType: "text/csv" });
-      return { data: null };
+    request: ({ operationId, params, fileName }) => {
+      // The file system downloads the response, so that a large file never passes through JavaScript.
+      async function downloadFile(config) {
+        const headers = getAuthorizationHeaders();
+        await files.shareDownload({ url: api.getUri(config), headers, fileName, mimeType: "text/csv" });
+        return { data: null, config };
+      }
+      return api[operationId]({ storeId, ...params }, undefined, { adapter: downloadFile });
     },
   });
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 import { openAuthSessionAsync } from "expo-web-browser";
 
 import PaymentScreen from "./PaymentScreen";
