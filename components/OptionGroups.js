@@ -31,7 +31,9 @@ function OptionGroup({ group, value, onChange, showsErrors }) {
     <View>
       <SectionHeader
         title={getName(group)}
-        trailing={<Badge tone={hasError ? "danger" : "neutral"} label={describeSelectionRange(t, group)} />}
+        trailing={
+          <Badge tone={hasError ? "danger" : "neutral"} label={describeSelectionRange(t, group)} style={styles.badge} />
+        }
       />
       <FieldMessage error={hasError && t("shop.choiceRequired")} />
       {group.options.map((option, index) => {
@@ -62,5 +64,6 @@ export default function OptionGroups({ groups, ...groupProps }) {
 }
 
 const styles = StyleSheet.create({
+  badge: { maxWidth: "60%" },
   disabled: { opacity: 0.45 },
 });

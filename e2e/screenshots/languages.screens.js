@@ -93,7 +93,7 @@ for (const language of LANGUAGES) {
     await page.getByRole("radio").last().check();
     await captureWebsitePage(page, `languages-${language}-7-website-item`);
     await page.getByRole("spinbutton").fill("5");
-    await getButton(page, shop.add).click();
+    await getButton(page, shop.add).last().click();
     await page.getByRole("link", { name: shop.viewCart }).first().click();
     await page.getByRole("link", { name: checkout.title }).click();
     await captureWebsitePage(page, `languages-${language}-8-website-checkout`);

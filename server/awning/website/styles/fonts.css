@@ -64,6 +64,7 @@
 :root:is([lang="az"], [lang="ha"], [lang="ig"], [lang="vi"], [lang="yo"]) {
   --body-font: system-ui, sans-serif;
   --heading-font: var(--body-font);
+  --script-line-height: 1.35;
 }
 :root:not([data-script="Latn"], [data-script="Cyrl"], [data-script="Grek"]) {
   --script-line-height: 1.55;

@@ -88,6 +88,7 @@
   flex: 1 0 76px;
   align-content: start;
   gap: 8px;
+  min-width: auto;
   max-width: 132px;
   font-size: clamp(0.75rem, 1.2vw, 0.9375rem);
   font-weight: 600;

@@ -72,6 +72,8 @@ progress::-moz-progress-bar {
   font-size: 0.8125rem;
 }
 .chips > .slot {
+  max-width: 70%;
+  white-space: normal;
   min-height: 52px;
   padding-inline: 16px;
   font-size: 0.875rem;
@@ -96,7 +98,8 @@ progress::-moz-progress-bar {
 
 .progress-rail {
   display: grid;
-  grid-template-columns: repeat(5, 1fr);
+  grid-template-columns: repeat(5, minmax(min-content, 1fr));
+  column-gap: 2px;
   margin-inline: -12px;
   color: var(--text-muted);
   font-size: 0.75rem;
@@ -111,12 +114,14 @@ progress::-moz-progress-bar {
   position: absolute;
   inset-block-start: 17px;
   inset-inline-end: calc(50% + 18px);
-  width: calc(100% - 36px);
+  width: calc(100% - 18px);
   height: 3px;
   background: var(--border);
   content: "";
 }
 .marker {
+  position: relative;
+  z-index: 1;
   display: grid;
   place-content: center;
   width: 36px;
