@@ -27,7 +27,9 @@ CALLER_NAMES = ("admin", "customer", "agent", "other_agent", "other_customer")
 def api_client(dataset, shared_app):
     """A client that returns a 500 as a response, for an application that cannot reach a real gateway."""
     dataset.services.gateways.update(stripe=StripeSimulator().gateway, razorpay=RazorpaySimulator().gateway)
-    return TestClient(shared_app, follow_redirects=False, raise_server_exceptions=False)
+    client = TestClient(shared_app, follow_redirects=False, raise_server_exceptions=False)
+    client.portal = dataset.client.portal
+    return client
 
 
 def build_valid_request(dataset, operation_id):
@@ -36,14 +38,14 @@ def build_valid_request(dataset, operation_id):
     parts = {"path": path, "query": operation.query, "header": {}, "body": operation.body, "form": operation.form}
     request = json.loads(Template(json.dumps(parts)).substitute(values))
     request["path"]["slug"] = dataset.factory.store.slug
-    is_storefront = "{slug}" in list_routes()[operation_id][1]
+    is_storefront = "{slug}" in list_routes(dataset.factory.app)[operation_id][1]
     caller_names = ["customer"] if is_storefront else CALLER_NAMES
     caller_name = next(name for name in caller_names if getattr(operation.access, name) == OK)
     return request | {"file": operation.file, "token": dataset.actors[caller_name].token}
 
 
 def send_request(api_client, dataset, operation_id, request):
-    method, path = list_routes()[operation_id]
+    method, path = list_routes(dataset.factory.app)[operation_id]
     headers = {name: str(value).encode() for name, value in request["header"].items()}
     headers["Authorization"] = f"Bearer {request['token']}"
     content = None
@@ -72,7 +74,7 @@ def generate_file_mutations(content, random):
 
 
 def generate_bad_requests(openapi, dataset, operation_id, request):
-    method, path = list_routes()[operation_id]
+    method, path = list_routes(dataset.factory.app)[operation_id]
     definition = openapi["paths"][path][method]
     random = Random(f"{SEED}:{operation_id}")
     row_ids = [str(value) for value in dataset.values.values() if isinstance(value, UUID)]
