@@ -1,7 +1,8 @@
 """Transactions on the two MySQL accounts: the owner, and the restricted account that sees only scoped views.
 
 Every transaction takes row locks in this order, and rows of one table by ascending id:
-subscription, order, customer, outlet, stock, promo, gift card, order counter, payment, refund, task, member, catalog revision.
+subscription, order, customer, outlet, stock, promo, gift card, order counter, payment, refund, task, member,
+catalog revision.
 """
 
 from collections.abc import Iterator

@@ -1,7 +1,8 @@
-from tests.support.payments import connect_sandbox, create_paid_order, summarize_refunds
 from datetime import timedelta
 
 import pytest
+
+from tests.support.payments import connect_sandbox, create_paid_order, summarize_refunds
 
 
 def edit_line(client, order, qty, replacement=None):
