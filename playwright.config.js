@@ -30,6 +30,7 @@ module.exports = defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.js" },
     { name: "screenshots", testDir: "e2e/screenshots", testMatch: "*.screens.js", timeout: 240_000 },
+    { name: "benchmark", testDir: "e2e/benchmark", testMatch: "*.benchmark.js", timeout: 240_000 },
   ],
   webServer: usesRunningServers
     ? []
