@@ -1,8 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import NewOrderOverlay from "./NewOrderOverlay";
-import { buildOrder, buildPage } from "../../test/builders";
+import { buildOrder, buildPage, buildStore } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+
+jest.mock("expo-audio", () => ({
+  setAudioModeAsync: jest.fn(),
+  useAudioPlayer: () => ({ play: jest.fn(), seekTo: async () => {} }),
+}));
 
 it("rejects a new order with a suggested reason", async () => {
   const rejectOrder = jest.fn(() => buildOrder({ status: "rejected" }));
@@ -15,4 +20,15 @@ it("rejects a new order with a suggested reason", async () => {
   await waitFor(() =>
     expect(rejectOrder).toHaveBeenCalledWith(expect.objectContaining({ body: { reason: "Closing soon" } })),
   );
+});
+
+it("calls a rejected visit a booking", async () => {
+  renderScreen(NewOrderOverlay, {
+    store: buildStore({ fulfillmentType: "visit" }),
+    responses: { listOrders: buildPage([buildOrder()]) },
+  });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Reject" }));
+
+  expect(await screen.findByRole("button", { name: "Reject booking" })).toBeOnTheScreen();
 });
