@@ -7,6 +7,8 @@ import Card from "./Card";
 import { usePalette } from "../state/store";
 import { layout, radii, sizes, spacing } from "../theme";
 
+const MIN_TALL_CARD_HEIGHT = 116;
+
 export function SkeletonBlock({ width, height = 14, style }) {
   return <View style={[{ width, height, borderRadius: radii.tile, backgroundColor: usePalette().border }, style]} />;
 }
@@ -25,12 +27,15 @@ export default function Skeleton({ cardHeights = [74, 74, 74, 74], children }) {
     <Animated.View accessible role="progressbar" aria-label={t("common.loading")} style={[layout.stack, pulseStyle]}>
       {children ??
         cardHeights.map((height, index) => (
-          <Card key={index} style={[styles.card, { height }]}>
-            <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} />
-            <View style={styles.lines}>
-              <SkeletonBlock width="55%" />
-              <SkeletonBlock width="85%" />
+          <Card key={index} style={{ height }}>
+            <View style={layout.row}>
+              <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} />
+              <View style={styles.lines}>
+                <SkeletonBlock width="55%" />
+                <SkeletonBlock width="85%" />
+              </View>
             </View>
+            {height >= MIN_TALL_CARD_HEIGHT && <SkeletonBlock height="auto" style={styles.body} />}
           </Card>
         ))}
     </Animated.View>
@@ -38,6 +43,6 @@ export default function Skeleton({ cardHeights = [74, 74, 74, 74], children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row" },
-  lines: { flex: 1, gap: spacing.sm, paddingTop: spacing.xs },
+  body: { flex: 1, opacity: 0.5 },
+  lines: { flex: 1, gap: spacing.sm },
 });

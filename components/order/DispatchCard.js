@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import AgentPickerSheet from "./AgentPickerSheet";
 import { useAssignAgent } from "../../hooks/useAgents";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { colors, layout } from "../../theme";
+import { colors, layout, spacing } from "../../theme";
 import Button from "../Button";
 import Card from "../Card";
 import ListRow from "../ListRow";
@@ -26,7 +26,13 @@ export default function DispatchCard({ task, outletId, pickupPoint, urgent, styl
         {...rowProps}
       />
       <View style={layout.wrappingRow}>
-        <Button small variant="secondary" label={t("delivery.choose")} onPress={() => setIsPickerOpen(true)} />
+        <Button
+          small
+          variant="secondary"
+          label={t("delivery.choose")}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.chooseButton}
+        />
         <Button
           small
           variant={urgent ? "primary" : "tint"}
@@ -52,5 +58,6 @@ export default function DispatchCard({ task, outletId, pickupPoint, urgent, styl
 const styles = StyleSheet.create({
   urgent: { borderColor: colors.warningBorder, backgroundColor: `${colors.warningTint}59` },
   row: { paddingVertical: 0 },
-  dispatchButton: { flexGrow: 1, paddingHorizontal: 12 },
+  chooseButton: { flexGrow: 1, paddingHorizontal: spacing.md },
+  dispatchButton: { flexGrow: 4, paddingHorizontal: 12 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useFormatters } from "../../hooks/useFormatters";
 import { useStore } from "../../state/store";
@@ -18,9 +18,9 @@ export default function OrderLines({ lines }) {
     const duration = line.durationMin && t("common.minutes", { minutes: line.durationMin });
     const details = [line.packSize, duration, ...line.options.map(getName)].filter(Boolean).join(" · ");
     return (
-      <View key={line.id} style={layout.row}>
+      <View key={line.id} style={[layout.row, styles.line]}>
         <Photo url={line.photoUrl} size={sizes.touchTarget} />
-        <View style={layout.fill}>
+        <View style={styles.details}>
           <Text variant="label">{`${line.qty} × ${getName(line)}`}</Text>
           {details ? (
             <Text variant="caption" color="textMuted">
@@ -38,3 +38,8 @@ export default function OrderLines({ lines }) {
     );
   });
 }
+
+const styles = StyleSheet.create({
+  line: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
+  details: { flexGrow: 1, flexBasis: 120 },
+});

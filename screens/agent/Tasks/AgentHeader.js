@@ -3,10 +3,11 @@ import { View } from "react-native";
 
 import Avatar from "../../../components/Avatar";
 import GradientHeader from "../../../components/GradientHeader";
+import Photo from "../../../components/Photo";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStore } from "../../../state/store";
-import { layout } from "../../../theme";
+import { layout, sizes } from "../../../theme";
 import { getAgentName } from "../../../utils/tasks";
 
 export default function AgentHeader({ overview, card }) {
@@ -22,7 +23,11 @@ export default function AgentHeader({ overview, card }) {
   return (
     <GradientHeader card={card}>
       <View style={layout.row}>
-        <Avatar name={overview ? getAgentName(overview) : ""} fill="surface" />
+        {overview ? (
+          <Avatar name={getAgentName(overview)} fill="surface" />
+        ) : (
+          <Photo url={store.logoUrl} size={sizes.touchTarget} />
+        )}
         <View style={layout.fill}>
           <Text variant="title" role="heading" color="onPrimary" numberOfLines={1}>
             {firstName ? t("agent.greeting", { name: firstName }) : t("agent.anonymousGreeting")}

@@ -34,11 +34,11 @@ export default function CartLineRow({ line, orderableQty }) {
         accessibilityHint={t("common.edit")}
         disabled={isUnavailable}
         onPress={editLine}
-        style={[layout.row, layout.fill]}
+        style={[layout.row, styles.item]}
       >
         <Photo url={line.photoUrl} size={60} style={isUnavailable && styles.unavailablePhoto} />
         <View style={layout.fill}>
-          <Text variant="label" color={isUnavailable ? "textMuted" : "text"}>
+          <Text variant="label" color={isUnavailable ? "textMuted" : "text"} numberOfLines={3}>
             {getName(line)}
           </Text>
           {details ? (
@@ -47,7 +47,7 @@ export default function CartLineRow({ line, orderableQty }) {
             </Text>
           ) : null}
           {!isUnavailable && (
-            <View style={layout.tightRow}>
+            <View style={[layout.wrappingRow, styles.price]}>
               <Text variant="label" color="primaryDark">
                 {formatMoney(line.priceMinor * line.qty)}
               </Text>
@@ -76,6 +76,8 @@ export default function CartLineRow({ line, orderableQty }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
+  row: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: spacing.xs, paddingVertical: spacing.md },
+  item: { flexGrow: 1, flexBasis: 190 },
+  price: { rowGap: 0 },
   unavailablePhoto: { opacity: 0.45 },
 });

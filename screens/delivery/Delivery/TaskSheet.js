@@ -86,7 +86,7 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
               style={styles.empty}
             />
           ) : (
-            <QueryFallback query={query} />
+            <QueryFallback query={query} style={styles.empty} />
           )
         }
         showsVerticalScrollIndicator={false}
@@ -99,5 +99,5 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
 const styles = StyleSheet.create({
   sheet: { borderRadius: radii.sheet },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  empty: { paddingVertical: spacing.lg },
+  empty: { paddingVertical: spacing.sm },
 });

@@ -38,7 +38,11 @@ export default function NewOrderCard({ order, otherOrderCount, onReject, onDismi
   const insets = useSafeAreaInsets();
   const { kind, fulfillmentType: context } = useStore();
   const { formatMoney } = useFormatters();
-  const details = [order.customerName, useOrderDeadline(order), useOrderOutletName(order)];
+  const details = [
+    useOrderDeadline(order),
+    useOrderOutletName(order),
+    otherOrderCount > 0 && t("newOrder.moreWaiting", { count: otherOrderCount }),
+  ];
   const title = t("newOrder.title", { context, number: order.number });
   useRepeatingSound();
 
@@ -60,14 +64,12 @@ export default function NewOrderCard({ order, otherOrderCount, onReject, onDismi
           <Text variant="title" color="onPrimary">
             {title}
           </Text>
+          <Text variant="captionStrong" color="onPrimary" numberOfLines={1}>
+            {order.customerName}
+          </Text>
           <Text variant="caption" color="onPrimary" numberOfLines={2}>
             {details.filter(Boolean).join(" · ")}
           </Text>
-          {otherOrderCount > 0 && (
-            <Text variant="captionStrong" color="accent">
-              {t("newOrder.moreWaiting", { count: otherOrderCount })}
-            </Text>
-          )}
         </View>
         <IconButton icon="close" variant="onPrimary" label={t("newOrder.dismiss")} onPress={() => onDismiss()} />
       </View>

@@ -10,21 +10,24 @@ import { useStore } from "../../../state/store";
 import { shadows, spacing } from "../../../theme";
 
 const MAX_LARGE_VALUE_LENGTH = 9;
+const MAX_MEDIUM_VALUE_LENGTH = 13;
 
-function Metric({ label, value = "–", color, loading }) {
+function getValueVariant(value) {
+  const { length } = String(value);
+  if (length <= MAX_LARGE_VALUE_LENGTH) return "metric";
+  return length <= MAX_MEDIUM_VALUE_LENGTH ? "heading" : "label";
+}
+
+function Metric({ label, value = "–", color, loading, style }) {
   return (
-    <View accessible style={styles.metric}>
-      <Text variant="caption" color="textMuted">
+    <View accessible style={[styles.metric, style]}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
       {loading ? (
         <SkeletonBlock width={48} height={33} />
       ) : (
-        <Text
-          variant={String(value).length > MAX_LARGE_VALUE_LENGTH ? "heading" : "metric"}
-          color={color}
-          maxFontSizeMultiplier={1.2}
-        >
+        <Text variant={getValueVariant(value)} color={color} maxFontSizeMultiplier={1.2}>
           {value}
         </Text>
       )}
@@ -45,7 +48,12 @@ export default function DashboardMetrics({ query: { data: dashboard, isLoading }
         loading={isLoading}
       />
       <Divider vertical />
-      <Metric label={t("orders.openOrders", { context })} value={dashboard?.openOrderCount} loading={isLoading} />
+      <Metric
+        label={t("orders.openOrders", { context })}
+        value={dashboard?.openOrderCount}
+        loading={isLoading}
+        style={styles.shrinkable}
+      />
       <Divider vertical />
       <Metric
         label={t("orders.late")}
@@ -59,5 +67,6 @@ export default function DashboardMetrics({ query: { data: dashboard, isLoading }
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", paddingHorizontal: spacing.lg, borderWidth: 0 },
-  metric: { flexGrow: 1, flexShrink: 1 },
+  metric: { flexGrow: 1 },
+  shrinkable: { flexShrink: 1 },
 });

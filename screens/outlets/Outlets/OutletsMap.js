@@ -12,7 +12,7 @@ export default function OutletsMap({ outlets }) {
     lat,
     lon,
     icon: "storefront",
-    caption: name,
+
     label: name,
     color: active ? "primary" : "neutral",
   }));

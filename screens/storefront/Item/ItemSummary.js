@@ -21,7 +21,7 @@ export default function ItemSummary({ item }) {
   return (
     <View style={styles.summary}>
       <View style={[layout.spreadRow, styles.titleRow]}>
-        <Text variant="metric" role="heading" style={layout.fill}>
+        <Text variant="metric" role="heading" style={styles.name}>
           {item.name}
         </Text>
         <Text variant="metric" color="primaryDark">
@@ -42,5 +42,6 @@ export default function ItemSummary({ item }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingBottom: spacing.xs },
-  titleRow: { alignItems: "flex-start", marginBottom: -spacing.xs },
+  titleRow: { flexWrap: "wrap", alignItems: "flex-start", rowGap: 0, marginBottom: -spacing.xs },
+  name: { flexGrow: 1, flexBasis: 180, minWidth: 0 },
 });
