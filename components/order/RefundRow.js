@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useRefundAction } from "../../hooks/useRefunds";
 import { showAlertSheet } from "../../state/alertSheet";
-import { usePermission } from "../../state/store";
+import { usePermission, useStore } from "../../state/store";
 import { layout } from "../../theme";
 import { REFUND_DESTINATION_ICONS } from "../../utils/refunds";
 import Button from "../Button";
@@ -19,6 +19,8 @@ function FailedRefundActions({ refund }) {
   const { formatMoney } = useFormatters();
   const retryRefund = useRefundAction("retryRefund");
   const settleInCash = useRefundAction("settleRefundInCash");
+  const isAdmin = usePermission("manage_store");
+  const canSettleInCash = useStore().mode === "single" || isAdmin;
 
   async function confirmCashSettlement() {
     const isConfirmed = await showAlertSheet({
@@ -32,14 +34,16 @@ function FailedRefundActions({ refund }) {
 
   return (
     <View style={layout.wrappingRow}>
-      <Button
-        small
-        variant="secondary"
-        label={t("refunds.settleInCash")}
-        loading={settleInCash.isPending}
-        onPress={confirmCashSettlement}
-        style={styles.action}
-      />
+      {canSettleInCash && (
+        <Button
+          small
+          variant="secondary"
+          label={t("refunds.settleInCash")}
+          loading={settleInCash.isPending}
+          onPress={confirmCashSettlement}
+          style={styles.action}
+        />
+      )}
       <Button
         small
         label={t("refunds.retry")}

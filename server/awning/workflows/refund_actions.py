@@ -15,13 +15,16 @@ from awning.features.payments import payment_records, refund_records
 from awning.features.payments.errors import (
     RefundedAmountChangedError,
     RefundNotFailedError,
+    RefundOutcomeUnknownError,
     RefundStepError,
     RefundTooLargeError,
 )
 from awning.features.payments.rules import calculate_refundable_amount, split_refund
 from awning.features.payments.schemas import RefundDetail, RefundInput
+from awning.features.stores import service as stores
 from awning.models.orders import Order, OrderEmailKind, PaymentMethod
 from awning.models.payments import Refund, RefundCause, RefundStatus
+from awning.models.stores import StoreMode
 from awning.services import Services
 from awning.workflows import notifications, refunds
 from awning.workflows.gateway_setup import get_gateway
@@ -76,6 +79,12 @@ def retry_refund(services: Services, caller: Caller, refund_id: UUID) -> RefundD
 
 
 def settle_refund_in_cash(services: Services, caller: Caller, refund_id: UUID) -> RefundDetail:
+    with services.database.begin_scoped_read(caller, Permission.ISSUE_REFUNDS) as session:
+        # The operator holds a marketplace's card payments, and the vendor's statement already deducts the refund.
+        if stores.get_store(session, caller.store_id).mode is StoreMode.MULTI:
+            session.scope.require_permission(Permission.MANAGE_STORE)
     with begin_failed_refund_transaction(services, caller, refund_id) as refund:
+        if refund.attempt_count > 0:
+            raise RefundOutcomeUnknownError(refund_id, refund.attempt_count)
         refund_records.mark_settled_in_cash(refund)
         return RefundDetail.model_validate(refund)

@@ -108,6 +108,33 @@ def test_retry_with_rotated_keys_finds_a_refund_whose_response_was_lost(services
     assert (list_refunds(factory, order)[0].status, simulator.list_refunded_amounts()) == ("succeeded", [250])
 
 
+def test_refund_whose_response_was_lost_cannot_be_settled_in_cash(services, factory, simulator, order):
+    simulator.fault = "lost_response"
+    run_payment_jobs(services)
+    simulator.fault, simulator.credentials = None, simulator.other_credentials
+    run_payment_jobs(services, minutes=1)
+
+    response = factory.admin_client.post(f"/refunds/{list_refunds(factory, order)[0].id}/settle-in-cash")
+
+    assert response.json()["code"] == "refund_outcome_unknown"
+
+
+def test_refund_refused_on_its_first_attempt_can_be_settled_in_cash(services, factory, simulator, order):
+    simulator.credentials = simulator.other_credentials
+    run_payment_jobs(services)
+
+    factory.admin_client.post(f"/refunds/{list_refunds(factory, order)[0].id}/settle-in-cash")
+
+    assert summarize_refunds(factory, order) == [("cash", 250, "succeeded")]
+
+
+def test_vendor_cannot_settle_a_card_refund_in_cash(factory, failed_refund):
+    factory.update_store(mode="multi")
+    vendor = factory.create_manager(perms=["issue_refunds"])
+
+    assert vendor.client.post(f"/refunds/{failed_refund.id}/settle-in-cash").status_code == 403
+
+
 def test_refund_goes_through_the_connection_that_took_the_payment(services, factory, simulator, order):
     connect_sandbox(factory)
 

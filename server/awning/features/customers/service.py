@@ -3,9 +3,10 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from awning.core.errors import NotFoundError
+from awning.core.errors import NotFoundError, UnauthenticatedError
 from awning.features.customers.errors import AddressLimitError
 from awning.features.customers.schemas import AddressInput, Profile
 from awning.models.accounts import User
@@ -31,7 +32,11 @@ def lock_or_create_customer(session: Session, store: Store, user: User) -> Custo
     if customer := session.scalar(LOCK_CUSTOMER, owner_ids):
         return customer
     values = build_default_profile(store, user).model_dump(exclude={"id"})
-    session.execute(insert(Customer).values(owner_ids | values).on_duplicate_key_update(user_id=user.id))
+    try:
+        session.execute(insert(Customer).values(owner_ids | values).on_duplicate_key_update(user_id=user.id))
+    except IntegrityError as error:
+        # The account was deleted after its token was checked.
+        raise UnauthenticatedError from error
     return session.scalars(LOCK_CUSTOMER, owner_ids).one()
 
 

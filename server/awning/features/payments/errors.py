@@ -51,3 +51,10 @@ class RefundNotFailedError(ConflictError):
 
     def __init__(self, refund_id: UUID, status: str) -> None:
         super().__init__(f"refund_id={refund_id} has status={status}; expected failed")
+
+
+class RefundOutcomeUnknownError(ConflictError):
+    code = "refund_outcome_unknown"
+
+    def __init__(self, refund_id: UUID, attempt_count: int) -> None:
+        super().__init__(f"refund_id={refund_id} has attempt_count={attempt_count} with no result from the gateway")

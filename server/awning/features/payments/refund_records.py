@@ -90,7 +90,6 @@ def get_refund_order_id(session: Session, refund_id: UUID) -> UUID:
 
 def mark_pending(refund: Refund, now: datetime) -> None:
     refund.status = RefundStatus.PENDING
-    refund.attempt_count = 0
     refund.next_attempt_at = now
 
 
@@ -103,8 +102,12 @@ def mark_failed(refund: Refund, failure_reason: str, *, keep_reference: bool) ->
     refund.status = RefundStatus.FAILED
     refund.failure_reason = failure_reason[:MAX_FAILURE_REASON_LENGTH]
     refund.next_attempt_at = None
-    if not keep_reference:
+    if keep_reference:
+        # The refused attempt had no effect. Any attempt that is still counted may have reached the card.
+        refund.attempt_count -= 1
+    else:
         refund.reference = generate_id()
+        refund.attempt_count = 0
 
 
 def mark_settled_in_cash(refund: Refund) -> None:
