@@ -4,6 +4,12 @@ textarea {
   color: inherit;
   font: inherit;
 }
+input {
+  text-overflow: ellipsis;
+}
+legend > .fill {
+  flex-basis: auto;
+}
 button {
   padding: 0;
   border: 0;

@@ -88,6 +88,7 @@
   flex: 1 0 76px;
   align-content: start;
   gap: 8px;
+  grid-template-columns: minmax(min-content, 1fr);
   min-width: auto;
   max-width: 132px;
   font-size: clamp(0.75rem, 1.2vw, 0.9375rem);
@@ -96,6 +97,8 @@
   text-align: center;
 }
 .category-rail .photo {
+  justify-self: center;
+  max-width: clamp(76px, 19vw, 132px);
   border-radius: 50%;
 }
 .category-rail a:hover .photo {
