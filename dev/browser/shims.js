@@ -8,6 +8,9 @@ const PHONE_FRAME_CSS = `
     body { background: #dcd8e2; }
     #root { position: relative; width: 390px; margin: auto; overflow: clip; box-shadow: 0 0 40px rgb(31 21 40 / 20%); }
   }`;
+// A phone keeps a covered screen laid out. Under `display: none`, its list measures rows as 0 high and renders extra ones.
+const COVERED_SCREEN_CSS = `
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; }`;
 
 /** Fills the gaps between react-native-web and a phone that the app's libraries run into. */
 export function installShims() {
@@ -32,5 +35,7 @@ export function installShims() {
   // A phone opens a link once. The address bar would open it again on every reload.
   usePendingRouteStore.subscribe(() => window.history.replaceState(null, "", "/"));
 
-  document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS }));
+  document.head.append(
+    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS + COVERED_SCREEN_CSS }),
+  );
 }

@@ -3,6 +3,7 @@ import { toast } from "sonner-native";
 
 import DeliveryScreen from "./DeliveryScreen";
 import { dispatchLiveEvent } from "../../api/eventSocket";
+import { buildOutletDetail } from "../../test/accountBuilders";
 import { buildMembership, buildOrder, buildPage, buildStore } from "../../test/builders";
 import { buildAgent, buildPickedTask, buildPosition, buildTask } from "../../test/deliveryBuilders";
 import { renderScreen } from "../../test/renderScreen";
@@ -62,7 +63,7 @@ it("lists a failed task with its reason", async () => {
 });
 
 it("frames one outlet at first, and every outlet on request", async () => {
-  const outlets = [51.53, 51.4].map((lat, index) => ({ id: `outlet-${index + 1}`, lat, lon: -0.1, active: true }));
+  const outlets = [51.53, 51.4].map((lat, index) => buildOutletDetail({ id: `outlet-${index + 1}`, lat }));
   renderDelivery({ agents: [], listOutlets: buildPage(outlets) });
   await waitFor(() => expect(getMapProps().framedPoints).toEqual([outlets[0]]));
 
