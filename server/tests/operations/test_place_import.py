@@ -80,8 +80,9 @@ def test_address_takes_the_time_zone_of_the_nearest_locality(client, import_plac
         "\ufeff" + ADDRESSES.replace("\n", "\r\n"),
         ADDRESSES.replace(",", ";").replace(".", ","),
         f"Addresses\n\n{ADDRESSES.lower()}",
+        ADDRESSES.replace(",22,", ",22.0,"),
     ],
-    ids=["same file", "windows", "decimal comma", "title and lower case"],
+    ids=["same file", "windows", "decimal comma", "title and lower case", "number with a point"],
 )
 def test_second_import_creates_no_duplicates(import_places, content):
     import_places(ADDRESSES)

@@ -35,7 +35,15 @@ def install_directory(tmp_path_factory):
     directory = tmp_path_factory.mktemp("release")
     ignore_files = shutil.ignore_patterns(".*", "__pycache__", "*.egg-info", "build", "var")
     shutil.copytree(SERVER_DIRECTORY, directory / "source", ignore=ignore_files)
-    pip_arguments = ["install", "--quiet", "--no-build-isolation", "--no-deps", "--no-index", "--target=installed", "./source"]
+    pip_arguments = [
+        "install",
+        "--quiet",
+        "--no-build-isolation",
+        "--no-deps",
+        "--no-index",
+        "--target=installed",
+        "./source",
+    ]
     subprocess.run([sys.executable, "-m", "pip", *pip_arguments], cwd=directory, check=True)
     shutil.rmtree(directory / "source")
     return directory / "installed"

@@ -1,6 +1,7 @@
 """Reads OpenAddresses CSV files and GeoNames postal code files, one row at a time."""
 
 import csv
+import unicodedata
 from collections import Counter, defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -46,7 +47,8 @@ class Centroid:
 
 
 def clean_cells(cells: list[str]) -> list[str]:
-    return [" ".join(cell.split()) for cell in cells]
+    """Normalize spaces and digits, and drop the ".0" that data tools append to house numbers and postcodes."""
+    return [" ".join(unicodedata.normalize("NFKC", cell).split()).removesuffix(".0") for cell in cells]
 
 
 def parse_position(row: dict[str, str]) -> Point | None:
@@ -66,7 +68,7 @@ def detect_layout(lines: list[str]) -> tuple[tuple[str, ...], str, int]:
                 return tuple(cells), delimiter, index + 1
             row = dict(zip(GEONAMES_COLUMNS, cells, strict=False))
             if parse_position(row) and len(row["COUNTRY"]) == 2 and row["COUNTRY"].isalpha():
-                return GEONAMES_COLUMNS, delimiter, index
+                return GEONAMES_COLUMNS, delimiter, 0
     raise PlaceFileError(
         "expected an OpenAddresses CSV file with columns LON, LAT, NUMBER and STREET, or a GeoNames postal code file"
     )

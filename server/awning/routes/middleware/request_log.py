@@ -4,12 +4,19 @@ import logging
 import secrets
 from time import perf_counter
 
+from starlette.routing import Route
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from awning.core.logs import current_request_id
 from awning.routes.health import PROBE_PATHS
 
 logger = logging.getLogger("awning.requests")
+
+
+def get_route_template(scope: Scope) -> str:
+    """Return the prefix of the mounted application, if any, followed by the matched route's own template."""
+    route = scope.get("route")
+    return scope.get("root_path", "") + (route.path if isinstance(route, Route) else "") or "-"
 
 
 class RequestLogMiddleware:
@@ -42,7 +49,7 @@ class RequestLogMiddleware:
                 logger.info(
                     "method=%s route=%s status_code=%d duration_ms=%.1f client_address=%s",
                     scope["method"],
-                    scope["route"].path if "route" in scope else "-",
+                    get_route_template(scope),
                     status_code,
                     (perf_counter() - start_time) * 1000,
                     scope["client"][0] if scope["client"] else "-",
