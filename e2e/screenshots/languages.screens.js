@@ -120,3 +120,23 @@ test("signing in and editing an address right to left", async ({ openApp }) => {
     .click();
   await captureScreen(page, "languages-ar-address");
 });
+
+test("order history and chat right to left", async ({ openApp }) => {
+  const { chat, common, shop } = loadStrings("ar");
+  const admin = await createAdmin({ palette: "green", defaultLang: "ar", currency: "AED" });
+  await admin.api.post("/promos", { code: "SAVE10", type: "percent", value: 10 });
+  const customer = await createCustomer(admin.store);
+  await placeOrder(customer, await createItem(admin, { names: { ar: "تمر" } }), { qty: 2, promoCode: "SAVE10" });
+  const page = await openApp(customer);
+  await page.getByRole("tab", { name: shop.orders }).click();
+  await getButton(page, shop.track).last().waitFor();
+  await captureScreen(page, "languages-ar-history");
+  await getButton(page, shop.track).last().click();
+  await getButton(page, chat.help).click();
+  await page.getByRole("textbox", { name: chat.message }).fill("هل يمكن ترك الطلب عند الباب؟");
+  await getButton(page, chat.send).click();
+  await captureScreen(page, "languages-ar-chat");
+  await getButton(page, common.back).click();
+  await getButton(page, /1001/).click();
+  await captureScreen(page, "languages-ar-summary");
+});
