@@ -1,5 +1,6 @@
 """Wires the application together."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import ExitStack, asynccontextmanager
 
@@ -23,6 +24,8 @@ from awning.routes.unsubscribe import unsubscribe_router
 from awning.services import Services, create_services
 from awning.website.app import mount_website
 from awning.website.assets import ImmutableFiles
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
@@ -76,4 +79,8 @@ def create_app(services: Services) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     settings = Settings()
-    return create_app(create_services(settings, Database(settings)))
+    app = create_app(create_services(settings, Database(settings)))
+    # Spares the collector the objects of startup, which never die, and those of requests in progress, which soon do.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

@@ -8,11 +8,7 @@ from awning.models.base import OrderEntity, StoreEntity, build_order_foreign_key
 
 class Customer(StoreEntity):
     __tablename__ = "customers"
-    __table_args__ = (
-        UniqueConstraint("store_id", "id"),
-        UniqueConstraint("user_id", "store_id"),
-        Index(None, "store_id", "user_id", "marketing_opt_in"),
-    )
+    __table_args__ = (UniqueConstraint("store_id", "id"), UniqueConstraint("user_id", "store_id"))
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     name: Mapped[str] = mapped_column(default="")

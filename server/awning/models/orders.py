@@ -119,6 +119,7 @@ class Order(StoreEntity):
             *("promised_at", "delivered_at"),
         ),
         Index(None, "store_id", "outlet_id", "customer_id", "status"),
+        Index(None, "store_id", "outlet_id", "created_at"),
         Index(None, "store_id", "promo_id", "id"),
         Index(None, "status", "created_at"),
         build_store_foreign_key("outlet_id", "outlets"),

@@ -215,12 +215,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("store_id", "id", name=op.f("uq_customers_store_id_id")),
         sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_customers_user_id_store_id")),
     )
-    op.create_index(
-        op.f("ix_customers_store_id_user_id_marketing_opt_in"),
-        "customers",
-        ["store_id", "user_id", "marketing_opt_in"],
-        unique=False,
-    )
     op.create_table(
         "gateway_connections",
         sa.Column("id", sa.BINARY(16), nullable=False),
@@ -587,6 +581,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_orders_status_created_at"), "orders", ["status", "created_at"], unique=False)
     op.create_index(op.f("ix_orders_store_id_id"), "orders", ["store_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_store_id_outlet_id_created_at"), "orders", ["store_id", "outlet_id", "created_at"], unique=False
+    )
     op.create_index(
         op.f("ix_orders_store_id_outlet_id_customer_id_status"),
         "orders",
