@@ -1,9 +1,13 @@
 import { palettes } from "../../../theme";
 
+const HTML_ENTITIES = { "&": "&amp;", "<": "&lt;", ">": "&gt;" };
+
+const escapeHtmlText = (text) => text.replace(/[&<>]/g, (character) => HTML_ENTITIES[character]);
+
 /** Returns a one-page poster with the store's name, its QR code and its address. */
 export function buildPosterHtml(t, store, storeUrl, qrCodeBase64) {
   const palette = palettes[store.palette];
-  const translateToHtml = (key) => t(key, { storeName: store.name, storeUrl, interpolation: { escapeValue: true } });
+  const translateToHtml = (key) => escapeHtmlText(t(key, { storeName: store.name, storeUrl }));
 
   return `<!doctype html>
 <html lang="en">
