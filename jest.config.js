@@ -14,7 +14,7 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   resolver: "react-native-worklets/jest/resolver",
   modulePathIgnorePatterns: ["<rootDir>/server/(\\.venv|var|build)", "<rootDir>/dist"],
-  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "@testing-library/react-native/dont-cleanup-after-each"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
 };

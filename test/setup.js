@@ -1,7 +1,7 @@
 import "../locales/i18n";
 
 import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { act, cleanupAsync, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { setServerUrl } from "../api/client";
@@ -48,3 +48,6 @@ beforeEach(() => {
   queryClient.clear();
   onlineManager.setOnline(true);
 });
+
+// The library's own cleanup first yields to timers, which then update components outside `act`.
+afterEach(() => cleanupAsync());
