@@ -25,7 +25,7 @@ UNASSIGNED_TASK_FIELDS = {
 def refresh_route(services: Services, agent_id: UUID) -> list[ActiveTask]:
     """Update the agent's route and ETAs, and return the active tasks. A route spans outlets, so it is unscoped."""
     with services.database.begin_system_transaction() as session:
-        active_tasks = routing.list_active_tasks(session, agent_id)
+        active_tasks = routing.list_active_tasks(session, agent_id, route_columns_only=True)
         changed_tasks = routing.save_route(session, agent_id, active_tasks, get_current_time())
     for task in changed_tasks:
         channels = events.list_staff_channels(task.store_id, task.outlet_id, Permission.MANAGE_DELIVERY)

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, select
 from sqlalchemy.orm import Session, aliased
 
 from awning.core.access import Role
@@ -20,6 +20,22 @@ from awning.models.stores import FulfillmentType, Outlet, Store
 
 AGENT_ACTIONS = (OrderAction.PICKUP, OrderAction.DELIVER, OrderAction.FAIL)
 RECENT_TASK_DURATION = timedelta(hours=2)
+IS_FAILED = DeliveryTask.status == TaskStatus.FAILED
+HAS_GOODS = DeliveryTask.picked_at.is_not(None) & (Order.fulfillment_type != FulfillmentType.VISIT)
+SELECT_TASK_STATES = (
+    select(
+        DeliveryTask.id,
+        DeliveryTask.status,
+        Order.number.label("order_number"),
+        (IS_FAILED & (Order.status == OrderStatus.CANCELLED)).label("cancelled"),
+        (IS_FAILED & HAS_GOODS).label("return_required"),
+    )
+    .join(Order, Order.id == DeliveryTask.order_id)
+    .where(
+        DeliveryTask.agent_id == bindparam("agent_id"),
+        DeliveryTask.completed_at.is_(None) | (DeliveryTask.completed_at > bindparam("since")),
+    )
+)
 
 
 def build_customer_contact(order: Order) -> TaskContact:
@@ -92,22 +108,7 @@ def list_tasks(session: ScopedSession, query: TaskQuery) -> Page[TaskListItem]:
 
 
 def list_task_states(session: Session, agent_id: UUID, now: datetime) -> list[TaskState]:
-    is_failed = DeliveryTask.status == TaskStatus.FAILED
-    has_goods = DeliveryTask.picked_at.is_not(None) & (Order.fulfillment_type != FulfillmentType.VISIT)
-    rows = session.execute(
-        select(
-            DeliveryTask.id,
-            DeliveryTask.status,
-            Order.number.label("order_number"),
-            (is_failed & (Order.status == OrderStatus.CANCELLED)).label("cancelled"),
-            (is_failed & has_goods).label("return_required"),
-        )
-        .join(Order, Order.id == DeliveryTask.order_id)
-        .where(
-            DeliveryTask.agent_id == agent_id,
-            DeliveryTask.completed_at.is_(None) | (DeliveryTask.completed_at > now - RECENT_TASK_DURATION),
-        )
-    )
+    rows = session.execute(SELECT_TASK_STATES, {"agent_id": agent_id, "since": now - RECENT_TASK_DURATION})
     return [TaskState.model_validate(row) for row in rows]
 
 

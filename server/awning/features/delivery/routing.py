@@ -4,8 +4,8 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select, update
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm import Session, load_only
 
 from awning.core.distance import Point
 from awning.features.delivery import route_rules
@@ -15,6 +15,21 @@ from awning.models.delivery import AgentLocation, DeliveryTask, TaskStatus
 from awning.models.orders import Order
 from awning.models.stores import FulfillmentType, Outlet
 
+SELECT_ACTIVE_TASKS = (
+    select(DeliveryTask, Order, Outlet)
+    .join(Order, Order.id == DeliveryTask.order_id)
+    .join(Outlet, Outlet.id == DeliveryTask.outlet_id)
+    .where(DeliveryTask.agent_id == bindparam("agent_id"), DeliveryTask.completed_at.is_(None))
+    .order_by(DeliveryTask.id)
+)
+SELECT_ROUTE_COLUMNS = SELECT_ACTIVE_TASKS.options(
+    load_only(
+        *(Order.customer_id, Order.status, Order.fulfillment_type, Order.address_lat, Order.address_lon),
+        *(Order.slot_start, Order.return_slot_start, Order.promised_at),
+    ),
+    load_only(Outlet.lat, Outlet.lon),
+)
+
 
 class ActiveTask(NamedTuple):
     task: DeliveryTask
@@ -22,15 +37,9 @@ class ActiveTask(NamedTuple):
     outlet: Outlet
 
 
-def list_active_tasks(session: Session, agent_id: UUID) -> list[ActiveTask]:
-    rows = session.execute(
-        select(DeliveryTask, Order, Outlet)
-        .join(Order, Order.id == DeliveryTask.order_id)
-        .join(Outlet, Outlet.id == DeliveryTask.outlet_id)
-        .where(DeliveryTask.agent_id == agent_id, DeliveryTask.completed_at.is_(None))
-        .order_by(DeliveryTask.id)
-    )
-    return [ActiveTask(*row) for row in rows]
+def list_active_tasks(session: Session, agent_id: UUID, *, route_columns_only: bool = False) -> list[ActiveTask]:
+    statement = SELECT_ROUTE_COLUMNS if route_columns_only else SELECT_ACTIVE_TASKS
+    return [ActiveTask(*row) for row in session.execute(statement, {"agent_id": agent_id})]
 
 
 def get_origin(location: AgentLocation | None) -> Point | None:
