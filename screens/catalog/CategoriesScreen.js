@@ -47,7 +47,9 @@ export default function CategoriesScreen() {
   const renderCategory = ({ item: category, index }) => (
     <Card style={styles.card}>
       <ListRow
-        leading={<Photo url={shopCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.control} />}
+        leading={
+          <Photo url={shopCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.touchTarget} />
+        }
         title={category.name}
         subtitle={t("catalog.itemCount", { context: kind, count: category.itemCount })}
         trailing={false}

@@ -1,12 +1,11 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import Card from "../../components/Card";
-import EmptyState from "../../components/EmptyState";
 import FormScreen from "../../components/form/FormScreen";
 import FormSelectField from "../../components/form/FormSelectField";
 import FormTextField from "../../components/form/FormTextField";
+import PageIntro from "../../components/PageIntro";
 import { useMemberAction } from "../../hooks/useMembers";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSelectedOutletId } from "../../state/outlet";
@@ -29,11 +28,10 @@ export default function AddAgentScreen() {
       submitLabel={t("agents.sendInvite")}
       successMessage={t("agents.inviteSent")}
     >
-      <EmptyState
+      <PageIntro
         illustration={context === "visit" ? "team" : "delivery"}
         title={t("agents.inviteTitle")}
         message={t("agents.inviteHint")}
-        style={styles.intro}
       />
       <Card>
         <FormTextField
@@ -75,7 +73,3 @@ export default function AddAgentScreen() {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  intro: { paddingVertical: 0 },
-});

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { dismissOrders, useDismissedOrderStore } from "./dismissedOrders";
 import NewOrderCard from "./NewOrder/NewOrderCard";
 import RejectOrderSheet from "./RejectOrderSheet";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -9,10 +10,9 @@ import { useNewOrders } from "../../hooks/useOrders";
 export default function NewOrderOverlay() {
   const newOrders = useNewOrders();
   const isOnline = useIsOnline();
-  const [dismissedIds, setDismissedIds] = useState([]);
+  const dismissedIds = useDismissedOrderStore(({ orderIds }) => orderIds);
   const [orderToReject, setOrderToReject] = useState(null);
   const waitingOrders = newOrders.filter(({ id }) => !dismissedIds.includes(id));
-  const dismissOrders = (orders = waitingOrders) => setDismissedIds([...dismissedIds, ...orders.map(({ id }) => id)]);
 
   return (
     <>
@@ -21,7 +21,7 @@ export default function NewOrderOverlay() {
           order={waitingOrders.at(-1)}
           otherOrderCount={waitingOrders.length - 1}
           onReject={setOrderToReject}
-          onDismiss={dismissOrders}
+          onDismiss={() => dismissOrders(waitingOrders)}
         />
       )}
       <RejectOrderSheet order={orderToReject} onClose={() => setOrderToReject(null)} />

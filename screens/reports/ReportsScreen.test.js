@@ -32,13 +32,16 @@ it("explains a period without sales", async () => {
 
 it("exports with the selected region", async () => {
   const shareDownload = jest.fn();
-  const listOutlets = buildPage([{ id: "outlet-1", name: "Camden", region: "North & East" }]);
+  const listOutlets = buildPage([
+    { id: "outlet-1", name: "Camden", region: "North & East" },
+    { id: "outlet-2", name: "Brixton", region: "South" },
+  ]);
   renderScreen(ReportsScreen, {
     responses: { getSalesReport: REPORT, listOutlets },
     adapters: { files: { shareDownload } },
   });
 
-  fireEvent.press(screen.getByRole("button", { name: "All regions" }));
+  fireEvent.press(await screen.findByRole("button", { name: "All regions" }));
   fireEvent.press(await screen.findByRole("radio", { name: "North & East" }));
   fireEvent.press(screen.getByRole("button", { name: "Export" }));
   fireEvent.press(await screen.findByRole("button", { name: "By day" }));

@@ -18,7 +18,8 @@ const UPCOMING_SLOT_MS = 60 * 60 * 1000;
 
 export function isAgentNeeded(task, currentTime) {
   const isDueSoon = !task.slotStart || Date.parse(task.slotStart) - currentTime < UPCOMING_SLOT_MS;
-  return task.status === "unassigned" && !isBeingPrepared(task) && isDueSoon;
+  const awaitsGoods = task.fulfillmentType !== "visit" && isBeingPrepared(task);
+  return task.status === "unassigned" && !awaitsGoods && isDueSoon;
 }
 
 function TaskRow({ task, agentPosition, currentTime }) {

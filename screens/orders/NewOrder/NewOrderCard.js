@@ -15,6 +15,7 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useStore } from "../../../state/store";
 import { colors, layout, radii, shadows, sizes, spacing } from "../../../theme";
 import AnswerButtons from "../AnswerButtons";
+import { dismissOrders } from "../dismissedOrders";
 import { useOrderDeadline } from "../useOrderDeadline";
 import { useOrderOutletName } from "../useOrderOutletName";
 
@@ -47,7 +48,7 @@ export default function NewOrderCard({ order, otherOrderCount, onReject, onDismi
   useRepeatingSound();
 
   function viewOrder() {
-    onDismiss([order]);
+    dismissOrders([order]);
     navigation.dispatch(StackActions.push("OrderDetail", { orderId: order.id }));
   }
 
@@ -71,7 +72,7 @@ export default function NewOrderCard({ order, otherOrderCount, onReject, onDismi
             {details.filter(Boolean).join(" · ")}
           </Text>
         </View>
-        <IconButton icon="close" variant="onPrimary" label={t("newOrder.dismiss")} onPress={() => onDismiss()} />
+        <IconButton icon="close" variant="onPrimary" label={t("newOrder.dismiss")} onPress={onDismiss} />
       </View>
       <View style={styles.body}>
         <View style={layout.row}>

@@ -18,6 +18,7 @@ import { layout, spacing } from "../../../theme";
 import { formatTimeAgo } from "../../../utils/elapsedTime";
 import { isAwaitingAnswer, isOrderLate } from "../../../utils/orders";
 import AnswerButtons from "../AnswerButtons";
+import { dismissOrders } from "../dismissedOrders";
 import { useOrderDeadline } from "../useOrderDeadline";
 import { useOrderOutletName } from "../useOrderOutletName";
 
@@ -34,9 +35,14 @@ function OrderCard({ order, onReject }) {
     ? [formatTimeAgo(t, order.createdAt, currentTime), deadline]
     : [formatDayAndTime(order.createdAt)];
 
+  function openOrder() {
+    if (isAwaitingAnswer(order)) dismissOrders([order]);
+    navigation.navigate("OrderDetail", { orderId: order.id });
+  }
+
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })} style={styles.summary}>
+      <Touchable onPress={openOrder} style={styles.summary}>
         <View style={layout.spreadRow}>
           <View style={[layout.wrappingRow, layout.fill]}>
             <Text variant="heading">{`#${order.number}`}</Text>

@@ -48,9 +48,13 @@ export default function ScopeChips({ scope, onChange }) {
     outletId: outlets.map(({ id, name }) => ({ value: id, label: name })),
   };
 
+  const filters = Object.entries(optionsByFilterName).filter(([, options]) => options.length > 1);
+
+  if (filters.length === 0) return null;
   return (
     <HorizontalScroller>
-      {Object.entries(optionsByFilterName).map(([name, options]) => (
+      {" "}
+      {filters.map(([name, options]) => (
         <FilterChip
           key={name}
           name={name}
