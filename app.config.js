@@ -1,6 +1,7 @@
 const { readBrand } = require("./brand.config");
 const { firebaseFiles, hasFirebaseFiles } = require("./firebase.config");
 const { version } = require("./package.json");
+const languages = require("./server/awning/core/data/languages.json");
 
 const { env } = process;
 const brand = readBrand(env);
@@ -11,6 +12,8 @@ const linkIntentFilter = {
   data: brand.linkPaths.map((linkPath) => ({ scheme: "https", host: brand.linkDomain, ...linkPath })),
 };
 
+const getLocationPrompt = (language) => require(`./server/awning/locales/${language}.json`).location.permission;
+
 module.exports = {
   name: brand.name,
   slug: "awning",
@@ -20,6 +23,9 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: brand.iconPath,
+  locales: Object.fromEntries(
+    languages.map(({ code }) => [code, { ios: { NSLocationWhenInUseUsageDescription: getLocationPrompt(code) } }]),
+  ),
   ios: {
     bundleIdentifier: brand.bundleId,
     associatedDomains: brand.linkDomain && [`applinks:${brand.linkDomain}`],
@@ -39,7 +45,7 @@ module.exports = {
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Your location sets your address, and shows your position if you deliver orders.",
+        locationWhenInUsePermission: getLocationPrompt("en"),
         locationAlwaysAndWhenInUsePermission:
           "While you’re on duty, the store uses your location to send you the nearest deliveries.",
         locationAlwaysPermission: false,

@@ -20,8 +20,7 @@ LATIN_CURRENCY_SYMBOL_PATTERN = re.compile(r"[A-Z]+[^\s\d]?")
 @cache
 def load_strings(lang: str) -> dict[str, str]:
     """Return the strings of `lang` by `section.key`."""
-    path = files("awning") / "locales" / f"{lang}.json"
-    sections = json.loads(path.read_bytes()) if path.is_file() else {}
+    sections = json.loads((files("awning") / "locales" / f"{lang}.json").read_bytes())
     return {f"{section}.{key}": text for section, strings in sections.items() for key, text in strings.items()}
 
 
