@@ -203,3 +203,9 @@ progress::-moz-progress-bar {
     white-space: nowrap;
   }
 }
+/* The five Armenian labels need a wider screen. */
+@media (max-width: 459.9px) {
+  .progress-rail:lang(hy) li:not([aria-current]) {
+    font-size: 0;
+  }
+}
