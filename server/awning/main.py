@@ -25,8 +25,6 @@ from awning.services import Services, create_services
 from awning.website.app import mount_website
 from awning.website.assets import ImmutableFiles
 
-GC_ALLOCATION_THRESHOLD = 20_000
-
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -80,7 +78,6 @@ def create_app(services: Services) -> FastAPI:
 def create_production_app() -> FastAPI:
     settings = Settings()
     app = create_app(create_services(settings, Database(settings)))
-    # Spares the collector the objects of startup, which never die, and those of requests in progress, which soon do.
+    # Excludes the objects of startup from garbage collection, whose full scans would otherwise pause requests.
     gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
