@@ -8,5 +8,5 @@ module.exports = {
   android: { package: appConfig.android.package },
   ios: { bundleIdentifier: appConfig.ios.bundleIdentifier },
   plugins: [],
-  web: { bundler: "metro", output: "single", favicon: "../assets/icon.png" },
+  web: { bundler: "metro", output: "single" },
 };
