@@ -45,11 +45,11 @@ def isolate_text(lang: str, text: str) -> str:
 def translate_text(lang: str, key: str, **values: str | int) -> str:
     """Return the string `key` in `lang`. A `context` value selects a variant, and a `count` value a plural form."""
     count = values.get("count")
-    suffixes = [f"_{values['context']}"] if "context" in values else []
-    if isinstance(count, int):
-        suffixes += [f"_{load_locale(lang).plural_form(count)}", "_other"]
+    variant_suffixes = [f"_{values['context']}", ""] if "context" in values else [""]
+    plural_suffixes = [f"_{load_locale(lang).plural_form(count)}", "_other", ""] if isinstance(count, int) else [""]
+    suffixes = [variant + plural for variant in variant_suffixes for plural in plural_suffixes]
     for strings in (load_strings(lang), load_strings(FALLBACK_LANG)):
-        for suffix in (*suffixes, ""):
+        for suffix in suffixes:
             if key + suffix in strings:
                 return PLACEHOLDER_PATTERN.sub(
                     lambda match: isolate_text(lang, str(values[match[1]])), strings[key + suffix]

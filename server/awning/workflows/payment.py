@@ -64,11 +64,12 @@ def get_or_create_payment(session: Session, store: Store, order: Order, return_t
 
 
 def open_payment_page(services: Services, store: Store, order: Order, payment: Payment) -> None:
+    order_title = translate_text(store.default_lang, "order.title", context=order.fulfillment_type, number=order.number)
     request = PaymentRequest(
         reference=str(payment.id),
         amount_minor=payment.amount_minor,
         currency=payment.currency,
-        description=f"{store.name} · {translate_text(store.default_lang, 'order.title', number=order.number)}",
+        description=f"{store.name} · {order_title}",
         return_url=f"{services.settings.public_base_url}/api/v1/payments/{payment.id}/return",
         expires_at=payment.created_at + PAGE_LIFETIME,
     )

@@ -53,6 +53,11 @@ def test_count_selects_the_arabic_plural_form(count, expected_text):
     assert translate_text("ar", "common.itemCount", count=count) == expected_text
 
 
+@pytest.mark.parametrize(("context", "expected_text"), [("visit", "5 услуг"), ("round_trip", "5 товаров")])
+def test_context_combines_with_the_plural_form(context, expected_text):
+    assert translate_text("ru", "common.itemCount", context=context, count=5) == expected_text
+
+
 def test_value_is_isolated_in_a_right_to_left_language():
     assert translate_text("ar", "checkout.applied", code="10-OFF") == "تم تطبيق \u200f\u206810-OFF\u2069"
 

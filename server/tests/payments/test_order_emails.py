@@ -53,6 +53,16 @@ def test_cash_order_gets_its_receipt_on_delivery(services, factory, customer, st
     assert [email.subject for email in receive_emails(services, customer)] == expected_subjects
 
 
+def test_visit_email_has_a_booking_subject(services, create_factory):
+    salon = create_factory(kind="service", business_type="beauty")
+    customer = salon.create_customer()
+    order = salon.create_order(customer=customer)
+
+    salon.admin_client.post(f"/orders/{order.id}/cancel", json={"reason": "Closed"})
+
+    assert [email.subject for email in receive_emails(services, customer)] == ["Booking #1001 was cancelled"]
+
+
 def test_receipt_uses_the_customers_language(services, factory):
     factory.update_store(langs=["en", "de"])
     customer = factory.create_customer(lang="de")

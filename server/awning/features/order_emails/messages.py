@@ -10,14 +10,17 @@ from awning.integrations.mailer import OutgoingEmail
 from awning.models.customers import Customer
 from awning.models.members import Member
 from awning.models.orders import Order, OrderEmail, OrderEmailKind, PaymentState
-from awning.models.stores import Store
+from awning.models.stores import FulfillmentType, Store
 
 STAFF_LANG = "en"
 
 
 def list_paragraphs(order_email: OrderEmail, order: Order, store: Store, lang: str) -> list[str]:
     if order_email.kind is OrderEmailKind.RECEIPT:
-        return [translate_text(lang, "payment.thanks"), receipts.format_placement_time(order, lang)]
+        return [
+            translate_text(lang, "payment.thanks", context=order.fulfillment_type),
+            receipts.format_placement_time(order, lang),
+        ]
     paragraphs = []
     reasons = {OrderEmailKind.REJECTED: order.reject_reason, OrderEmailKind.CANCELLED: order.cancel_reason}
     if reason := reasons.get(order_email.kind):
@@ -40,13 +43,17 @@ def build_customer_email(
     amount_rows = []
     if order_email.kind is OrderEmailKind.RECEIPT:
         amount_rows = receipts.list_line_rows(order, store, lang) + receipts.list_total_rows(order, store, lang)
-    order_link = EmailLink(translate_text(lang, "payment.viewOrder"), f"{store_url}/orders/{order.id}")
+    order_link = EmailLink(
+        translate_text(lang, "payment.viewOrder", context=order.fulfillment_type), f"{store_url}/orders/{order.id}"
+    )
     return build_branded_email(
         settings,
         store,
         to=customer.email,
         lang=lang,
-        heading=translate_text(lang, f"payment.{order_email.kind}Subject", number=order.number),
+        heading=translate_text(
+            lang, f"payment.{order_email.kind}Subject", context=order.fulfillment_type, number=order.number
+        ),
         paragraphs=list_paragraphs(order_email, order, store, lang),
         amount_rows=amount_rows,
         button=None if order.payment_state is PaymentState.FAILED else order_link,
@@ -55,17 +62,19 @@ def build_customer_email(
 
 def build_staff_reminder(settings: Settings, store: Store, order: Order, to: str) -> OutgoingEmail:
     total = format_money(order.total_minor, store.currency, STAFF_LANG)
-    return build_branded_email(
-        settings,
-        store,
-        to=to,
-        lang=STAFF_LANG,
-        heading=f"Order #{order.number} is waiting for an answer",
-        paragraphs=[
+    if order.fulfillment_type is FulfillmentType.VISIT:
+        heading = f"Booking #{order.number} is waiting for an answer"
+        paragraphs = [
+            f"A booking for {total} has been waiting at {order.outlet_name} for 5 minutes.",
+            "Open the Bookings tab in the app to confirm or reject it.",
+        ]
+    else:
+        heading = f"Order #{order.number} is waiting for an answer"
+        paragraphs = [
             f"An order for {total} has been waiting at {order.outlet_name} for 5 minutes.",
             "Open the Orders tab in the app to accept or reject it.",
-        ],
-    )
+        ]
+    return build_branded_email(settings, store, to=to, lang=STAFF_LANG, heading=heading, paragraphs=paragraphs)
 
 
 def build_email(

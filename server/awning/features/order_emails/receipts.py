@@ -67,12 +67,12 @@ def build_receipt(session: Session, settings: Settings, order: Order) -> Receipt
         settings,
         store,
         lang,
-        heading=translate_text(lang, "payment.receiptSubject", number=order.number),
+        heading=translate_text(lang, "payment.receiptSubject", context=order.fulfillment_type, number=order.number),
         placement_time=format_placement_time(order, lang),
         outlet=session.get_one(Outlet, order.outlet_id),
         order=order,
         line_rows=list_line_rows(order, store, lang),
         total_rows=list_total_rows(order, store, lang),
-        closing_text=translate_text(lang, "payment.thanks"),
+        closing_text=translate_text(lang, "payment.thanks", context=order.fulfillment_type),
     )
     return Receipt(html=html)
