@@ -90,6 +90,6 @@ it("sounds a notification when an upload learns of a new task", async () => {
   await handlePoints([secondPoint]);
 
   expect(adapters.notifier.showNotification).toHaveBeenCalledWith(
-    expect.objectContaining({ title: "New task: order #1001" }),
+    expect.objectContaining({ title: "New task: #1001" }),
   );
 });

@@ -1,12 +1,20 @@
 import { use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { create } from "zustand";
 
 import { customerStringLoaders } from "./customer";
 import { staffStrings } from "./staff";
+import { promoteVariants } from "./variants";
 import customerStrings from "../server/awning/locales/en.json";
 import { isolateText } from "../utils/bidi";
 
 export const STAFF_LANGUAGE = "en";
+export const DEFAULT_VARIANT = "delivery";
+
+/** The fulfillment type whose string variants are the defaults in i18next. */
+export const useVariantStore = create(() => ({ variant: DEFAULT_VARIANT }));
+
+const bundlesByLanguage = { [STAFF_LANGUAGE]: { customer: customerStrings, staff: staffStrings } };
 
 const i18n = registerPlugin(initReactI18next);
 
@@ -30,14 +38,30 @@ function addDefaultPluralForms(strings) {
   return { ...strings, ...Object.fromEntries(defaultForms) };
 }
 
+function registerBundles(language) {
+  const { variant } = useVariantStore.getState();
+  for (const [namespace, strings] of Object.entries(bundlesByLanguage[language])) {
+    const bundle = variant === DEFAULT_VARIANT ? strings : promoteVariants(strings, variant);
+    i18n.addResourceBundle(language, namespace, bundle);
+  }
+}
+
+/** Makes `t(key)` return `key_{variant}` where it exists, in every language. Mounted components do not re-render. */
+export function applyVariant(variant = DEFAULT_VARIANT) {
+  if (variant === useVariantStore.getState().variant) return;
+  useVariantStore.setState({ variant });
+  Object.keys(bundlesByLanguage).forEach(registerBundles);
+}
+
 /** Makes `language` current in i18next, after loading its strings if this is its first use. */
 export function loadLanguage(language) {
-  if (!i18n.hasResourceBundle(language, "customer")) {
+  if (!bundlesByLanguage[language]) {
     // Hermes has no Intl.PluralRules, and without it i18next uses the English rules.
     require("intl-pluralrules");
     const sections = customerStringLoaders[language]();
     const bundle = Object.entries(sections).map(([name, strings]) => [name, addDefaultPluralForms(strings)]);
-    i18n.addResourceBundle(language, "customer", Object.fromEntries(bundle));
+    bundlesByLanguage[language] = { customer: Object.fromEntries(bundle) };
+    registerBundles(language);
   }
   i18n.changeLanguage(language);
 }

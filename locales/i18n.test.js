@@ -2,7 +2,7 @@ import { t } from "i18next";
 import PolyfilledPluralRules from "intl-pluralrules/plural-rules";
 import { I18nManager } from "react-native";
 
-import { loadLanguage } from "./i18n";
+import { applyVariant, loadLanguage } from "./i18n";
 import languageList from "../server/awning/core/data/languages.json";
 
 const SAMPLE_COUNTS = [0, 1, 2, 3, 5, 11, 21, 100, 1_000_000];
@@ -36,6 +36,22 @@ it.each([
   loadLanguage("ar");
 
   expect(t("common.itemCount", { count })).toBe(expectedText);
+});
+
+it("keeps the variant in a language that is selected after it", () => {
+  applyVariant("visit");
+
+  loadLanguage("ru");
+
+  expect(t("common.itemCount", { count: 5 })).toBe("5 услуг");
+});
+
+it("applies the variant to a nested staff string", () => {
+  loadLanguage("en");
+
+  applyVariant("visit");
+
+  expect(t("refunds.causes.staff_request", { ns: "staff" })).toBe("After the visit");
 });
 
 it("inserts a value unchanged in a left-to-right layout", () => {

@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 
 import { useWorkspaceLanguage } from "./useWorkspaceLanguage";
+import { useWorkspaceVariant } from "./useWorkspaceVariant";
 import SheetHost from "../components/SheetHost";
 import { STAFF_LANGUAGE } from "../locales/i18n";
 import { usePalette } from "../state/store";
@@ -18,6 +19,7 @@ export default function StackHost({ screens, overlay, language = STAFF_LANGUAGE 
   const pendingRoute = usePendingRouteStore((state) => state.route);
   const [isReady, setIsReady] = useState(false);
   const hasLanguage = useWorkspaceLanguage(language, navigationRef);
+  const hasVariant = useWorkspaceVariant();
 
   useEffect(() => {
     if (!isReady || !screens[pendingRoute?.name]) return;
@@ -25,7 +27,7 @@ export default function StackHost({ screens, overlay, language = STAFF_LANGUAGE 
     navigationRef.navigate(pendingRoute.name, pendingRoute.params);
   }, [isReady, pendingRoute, screens, navigationRef]);
 
-  if (!hasLanguage) return null;
+  if (!hasLanguage || !hasVariant) return null;
 
   return (
     <NavigationContainer

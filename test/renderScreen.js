@@ -8,6 +8,7 @@ import { buildMembership, buildStore } from "./builders";
 import { stubApi } from "./stubApi";
 import { queryClient } from "../api/queryClient";
 import SheetHost from "../components/SheetHost";
+import { applyVariant } from "../locales/i18n";
 import { AdaptersContext } from "../state/adapters";
 import { MembershipContext, StoreContext } from "../state/store";
 
@@ -24,6 +25,7 @@ export function renderScreen(
   { params, responses = {}, store = buildStore(), membership, adapters, otherRouteNames = [] } = {},
 ) {
   stubApi(responses);
+  applyVariant(store?.fulfillmentType);
   return render(
     <AdaptersContext value={{ MapView: View, DateTimePicker: () => null, ...adapters }}>
       <QueryClientProvider client={queryClient}>

@@ -1,11 +1,10 @@
-import "../locales/i18n";
-
 import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
 import { act, cleanupAsync, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { setServerUrl } from "../api/client";
 import { queryClient } from "../api/queryClient";
+import { applyVariant, DEFAULT_VARIANT } from "../locales/i18n";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -46,6 +45,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(() => {
   jest.clearAllMocks();
   queryClient.clear();
+  applyVariant(DEFAULT_VARIANT);
   onlineManager.setOnline(true);
 });
 

@@ -32,7 +32,11 @@ function InviteSummary({ invite: { store, role, outletName }, user }) {
         </Text>
       </View>
       <RowGroup>
-        <ListRow icon="id-card-outline" title={t(`team.roles.${role}`)} subtitle={t("invite.yourRole")} />
+        <ListRow
+          icon="id-card-outline"
+          title={t(`team.roles.${role}`, { context: store.fulfillmentType })}
+          subtitle={t("invite.yourRole")}
+        />
         <ListRow
           icon="storefront-outline"
           title={outletName ?? t("team.wholeStore")}

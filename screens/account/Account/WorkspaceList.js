@@ -24,7 +24,9 @@ function InviteRow({ invite }) {
     <ListRow
       leading={<StoreLogo store={invite.store} />}
       title={invite.store.name}
-      subtitle={t("invite.invitedAs", { role: t(`team.roles.${invite.role}`) })}
+      subtitle={t("invite.invitedAs", {
+        role: t(`team.roles.${invite.role}`, { context: invite.store.fulfillmentType }),
+      })}
       trailing={
         <Button
           small
@@ -60,7 +62,7 @@ export default function WorkspaceList({ account: { memberships, storefronts }, o
             key={id}
             leading={<StoreLogo store={store} />}
             title={store.name}
-            subtitle={t(`team.roles.${role}`, { ns: "staff" })}
+            subtitle={t(`team.roles.${role}`, { ns: "staff", context: store.fulfillmentType })}
             selected={id === currentMembership?.id}
             onPress={() => onSwitch(() => openStaffWorkspace(store.id))}
           />

@@ -24,7 +24,7 @@ export default function ItemsCard({ task, initiallyExpanded }) {
       >
         {!isExpanded && <OrderThumbnails photoUrls={task.photoUrls} />}
         <Text variant="label" style={isExpanded && layout.fill}>
-          {t(task.fulfillmentType === "visit" ? "agent.serviceCount" : "common.itemCount", { count: task.itemCount })}
+          {t("common.itemCount", { count: task.itemCount })}
         </Text>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />
       </Touchable>

@@ -38,8 +38,8 @@ export default function AddressStep() {
           <FormTextField
             control={control}
             name="instructions"
-            label={t("setup.instructions")}
-            hint={t("setup.instructionsHint")}
+            label={t("setup.instructions", { context: getValues("kind") })}
+            hint={t("setup.instructionsHint", { context: getValues("kind") })}
             maxLength={500}
           />
         </Card>

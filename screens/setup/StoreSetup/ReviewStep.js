@@ -66,11 +66,11 @@ export default function ReviewStep({ onEditStep }) {
           style={styles.map}
         />
         <ListRow
-          title={t("setup.radius")}
+          title={t("setup.radius", { context: values.kind })}
           subtitle={t("setup.radiusHint", { radiusKm: radiusField.value })}
           trailing={
             <Stepper
-              label={t("setup.radius")}
+              label={t("setup.radius", { context: values.kind })}
               value={radiusField.value}
               min={1}
               max={100}
