@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import Icon from "./Icon";
 import Text from "./Text";
 import { usePalette } from "../state/store";
 import { layout, radii, sizes } from "../theme";
@@ -13,9 +14,13 @@ export default function Avatar({ name, size = sizes.touchTarget, fill = "primary
   const circleStyle = { width: size, height: size, borderRadius: radii.full, backgroundColor: usePalette()[fill] };
   return (
     <View aria-hidden style={[layout.center, circleStyle]}>
-      <Text variant={size > sizes.control ? "title" : "label"} color="primaryDark" maxFontSizeMultiplier={1.2}>
-        {getInitials(name)}
-      </Text>
+      {name ? (
+        <Text variant={size > sizes.control ? "title" : "label"} color="primaryDark" maxFontSizeMultiplier={1.2}>
+          {getInitials(name)}
+        </Text>
+      ) : (
+        <Icon name="person" size={size / 2} color="primaryDark" />
+      )}
     </View>
   );
 }
