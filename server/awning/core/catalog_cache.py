@@ -6,7 +6,8 @@ entry was loaded. So a committed change shows in the next response of every proc
 
 import asyncio
 from collections import OrderedDict
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
+from hashlib import sha256
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
@@ -57,11 +58,13 @@ class CatalogCache:
         while self.byte_count > MAX_BYTE_COUNT or len(self.entries) > MAX_ENTRY_COUNT:
             self.byte_count -= len(self.entries.popitem(last=False)[1])
 
-    async def get_content(self, slug: str, key: str, load_content: Callable[[UUID], bytes]) -> bytes:
-        """Return the current content for `key`. On a miss, `load_content` runs in a thread, with the store's id."""
+    async def get_content(self, slug: str, key: str, load_content: Callable[[UUID], Awaitable[bytes]]) -> bytes:
+        """Return the current content for `key`. On a miss, `load_content` gets the store's id."""
         revision = await self.read_revision(slug)
-        content = self.entries.get((revision, key))
+        # A digest, because a client chooses the length of `key`.
+        entry_key = (revision, sha256(key.encode()).hexdigest())
+        content = self.entries.get(entry_key)
         if content is None:
-            content = await run_in_threadpool(load_content, UUID(bytes=revision[0]))
-        self.save_entry((revision, key), content)
+            content = await load_content(UUID(bytes=revision[0]))
+        self.save_entry(entry_key, content)
         return content

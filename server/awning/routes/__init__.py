@@ -7,7 +7,7 @@ from fastapi import APIRouter
 
 API_PREFIX = "/api/v1"
 # FastAPI tries every route in turn, so the modules that get the most requests come first.
-BUSIEST_MODULE_NAMES = ("storefront", "orders", "customer_orders", "agent_app")
+BUSIEST_MODULE_NAMES = ("public_catalog", "orders", "customer_orders", "agent_app", "storefront")
 
 
 def list_routers() -> list[APIRouter]:

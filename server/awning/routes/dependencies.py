@@ -14,6 +14,7 @@ from awning.core.access import Caller, PrincipalType
 from awning.core.errors import UnauthenticatedError
 from awning.core.pagination import PageRequest
 from awning.features.accounts import tokens
+from awning.features.rate_limits.rules import normalize_client_address
 from awning.features.stores import service as stores
 from awning.services import Services
 
@@ -34,7 +35,7 @@ AppServices = Annotated[Services, Depends(get_services)]
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    return normalize_client_address(connection.client.host) if connection.client else "unknown"
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

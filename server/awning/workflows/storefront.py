@@ -1,23 +1,13 @@
-from collections.abc import Callable
-from uuid import UUID
-
-from pydantic_core import to_json
-from sqlalchemy.orm import Session
-
-from awning.core.access import Caller, PrincipalType
+from awning.core.access import Caller
 from awning.core.clock import get_current_time
 from awning.core.distance import Point, calculate_distance_km
-from awning.core.schemas import Schema
 from awning.features.outlets import service as outlets
 from awning.features.outlets.rules import estimate_delivery_minutes, list_serving_outlets
 from awning.features.payments.methods import list_payment_methods
 from awning.features.scheduling.rules import get_opening_status
 from awning.features.storefront.schemas import Storefront, StorefrontOutlet, StorefrontQuery
 from awning.features.stores import service as stores
-from awning.models.stores import Store
 from awning.services import Services
-
-PageReader = Callable[[Session, Store], Schema]
 
 
 def get_storefront(services: Services, caller: Caller, query: StorefrontQuery) -> Storefront:
@@ -49,9 +39,3 @@ def get_storefront(services: Services, caller: Caller, query: StorefrontQuery) -
         payment_methods=payment_methods,
         outlets=storefront_outlets,
     )
-
-
-def load_public_page(services: Services, read_page: PageReader, store_id: UUID) -> bytes:
-    """Return the JSON of a page in the anonymous scope, so that it can be served to every caller."""
-    with services.database.begin_scoped_read(Caller(None, store_id, PrincipalType.CUSTOMER)) as session:
-        return to_json(read_page(session, stores.get_store(session, store_id)), by_alias=True)
