@@ -13175,22 +13175,6 @@ declare namespace Paths {
 
 export interface OperationMethods {
   /**
-   * getStorefront - Get Storefront
-   */
-  'getStorefront'(
-    parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetStorefront.Responses.$200>
-  /**
-   * listStorefrontCategories - List Storefront Categories
-   */
-  'listStorefrontCategories'(
-    parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
-  /**
    * listStorefrontItems - List Storefront Items
    */
   'listStorefrontItems'(
@@ -13199,21 +13183,13 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
   /**
-   * getStorefrontItem - Get Storefront Item
+   * listStorefrontCategories - List Storefront Categories
    */
-  'getStorefrontItem'(
-    parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+  'listStorefrontCategories'(
+    parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
     data?: any,
     config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
-  /**
-   * listOrderedItems - List Ordered Items
-   */
-  'listOrderedItems'(
-    parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
-    data?: any,
-    config?: AxiosRequestConfig  
-  ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
+  ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
   /**
    * listVendorPreviews - List Vendor Previews
    */
@@ -13360,6 +13336,30 @@ export interface OperationMethods {
     data?: Paths.UploadLocations.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.UploadLocations.Responses.$200>
+  /**
+   * getStorefront - Get Storefront
+   */
+  'getStorefront'(
+    parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetStorefront.Responses.$200>
+  /**
+   * getStorefrontItem - Get Storefront Item
+   */
+  'getStorefrontItem'(
+    parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  /**
+   * listOrderedItems - List Ordered Items
+   */
+  'listOrderedItems'(
+    parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
   /**
    * getAccount - Get Account
    */
@@ -14633,26 +14633,6 @@ export interface OperationMethods {
 }
 
 export interface PathsDictionary {
-  ['/api/v1/storefronts/{slug}']: {
-    /**
-     * getStorefront - Get Storefront
-     */
-    'get'(
-      parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetStorefront.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/categories']: {
-    /**
-     * listStorefrontCategories - List Storefront Categories
-     */
-    'get'(
-      parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
-  }
   ['/api/v1/storefronts/{slug}/items']: {
     /**
      * listStorefrontItems - List Storefront Items
@@ -14663,25 +14643,15 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.ListStorefrontItems.Responses.$200>
   }
-  ['/api/v1/storefronts/{slug}/items/{id}']: {
+  ['/api/v1/storefronts/{slug}/categories']: {
     /**
-     * getStorefrontItem - Get Storefront Item
+     * listStorefrontCategories - List Storefront Categories
      */
     'get'(
-      parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+      parameters: Parameters<Paths.ListStorefrontCategories.QueryParameters & Paths.ListStorefrontCategories.PathParameters>,
       data?: any,
       config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
-  }
-  ['/api/v1/storefronts/{slug}/ordered-items']: {
-    /**
-     * listOrderedItems - List Ordered Items
-     */
-    'get'(
-      parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
-      data?: any,
-      config?: AxiosRequestConfig  
-    ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
+    ): OperationResponse<Paths.ListStorefrontCategories.Responses.$200>
   }
   ['/api/v1/storefronts/{slug}/vendors']: {
     /**
@@ -14862,6 +14832,36 @@ export interface PathsDictionary {
       data?: Paths.UploadLocations.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.UploadLocations.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}']: {
+    /**
+     * getStorefront - Get Storefront
+     */
+    'get'(
+      parameters: Parameters<Paths.GetStorefront.QueryParameters & Paths.GetStorefront.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetStorefront.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/items/{id}']: {
+    /**
+     * getStorefrontItem - Get Storefront Item
+     */
+    'get'(
+      parameters: Parameters<Paths.GetStorefrontItem.QueryParameters & Paths.GetStorefrontItem.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetStorefrontItem.Responses.$200>
+  }
+  ['/api/v1/storefronts/{slug}/ordered-items']: {
+    /**
+     * listOrderedItems - List Ordered Items
+     */
+    'get'(
+      parameters: Parameters<Paths.ListOrderedItems.QueryParameters & Paths.ListOrderedItems.PathParameters>,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListOrderedItems.Responses.$200>
   }
   ['/api/v1/account']: {
     /**
