@@ -42,5 +42,11 @@ export default function MapPin({ icon, initials, caption, label, color = "primar
 const styles = StyleSheet.create({
   halo: { width: MAP_PIN_SIZE, height: MAP_PIN_SIZE, borderRadius: radii.full },
   pin: { width: 40, height: 40, borderRadius: radii.full, borderWidth: 3, borderColor: colors.surface },
-  caption: { position: "absolute", bottom: 0, paddingHorizontal: 6, borderRadius: radii.full, backgroundColor: colors.surface },
+  caption: {
+    position: "absolute",
+    bottom: 0,
+    paddingHorizontal: 6,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
 });

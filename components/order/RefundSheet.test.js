@@ -34,7 +34,9 @@ it.each([
 
   await submitPartialRefund(amountText);
 
-  await waitFor(() => expect(refundOrder.mock.calls[0][0].body).toEqual({ amountMinor: 1250, expectedRefundedMinor: 400 }));
+  await waitFor(() =>
+    expect(refundOrder.mock.calls[0][0].body).toEqual({ amountMinor: 1250, expectedRefundedMinor: 400 }),
+  );
 });
 
 it("refuses more than remains", async () => {

@@ -59,7 +59,10 @@ function GatewaySetup({ gateway, connection }) {
       submitLabel={isConnected ? null : t("gatewaySetup.connect", { gateway: gateway.label })}
       successMessage={isConnected ? null : connectedText}
     >
-      <IntroCard title={isConnected ? connectedText : t("paymentSettings.cardsOffTitle")} message={gateway.description} />
+      <IntroCard
+        title={isConnected ? connectedText : t("paymentSettings.cardsOffTitle")}
+        message={gateway.description}
+      />
       {connection && !isConnected && (
         <Notice
           tone="info"
