@@ -12,12 +12,15 @@ from tests.support.factory import Factory
 from tests.support.places import PLACE_ROWS
 from tests.support.smtp import run_smtp_server
 
+# Keeps four test workers within MySQL's default limit of 151 connections.
+POOL_SIZE = 12
+
 
 @pytest.fixture(scope="session")
 def settings(worker_id, tmp_path_factory):
     settings = build_local_settings(
         get_database_url(f"_test_{worker_id}"), "http://testserver", tmp_path_factory.mktemp("uploads")
-    )
+    ).model_copy(update={"database_pool_size": POOL_SIZE})
     drop_database(settings)
     migrate_database(settings)
     yield settings

@@ -20,8 +20,6 @@ from awning.core.errors import ForbiddenError, UnauthenticatedError
 from awning.core.settings import Settings
 
 MAX_ACCOUNT_NAME_LENGTH = 32
-# One per request thread. A new connection costs as much CPU time as several requests, for its TLS context.
-POOL_SIZE = 40
 BEGIN_SCOPE = text("CALL begin_scope(:token_hash, :store_id, :principal_type)").columns(
     user_id=BinaryUuid, member_id=BinaryUuid, outlet_id=BinaryUuid, customer_id=BinaryUuid, perms=JSON
 )
@@ -42,7 +40,7 @@ def build_scoped_url(settings: Settings) -> URL:
     )
 
 
-def create_pooled_engine(url: URL, isolation_level: str = "READ COMMITTED", pool_size: int = POOL_SIZE) -> Engine:
+def create_pooled_engine(url: URL, pool_size: int, isolation_level: str = "READ COMMITTED") -> Engine:
     return create_engine(
         url,
         isolation_level=isolation_level,
@@ -99,9 +97,11 @@ def begin_scope(session: Session, caller: Caller) -> Scope:
 
 class Database:
     def __init__(self, settings: Settings) -> None:
-        self.owner_engine = create_pooled_engine(build_owner_url(settings))
-        self.scoped_engine = create_pooled_engine(build_scoped_url(settings))
-        self.autocommit_engine = create_pooled_engine(build_owner_url(settings), "AUTOCOMMIT", pool_size=4)
+        self.owner_engine = create_pooled_engine(build_owner_url(settings), settings.database_pool_size)
+        self.scoped_engine = create_pooled_engine(build_scoped_url(settings), settings.database_pool_size)
+        self.autocommit_engine = create_pooled_engine(
+            build_owner_url(settings), pool_size=4, isolation_level="AUTOCOMMIT"
+        )
         self.catalog_cache = CatalogCache(self.autocommit_engine)
         event.listen(self.owner_engine, "handle_error", self.discard_stale_connections)
 
