@@ -68,7 +68,8 @@ api.interceptors.request.use((config) => {
 api.interceptors.response.use(undefined, (error) => {
   if (!isAxiosError(error)) throw error;
   // A late 401 for a previous token must not end the current session.
-  const usedCurrentToken = error.config?.headers.Authorization === getAuthorizationHeaders().Authorization;
+  const { Authorization: currentHeader } = getAuthorizationHeaders();
+  const usedCurrentToken = currentHeader !== undefined && error.config?.headers.Authorization === currentHeader;
   if (error.response?.status === 401 && usedCurrentToken) {
     expireSession();
     usePendingRouteStore.setState({ route: { name: "SignIn" } });

@@ -44,6 +44,7 @@ def run_server(
         run_preparation()
         port = int(os.environ.get("PORT", "8000"))
         reload_directories = ["awning", "dev"] if reload else None
+        typer.echo(f"Serving on http://{host}:{port}")
         uvicorn.run(
             "dev.app:create_dev_app",
             factory=True,
@@ -51,7 +52,7 @@ def run_server(
             port=port,
             reload=reload,
             reload_dirs=reload_directories,
-            access_log=False,
+            log_level="warning",
             ws_max_size=MAX_CLIENT_MESSAGE_BYTE_COUNT,
         )
 
