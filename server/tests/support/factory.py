@@ -2,6 +2,7 @@
 
 from contextlib import contextmanager
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from itertools import count
 from uuid import UUID
 
@@ -9,7 +10,6 @@ from fastapi.testclient import TestClient
 from sqlalchemy import inspect
 
 from awning.core.access import DEFAULT_MANAGER_PERMISSIONS, Caller, PrincipalType, Role
-from awning.core.clock import get_current_time
 from awning.features.accounts import service as accounts
 from awning.features.accounts import tokens
 from awning.features.catalog import items
@@ -25,6 +25,8 @@ from awning.models.stores import Outlet, Store
 from awning.workflows import store_setup
 from tests.support.places import OUTLET_POSITION, build_position
 
+# MySQL checks expiry by the real clock and Python by the test's, so a token has to outlast both.
+TOKEN_ISSUE_TIME = datetime(2100, 1, 1, tzinfo=UTC)
 EMAIL_NUMBERS = count(1)
 STORE_FIELDS = {
     "name": "Corner Shop",
@@ -127,7 +129,7 @@ class Factory:
     def create_user(self):
         with self.begin_transaction() as session:
             user = accounts.get_or_create_user(session, f"user{next(EMAIL_NUMBERS)}@example.com")
-            return user, tokens.issue_token(session, self.services.settings.secret_key, user.id, get_current_time())
+            return user, tokens.issue_token(session, self.services.settings.secret_key, user.id, TOKEN_ISSUE_TIME)
 
     def create_outlet(self, **fields):
         defaults = {"name": "Camden", "address": "2 Parkway", "region": "North", "time_zone": "Europe/London"}
