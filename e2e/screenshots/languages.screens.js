@@ -59,7 +59,9 @@ for (const language of LANGUAGES) {
     await getButton(page, new RegExp(`^${shop.add} · `)).click();
     await captureScreen(page, `languages-${language}-1-shop`);
     await getButton(page, new RegExp(`^${shop.viewCart}`)).click();
-    await getButton(page, new RegExp(`^${common.increase}`)).click({ clickCount: 4, delay: 50 });
+    await getButton(page, new RegExp(`^${common.increase}`))
+      .first()
+      .click({ clickCount: 4, delay: 50 });
     await getVisibleText(page, orderStrings.subtotal).first().waitFor();
     await captureScreen(page, `languages-${language}-3-cart`);
     await getButton(page, checkout.title).click();
