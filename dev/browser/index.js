@@ -1,9 +1,11 @@
 import DateTimePicker from "./DateTimePicker";
 import { files } from "./files";
+import { installFontScale } from "./fontScale";
 import { installLayoutDirection, reloadInDirection } from "./layoutDirection";
 import { locationTracker } from "./locationTracker";
 import MapView from "./MapView";
 import { notifier } from "./notifier";
+import { installPreviewControls } from "./previewControls";
 import { printer } from "./printer";
 import { installShims } from "./shims";
 
@@ -22,6 +24,8 @@ async function shareLink({ url, message }) {
 export function prepareBrowser() {
   installShims();
   installLayoutDirection();
+  installFontScale();
+  installPreviewControls();
   return {
     crashReporter: { recordError: console.error },
     DateTimePicker,
