@@ -10,7 +10,7 @@ export default function Badge({ label, icon, tone = "neutral", style }) {
   return (
     <View style={[styles.badge, { backgroundColor: usePalette()[fill] }, style]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="captionStrong" color={text} style={styles.label}>
+      <Text variant="captionStrong" color={text} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.full,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 });

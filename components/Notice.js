@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import { useHasLargeText } from "../hooks/useHasLargeText";
 import { usePalette } from "../state/store";
 import { layout, radii, sizes, spacing, tones } from "../theme";
 
@@ -16,20 +17,23 @@ export default function Notice({
   style,
 }) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   const { text, fill } = tones[tone];
 
   return (
     <Container onPress={onPress} style={[layout.tightRow, styles.notice, { backgroundColor: palette[fill] }, style]}>
       <Icon name={icon} size={20} color={text} />
-      <Text color={text} style={layout.fill}>
-        {message}
-      </Text>
-      {onPress && (
-        <Text variant="label" color={text}>
-          {actionLabel}
+      <View style={[layout.fill, !hasLargeText && layout.spreadRow]}>
+        <Text color={text} style={styles.message}>
+          {message}
         </Text>
-      )}
+        {onPress && (
+          <Text variant="label" color={text}>
+            {actionLabel}
+          </Text>
+        )}
+      </View>
     </Container>
   );
 }
@@ -41,4 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
   },
+  message: { flexShrink: 1 },
 });

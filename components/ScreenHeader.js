@@ -8,6 +8,9 @@ import Text from "./Text";
 import { useBackHandler } from "../hooks/useBackHandler";
 import { layout, sizes, spacing } from "../theme";
 
+// The header does not scroll, so large text in it takes space from the content.
+const MAX_FONT_SCALE = 1.3;
+
 function BackButton({ onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,12 +30,18 @@ export default function ScreenHeader({ title, subtitle, action, hasBackButton = 
       <View style={styles.side}>{hasBackButton && <BackButton onBack={onBack} />}</View>
       <View style={layout.fill}>
         {title ? (
-          <Text variant="title" role="heading" align="center" numberOfLines={2}>
+          <Text variant="title" role="heading" align="center" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

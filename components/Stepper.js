@@ -36,7 +36,7 @@ export default function Stepper({ value, onChange, label, min = 0, max = 999, fi
     <View style={[styles.stepper, { backgroundColor: filled ? palette.primary : palette.primaryTint }, style]}>
       {renderButton("remove", t("common.decrease"), value - 1)}
       {children ?? (
-        <Text variant="label" color={color} align="center" style={styles.value}>
+        <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.5} style={styles.value}>
           {value}
         </Text>
       )}
