@@ -3,23 +3,38 @@ import { StyleSheet, View } from "react-native";
 
 import Divider from "./Divider";
 import Text from "./Text";
-import { layout } from "../theme";
+import { useHasLargeText } from "../hooks/useHasLargeText";
+import { layout, spacing } from "../theme";
 
-/** Figures side by side. Each of `metrics` is `{label, value, color}`; a `value` that has not loaded shows a dash. */
-export default function MetricRow({ metrics }) {
+const MAX_CHARACTERS_PER_ROW = 22;
+
+function Metric({ label, value = "–", color, style }) {
   return (
-    <View style={layout.tightRow}>
-      {metrics.map(({ label, value = "–", color }, index) => (
-        <Fragment key={label}>
-          {index > 0 && <Divider vertical />}
-          <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.metric}>
-            <Text variant="title" color={color} align="center">
-              {value}
-            </Text>
-            <Text variant="caption" color="textMuted" align="center">
-              {label}
-            </Text>
-          </View>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
+      <Text variant="title" color={color}>
+        {value}
+      </Text>
+      <Text variant="caption" color="textMuted" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * Figures side by side, or one to a line if they would not fit. Each of `metrics` is `{label, value, color}`;
+ * a `value` that has not loaded shows a dash.
+ */
+export default function MetricRow({ metrics }) {
+  const characterCount = metrics.map(({ value }) => value).join("").length;
+  const isStacked = useHasLargeText() || characterCount > MAX_CHARACTERS_PER_ROW;
+
+  return (
+    <View style={isStacked ? styles.stack : layout.tightRow}>
+      {metrics.map((metric, index) => (
+        <Fragment key={metric.label}>
+          {index > 0 && <Divider vertical={!isStacked} />}
+          <Metric {...metric} style={isStacked ? styles.line : styles.column} />
         </Fragment>
       ))}
     </View>
@@ -27,5 +42,13 @@ export default function MetricRow({ metrics }) {
 }
 
 const styles = StyleSheet.create({
-  metric: { flexGrow: 1, flexShrink: 1 },
+  stack: { gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
+  line: {
+    flexDirection: "row-reverse",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
 });

@@ -2,11 +2,11 @@ import QueryFallback from "./QueryFallback";
 import Screen from "./Screen";
 import Skeleton from "./Skeleton";
 
-/** What a screen shows until `query` has data. `cardHeights` gives the skeleton the shape of the content. */
-export default function QueryScreen({ query, title, cardHeights = [190, 140, 140] }) {
+/** What a screen shows until `query` has data. `children` or `cardHeights` go to its `Skeleton`. */
+export default function QueryScreen({ query, title, cardHeights = [190, 140, 140], children }) {
   return (
     <Screen title={title}>
-      <QueryFallback query={query} skeleton={<Skeleton cardHeights={cardHeights} />} />
+      <QueryFallback query={query} skeleton={<Skeleton cardHeights={cardHeights}>{children}</Skeleton>} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { layout, spacing } from "../theme";
 export default function SectionHeader({ title, caption, actionLabel, onAction, trailing, style }) {
   return (
     <View style={[layout.spreadRow, styles.header, style]}>
-      <Text variant="heading" role="heading" style={layout.fill}>
+      <Text variant="heading" role="heading" style={styles.title}>
         {title}
       </Text>
       {caption ? (
@@ -22,6 +22,7 @@ export default function SectionHeader({ title, caption, actionLabel, onAction, t
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 28 },
+  header: { flexWrap: "wrap", alignContent: "center", rowGap: spacing.xs, minHeight: 28 },
+  title: { flexShrink: 1, flexGrow: 1 },
   action: { marginVertical: -spacing.sm },
 });

@@ -17,7 +17,12 @@ export default function SegmentedControl({ options, value, onChange }) {
           onPress={() => onChange(option.value)}
           style={[styles.segment, layout.center, option.value === value && styles.selected]}
         >
-          <Text variant="label" align="center" color={option.value === value ? "primaryDark" : "neutral"}>
+          <Text
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            color={option.value === value ? "primaryDark" : "neutral"}
+          >
             {option.label}
           </Text>
         </Touchable>

@@ -13,6 +13,18 @@ export function SkeletonBlock({ width, height = 14, style }) {
   return <View style={[{ width, height, borderRadius: radii.tile, backgroundColor: usePalette().border }, style]} />;
 }
 
+export function SkeletonRow() {
+  return (
+    <View style={layout.row}>
+      <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} />
+      <View style={styles.lines}>
+        <SkeletonBlock width="55%" />
+        <SkeletonBlock width="85%" />
+      </View>
+    </View>
+  );
+}
+
 /** A pulsing placeholder: `children` made of `SkeletonBlock`s, or else one card for each of `cardHeights`. */
 export default function Skeleton({ cardHeights = [74, 74, 74, 74], children }) {
   const { t } = useTranslation();
@@ -28,13 +40,7 @@ export default function Skeleton({ cardHeights = [74, 74, 74, 74], children }) {
       {children ??
         cardHeights.map((height, index) => (
           <Card key={index} style={{ height }}>
-            <View style={layout.row}>
-              <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} />
-              <View style={styles.lines}>
-                <SkeletonBlock width="55%" />
-                <SkeletonBlock width="85%" />
-              </View>
-            </View>
+            <SkeletonRow />
             {height >= MIN_TALL_CARD_HEIGHT && <SkeletonBlock height="auto" style={styles.body} />}
           </Card>
         ))}

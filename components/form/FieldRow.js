@@ -1,12 +1,24 @@
-import { StyleSheet, View } from "react-native";
+import { Children } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../theme";
 
-/** Lays out fields side by side, aligned at the top so that an error under one does not move the other. */
-export default function FieldRow({ children }) {
-  return <View style={styles.row}>{children}</View>;
+const MIN_FIELD_WIDTH = 112;
+
+/** Lays out fields side by side, or stacked if the screen or the text size leaves them too narrow. */
+export default function FieldRow({ style, children }) {
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <View style={[styles.row, style]}>
+      {Children.map(children, (field) => (
+        <View style={[styles.cell, { flexBasis }]}>{field}</View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import { usePermission, useStore } from "../../state/store";
 import { layout } from "../../theme";
 import { REFUND_DESTINATION_ICONS } from "../../utils/refunds";
 import Button from "../Button";
+import ButtonRow from "../ButtonRow";
 import ListRow from "../ListRow";
 import Notice from "../Notice";
 import Text from "../Text";
@@ -33,7 +34,7 @@ function FailedRefundActions({ refund }) {
   }
 
   return (
-    <View style={layout.wrappingRow}>
+    <ButtonRow balanced>
       {canSettleInCash && (
         <Button
           small
@@ -41,7 +42,6 @@ function FailedRefundActions({ refund }) {
           label={t("refunds.settleInCash")}
           loading={settleInCash.isPending}
           onPress={confirmCashSettlement}
-          style={styles.action}
         />
       )}
       <Button
@@ -49,9 +49,8 @@ function FailedRefundActions({ refund }) {
         label={t("refunds.retry")}
         loading={retryRefund.isPending}
         onPress={() => retryRefund.mutate(refund.id)}
-        style={styles.action}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -87,5 +86,4 @@ export default function RefundRow({ refund }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: 0 },
   amount: { alignItems: "flex-end" },
-  action: { flexGrow: 1 },
 });

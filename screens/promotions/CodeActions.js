@@ -1,12 +1,11 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { toast } from "sonner-native";
 
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
 import { useStoreDetail } from "../../hooks/useStores";
 import { useAdapters } from "../../state/adapters";
-import { layout } from "../../theme";
 
 /** Copies `code`, or shares `message` with the store's link. */
 export default function CodeActions({ code, message }) {
@@ -20,18 +19,9 @@ export default function CodeActions({ code, message }) {
   }
 
   return (
-    <View style={layout.wrappingRow}>
-      <Button variant="tint" icon="copy-outline" label={t("codes.copy")} onPress={copyCode} style={styles.button} />
-      <Button
-        icon="share-outline"
-        label={t("common.share")}
-        onPress={() => shareLink({ url: store?.url, message })}
-        style={styles.button}
-      />
-    </View>
+    <ButtonRow balanced>
+      <Button variant="tint" icon="copy-outline" label={t("codes.copy")} onPress={copyCode} />
+      <Button icon="share-outline" label={t("common.share")} onPress={() => shareLink({ url: store?.url, message })} />
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

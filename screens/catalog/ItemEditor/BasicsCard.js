@@ -8,7 +8,6 @@ import FormNumberField from "../../../components/form/FormNumberField";
 import FormSelectField from "../../../components/form/FormSelectField";
 import FormTextField from "../../../components/form/FormTextField";
 import { useMembership } from "../../../state/store";
-import { layout } from "../../../theme";
 import { getLanguage } from "../../../utils/languages";
 
 const MAX_DURATION_MIN = 24 * 60;
@@ -32,14 +31,8 @@ export default function BasicsCard({ control, outlets, item }) {
         autoFocus={!item}
       />
       <FieldRow>
-        <FormMoneyField
-          control={control}
-          name="priceMinor"
-          label={t("itemEditor.price")}
-          required
-          style={layout.fill}
-        />
-        <CategoryField control={control} style={layout.fill} />
+        <FormMoneyField control={control} name="priceMinor" label={t("itemEditor.price")} required />
+        <CategoryField control={control} />
       </FieldRow>
       {store.kind === "service" && (
         <FormNumberField

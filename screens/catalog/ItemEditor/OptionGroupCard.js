@@ -5,12 +5,12 @@ import { StyleSheet, View } from "react-native";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
-import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormTextField from "../../../components/form/FormTextField";
 import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import Stepper from "../../../components/Stepper";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { useStore } from "../../../state/store";
 import { layout, spacing } from "../../../theme";
 import { fillMissingNames } from "../languageNames";
@@ -28,6 +28,7 @@ export function buildEmptyGroup(langs) {
 export default function OptionGroupCard({ control, name, onRemove }) {
   const { t } = useTranslation("staff");
   const { langs, defaultLang } = useStore();
+  const hasLargeText = useHasLargeText();
   const { fields, append, remove } = useFieldArray({ control, name: `${name}.options`, keyName: "key" });
   const { value: minSelections, onChange: setMin } = useController({ control, name: `${name}.minSelections` }).field;
   const { value: maxSelections, onChange: setMax } = useController({ control, name: `${name}.maxSelections` }).field;
@@ -58,7 +59,7 @@ export default function OptionGroupCard({ control, name, onRemove }) {
 
   return (
     <Card>
-      <FieldRow>
+      <View style={styles.row}>
         <FormTextField
           control={control}
           name={`${name}.names.${defaultLang}`}
@@ -74,24 +75,26 @@ export default function OptionGroupCard({ control, name, onRemove }) {
           onPress={onRemove}
           style={styles.removeButton}
         />
-      </FieldRow>
+      </View>
       <Divider />
       {fields.map(({ key }, index) => (
-        <FieldRow key={key}>
-          <FormTextField
-            control={control}
-            name={`${name}.options.${index}.names.${defaultLang}`}
-            label={t("optionGroups.choice", { number: index + 1 })}
-            required
-            style={layout.fill}
-          />
-          <FormMoneyField
-            control={control}
-            name={`${name}.options.${index}.priceMinor`}
-            label={t("optionGroups.extraPrice")}
-            required
-            style={styles.price}
-          />
+        <View key={key} style={styles.row}>
+          <View style={[layout.fill, hasLargeText ? layout.stack : styles.row]}>
+            <FormTextField
+              control={control}
+              name={`${name}.options.${index}.names.${defaultLang}`}
+              label={t("optionGroups.choice", { number: index + 1 })}
+              required
+              style={!hasLargeText && layout.fill}
+            />
+            <FormMoneyField
+              control={control}
+              name={`${name}.options.${index}.priceMinor`}
+              label={t("optionGroups.extraPrice")}
+              required
+              style={!hasLargeText && styles.price}
+            />
+          </View>
           <IconButton
             variant="plain"
             icon="close-circle-outline"
@@ -100,7 +103,7 @@ export default function OptionGroupCard({ control, name, onRemove }) {
             onPress={() => removeOption(index)}
             style={styles.removeButton}
           />
-        </FieldRow>
+        </View>
       ))}
       {fields.length < MAX_OPTION_COUNT && (
         <Button
@@ -128,6 +131,7 @@ export default function OptionGroupCard({ control, name, onRemove }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   price: { width: 96 },
   // Level with the input, which sits below its label.
   removeButton: { marginTop: 30, marginHorizontal: -spacing.sm },

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Button from "../../../components/Button";
+import ButtonRow from "../../../components/ButtonRow";
 import Text from "../../../components/Text";
 import { useCampaignAction } from "../../../hooks/useCampaigns";
 import { useCustomerCounts } from "../../../hooks/useCustomers";
 import { showAlertSheet } from "../../../state/alertSheet";
-import { layout } from "../../../theme";
 import { CAMPAIGN_CHANNELS } from "../campaignChannels";
 
 export default function DraftActions({ campaign, onEdit }) {
@@ -29,7 +28,7 @@ export default function DraftActions({ campaign, onEdit }) {
       <Text variant="caption" color={count === 0 ? "warning" : "textMuted"} align="center">
         {t(`campaigns.reach.${campaign.channel}`, { count })}
       </Text>
-      <View style={layout.tightRow}>
+      <ButtonRow>
         <Button variant="secondary" label={t("common.edit")} disabled={sendCampaign.isPending} onPress={onEdit} />
         <Button
           icon="paper-plane-outline"
@@ -37,9 +36,8 @@ export default function DraftActions({ campaign, onEdit }) {
           disabled={count === 0}
           loading={sendCampaign.isPending}
           onPress={confirmSending}
-          style={layout.fill}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

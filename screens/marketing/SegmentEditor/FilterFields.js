@@ -8,7 +8,7 @@ import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormNumberField from "../../../components/form/FormNumberField";
 import FormSelectField from "../../../components/form/FormSelectField";
 import Text from "../../../components/Text";
-import { layout, spacing } from "../../../theme";
+import { spacing } from "../../../theme";
 import { useFilterOptions } from "../useSegmentFilters";
 
 const MAX_ORDER_COUNT = 100_000;
@@ -27,7 +27,7 @@ function RangeFields({ control, quantity, Field = FormNumberField, min = 0, ...f
       aria-label={`${title}: ${t(`segments.${bound}`)}`}
       placeholder={t("segments.any")}
       min={minValue}
-      style={layout.fill}
+
       {...fieldProps}
     />
   );

@@ -7,7 +7,6 @@ import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormNumberField from "../../../components/form/FormNumberField";
 import SwitchRow from "../../../components/SwitchRow";
-import { layout } from "../../../theme";
 import OptionalDateField from "../OptionalDateField";
 
 const MAX_USE_COUNT = 10 ** 9;
@@ -27,7 +26,6 @@ export default function LimitFields({ control }) {
             name="minOrderMinor"
             label={t("promos.minOrder")}
             placeholder={t("promos.none")}
-            style={layout.fill}
           />
           <FormNumberField
             control={control}
@@ -36,7 +34,6 @@ export default function LimitFields({ control }) {
             placeholder={t("promos.unlimited")}
             min={1}
             max={MAX_USE_COUNT}
-            style={layout.fill}
           />
         </FieldRow>
         <SwitchRow

@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Chip from "../../../components/Chip";
 import DateTimeField from "../../../components/form/DateTimeField";
+import FieldRow from "../../../components/form/FieldRow";
 import HorizontalScroller from "../../../components/HorizontalScroller";
-import { layout } from "../../../theme";
 import { addCalendarDays } from "../../../utils/calendarDates";
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
@@ -46,22 +45,20 @@ export default function PeriodChips({ today, period, onChange }) {
         />
       </HorizontalScroller>
       {isCustom && (
-        <View style={layout.row}>
+        <FieldRow>
           <DateTimeField
             mode="date"
             label={t("reports.from")}
             value={period.from}
             onChange={(from) => onChange({ from, to: from > period.to ? from : period.to })}
-            style={layout.fill}
           />
           <DateTimeField
             mode="date"
             label={t("reports.to")}
             value={period.to}
             onChange={(to) => onChange({ from: to < period.from ? to : period.from, to })}
-            style={layout.fill}
           />
-        </View>
+        </FieldRow>
       )}
     </>
   );

@@ -53,7 +53,6 @@ export default function ScopeChips({ scope, onChange }) {
   if (filters.length === 0) return null;
   return (
     <HorizontalScroller>
-      {" "}
       {filters.map(([name, options]) => (
         <FilterChip
           key={name}
