@@ -38,16 +38,17 @@ class Mailer(Protocol):
     def send_email(self, outgoing_email: OutgoingEmail) -> None: ...
 
 
-def collapse_whitespace(header_value: str) -> str:
-    return " ".join(header_value.split())
+def escape_header_text(text: str) -> str:
+    """Return `text` on one line. Python would decode a typed RFC 2047 encoded word, even into a line break."""
+    return " ".join(text.split()).replace("=?", "=\N{WORD JOINER}?")
 
 
 def build_message(outgoing_email: OutgoingEmail, from_address: str) -> EmailMessage:
-    sender = Address(collapse_whitespace(outgoing_email.sender_name), addr_spec=from_address)
+    sender = Address(escape_header_text(outgoing_email.sender_name), addr_spec=from_address)
     message = EmailMessage(policy=MESSAGE_POLICY)
     message["From"] = sender
     message["To"] = outgoing_email.to
-    message["Subject"] = collapse_whitespace(outgoing_email.subject)
+    message["Subject"] = escape_header_text(outgoing_email.subject)
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=sender.domain)
     for name, value in outgoing_email.headers.items():

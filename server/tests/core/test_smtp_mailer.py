@@ -1,7 +1,9 @@
+from email import message_from_bytes
+
 import pytest
 from pydantic import SecretStr
 
-from awning.integrations.mailer import MailUnavailableError, OutgoingEmail, RecipientRefusedError
+from awning.integrations.mailer import MailUnavailableError, OutgoingEmail, RecipientRefusedError, build_message
 
 
 def build_email(**fields):
@@ -42,3 +44,12 @@ def test_incorrect_password_raises_mail_unavailable(settings, smtp_server):
 def test_mailer_does_not_fall_back_to_plain_text_without_starttls(settings, smtp_server):
     with pytest.raises(MailUnavailableError):
         smtp_server.create_mailer(settings, smtp_security="starttls").send_email(build_email())
+
+
+@pytest.mark.parametrize("field_name", ["subject", "sender_name"])
+def test_typed_encoded_word_adds_no_header(field_name):
+    outgoing_email = build_email(**{field_name: "=?utf-8?q?Hello=0D=0AReply-To:_tom@example.com?="})
+
+    content = build_message(outgoing_email, "no-reply@example.com").as_bytes()
+
+    assert "Reply-To" not in message_from_bytes(content)
