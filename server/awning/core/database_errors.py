@@ -4,6 +4,7 @@ import logging
 
 from pymysql.constants import CR, ER
 from sqlalchemy import exc
+from sqlalchemy.orm.exc import StaleDataError
 
 from awning.core.errors import DatabaseUnavailableError
 
@@ -39,7 +40,9 @@ def get_error_code(error: exc.SQLAlchemyError) -> int | None:
 def is_temporary_error(error: exc.SQLAlchemyError) -> bool:
     is_pool_exhausted = isinstance(error, exc.TimeoutError)
     is_disconnect = isinstance(error, exc.DBAPIError) and error.connection_invalidated
-    return is_pool_exhausted or is_disconnect or get_error_code(error) in TEMPORARY_ERROR_CODES
+    # Another request deleted a row between this one's read and its update, so a retry gets a definite answer.
+    is_row_deleted = isinstance(error, StaleDataError)
+    return is_pool_exhausted or is_disconnect or is_row_deleted or get_error_code(error) in TEMPORARY_ERROR_CODES
 
 
 def convert_database_error(error: exc.SQLAlchemyError) -> DatabaseUnavailableError:

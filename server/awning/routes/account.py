@@ -20,7 +20,7 @@ def get_account(services: AppServices, token_hash: TokenHash) -> Account:
 @router.patch("")
 def update_account(services: AppServices, token_hash: TokenHash, body: UserUpdate) -> Account:
     with services.database.begin_system_transaction() as session:
-        user = tokens.get_token_user(session, token_hash)
+        user = tokens.lock_token_user(session, token_hash)
         personal_data.update_user(session, user, body)
         return accounts.build_account(session, user)
 

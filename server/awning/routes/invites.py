@@ -25,7 +25,7 @@ def get_invite(services: AppServices, token: InviteToken) -> Invite:
 @router.post("/invites/{token}/accept")
 def accept_invite(services: AppServices, token_hash: TokenHash, token: InviteToken) -> Invite:
     with services.database.begin_system_transaction() as session:
-        user = tokens.get_token_user(session, token_hash)
+        user = tokens.lock_token_user(session, token_hash)
         member = invites.lock_by_token(session, token, get_current_time())
         invites.accept_invite(session, member, user)
         return invites.build_invite(session, member)
@@ -40,7 +40,7 @@ def list_waiting_invites(services: AppServices, token_hash: TokenHash) -> Page[I
 @router.post("/account/invites/{id}/accept")
 def accept_waiting_invite(services: AppServices, token_hash: TokenHash, member_id: PathId) -> Invite:
     with services.database.begin_system_transaction() as session:
-        user = tokens.get_token_user(session, token_hash)
+        user = tokens.lock_token_user(session, token_hash)
         member = invites.lock_waiting_invite(session, user, member_id)
         invites.accept_invite(session, member, user)
         return invites.build_invite(session, member)

@@ -48,7 +48,7 @@ def upload_locations(services: Services, caller: Caller, batch: LocationBatch) -
     position = None
     with services.database.begin_scoped_transaction(caller, Permission.PERFORM_DELIVERY) as session:
         scope = session.scope
-        agent_id = agents.get_member_id(scope)
+        agent_id = agents.lock_agent(session, agents.get_member_id(scope)).id
         location = session.get(AgentLocation, agent_id)
         if location and location.on_duty and points:
             locations.record_points(session, location, points)

@@ -49,7 +49,8 @@ def get_token_user(session: Session, token_hash: bytes | None) -> User:
     return user
 
 
-def lock_token_user(session: Session, token_hash: bytes) -> User:
+def lock_token_user(session: Session, token_hash: bytes | None) -> User:
+    """Take the lock that precedes all others, which keeps the account from being deleted meanwhile."""
     user = session.get(User, get_token_user(session, token_hash).id, with_for_update=True)
     if user is None:
         raise UnauthenticatedError

@@ -27,11 +27,10 @@ def build_position(location: AgentLocation | None) -> TimedPosition | None:
 
 
 def record_points(session: Session, location: AgentLocation, points: list[TimedPosition]) -> None:
-    """Append `points`, which are in capture order. A point that is already stored is skipped."""
+    """Append the new ones of `points`, which are in capture order. The caller holds the agent's lock."""
     owner_ids = {"agent_id": location.agent_id, "store_id": location.store_id}
     rows = [{**owner_ids, "lat": point.lat, "lon": point.lon, "captured_at": point.at} for point in points]
     session.execute(insert(LocationPoint).prefix_with("IGNORE"), rows)
-    session.refresh(location, with_for_update=True)
     newest_point = points[-1]
     if location.captured_at is None or newest_point.at > location.captured_at:
         location.lat, location.lon, location.captured_at = newest_point.lat, newest_point.lon, newest_point.at
