@@ -4,6 +4,8 @@ import logging
 import secrets
 from urllib.parse import urlencode
 
+from cryptography.fernet import InvalidToken
+
 from awning.core.clock import get_current_time
 from awning.core.crypto import create_cipher
 from awning.core.errors import AppError, NotFoundError
@@ -81,5 +83,5 @@ def revoke_authorization(services: Services, deleted_user: User) -> None:
     cipher = create_cipher(services.settings.secret_key, KEY_PURPOSE)
     try:
         services.apple_client.revoke_token(cipher.decrypt(deleted_user.encrypted_apple_refresh_token).decode())
-    except AppleUnavailableError as error:
-        logger.warning("Apple token of user_id=%s was not revoked: %s", deleted_user.id, error.message)
+    except (AppleUnavailableError, InvalidToken) as error:
+        logger.warning("Apple token of user_id=%s was not revoked: %r", deleted_user.id, error)

@@ -4,7 +4,7 @@ from awning.core.access import Caller, Permission
 from awning.core.clock import get_current_time
 from awning.core.errors import NotFoundError
 from awning.features.payments import connections, payment_records
-from awning.features.payments.errors import GatewayKeysRefusedError
+from awning.features.payments.errors import GatewayKeysRefusedError, GatewayKeysUnreadableError
 from awning.features.payments.schemas import ConnectionDetail, ConnectionInput, GatewayDetail, PaymentSettings
 from awning.features.rate_limits import service as rate_limits
 from awning.features.stores import service as stores
@@ -23,9 +23,13 @@ def get_gateway(services: Services, gateway_name: str) -> Gateway:
     return services.gateways[gateway_name]
 
 
-def build_connection_detail(services: Services, connection: GatewayConnection) -> ConnectionDetail:
+def build_connection_detail(services: Services, connection: GatewayConnection) -> ConnectionDetail | None:
+    """Return None if the keys are unreadable, so that the admin is asked for them again."""
     descriptor = get_gateway(services, connection.gateway).descriptor
-    credentials = connections.decrypt_credentials(services.settings.secret_key, connection)
+    try:
+        credentials = connections.decrypt_credentials(services.settings.secret_key, connection)
+    except GatewayKeysUnreadableError:
+        return None
     public_names = [field.name for field in descriptor.credential_fields if not field.secret]
     return ConnectionDetail(
         gateway=connection.gateway,

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from awning.core.clock import get_current_time
 from awning.core.errors import UnprocessableError
 from awning.features.payments import connections, payment_records, refund_records
+from awning.features.payments.errors import GatewayKeysUnreadableError
 from awning.integrations.gateways.errors import InvalidWebhookSignatureError
 from awning.services import Services
 from awning.workflows.gateway_setup import get_gateway
@@ -19,11 +20,11 @@ def verify_event(
     """Return the event's reference if any of the store's connections, replaced ones included, signed it."""
     gateway = get_gateway(services, gateway_name)
     for connection in connections.list_connections(session, store_id, gateway_name):
-        credentials = connections.decrypt_credentials(services.settings.secret_key, connection)
         try:
+            credentials = connections.decrypt_credentials(services.settings.secret_key, connection)
             reference = gateway.verify_webhook(credentials, headers, body)
             return UUID(reference) if reference else None
-        except InvalidWebhookSignatureError:
+        except (GatewayKeysUnreadableError, InvalidWebhookSignatureError):
             continue
         except (AttributeError, KeyError, RecursionError, TypeError, ValueError) as error:
             raise UnprocessableError(f"body is not an event of gateway={gateway_name}") from error

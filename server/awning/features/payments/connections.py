@@ -5,12 +5,13 @@ import re
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
+from cryptography.fernet import InvalidToken
 from pydantic import SecretStr
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from awning.core.crypto import create_cipher
-from awning.features.payments.errors import InvalidCredentialFieldError
+from awning.features.payments.errors import GatewayKeysUnreadableError, InvalidCredentialFieldError
 from awning.integrations.gateways.interface import Credentials, GatewayDescriptor
 from awning.models.payments import GatewayConnection
 from awning.models.stores import Store
@@ -34,7 +35,10 @@ def encrypt_credentials(secret_key: SecretStr, credentials: Credentials) -> str:
 
 
 def decrypt_credentials(secret_key: SecretStr, connection: GatewayConnection) -> Credentials:
-    return dict(json.loads(create_cipher(secret_key, CIPHER_PURPOSE).decrypt(connection.encrypted_credentials)))
+    try:
+        return dict(json.loads(create_cipher(secret_key, CIPHER_PURPOSE).decrypt(connection.encrypted_credentials)))
+    except InvalidToken as error:
+        raise GatewayKeysUnreadableError(connection.id) from error
 
 
 def find_active_connection(session: Session, store_id: UUID) -> GatewayConnection | None:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from awning.core.errors import ConflictError, UnprocessableError
+from awning.integrations.gateways.errors import GatewayUnavailableError
 
 
 class InvalidCredentialFieldError(UnprocessableError):
@@ -14,6 +15,11 @@ class GatewayKeysRefusedError(UnprocessableError):
 
     def __init__(self, gateway_label: str) -> None:
         super().__init__(f"{gateway_label} refused the credentials", params={"gateway": gateway_label})
+
+
+class GatewayKeysUnreadableError(GatewayUnavailableError):
+    def __init__(self, connection_id: UUID) -> None:
+        super().__init__(f"credentials of connection_id={connection_id} were encrypted with another SECRET_KEY")
 
 
 class RefundTooLargeError(ConflictError):
