@@ -7,7 +7,7 @@ from awning.core.clock import convert_local_time, get_local_date
 from awning.models.orders import Order, PaymentState
 from awning.models.subscriptions import Subscription, SubscriptionStatus
 
-# How long before its slot a cycle opens: a cash order is placed, or a card customer is asked to pay.
+# How long before its preparation a cycle opens: a cash order is placed, or a card customer is asked to pay.
 CYCLE_LEAD_TIME = timedelta(hours=24)
 
 

@@ -2,9 +2,10 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy import ColumnElement, Select, delete, func, select, text
 from sqlalchemy.orm import Session
 
+from awning.core.column_types import UtcDateTime
 from awning.core.errors import NotFoundError
 from awning.core.pagination import Page, PageRequest, build_page, limit_to_page
 from awning.features.catalog.rules import resolve_options
@@ -13,6 +14,7 @@ from awning.features.subscriptions.errors import SubscriptionActionNotAllowedErr
 from awning.features.subscriptions.notices import queue_notice
 from awning.features.subscriptions.schemas import SubscriptionCreate, SubscriptionDetail
 from awning.models.orders import Order
+from awning.models.stores import Outlet
 from awning.models.subscriptions import (
     Subscription,
     SubscriptionNotice,
@@ -22,6 +24,11 @@ from awning.models.subscriptions import (
 )
 
 IS_ONGOING = Subscription.status != SubscriptionStatus.CANCELLED
+# The store's longest, because the outlet that serves a cycle is chosen only when the cycle opens.
+PREPARATION_HOURS = select(func.max(Outlet.preparation_min) // 60).where(Outlet.store_id == Subscription.store_id)
+PREPARATION_START = func.timestampadd(
+    text("HOUR"), -PREPARATION_HOURS.scalar_subquery(), Subscription.next_slot_start, type_=UtcDateTime
+)
 
 
 def build_subscription_detail(subscription: Subscription, now: datetime) -> SubscriptionDetail:
@@ -66,7 +73,7 @@ def get_order_subscription(session: Session, order: Order) -> Subscription:
 
 def build_due_condition(now: datetime) -> ColumnElement[bool]:
     is_active = Subscription.status == SubscriptionStatus.ACTIVE
-    return is_active & (Subscription.next_slot_start <= now + rules.CYCLE_LEAD_TIME)
+    return is_active & (now + rules.CYCLE_LEAD_TIME >= PREPARATION_START)
 
 
 def list_due_subscription_ids(session: Session, now: datetime) -> Sequence[UUID]:
