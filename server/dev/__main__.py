@@ -24,14 +24,14 @@ def run_preparation() -> None:
 
 
 @cli.command("reset")
-def reset_database() -> None:
-    """Replace the database and its uploads with new demo data."""
+def reset_database(demo: Annotated[bool, typer.Option(help="Include the demo stores.")] = True) -> None:
+    """Replace the database and its uploads with new place data and demo data."""
     settings = load_dev_settings()
     with explain_database_errors(settings):
         refuse_foreign_database(settings)
         drop_database(settings)
         shutil.rmtree(settings.upload_directory, ignore_errors=True)
-        prepare_database(settings)
+        prepare_database(settings, include_demo=demo)
 
 
 @cli.callback(invoke_without_command=True)

@@ -77,7 +77,7 @@ def refuse_foreign_database(settings: Settings) -> None:
             )
 
 
-def prepare_database(settings: Settings) -> None:
+def prepare_database(settings: Settings, *, include_demo: bool = True) -> None:
     refuse_foreign_database(settings)
     table_names = list_table_names(settings)
     if SEEDING_MARKER in table_names:
@@ -90,7 +90,8 @@ def prepare_database(settings: Settings) -> None:
     with services.database.begin_system_transaction() as session:
         session.execute(text(f"CREATE TABLE {SEEDING_MARKER} (id INT PRIMARY KEY)"))
     load_place_data(services.database)
-    seed_demo_data(services)
+    if include_demo:
+        seed_demo_data(services)
     with services.database.begin_system_transaction() as session:
         session.execute(text(f"RENAME TABLE {SEEDING_MARKER} TO {SEEDED_MARKER}"))
     services.database.close()

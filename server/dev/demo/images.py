@@ -29,8 +29,8 @@ def upload_image(services: Services, image: Image.Image) -> str:
 def create_photo(services: Services, illustration_name: str) -> str:
     """Upload the illustration on a light tint of its own mean colour, and return the URL."""
     illustration = load_illustration(illustration_name, ILLUSTRATION_EDGE_PIXELS)
-    mean_colour = ImageStat.Stat(illustration.convert("RGB"), illustration.getchannel("A")).mean
-    hue, _, _ = rgb_to_hsv(*mean_colour)
+    mean_color = ImageStat.Stat(illustration.convert("RGB"), illustration.getchannel("A")).mean
+    hue, _, _ = rgb_to_hsv(*mean_color)
     tint = f"hsl({hue * 360:.0f}, 80%, 92%)"
     photo = Image.new("RGB", (PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS), tint)
     margin = (PHOTO_EDGE_PIXELS - ILLUSTRATION_EDGE_PIXELS) // 2

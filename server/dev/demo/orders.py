@@ -1,6 +1,8 @@
 """Gives a demo store a trading history, and open orders in every status."""
 
+from collections import Counter
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -12,7 +14,7 @@ from awning.features.orders.schemas import OrderDetail
 from awning.features.scheduling import service as scheduling
 from awning.features.scheduling.rules import get_earliest_start, get_opening_status
 from awning.models.delivery import DeliveryTask, TaskKind, TaskStatus
-from awning.models.orders import Order, OrderStatus
+from awning.models.orders import Order, OrderCounter, OrderStatus
 from awning.models.stores import FulfillmentType
 from awning.workflows import checkout, order_actions, task_actions
 from awning.workflows.quote import Draft, build_draft
@@ -81,18 +83,31 @@ def complete_order(demo: DemoStore, order: Order) -> None:
     )
 
 
+def insert_orders(session: Session, demo: DemoStore, past_orders: list[Order]) -> None:
+    """Number the store's first orders, and leave them to one flush, which inserts each table's rows in batches."""
+    order_counter = session.get_one(OrderCounter, demo.store.id)
+    order_counts: Counter[UUID] = Counter()
+    for order in past_orders:
+        order_counter.last_number += 1
+        order_counts[order.customer_id] += 1
+        order.number, order.customer_order_count = order_counter.last_number, order_counts[order.customer_id]
+    session.add_all(past_orders)
+
+
 def add_order_history(demo: DemoStore, order_count: int) -> None:
     """Add completed orders at a growing rate. The customers at the end of the list have stopped ordering."""
     now = get_current_time()
     ages = sorted((demo.random.random() ** 1.15 for _ in range(order_count)), reverse=True)
+    past_orders = []
     with demo.services.database.begin_system_transaction() as session:
         for age in ages:
             active_customers = demo.customers if age > 0.55 else demo.customers[: len(demo.customers) * 4 // 5]
             placed_at = now - timedelta(days=HISTORY_DAY_COUNT * age, minutes=40)
             order = build_random_draft(session, demo, demo.random.choice(active_customers), placed_at).order
             if order.promised_at < now - timedelta(minutes=1):
-                orders.insert_order(session, order)
                 complete_order(demo, order)
+                past_orders.append(order)
+        insert_orders(session, demo, past_orders)
 
 
 def advance_order(demo: DemoStore, order: OrderDetail, status: OrderStatus) -> None:

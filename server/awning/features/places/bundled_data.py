@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from itertools import islice
 from pathlib import Path
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from awning.models.places import Place
@@ -22,7 +22,10 @@ def has_places(session: Session) -> bool:
 def load_bundled_places(session: Session) -> Iterator[int]:
     """Insert the places in batches, yielding the row count of each batch."""
     with lzma.open(DATA_PATH, "rt", encoding="utf-8") as csv_file:
-        rows = csv.DictReader(csv_file)
+        rows = map(tuple, csv.reader(csv_file))
+        column_names = next(rows)
+        # SQLAlchemy's processing of each value would take longer than the insertion.
+        statement = f"INSERT INTO places ({', '.join(column_names)}) VALUES ({', '.join('%s' for _ in column_names)})"
         while batch := list(islice(rows, BATCH_SIZE)):
-            session.connection().execute(insert(Place), batch)
+            session.connection().exec_driver_sql(statement, batch)
             yield len(batch)
