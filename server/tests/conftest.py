@@ -1,4 +1,10 @@
+import gc
+from datetime import UTC, datetime, time
+from unittest.mock import patch
+
 import pytest
+import time_machine
+from anyio.from_thread import start_blocking_portal
 from fastapi.testclient import TestClient
 from sqlalchemy import insert
 
@@ -14,6 +20,22 @@ from tests.support.smtp import run_smtp_server
 
 # Keeps four test workers within MySQL's default limit of 151 connections.
 POOL_SIZE = 12
+# A run that starts at this time reaches no midnight, no new hourly rate limit window and no new first slot.
+START_TIME_OF_DAY = time(12, 11, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def set_time_of_day():
+    """Keep today's date, because MySQL checks a token's expiry by the real clock."""
+    with time_machine.travel(datetime.combine(datetime.now(UTC), START_TIME_OF_DAY)):
+        yield
+
+
+@pytest.fixture(scope="session", autouse=True)
+def share_event_loop():
+    """Without a portal a client starts an event loop per request, and entering a client would start the jobs."""
+    with start_blocking_portal() as portal, patch.object(TestClient, "portal", portal):
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -32,6 +54,8 @@ def shared_app(settings):
     app = create_app(create_dev_services(settings))
     with app.state.services.database.begin_system_transaction() as session:
         session.execute(insert(Place), PLACE_ROWS)
+    # Excludes the modules and the collected tests from garbage collection, which would scan them repeatedly.
+    gc.freeze()
     return app
 
 
@@ -76,6 +100,16 @@ def create_factory(app):
 @pytest.fixture
 def factory(create_factory):
     return create_factory()
+
+
+@pytest.fixture
+def salon(create_factory):
+    return create_factory(kind="service", business_type="beauty")
+
+
+@pytest.fixture
+def laundry(create_factory):
+    return create_factory(kind="service", business_type="laundry")
 
 
 @pytest.fixture

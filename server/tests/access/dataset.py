@@ -27,7 +27,7 @@ from tests.support.delivery import (
     deliver_order,
     list_slots,
 )
-from tests.support.factory import Factory
+from tests.support.factory import TOKEN_ISSUE_TIME, Factory
 from tests.support.marketing import create_campaign, send_campaign, start_campaign
 from tests.support.payments import connect_sandbox, create_paid_order, list_refunds
 from tests.support.places import build_position
@@ -214,18 +214,20 @@ class Dataset:
         }
 
     def add_sign_in_attempts(self):
-        now = get_current_time()
+        """Issue the codes in the future, so that they outlast the run."""
         user, _ = self.factory.create_user()
         query = AppleAuthorizationQuery(
             state="app", redirect_uri="awning://auth/apple", code_challenge=create_s256_code_challenge(CODE_VERIFIER)
         )
         with self.factory.begin_transaction() as session:
-            apple_attempts.create_attempt(session, query, "started", now)
-            attempt = apple_attempts.create_attempt(session, query, "completed", now)
+            apple_attempts.create_attempt(session, query, "started", TOKEN_ISSUE_TIME)
+            attempt = apple_attempts.create_attempt(session, query, "completed", TOKEN_ISSUE_TIME)
             self.values |= {
-                "apple_code": apple_attempts.issue_code(session, attempt, user, now),
+                "apple_code": apple_attempts.issue_code(session, attempt, user, TOKEN_ISSUE_TIME),
                 "sign_in_email": user.email,
-                "sign_in_code": sign_in_codes.issue_code(session, self.services.settings.secret_key, user.email, now),
+                "sign_in_code": sign_in_codes.issue_code(
+                    session, self.services.settings.secret_key, user.email, TOKEN_ISSUE_TIME
+                ),
             }
         self.signed_out_admin = self.factory.create_member(Role.ADMIN)
         self.factory.build_client(self.signed_out_admin.token).post("/auth/sign-out").raise_for_status()

@@ -27,9 +27,7 @@ CALLER_NAMES = ("admin", "customer", "agent", "other_agent", "other_customer")
 def api_client(dataset, shared_app):
     """A client that returns a 500 as a response, for an application that cannot reach a real gateway."""
     dataset.services.gateways.update(stripe=StripeSimulator().gateway, razorpay=RazorpaySimulator().gateway)
-    client = TestClient(shared_app, follow_redirects=False, raise_server_exceptions=False)
-    client.portal = dataset.client.portal
-    return client
+    return TestClient(shared_app, follow_redirects=False, raise_server_exceptions=False)
 
 
 def build_valid_request(dataset, operation_id):

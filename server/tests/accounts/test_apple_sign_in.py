@@ -1,16 +1,16 @@
 import json
 from dataclasses import replace
-from datetime import timedelta
+from uuid import UUID
 
 import pytest
-import time_machine
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from httpx2 import URL
 from joserfc.jwk import ECKey, RSAKey
 from pydantic import SecretStr
 
-from awning.core.clock import get_current_time
 from awning.integrations.apple import create_apple_client
+from awning.models.accounts import User
+from tests.support.clock import travel_forward
 
 CODE_VERIFIER = "v" * 64
 AUTHORIZATION_QUERY = {
@@ -127,7 +127,7 @@ def test_code_needs_the_apps_verifier(flow):
 def test_code_expires_after_two_minutes(flow):
     code = flow.request_code()
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=2)):
+    with travel_forward(minutes=2):
         assert flow.exchange_code(code).status_code == 422
 
 
@@ -141,6 +141,13 @@ def test_account_deletion_revokes_the_refresh_token(flow, factory):
     user_client.delete("/account")
 
     assert flow.apple_server.refresh_tokens == set()
+
+
+def test_account_is_deleted_although_its_refresh_token_is_unreadable(flow, factory):
+    result = flow.sign_in()
+    factory.update_row(User, UUID(result["user"]["id"]), encrypted_apple_refresh_token="unreadable")
+
+    assert factory.build_client(result["token"]).delete("/account").status_code == 204
 
 
 def test_apple_is_not_offered_without_configuration(app, client, services, settings):

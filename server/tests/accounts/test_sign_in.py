@@ -56,7 +56,7 @@ def test_code_works_once(client, request_code):
 
 def test_code_expires_after_ten_minutes(client, request_code, time_machine):
     code = request_code()
-    time_machine.move_to(get_current_time() + timedelta(minutes=10))
+    time_machine.shift(timedelta(minutes=10))
 
     assert verify_code(client, code).json()["code"] == "invalid_sign_in_code"
 

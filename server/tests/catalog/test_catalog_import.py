@@ -170,9 +170,14 @@ def test_html_description_becomes_text(admin_client):
 
 
 def test_only_https_photos_are_kept(admin_client):
-    result = import_file(admin_client, "Name,Price,Photos\nTea,1,http://a.test/1.jpg https://a.test/2.jpg").json()
+    import_file(admin_client, "Name,Price,Photos\nTea,1,http://a.test/1.jpg https://a.test/2.jpg")
 
     assert list_item_details(admin_client)[0]["photos"] == ["https://a.test/2.jpg"]
+
+
+def test_insecure_photo_is_reported(admin_client):
+    result = import_file(admin_client, "Name,Price,Photos\nTea,1,http://a.test/1.jpg").json()
+
     assert [warning["code"] for warning in result["warnings"]] == ["insecure_photo"]
 
 

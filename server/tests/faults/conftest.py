@@ -9,6 +9,11 @@ APP_TIMEOUT_SECONDS = 15
 
 
 @pytest.fixture(scope="session")
+def set_time_of_day():
+    """Keep the real clock, which the server processes use."""
+
+
+@pytest.fixture(scope="session")
 def cluster(tmp_path_factory):
     with ExitStack() as exit_stack:
         yield Cluster(exit_stack, tmp_path_factory.mktemp("cluster"))

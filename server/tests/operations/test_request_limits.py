@@ -1,12 +1,9 @@
 import json
 from dataclasses import replace
-from datetime import timedelta
 
 import pytest
-import time_machine
 from fastapi.testclient import TestClient
 
-from awning.core.clock import get_current_time
 from awning.features.rate_limits.rules import normalize_client_address
 from awning.main import create_app
 from awning.routes.middleware.body_limits import (
@@ -15,6 +12,7 @@ from awning.routes.middleware.body_limits import (
     MAX_JSON_ENTRY_COUNT,
     MAX_MULTIPART_BYTE_COUNT,
 )
+from tests.support.clock import travel_forward
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -95,7 +93,7 @@ def test_rate_limit_counts_each_address_separately(limited_app):
 
 
 def test_rate_limit_ends_with_its_window(limited_app):
-    with time_machine.travel(get_current_time() + timedelta(minutes=1)):
+    with travel_forward(minutes=1):
         assert send_request_from(limited_app, "127.0.0.2").status_code == 200
 
 

@@ -4,12 +4,11 @@ from datetime import timedelta
 import pytest
 
 from awning.models.catalog import Item, Stock
+from tests.support.catalog import SIZE_GROUP
 from tests.support.concurrency import run_concurrently
 from tests.support.delivery import list_slots
 from tests.support.payments import connect_sandbox
 from tests.support.places import build_position
-
-SIZE_GROUP = {"names": {"en": "Size"}, "min_selections": 1, "options": [{"names": {"en": "Large"}, "price_minor": 100}]}
 
 
 def test_total_is_subtotal_plus_delivery_fee(factory, customer):
@@ -107,7 +106,7 @@ def test_stock_must_cover_an_items_total_across_lines(factory, customer):
 
 
 def test_chosen_slot_sets_the_promised_time(factory, customer):
-    slot = customer.client.get("/slots", params={"outletId": str(factory.outlet.id)}).json()["items"][3]
+    slot = list_slots(factory)[3]
 
     order = customer.place_order(factory.create_item(), slotStart=slot["start"]).json()
 

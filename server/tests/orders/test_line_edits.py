@@ -102,8 +102,7 @@ def test_customer_gets_a_chat_message(factory, customer):
     assert message["text"] == "Sorry, we’re out of Mango. We replaced it with 1 × Papaya.\nYour new total is £2.00."
 
 
-def test_shortened_visit_frees_the_rest_of_its_booking(create_factory):
-    salon = create_factory(kind="service", business_type="beauty")
+def test_shortened_visit_frees_the_rest_of_its_booking(salon):
     item = salon.create_item(duration_min=30)
     order = salon.create_order(item, qty=2)
 
@@ -112,8 +111,7 @@ def test_shortened_visit_frees_the_rest_of_its_booking(create_factory):
     assert salon.create_order(item).slot_start == order.slot_start + timedelta(minutes=30)
 
 
-def test_longer_replacement_cannot_overlap_the_next_booking(create_factory):
-    salon = create_factory(kind="service", business_type="beauty")
+def test_longer_replacement_cannot_overlap_the_next_booking(salon):
     item = salon.create_item(duration_min=30)
     order = salon.create_order(item)
     salon.create_order(item, slotStart=order.slot_end.isoformat())

@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from awning.core.clock import get_current_time
 from tests.support.payments import connect_sandbox
 
 
@@ -55,7 +54,7 @@ def test_dashboard_sales_exclude_orders_that_are_only_placed(factory, admin_clie
 def test_dashboard_counts_an_open_order_past_its_promise_as_late(factory, admin_client, time_machine):
     factory.create_order(status="delivered")
     factory.create_order(status="accepted")
-    time_machine.move_to(get_current_time() + timedelta(hours=1))
+    time_machine.shift(timedelta(hours=1))
     factory.create_order()
 
     dashboard = admin_client.get("/dashboard").json()

@@ -5,16 +5,6 @@ import pytest
 from awning.core.clock import get_local_date
 
 
-@pytest.fixture
-def salon(create_factory):
-    return create_factory(kind="service", business_type="beauty")
-
-
-@pytest.fixture
-def laundry(create_factory):
-    return create_factory(kind="service", business_type="laundry")
-
-
 def complete_task(factory, order):
     factory.admin_client.post(f"/tasks/{order.task.id}/pickup").raise_for_status()
     factory.admin_client.post(f"/tasks/{order.task.id}/deliver").raise_for_status()

@@ -6,6 +6,7 @@ import pytest
 from awning.core.clock import get_current_time, get_local_date
 from awning.features.scheduling.rules import get_opening_status, list_slots
 from awning.models.stores import Outlet
+from tests.support import delivery
 from tests.support.concurrency import run_concurrently
 
 FRIDAY, SATURDAY, SUNDAY = 4, 5, 6
@@ -27,8 +28,7 @@ def list_first_starts(outlet, earliest, duration_min=None):
 
 
 def list_open_starts(factory):
-    slots = factory.visitor_client.get("/slots", params={"outletId": str(factory.outlet.id)}).json()["items"]
-    return [slot["start"] for slot in slots]
+    return [slot["start"] for slot in delivery.list_slots(factory)]
 
 
 def test_overnight_hours_give_slots_after_midnight():

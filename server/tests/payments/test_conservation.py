@@ -21,7 +21,7 @@ ORDER_COUNT = 10
 ACTION_COUNT_PER_ORDER = 7
 
 
-class RandomTrader:
+class RandomWorkload:
     def __init__(self, factory, seed):
         self.factory = factory
         self.random = Random(seed)
@@ -152,16 +152,16 @@ def assert_resources_are_conserved(ledger, written_off_quantities):
 
 @pytest.mark.parametrize("seed", range(4))
 def test_money_stock_and_promo_uses_are_conserved(factory, seed):
-    trader = RandomTrader(factory, seed)
+    workload = RandomWorkload(factory, seed)
 
     for _ in range(ORDER_COUNT):
-        trader.place_order()
+        workload.place_order()
         ledger = read_ledger(factory)
         for _ in range(ACTION_COUNT_PER_ORDER):
-            trader.perform_action(ledger.orders[-1])
+            workload.perform_action(ledger.orders[-1])
 
             ledger = read_ledger(factory)
-            assert_resources_are_conserved(ledger, trader.written_off_quantities)
+            assert_resources_are_conserved(ledger, workload.written_off_quantities)
             for order in ledger.orders:
                 assert_amounts_add_up(order)
                 assert_card_balance_matches(ledger, order)

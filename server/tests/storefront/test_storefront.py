@@ -1,14 +1,12 @@
 import pytest
 
-
-def list_item_names(factory, **params):
-    return [item["name"] for item in factory.visitor_client.get("/items", params=params).json()["items"]]
+from tests.support.catalog import list_item_names
 
 
 def test_hidden_item_is_not_listed(factory):
     factory.create_item(active=False)
 
-    assert list_item_names(factory) == []
+    assert list_item_names(factory.visitor_client) == []
 
 
 @pytest.mark.parametrize(
@@ -30,14 +28,14 @@ def test_missing_translation_falls_back_to_the_default_language(factory):
     factory.create_item(names={"en": "Mango", "hi": "आम"})
     factory.create_item(names={"en": "Bread", "hi": " "})
 
-    assert list_item_names(factory, lang="hi") == ["आम", "Bread"]
+    assert list_item_names(factory.visitor_client, lang="hi") == ["आम", "Bread"]
 
 
 def test_search_ignores_case_accents_and_word_order(factory):
     factory.create_item(names={"en": "Crème fraîche"})
     factory.create_item(names={"en": "Bread"})
 
-    assert list_item_names(factory, q="FRAICHE creme") == ["Crème fraîche"]
+    assert list_item_names(factory.visitor_client, q="FRAICHE creme") == ["Crème fraîche"]
 
 
 def test_cursor_continues_after_the_previous_page(factory):
@@ -45,7 +43,7 @@ def test_cursor_continues_after_the_previous_page(factory):
     factory.create_item(names={"en": "Second"})
     cursor = factory.visitor_client.get("/items", params={"limit": 1}).json()["nextCursor"]
 
-    assert list_item_names(factory, cursor=cursor) == ["Second"]
+    assert list_item_names(factory.visitor_client, cursor=cursor) == ["Second"]
 
 
 def test_unknown_slug_is_not_found(client):

@@ -1,6 +1,4 @@
-from dataclasses import replace
 from datetime import timedelta
-from unittest.mock import Mock
 from uuid import UUID
 
 import pytest
@@ -11,6 +9,7 @@ from awning.models.payments import GatewayConnection
 from awning.models.subscriptions import Subscription
 from awning.workflows.subscription_renewal import renew_subscriptions
 from tests.support.concurrency import run_concurrently
+from tests.support.mail import create_failing_mail_services
 from tests.support.subscriptions import (
     FIRST_SLOT_START,
     SECOND_CYCLE_OPENING_TIME,
@@ -54,6 +53,14 @@ def test_cycle_does_not_open_earlier_than_a_day_before_its_slot(customer, subscr
     run_jobs_at(SECOND_CYCLE_OPENING_TIME - timedelta(minutes=1))
 
     assert list_order_slot_starts(customer) == [FIRST_SLOT_START]
+
+
+def test_cycle_opens_earlier_by_the_outlets_preparation_time(factory, customer, subscription, run_jobs_at):
+    factory.update_outlet(preparation_min=48 * 60)
+
+    run_jobs_at(SECOND_CYCLE_OPENING_TIME - timedelta(hours=48))
+
+    assert list_order_slot_starts(customer) == [FIRST_SLOT_START, SECOND_SLOT_START]
 
 
 def test_running_the_job_twice_creates_one_order(customer, subscription, run_jobs_at):
@@ -224,8 +231,8 @@ def test_failed_email_is_retried_without_a_second_inbox_message(
     services, customer, card_subscription, run_jobs_at, time_machine
 ):
     time_machine.move_to(SECOND_CYCLE_OPENING_TIME)
-    failing_mailer = Mock(**{"send_email.side_effect": MailUnavailableError("SMTP delivery failed")})
-    run_subscription_jobs(replace(services, mailer=failing_mailer))
+    failing_services = create_failing_mail_services(services, MailUnavailableError("SMTP delivery failed"))
+    run_subscription_jobs(failing_services)
 
     run_jobs_at(SECOND_CYCLE_OPENING_TIME + timedelta(minutes=5))
 

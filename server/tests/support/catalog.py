@@ -1,3 +1,6 @@
+SIZE_GROUP = {"names": {"en": "Size"}, "min_selections": 1, "options": [{"names": {"en": "Large"}, "price_minor": 100}]}
+
+
 def import_file(client, content, **params):
     content = content.encode() if isinstance(content, str) else content
     return client.post("/items/import", params=params, files={"file": ("catalog.csv", content)})

@@ -1,16 +1,20 @@
-from sqlalchemy import select, text
+from itertools import compress
+
+from sqlalchemy import exists, select, text
 
 from awning.models.base import Base
 from awning.models.places import Place
 
 # Every test shares the places, and none changes them.
 TABLES = [table for table in Base.metadata.sorted_tables if table is not Place.__table__]
+SELECT_HAS_ROWS = select(*(exists().select_from(table) for table in TABLES))
 SELECT_CHECKSUMS = text(f"CHECKSUM TABLE {', '.join(table.name for table in TABLES)}")
 
 
 def delete_all_rows(database):
     with database.owner_engine.begin() as connection:
-        for table in reversed(TABLES):
+        filled_tables = list(compress(TABLES, connection.execute(SELECT_HAS_ROWS).one()))
+        for table in reversed(filled_tables):
             connection.execute(table.delete())
 
 

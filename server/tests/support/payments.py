@@ -1,11 +1,8 @@
-from datetime import timedelta
-
-import time_machine
 from sqlalchemy import select
 
-from awning.core.clock import get_current_time
 from awning.models.payments import Refund
 from awning.workflows import order_deadlines, order_emails, payment_sync, refund_sending
+from tests.support.clock import travel_forward
 from tests.support.factory import NEXT_ACTION_PATHS
 
 PAYMENT_JOBS = (
@@ -44,10 +41,6 @@ def create_paid_order(factory, item=None, status="placed", customer=None, simula
     while (order := factory.get_order(order)).status != status:
         factory.admin_client.post(NEXT_ACTION_PATHS[order.status].format(order=order)).raise_for_status()
     return order
-
-
-def travel_forward(**delay):
-    return time_machine.travel(get_current_time() + timedelta(**delay))
 
 
 def run_payment_jobs(services, **delay):

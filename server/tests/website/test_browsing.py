@@ -5,17 +5,20 @@ import pytest
 from awning.core.languages import LANGUAGES
 from awning.models.catalog import Category
 from awning.website.pages.catalog import PAGE_SIZE
+from tests.support.delivery import list_slots
 from tests.support.website import find_elements
 
 
-def test_landing_page_shows_the_merchants_text_and_prices(factory, browser):
+def test_landing_page_shows_the_merchants_text(factory, browser):
     factory.update_store(landing_text="Fresh every morning")
+
+    assert "<bdi>Fresh every morning</bdi>" in browser.open_page().text
+
+
+def test_landing_page_shows_prices(factory, browser):
     factory.create_item(price_minor=250)
 
-    page = browser.open_page().text
-
-    assert "<bdi>Fresh every morning</bdi>" in page
-    assert "£2.50" in page
+    assert "£2.50" in browser.open_page().text
 
 
 def test_store_without_items_says_so(browser):
@@ -115,7 +118,7 @@ def test_item_without_a_translation_shows_its_default_name(factory, browser):
 
 def test_order_page_renders_in_every_language(factory, customer, customer_browser):
     factory.update_store(langs=list(LANGUAGES))
-    slot_start = customer.client.get(f"/slots?outletId={factory.outlet.id}").json()["items"][-1]["start"]
+    slot_start = list_slots(factory)[-1]["start"]
     order = factory.create_order(customer=customer, slotStart=slot_start)
 
     responses = [customer_browser.open_page(f"/orders/{order.id}?lang={lang}") for lang in LANGUAGES]

@@ -3,9 +3,8 @@ import secrets
 import pytest
 
 from awning.models.catalog import Item
+from tests.support.catalog import SIZE_GROUP
 from tests.support.website import Browser
-
-SIZE_GROUP = {"names": {"en": "Size"}, "min_selections": 1, "options": [{"names": {"en": "Large"}, "price_minor": 100}]}
 
 
 @pytest.fixture

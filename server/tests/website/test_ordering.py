@@ -25,10 +25,15 @@ def list_orders(customer):
     return customer.client.get("/orders").json()["items"]
 
 
-def test_cash_order_is_placed_and_empties_the_cart(customer, customer_browser, cart_item):
+def test_cash_order_is_placed(customer, customer_browser, cart_item):
     customer_browser.submit_checkout(intent="place")
 
     assert [order["totalMinor"] for order in list_orders(customer)] == [1500]
+
+
+def test_placing_the_order_empties_the_cart(customer_browser, cart_item):
+    customer_browser.submit_checkout(intent="place")
+
     assert "Your cart is empty" in customer_browser.open_page("/cart").text
 
 

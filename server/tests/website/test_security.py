@@ -84,9 +84,11 @@ def test_return_url_outside_the_store_is_ignored(factory, browser, return_url):
     assert response.history[0].headers["Location"] == "/s/corner-shop"
 
 
-def test_script_is_compressed_and_cached(browser):
+@pytest.mark.parametrize(
+    ("header_name", "expected_value"),
+    [("Content-Encoding", "gzip"), ("Cache-Control", "public, max-age=31536000, immutable")],
+)
+def test_script_is_served_with_its_header(browser, header_name, expected_value):
     [script] = find_elements(browser.open_page(), "script", type="module")
 
-    headers = browser.client.get(script["src"]).headers
-
-    assert (headers["Content-Encoding"], headers["Cache-Control"]) == ("gzip", "public, max-age=31536000, immutable")
+    assert browser.client.get(script["src"]).headers[header_name] == expected_value
