@@ -58,8 +58,8 @@ def read_additional_localities(package_directory: Path, known_localities: list[L
         locality = Locality(
             row["name"], float(row["lat"]), float(row["lng"]), row["country"], row["admin1"], row["admin2"]
         )
-        namesakes = localities_by_name[normalize_search_text(locality.name)]
-        if any(calculate_distance_km(locality, namesake) < DUPLICATE_DISTANCE_KM for namesake in namesakes):
+        same_name_localities = localities_by_name[normalize_search_text(locality.name)]
+        if any(calculate_distance_km(locality, known) < DUPLICATE_DISTANCE_KM for known in same_name_localities):
             continue
         neighbours = [
             neighbour

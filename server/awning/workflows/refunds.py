@@ -32,8 +32,8 @@ def refund_amount(session: Session, order: Order, amount_minor: int, cause: Refu
     allocate_refund(order, amount_minor)
 
 
-def refund_total_reduction(session: Session, order: Order, previous_total_minor: int, now: datetime) -> int:
-    """Refund what was paid beyond the order's lowered total, and return that amount. Unpaid cash is only reduced."""
+def refund_total_reduction(session: Session, order: Order, previous_total_minor: int, now: datetime) -> None:
+    """Refund what was paid beyond the order's lowered total. Unpaid cash is only reduced."""
     gift_card_minor = max(order.gift_card_minor - order.total_minor, 0)
     is_paid = order.payment_state is PaymentState.PAID
     card_minor = previous_total_minor - order.total_minor - gift_card_minor if is_paid else 0
@@ -44,4 +44,3 @@ def refund_total_reduction(session: Session, order: Order, previous_total_minor:
     if refund_minor > 0:
         create_refunds(session, order, RefundSplit(card_minor, gift_card_minor), RefundCause.LINE_EDIT, now)
         outbox.queue_email(session, order, OrderEmailKind.REFUNDED, now, refund_minor)
-    return refund_minor

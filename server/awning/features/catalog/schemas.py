@@ -25,13 +25,13 @@ MAX_CATEGORY_COUNT = 500
 
 
 class Option(Schema):
-    id: UUID = Field(default_factory=lambda: generate_id())
+    id: UUID = Field(default_factory=generate_id)
     names: LocalizedNames
     price_minor: AmountMinor = 0
 
 
 class OptionGroup(Schema):
-    id: UUID = Field(default_factory=lambda: generate_id())
+    id: UUID = Field(default_factory=generate_id)
     names: LocalizedNames
     min_selections: int = Field(default=0, ge=0)
     max_selections: int = Field(default=1, ge=1, le=50)
