@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Photo from "./Photo";
 import Text from "./Text";
 import { useTypography } from "../hooks/useTypography";
-import { useStore } from "../state/store";
 import { colors, layout, radii, spacing } from "../theme";
 import { bannerGradients } from "../theme/bannerGradients";
 
@@ -23,7 +22,6 @@ export function useBannerHeight() {
 /** A headline beside a picture, on the theme's gradient. With no `title`, the picture fills the card. */
 export default function BannerCard({ title, imageUrl, theme, linkItemId }) {
   const { t } = useTranslation();
-  const { fulfillmentType } = useStore();
   const height = useBannerHeight();
 
   if (!title) return <Photo url={imageUrl} large style={[styles.card, { height }]} />;
@@ -47,7 +45,7 @@ export default function BannerCard({ title, imageUrl, theme, linkItemId }) {
         {linkItemId && (
           <View style={styles.pill}>
             <Text variant="captionStrong" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {t("inbox.shopNow", { context: fulfillmentType })}
+              {t("inbox.shopNow")}
             </Text>
           </View>
         )}

@@ -13,27 +13,19 @@ import Text from "./Text";
 import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { useFormatters } from "../hooks/useFormatters";
 import { useItems } from "../hooks/useItems";
-import { useStore } from "../state/store";
 import { layout, sizes } from "../theme";
 
 const MAX_RESULT_COUNT = 30;
 
 function ItemResults({ searchText, outletId, onSelect }) {
   const { t } = useTranslation("staff");
-  const context = useStore().kind;
   const { formatMoney } = useFormatters();
   const query = useItems({ q: searchText, outletId, active: true, limit: MAX_RESULT_COUNT });
 
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0 && searchText) return <NoResults />;
   if (query.data.length === 0) {
-    return (
-      <EmptyState
-        illustration="catalog"
-        title={t("catalog.emptyTitle", { context })}
-        message={t("itemPicker.emptyMessage")}
-      />
-    );
+    return <EmptyState illustration="catalog" title={t("catalog.emptyTitle")} message={t("itemPicker.emptyMessage")} />;
   }
 
   return (
@@ -59,14 +51,13 @@ function ItemResults({ searchText, outletId, onSelect }) {
 
 function ItemSearch(props) {
   const { t } = useTranslation("staff");
-  const context = useStore().kind;
   const { height } = useWindowDimensions();
   const [typedText, setTypedText] = useState("");
 
   return (
     // The minimum height stops the sheet from resizing with each typed character.
     <View style={[layout.stack, { minHeight: height * 0.85 }]}>
-      <SearchField value={typedText} onChangeText={setTypedText} placeholder={t("catalog.search", { context })} />
+      <SearchField value={typedText} onChangeText={setTypedText} placeholder={t("catalog.search")} />
       <ItemResults searchText={useDebouncedValue(typedText.trim())} {...props} />
     </View>
   );

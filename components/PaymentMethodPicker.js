@@ -13,7 +13,7 @@ const METHODS = {
 /** One radio row for each payment method that the open store offers. */
 export default function PaymentMethodPicker({ value, onChange }) {
   const { t } = useTranslation();
-  const { paymentMethods, fulfillmentType } = useStore();
+  const { paymentMethods } = useStore();
 
   return (
     <RowGroup>
@@ -21,7 +21,7 @@ export default function PaymentMethodPicker({ value, onChange }) {
         <ChoiceRow
           key={method}
           leading={<Icon name={METHODS[method].icon} />}
-          title={t(METHODS[method].labelKey, { context: fulfillmentType })}
+          title={t(METHODS[method].labelKey)}
           selected={method === value}
           onPress={() => onChange(method)}
         />

@@ -97,7 +97,7 @@ export function useDutySwitch() {
     const isConfirmed = await showAlertSheet({
       illustration: "map",
       title: t("agent.permission.title"),
-      message: t("agent.permission.message", { context: store.fulfillmentType }),
+      message: t("agent.permission.message"),
       confirmLabel: t("agent.permission.openSettings"),
       cancelLabel: t("agent.permission.notNow"),
     });

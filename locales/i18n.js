@@ -41,8 +41,7 @@ function addDefaultPluralForms(strings) {
 function registerBundles(language) {
   const { variant } = useVariantStore.getState();
   for (const [namespace, strings] of Object.entries(bundlesByLanguage[language])) {
-    const bundle = variant === DEFAULT_VARIANT ? strings : promoteVariants(strings, variant);
-    i18n.addResourceBundle(language, namespace, bundle);
+    i18n.addResourceBundle(language, namespace, promoteVariants(strings, variant));
   }
 }
 

@@ -54,6 +54,18 @@ it("applies the variant to a nested staff string", () => {
   expect(t("refunds.causes.staff_request", { ns: "staff" })).toBe("After the visit");
 });
 
+it.each([
+  ["delivery", "Catalog"],
+  ["visit", "Services"],
+  ["round_trip", "Services"],
+])("applies the service variant by fulfillment type %s", (fulfillmentType, expectedText) => {
+  loadLanguage("en");
+
+  applyVariant(fulfillmentType);
+
+  expect(t("tabs.catalog", { ns: "staff" })).toBe(expectedText);
+});
+
 it("inserts a value unchanged in a left-to-right layout", () => {
   loadLanguage("en");
 

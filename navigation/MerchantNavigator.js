@@ -31,7 +31,6 @@ import { useMembership } from "../state/store";
 function MerchantTabs() {
   const { t } = useTranslation("staff");
   const { store, permissions } = useMembership();
-  const context = store.fulfillmentType;
   const newOrders = useNewOrders();
   const hasPermission = (permission) => permissions.includes(permission);
 
@@ -40,21 +39,21 @@ function MerchantTabs() {
       tabs={[
         hasPermission("manage_orders") && {
           name: "Orders",
-          label: t("tabs.orders", { context }),
+          label: t("tabs.orders"),
           icon: "receipt",
           component: OrdersScreen,
           badgeCount: newOrders.length,
         },
         (hasPermission("manage_stock") || hasPermission("manage_catalog")) && {
           name: "Catalog",
-          label: t("tabs.catalog", { context: store.kind }),
+          label: t("tabs.catalog"),
           icon: "grid",
           component: CatalogScreen,
         },
         hasPermission("manage_delivery") && {
           name: "Delivery",
-          label: t("tabs.delivery", { context }),
-          icon: context === "visit" ? "map" : "bicycle",
+          label: t("tabs.delivery"),
+          icon: store.fulfillmentType === "visit" ? "map" : "bicycle",
           component: DeliveryScreen,
         },
         hasPermission("manage_store") && {

@@ -14,7 +14,7 @@ import { useStore } from "../state/store";
 
 export default function StorefrontTabs({ navigation }) {
   const { t } = useTranslation();
-  const { mode, fulfillmentType: context } = useStore();
+  const { mode } = useStore();
   const unreadCount = useUnreadInboxCount();
   const unreadMessageCount = useCustomerUnreadMessageCount();
   const HomeScreen = mode === "multi" ? MarketplaceScreen : ShopScreen;
@@ -29,7 +29,7 @@ export default function StorefrontTabs({ navigation }) {
         { name: "Search", label: t("common.search"), icon: "search", component: SearchScreen },
         {
           name: "Orders",
-          label: t("shop.orders", { context }),
+          label: t("shop.orders"),
           icon: "receipt",
           component: OrderHistoryScreen,
           badgeCount: unreadMessageCount,

@@ -14,11 +14,6 @@ export function isBeingPrepared(task) {
   return task.kind === "delivery" && task.orderStatus === "accepted";
 }
 
-/** Returns the i18next context for a task's wording: `delivery`, `visit`, `collection` or `round_trip`. */
-export function getTaskContext({ kind, fulfillmentType }) {
-  return kind === "collection" ? "collection" : fulfillmentType;
-}
-
 /** Returns whether the next stop of an open task is the customer's address rather than the outlet. */
 export function isHeadingToCustomer(task) {
   if (task.fulfillmentType === "visit") return true;

@@ -3,14 +3,12 @@ import { useTranslation } from "react-i18next";
 import QuoteErrorNotice from "./QuoteErrorNotice";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useStore } from "../../state/store";
 import Button from "../Button";
 import Notice from "../Notice";
 
 /** The button that places the order, under the reason why it cannot be placed, if there is one. */
 export default function CheckoutFooter({ query, label, paymentMethod, isComplete, isPlacing, onSubmit }) {
   const { t } = useTranslation();
-  const context = useStore().fulfillmentType;
   const { formatMoney } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const quote = query.isError ? undefined : query.data;
@@ -18,7 +16,7 @@ export default function CheckoutFooter({ query, label, paymentMethod, isComplete
   const blocker = quote?.blocker ?? (!paymentMethod && { code: "outlet_paused" });
   const paysByCard = quote?.amountDueMinor > 0 && paymentMethod === "card";
   const amount = quote && formatMoney(quote.amountDueMinor);
-  const placeLabel = [label ?? t("checkout.placeOrder", { context }), amount].filter(Boolean).join(" · ");
+  const placeLabel = [label ?? t("checkout.placeOrder"), amount].filter(Boolean).join(" · ");
 
   return (
     <>

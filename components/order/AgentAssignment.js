@@ -9,7 +9,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { useOutlets } from "../../hooks/useOutlets";
 import { layout } from "../../theme";
 import { callPhone } from "../../utils/phone";
-import { getTaskContext, isHeadingToCustomer } from "../../utils/tasks";
+import { isHeadingToCustomer } from "../../utils/tasks";
 import Avatar from "../Avatar";
 import Card from "../Card";
 import IconButton from "../IconButton";
@@ -19,10 +19,9 @@ function AssignedAgentCard({ order, task, pickupPoint }) {
   const { t } = useTranslation("staff");
   const { formatDayAndTime } = useFormatters(order.timeZone);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const context = getTaskContext(task);
-  const agentName = task.agentName || t("agents.unnamed", { context });
+  const agentName = task.agentName || t("agents.unnamed");
   const subtitleParts = [
-    t(`delivery.progress.${task.status}`, { context }),
+    t(`delivery.progress.${task.status}`, { context: task.kind }),
     task.completedAt && formatDayAndTime(task.completedAt),
   ];
 
@@ -54,7 +53,9 @@ function AssignedAgentCard({ order, task, pickupPoint }) {
         }
         style={styles.row}
       />
-      {task.proofPhotoUrl && <ProofPhoto url={task.proofPhotoUrl} label={t("agent.proof.title", { context })} />}
+      {task.proofPhotoUrl && (
+        <ProofPhoto url={task.proofPhotoUrl} label={t("agent.proof.title", { context: task.kind })} />
+      )}
       <AgentPickerSheet
         visible={isPickerOpen}
         task={task}
@@ -74,7 +75,6 @@ export default function AgentAssignment({ order }) {
   if (!order.task) return null;
 
   const task = { ...order.task, fulfillmentType: order.fulfillmentType };
-  const context = getTaskContext(task);
   const pickupPoint = isHeadingToCustomer(task)
     ? { lat: order.addressLat, lon: order.addressLon }
     : outlets?.find((outlet) => outlet.id === order.outletId);
@@ -87,7 +87,7 @@ export default function AgentAssignment({ order }) {
       outletId={order.outletId}
       pickupPoint={pickupPoint}
       urgent={order.status !== "accepted"}
-      title={t("delivery.noAgentYet", { context })}
+      title={t("delivery.noAgentYet", { context: task.kind })}
       subtitle={t("delivery.noAgentHint")}
     />
   );

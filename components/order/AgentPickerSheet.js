@@ -5,7 +5,6 @@ import { ActivityIndicator, View } from "react-native";
 import { useAgents, useAssignAgent } from "../../hooks/useAgents";
 import { useAgentStatusText } from "../../hooks/useAgentStatusText";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useStore } from "../../state/store";
 import { colors } from "../../theme";
 import { calculateDistanceKm } from "../../utils/distance";
 import { getAgentName } from "../../utils/tasks";
@@ -33,7 +32,6 @@ function AgentChoices({ task, outletId, pickupPoint, onClose }) {
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
   const getStatusText = useAgentStatusText();
-  const context = useStore().fulfillmentType;
   const query = useAgents(outletId);
   const assignment = useAssignAgent();
 
@@ -59,9 +57,9 @@ function AgentChoices({ task, outletId, pickupPoint, onClose }) {
     return (
       <EmptyState
         illustration="team"
-        title={t("agents.emptyTitle", { context })}
+        title={t("agents.emptyTitle")}
         message={t("agents.pickerEmptyMessage")}
-        actionLabel={t("agents.add", { context })}
+        actionLabel={t("agents.add")}
         actionIcon="add"
         onAction={openAgentEditor}
       />
@@ -90,9 +88,8 @@ function AgentChoices({ task, outletId, pickupPoint, onClose }) {
 /** Assigns `task` to one of the agents of `outletId`, who are listed by their distance to `pickupPoint`. */
 export default function AgentPickerSheet({ visible, onClose, ...props }) {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
   return (
-    <Sheet visible={visible} title={t("delivery.chooseAgent", { context })} onClose={onClose}>
+    <Sheet visible={visible} title={t("delivery.chooseAgent")} onClose={onClose}>
       <AgentChoices onClose={onClose} {...props} />
     </Sheet>
   );

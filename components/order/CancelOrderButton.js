@@ -7,7 +7,7 @@ import Button from "../Button";
 export default function CancelOrderButton({ order }) {
   const { t } = useTranslation();
   const cancelOrder = useCancelCustomerOrder();
-  const label = t("tracking.cancel", { context: order.fulfillmentType });
+  const label = t("tracking.cancel");
 
   async function confirmCancellation() {
     const isConfirmed = await showAlertSheet({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { useTypography } from "../../hooks/useTypography";
-import { usePalette, useStore } from "../../state/store";
+import { usePalette } from "../../state/store";
 import { layout, radii, spacing } from "../../theme";
 import Icon from "../Icon";
 import Text from "../Text";
@@ -36,7 +36,6 @@ function RailSegment({ visible, filled }) {
 export default function OrderProgress({ status }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const context = useStore().fulfillmentType;
   const currentIndex = STEPS.indexOf(status);
   const { lineHeight } = useTypography().caption;
   const [isCompact, setIsCompact] = useState(false);
@@ -46,7 +45,7 @@ export default function OrderProgress({ status }) {
   }
 
   return (
-    <View accessible role="img" aria-label={t(`order.${status}`, { context })} style={styles.rail}>
+    <View accessible role="img" aria-label={t(`order.${status}`)} style={styles.rail}>
       {STEPS.map((step, index) => {
         const isReached = index <= currentIndex;
         return (
@@ -77,7 +76,7 @@ export default function OrderProgress({ status }) {
                 maxFontSizeMultiplier={1.1}
                 style={styles.label}
               >
-                {t(`order.${step}`, { context })}
+                {t(`order.${step}`)}
               </Text>
             )}
           </View>

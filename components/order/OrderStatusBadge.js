@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useMembership, useStore } from "../../state/store";
+import { useMembership } from "../../state/store";
 import Badge from "../Badge";
 
 const STATUS_TONES = {
@@ -16,6 +16,6 @@ const STATUS_TONES = {
 export default function OrderStatusBadge({ status }) {
   const { t } = useTranslation("staff");
   const isNewToStaff = useMembership() !== null && status === "placed";
-  const label = t(isNewToStaff ? "orders.new" : `order.${status}`, { context: useStore().fulfillmentType });
+  const label = t(isNewToStaff ? "orders.new" : `order.${status}`);
   return <Badge tone={STATUS_TONES[status]} label={label} />;
 }

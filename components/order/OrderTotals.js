@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormatters } from "../../hooks/useFormatters";
-import { useStore } from "../../state/store";
 import { layout, spacing } from "../../theme";
 import Text from "../Text";
 
@@ -23,7 +22,6 @@ function AmountRow({ label, amount, variant, color = "textMuted" }) {
 export default function OrderTotals({ totals, badge }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const context = useStore().fulfillmentType;
   const isPaid = ["paid", "refunded"].includes(totals.paymentState);
   const discountLabel = [t("order.discount"), totals.promoCode].filter(Boolean).join(" · ");
 
@@ -34,7 +32,7 @@ export default function OrderTotals({ totals, badge }) {
         <AmountRow color="success" label={discountLabel} amount={formatMoney(-totals.discountMinor)} />
       )}
       <AmountRow
-        label={t("order.deliveryFee", { context })}
+        label={t("order.deliveryFee")}
         amount={totals.deliveryFeeMinor > 0 ? formatMoney(totals.deliveryFeeMinor) : t("order.free")}
       />
       <View style={[layout.spreadRow, styles.total]}>

@@ -17,7 +17,6 @@ import Text from "../../components/Text";
 import { useAgentOverview, useTaskHistory } from "../../hooks/useAgentTasks";
 import { useFormatters } from "../../hooks/useFormatters";
 import { layout, shadows, sizes } from "../../theme";
-import { getTaskContext } from "../../utils/tasks";
 
 function HistoryRow({ task, previousTask }) {
   const { t } = useTranslation("staff");
@@ -26,7 +25,7 @@ function HistoryRow({ task, previousTask }) {
   const isFirstOfDay = !previousTask || formatDay(previousTask.completedAt) !== day;
   const isDelivered = task.status === "delivered";
   const subtitleParts = [
-    t(`delivery.progress.${task.status}`, { context: getTaskContext(task) }),
+    t(`delivery.progress.${task.status}`, { context: task.kind }),
     formatTime(task.completedAt),
     task.failureReason,
   ];

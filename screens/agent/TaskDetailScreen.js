@@ -15,7 +15,7 @@ import Screen from "../../components/Screen";
 import { useAgentOverview, useTaskSteps } from "../../hooks/useAgentTasks";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { getTaskContext, isBeingPrepared } from "../../utils/tasks";
+import { isBeingPrepared } from "../../utils/tasks";
 
 function ActiveTask({ task, query }) {
   const { t } = useTranslation("staff");
@@ -24,7 +24,7 @@ function ActiveTask({ task, query }) {
   const { pickUp, deliver, fail } = useTaskSteps(task.id);
   const [photo, setPhoto] = useState(null);
   const [isFailSheetOpen, setIsFailSheetOpen] = useState(false);
-  const context = getTaskContext(task);
+  const context = task.kind;
   const isPicked = task.status === "picked";
   const progress = isPicked
     ? t("agent.pickedAt", { time: formatTime(task.pickedAt), context })
@@ -48,7 +48,7 @@ function ActiveTask({ task, query }) {
       }
     >
       <OfflineBanner query={query} />
-      {isBeingPrepared(task) && <Notice tone="info" icon="time-outline" message={t("agent.notReady", { context })} />}
+      {isBeingPrepared(task) && <Notice tone="info" icon="time-outline" message={t("agent.notReady")} />}
       <DestinationCard task={task} position={query.data.position} />
       {task.kind === "delivery" && <CashCard amountMinor={task.cashDueMinor} dueNow={isPicked} />}
       <ItemsCard key={task.status} task={task} initiallyExpanded={!isPicked} />

@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import TaskDetailScreen from "./TaskDetailScreen";
+import { buildStore } from "../../test/builders";
 import { buildAgentMembership, buildAgentOverview, buildPickedTask, buildTask } from "../../test/deliveryBuilders";
 import { renderScreen } from "../../test/renderScreen";
 
-function renderTaskDetail(tasks, responses) {
+function renderTaskDetail(tasks, responses, store) {
   renderScreen(TaskDetailScreen, {
+    store,
     params: { taskId: "task-1" },
     responses: { getAgentOverview: buildAgentOverview({ tasks }), ...responses },
     membership: buildAgentMembership(),
@@ -37,7 +39,7 @@ it.each([
   [{ fulfillmentType: "visit" }, "I’m on my way"],
   [{ fulfillmentType: "round_trip", kind: "collection" }, "Collected"],
 ])("labels the first step of %j as %s", async (fields, expectedLabel) => {
-  renderTaskDetail([buildTask(fields)]);
+  renderTaskDetail([buildTask(fields)], {}, buildStore({ fulfillmentType: fields.fulfillmentType }));
 
   expect(await screen.findByRole("button", { name: expectedLabel })).toBeEnabled();
 });

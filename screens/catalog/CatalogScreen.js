@@ -18,12 +18,10 @@ import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useCatalogSummary, useItems, useLiveStock } from "../../hooks/useItems";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSelectedOutletId } from "../../state/outlet";
-import { useStore } from "../../state/store";
 import { spacing } from "../../theme";
 
 export default function CatalogScreen() {
   const { t } = useTranslation("staff");
-  const context = useStore().kind;
   const outletId = useSelectedOutletId();
   // A category id, `LOW_STOCK_FILTER`, or null for every item.
   const [filter, setFilter] = useState(null);
@@ -46,10 +44,8 @@ export default function CatalogScreen() {
     const isWholeCategory = !searchText && !filterParams.lowStock;
     return (
       <SectionHeader
-        title={
-          category?.name ?? t(count === summary?.itemCount ? "catalog.allItems" : "catalog.otherItems", { context })
-        }
-        caption={isWholeCategory && count > 0 && t("catalog.itemCount", { context, count })}
+        title={category?.name ?? t(count === summary?.itemCount ? "catalog.allItems" : "catalog.otherItems")}
+        caption={isWholeCategory && count > 0 && t("catalog.itemCount", { count })}
       />
     );
   }

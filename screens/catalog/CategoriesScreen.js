@@ -20,7 +20,7 @@ import { layout, sizes, spacing } from "../../theme";
 export default function CategoriesScreen() {
   const { t } = useTranslation("staff");
   const query = useCategories();
-  const { slug, kind } = useStore();
+  const { slug } = useStore();
   const { data: shopCategories } = useApiList("listStorefrontCategories", { slug });
   const reorderCategories = useReorderCategories();
   const deleteCategory = useDeleteCategory();
@@ -51,7 +51,7 @@ export default function CategoriesScreen() {
           <Photo url={shopCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.touchTarget} />
         }
         title={category.name}
-        subtitle={t("catalog.itemCount", { context: kind, count: category.itemCount })}
+        subtitle={t("catalog.itemCount", { count: category.itemCount })}
         trailing={false}
         onPress={() => sheet.openSheet(category)}
         style={layout.fill}

@@ -1,4 +1,4 @@
 /** Returns the line that identifies a conversation's order, such as "Order #1042 · On the way". */
-export function describeOrder(t, { number, status, fulfillmentType }) {
-  return `${t("order.title", { number })} · ${t(`order.${status}`, { context: fulfillmentType })}`;
+export function describeOrder(t, { number, status }) {
+  return `${t("order.title", { number })} · ${t(`order.${status}`)}`;
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../hooks/useFormatters";
-import { useStore } from "../../state/store";
 
 const KIND_APPEARANCES = {
   no_agent_available: { icon: "bicycle-outline", tone: "warning" },
@@ -14,11 +13,10 @@ const KIND_APPEARANCES = {
 export function useAlertDescription() {
   const { t } = useTranslation("staff");
   const { formatMoney } = useFormatters();
-  const context = useStore().fulfillmentType;
 
   return ({ kind, orderId, params }) => ({
     ...KIND_APPEARANCES[kind],
-    title: t(`alerts.${kind}.title`, { context, orderNumber: params.orderNumber }),
+    title: t(`alerts.${kind}.title`, { orderNumber: params.orderNumber }),
     detail: [params.amountMinor && formatMoney(params.amountMinor), params.agentName, params.reason]
       .filter(Boolean)
       .join(" · "),

@@ -13,7 +13,7 @@ import { useStore } from "../../state/store";
 
 export default function AddAgentScreen() {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
+  const { fulfillmentType } = useStore();
   const { data: outlets = [] } = useOutlets();
   const outletId = useSelectedOutletId() ?? null;
   const form = useForm({ defaultValues: { role: "agent", name: "", email: "", phone: "", outletId } });
@@ -22,14 +22,14 @@ export default function AddAgentScreen() {
 
   return (
     <FormScreen
-      title={t("agents.add", { context })}
+      title={t("agents.add")}
       form={form}
       mutation={invite}
       submitLabel={t("agents.sendInvite")}
       successMessage={t("agents.inviteSent")}
     >
       <PageIntro
-        illustration={context === "visit" ? "team" : "delivery"}
+        illustration={fulfillmentType === "visit" ? "team" : "delivery"}
         title={t("agents.inviteTitle")}
         message={t("agents.inviteHint")}
       />

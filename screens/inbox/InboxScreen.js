@@ -52,7 +52,7 @@ export default function InboxScreen({ navigation }) {
             illustration="bell"
             title={t("inbox.emptyTitle")}
             message={t("inbox.emptyMessage", { storeName: store.name })}
-            actionLabel={t("inbox.shopNow", { context: store.fulfillmentType })}
+            actionLabel={t("inbox.shopNow")}
             onAction={() => navigation.popTo("Tabs", { screen: "Shop" })}
           />
         }

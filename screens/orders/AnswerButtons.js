@@ -4,13 +4,11 @@ import { View } from "react-native";
 import Button from "../../components/Button";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useOrderAction } from "../../hooks/useOrders";
-import { useStore } from "../../state/store";
 import { layout } from "../../theme";
 
 /** Reject and Accept, for a placed order. */
 export default function AnswerButtons({ order, onReject, small, style }) {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
   const isOffline = !useIsOnline();
   const acceptOrder = useOrderAction("acceptOrder");
 
@@ -25,7 +23,7 @@ export default function AnswerButtons({ order, onReject, small, style }) {
       />
       <Button
         small={small}
-        label={t(small ? "orders.accept" : "orders.acceptOrder", { context })}
+        label={t(small ? "orders.accept" : "orders.acceptOrder")}
         dimmed={isOffline}
         loading={acceptOrder.isPending || acceptOrder.isSuccess}
         onPress={() => acceptOrder.mutate({ orderId: order.id })}

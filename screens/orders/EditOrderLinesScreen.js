@@ -12,7 +12,6 @@ import OrderTotals from "../../components/order/OrderTotals";
 import QueryFallback from "../../components/QueryFallback";
 import Screen from "../../components/Screen";
 import { useOrder } from "../../hooks/useOrders";
-import { useStore } from "../../state/store";
 import { layout } from "../../theme";
 
 function EditableLines({ order }) {
@@ -27,7 +26,7 @@ function EditableLines({ order }) {
       <Notice
         tone="info"
         icon="information-circle-outline"
-        message={t(isEditable ? "lineEdits.hint" : "lineEdits.locked", { context: order.fulfillmentType })}
+        message={t(isEditable ? "lineEdits.hint" : "lineEdits.locked")}
       />
       {order.lines.map((line) => (
         <Card key={line.id} role="group" aria-label={line.name}>
@@ -78,12 +77,11 @@ function EditableLines({ order }) {
 
 export default function EditOrderLinesScreen({ navigation, route }) {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
   const query = useOrder(route.params.orderId);
 
   return (
     <Screen
-      title={t("orders.actions.edit_lines", { context })}
+      title={t("orders.actions.edit_lines")}
       footer={<Button label={t("common.done")} onPress={() => navigation.goBack()} />}
     >
       {query.data ? <EditableLines order={query.data} /> : <QueryFallback query={query} />}

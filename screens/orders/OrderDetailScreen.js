@@ -26,7 +26,7 @@ function OrderDetail({ order, query }) {
 
   return (
     <Screen
-      title={t("orders.title", { context: order.fulfillmentType, number: order.number })}
+      title={t("orders.title", { number: order.number })}
       subtitle={[formatDayAndTime(order.createdAt), deadline].filter(Boolean).join(" · ")}
       action={<OrderMenu order={order} />}
       footer={hasPrimaryAction(order) && <OrderPrimaryAction order={order} />}

@@ -16,11 +16,9 @@ import Skeleton from "../../components/Skeleton";
 import StaffHeader from "../../components/StaffHeader";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useDashboard, useOrders } from "../../hooks/useOrders";
-import { useStore } from "../../state/store";
 
 export default function OrdersScreen() {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
   const [filterName, setFilterName] = useState("open");
   const [typedText, setTypedText] = useState("");
   const [orderToReject, setOrderToReject] = useState(null);
@@ -65,8 +63,8 @@ export default function OrdersScreen() {
             <EmptyState
               illustration="orders"
               title={t("orders.emptyFilterTitle")}
-              message={t("orders.emptyFilterMessage", { context })}
-              actionLabel={t("orders.showAll", { context })}
+              message={t("orders.emptyFilterMessage")}
+              actionLabel={t("orders.showAll")}
               onAction={filterName === "all" ? undefined : () => setFilterName("all")}
             />
           )

@@ -53,7 +53,7 @@ export default function ScheduleScreen() {
   const { t } = useTranslation("staff");
   const { DateTimePicker } = useAdapters();
   const { formatCalendarDate } = useFormatters();
-  const { timeZone, fulfillmentType: context } = useStore();
+  const { timeZone } = useStore();
   const today = getLocalDate(useCurrentTime(), timeZone);
   const [date, setDate] = useState(today);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -82,7 +82,7 @@ export default function ScheduleScreen() {
           <EmptyState
             illustration="subscriptions"
             title={t("schedule.emptyTitle")}
-            message={t("schedule.emptyMessage", { context })}
+            message={t("schedule.emptyMessage")}
             actionLabel={t("schedule.nextDay")}
             onAction={() => setDate(addCalendarDays(date, 1))}
           />

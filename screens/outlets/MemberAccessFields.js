@@ -63,7 +63,7 @@ function PermissionSwitches({ control }) {
 /** The `role`, `outletId` and `perms` fields of a member. `roles` are those on offer. */
 export default function MemberAccessFields({ control, roles }) {
   const { t } = useTranslation("staff");
-  const { mode, fulfillmentType } = useStore();
+  const { mode } = useStore();
   const { field: roleField } = useController({ control, name: "role" });
 
   return (
@@ -73,8 +73,8 @@ export default function MemberAccessFields({ control, roles }) {
           <ChoiceRow
             key={role}
             icon={ROLE_ICONS[role]}
-            title={t(`team.roles.${role}`, { context: fulfillmentType })}
-            subtitle={t(`team.roleHints.${role}`, { context: role === "agent" ? fulfillmentType : mode })}
+            title={t(`team.roles.${role}`)}
+            subtitle={t(`team.roleHints.${role}`, { context: mode })}
             selected={role === roleField.value}
             onPress={() => roleField.onChange(role)}
           />

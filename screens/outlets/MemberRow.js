@@ -5,16 +5,15 @@ import Avatar from "../../components/Avatar";
 import Badge from "../../components/Badge";
 import ListRow from "../../components/ListRow";
 import { useOutlet } from "../../hooks/useOutlets";
-import { useMembership, useStore } from "../../state/store";
+import { useMembership } from "../../state/store";
 
 export default function MemberRow({ member }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const context = useStore().fulfillmentType;
   const isCurrentUser = useMembership().id === member.id;
   const { data: outlet } = useOutlet(member.outletId);
   const name = member.name || member.email;
-  const facts = [t(`team.roles.${member.role}`, { context }), member.outletId ? outlet?.name : t("team.wholeStore")];
+  const facts = [t(`team.roles.${member.role}`), member.outletId ? outlet?.name : t("team.wholeStore")];
 
   function renderBadge() {
     if (member.status === "invited") return <Badge tone="warning" label={t("team.invited")} />;

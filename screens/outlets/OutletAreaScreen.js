@@ -11,14 +11,12 @@ import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import SwitchRow from "../../components/SwitchRow";
 import { useOutlet, useOutletAction } from "../../hooks/useOutlets";
-import { useStore } from "../../state/store";
 import { layout } from "../../theme";
 
 const MAX_RADIUS_KM = 500;
 
 function AreaForm({ outlet }) {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
   const { deliveryRadiusKm, deliveryFeeMinor, minOrderMinor, freeDeliveryThresholdMinor, autoDispatch } = outlet;
   const form = useForm({
     defaultValues: {
@@ -55,7 +53,7 @@ function AreaForm({ outlet }) {
         <FormNumberField
           control={control}
           name="radiusTenthsKm"
-          label={t("outlets.radius", { context })}
+          label={t("outlets.radius")}
           hint={t("outlets.radiusHint")}
           suffix={t("outlets.kilometreUnit")}
           exponent={1}
@@ -66,12 +64,7 @@ function AreaForm({ outlet }) {
       </Card>
       <Card>
         <FieldRow>
-          <FormMoneyField
-            control={control}
-            name="deliveryFeeMinor"
-            label={t("outlets.fee", { context })}
-            style={layout.fill}
-          />
+          <FormMoneyField control={control} name="deliveryFeeMinor" label={t("outlets.fee")} style={layout.fill} />
           <FormMoneyField control={control} name="minOrderMinor" label={t("outlets.minimum")} style={layout.fill} />
         </FieldRow>
         <FormMoneyField

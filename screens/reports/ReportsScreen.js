@@ -21,7 +21,6 @@ import { getLocalDate } from "../../utils/formatters";
 
 function Breakdowns({ report }) {
   const { t } = useTranslation("staff");
-  const { kind, fulfillmentType } = useStore();
 
   if (report.orderCount === 0) {
     return <EmptyState illustration="reports" title={t("reports.emptyTitle")} message={t("reports.emptyMessage")} />;
@@ -30,7 +29,7 @@ function Breakdowns({ report }) {
   const categories = report.categories.map((group) => ({ ...group, name: group.name || t("reports.noCategory") }));
   if (report.deliveryFeesMinor > 0)
     categories.push({
-      name: t("reports.deliveryFees", { context: fulfillmentType }),
+      name: t("reports.deliveryFees"),
       amountMinor: report.deliveryFeesMinor,
     });
 
@@ -38,7 +37,7 @@ function Breakdowns({ report }) {
     <>
       <Breakdown title={t("reports.byCategory")} groups={categories} />
       <Breakdown title={t("reports.byRegion")} groups={report.regions} />
-      <Breakdown title={t("reports.topItems", { context: kind })} groups={report.topItems} />
+      <Breakdown title={t("reports.topItems")} groups={report.topItems} />
     </>
   );
 }

@@ -8,14 +8,12 @@ import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
 import { useCustomerOrders } from "../../hooks/useCustomerOrders";
 import { useIsSignedIn } from "../../state/session";
-import { useStore } from "../../state/store";
 
 export default function OrderHistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const context = useStore().fulfillmentType;
   const isSignedIn = useIsSignedIn();
   const query = useCustomerOrders();
-  const title = t("shop.orders", { context });
+  const title = t("shop.orders");
 
   if (!isSignedIn) {
     return (
@@ -34,7 +32,7 @@ export default function OrderHistoryScreen({ navigation }) {
         empty={
           <EmptyState
             illustration="orders"
-            title={t("shop.noOrders", { context })}
+            title={t("shop.noOrders")}
             message={t("shop.browseHint")}
             actionLabel={t("shop.browse")}
             onAction={() => navigation.navigate("Shop")}

@@ -21,7 +21,7 @@ export default function SubscriptionCard({ subscription, onPress }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters(subscription.timeZone);
   const { plan, qty, options, subtotalMinor, status, payable } = subscription;
-  const { outlets, fulfillmentType } = useStore();
+  const { outlets } = useStore();
   const hasFee = outlets.some(
     ({ deliveryFeeMinor, freeDeliveryThresholdMinor }) =>
       deliveryFeeMinor > 0 && subtotalMinor < (freeDeliveryThresholdMinor ?? Infinity),
@@ -35,7 +35,7 @@ export default function SubscriptionCard({ subscription, onPress }) {
         qty={qty}
         options={options}
         priceMinor={subtotalMinor}
-        priceCaption={hasFee && `+ ${t("order.deliveryFee", { context: fulfillmentType })}`}
+        priceCaption={hasFee && `+ ${t("order.deliveryFee")}`}
       />
       <Divider />
       <View style={layout.spreadRow}>

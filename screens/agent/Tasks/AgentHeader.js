@@ -16,7 +16,7 @@ export default function AgentHeader({ overview, card }) {
   const { formatMoney } = useFormatters();
   const firstName = overview?.name.split(" ")[0];
   const summaryParts = [
-    overview && t("agent.doneToday", { count: overview.deliveredTodayCount, context: store.fulfillmentType }),
+    overview && t("agent.doneToday", { count: overview.deliveredTodayCount }),
     overview?.cashInHandMinor ? t("agents.cashAmount", { amount: formatMoney(overview.cashInHandMinor) }) : store.name,
   ];
 

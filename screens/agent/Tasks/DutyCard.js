@@ -5,7 +5,6 @@ import SwitchRow from "../../../components/SwitchRow";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { showAlertSheet } from "../../../state/alertSheet";
-import { useStore } from "../../../state/store";
 import { shadows } from "../../../theme";
 import { isPositionStale } from "../../../utils/tasks";
 
@@ -20,7 +19,6 @@ function getAppearance({ onDuty, position }, isOnline, currentTime) {
 
 export default function DutyCard({ overview, setDuty, isPending }) {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
   const { icon, tone, hintKey } = getAppearance(overview, useIsOnline(), useCurrentTime());
 
   async function changeDuty(onDuty) {
@@ -35,7 +33,7 @@ export default function DutyCard({ overview, setDuty, isPending }) {
         icon={icon}
         tone={tone}
         title={t(overview.onDuty ? "agent.duty.on" : "agent.duty.off")}
-        subtitle={t(`agent.duty.${hintKey}`, { context })}
+        subtitle={t(`agent.duty.${hintKey}`)}
         value={overview.onDuty}
         disabled={isPending}
         onChange={changeDuty}

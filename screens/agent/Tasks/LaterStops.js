@@ -8,9 +8,7 @@ import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { useStore } from "../../../state/store";
 import { colors, layout, radii } from "../../../theme";
-import { getTaskContext } from "../../../utils/tasks";
 
 function StopRow({ stop, stopNumber }) {
   const { t } = useTranslation("staff");
@@ -32,7 +30,7 @@ function StopRow({ stop, stopNumber }) {
           </Text>
         </View>
       }
-      title={t(`agent.stop.${stop.type}`, { number: task.orderNumber, context: getTaskContext(task) })}
+      title={t(`agent.stop.${stop.type}`, { number: task.orderNumber, context: task.kind })}
       subtitle={`${arrival} · ${contact.address}`}
       trailing={
         collectsCash ? <Badge tone="warning" icon="cash-outline" label={formatMoney(task.cashDueMinor)} /> : null
@@ -46,12 +44,11 @@ function StopRow({ stop, stopNumber }) {
 export default function LaterStops({ stops }) {
   const { t } = useTranslation("staff");
   const { formatDistance } = useFormatters();
-  const context = useStore().fulfillmentType;
   const distance = formatDistance(stops.reduce((totalKm, stop) => totalKm + (stop.distanceKm ?? 0), 0));
 
   return (
     <>
-      <SectionHeader title={t("agent.then")} caption={t("agent.routeLength", { distance, context })} />
+      <SectionHeader title={t("agent.then")} caption={t("agent.routeLength", { distance })} />
       <RowGroup>
         {stops.slice(1).map((stop, index) => (
           <StopRow key={`${stop.taskId}-${stop.type}`} stop={stop} stopNumber={index + 2} />

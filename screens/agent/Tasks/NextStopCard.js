@@ -12,7 +12,7 @@ import { useAdapters } from "../../../state/adapters";
 import { layout, spacing } from "../../../theme";
 import { openDirections } from "../../../utils/directions";
 import { calculateDistanceKm } from "../../../utils/distance";
-import { getTaskContext, isTaskLate } from "../../../utils/tasks";
+import { isTaskLate } from "../../../utils/tasks";
 
 export default function NextStopCard({ stop, position }) {
   const { t } = useTranslation("staff");
@@ -29,7 +29,7 @@ export default function NextStopCard({ stop, position }) {
     position && { id: "agent", lat: position.lat, lon: position.lon, icon: agentIcon, label: t("agent.yourPosition") },
   ].filter(Boolean);
   const summaryParts = [
-    t(`agent.stop.${stop.type}`, { number: task.orderNumber, context: getTaskContext(task) }),
+    t(`agent.stop.${stop.type}`, { number: task.orderNumber, context: task.kind }),
     contact.name,
     position && formatDistance(calculateDistanceKm(position, contact)),
     position && !task.slotStart && stop.etaMin > 0 && t("common.minutes", { minutes: stop.etaMin }),

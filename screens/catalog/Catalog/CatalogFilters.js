@@ -7,7 +7,7 @@ import Button from "../../../components/Button";
 import Chip from "../../../components/Chip";
 import HorizontalScroller from "../../../components/HorizontalScroller";
 import SearchField from "../../../components/SearchField";
-import { usePermission, useStore } from "../../../state/store";
+import { usePermission } from "../../../state/store";
 import { layout } from "../../../theme";
 
 export const LOW_STOCK_FILTER = "lowStock";
@@ -22,7 +22,6 @@ export default function CatalogFilters({
 }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const context = useStore().kind;
   const canManageCatalog = usePermission("manage_catalog");
   const isLowStock = filter === LOW_STOCK_FILTER;
   const hasLowStockFilter = isLowStock || summary?.lowStockCount > 0;
@@ -38,11 +37,7 @@ export default function CatalogFilters({
         <SearchField
           value={searchText}
           onChangeText={onSearchTextChange}
-          placeholder={
-            summary?.itemCount > 1
-              ? t("catalog.searchCount", { context, ...summary })
-              : t("catalog.search", { context })
-          }
+          placeholder={summary?.itemCount > 1 ? t("catalog.searchCount", summary) : t("catalog.search")}
           style={layout.fill}
         />
         {canManageCatalog && (

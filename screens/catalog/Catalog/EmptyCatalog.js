@@ -4,13 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
-import { usePermission, useStore } from "../../../state/store";
+import { usePermission } from "../../../state/store";
 import { spacing } from "../../../theme";
 
 export default function EmptyCatalog({ categoryId, lowStock, onShowAll }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const context = useStore().kind;
   const canAddItems = usePermission("manage_catalog");
 
   if (lowStock) {
@@ -29,9 +28,9 @@ export default function EmptyCatalog({ categoryId, lowStock, onShowAll }) {
     <View>
       <EmptyState
         illustration="catalog"
-        title={t(categoryId ? "catalog.emptyCategoryTitle" : "catalog.emptyTitle", { context })}
-        message={t(canAddItems ? "catalog.emptyMessage" : "catalog.emptyManagerMessage", { context })}
-        actionLabel={t("catalog.addItem", { context })}
+        title={t(categoryId ? "catalog.emptyCategoryTitle" : "catalog.emptyTitle")}
+        message={t(canAddItems ? "catalog.emptyMessage" : "catalog.emptyManagerMessage")}
+        actionLabel={t("catalog.addItem")}
         actionIcon="add"
         onAction={canAddItems ? () => navigation.navigate("ItemEditor", { categoryId }) : undefined}
         style={styles.emptyState}

@@ -8,12 +8,10 @@ import FormTextField from "../../../components/form/FormTextField";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
 import SwitchRow from "../../../components/SwitchRow";
-import { useStore } from "../../../state/store";
 import { layout } from "../../../theme";
 
 export default function DetailsCard({ control }) {
   const { t } = useTranslation("staff");
-  const context = useStore().kind;
   const { value: isActive, onChange: setIsActive } = useController({ control, name: "active" }).field;
 
   return (
@@ -31,8 +29,8 @@ export default function DetailsCard({ control }) {
           <FormTextField
             control={control}
             name="packSize"
-            label={t("itemEditor.packSize", { context })}
-            placeholder={t("itemEditor.packSizeExample", { context })}
+            label={t("itemEditor.packSize")}
+            placeholder={t("itemEditor.packSizeExample")}
             style={layout.fill}
           />
           <FormTextField

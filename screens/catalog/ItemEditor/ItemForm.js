@@ -23,7 +23,6 @@ import { useStockEdits } from "../useStockEdits";
 export default function ItemForm({ item, outlets, initialCategoryId }) {
   const { t } = useTranslation("staff");
   const store = useStore();
-  const context = store.kind;
   const { form, buildBody } = useItemForm(item, outlets, initialCategoryId);
   const { control } = form;
   const { field: optionGroups } = useController({ control, name: "optionGroups" });
@@ -59,18 +58,18 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
 
   return (
     <FormScreen
-      title={t(item ? "itemEditor.editTitle" : "itemEditor.newTitle", { context })}
+      title={t(item ? "itemEditor.editTitle" : "itemEditor.newTitle")}
       form={form}
       hasOtherEdits={stockEdits.isDirty}
       mutation={{ ...(item ? updateItem : createItem), isPending: isBusy }}
       buildVariables={buildVariables}
       onError={handleSaveError}
-      submitLabel={item ? undefined : t("itemEditor.save", { context })}
-      successMessage={item ? undefined : t("itemEditor.added", { context })}
+      submitLabel={item ? undefined : t("itemEditor.save")}
+      successMessage={item ? undefined : t("itemEditor.added")}
       renderAction={(closeScreen) =>
         item && (
           <DeleteButton
-            label={t("itemEditor.delete", { context })}
+            label={t("itemEditor.delete")}
             question={t("itemEditor.deleteTitle", { itemName: localizeName(item.names, store.defaultLang) })}
             message={t("itemEditor.deleteMessage")}
             onConfirm={() => deleteItem.mutate(item.id, { onSuccess: closeScreen })}

@@ -7,7 +7,6 @@ import Card from "../../../components/Card";
 import CountBadge from "../../../components/CountBadge";
 import Text from "../../../components/Text";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { useStore } from "../../../state/store";
 import { layout } from "../../../theme";
 import { formatTimeAgo } from "../../../utils/elapsedTime";
 import { describeOrder } from "../describeOrder";
@@ -15,7 +14,6 @@ import { describeOrder } from "../describeOrder";
 export default function ThreadCard({ thread }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const { fulfillmentType } = useStore();
   const currentTime = useCurrentTime();
   const { text, senderType, createdAt } = thread.lastMessage;
   const isUnread = thread.unreadCount > 0;
@@ -33,7 +31,7 @@ export default function ThreadCard({ thread }) {
           </Text>
         </View>
         <Text variant="caption" color="textMuted">
-          {describeOrder(t, { number: thread.orderNumber, status: thread.orderStatus, fulfillmentType })}
+          {describeOrder(t, { number: thread.orderNumber, status: thread.orderStatus })}
         </Text>
         <View style={layout.tightRow}>
           <Text

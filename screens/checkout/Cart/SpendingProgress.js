@@ -6,7 +6,7 @@ import Card from "../../../components/Card";
 import Icon from "../../../components/Icon";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { usePalette, useStore } from "../../../state/store";
+import { usePalette } from "../../../state/store";
 import { layout, radii, spacing, tones } from "../../../theme";
 
 function ProgressCard({ icon, tone, message, fraction }) {
@@ -33,7 +33,6 @@ function ProgressCard({ icon, tone, message, fraction }) {
 export default function SpendingProgress({ outlet, subtotalMinor }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const context = useStore().fulfillmentType;
   const { minOrderMinor, deliveryFeeMinor, freeDeliveryThresholdMinor: thresholdMinor } = outlet;
 
   if (subtotalMinor < minOrderMinor) {
@@ -51,7 +50,7 @@ export default function SpendingProgress({ outlet, subtotalMinor }) {
     <ProgressCard
       icon="bicycle-outline"
       tone="primary"
-      message={t("shop.toFreeDelivery", { context, amount: formatMoney(thresholdMinor - subtotalMinor) })}
+      message={t("shop.toFreeDelivery", { amount: formatMoney(thresholdMinor - subtotalMinor) })}
       fraction={subtotalMinor / thresholdMinor}
     />
   );

@@ -7,13 +7,13 @@ import { useStore } from "../../../state/store";
 /** The time of a delivery, a visit or a collection, and the time of a round trip's return. */
 export default function SlotSections({ schedule }) {
   const { t } = useTranslation();
-  const context = useStore().fulfillmentType;
+  const { fulfillmentType } = useStore();
   const { outlet, durationMin, offersSoonest, slot, returnSlot, selectSlot, selectReturnSlot } = schedule;
 
   return (
     <>
       <SectionHeader
-        title={t("checkout.time", { context })}
+        title={t("checkout.time")}
         caption={durationMin && t("common.minutes", { minutes: durationMin })}
       />
       <SlotPicker
@@ -23,7 +23,7 @@ export default function SlotSections({ schedule }) {
         value={slot}
         onChange={selectSlot}
       />
-      {context === "round_trip" && slot && (
+      {fulfillmentType === "round_trip" && slot && (
         <>
           <SectionHeader title={t("checkout.returnTime")} />
           <SlotPicker outlet={outlet} collectionEnd={slot.end} value={returnSlot} onChange={selectReturnSlot} />

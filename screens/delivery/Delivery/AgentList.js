@@ -8,13 +8,11 @@ import IconButton from "../../../components/IconButton";
 import PagedList from "../../../components/PagedList";
 import Screen from "../../../components/Screen";
 import Skeleton from "../../../components/Skeleton";
-import { useStore } from "../../../state/store";
 
 export default function AgentList({ agentsQuery, chips, onOpenAgent }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const context = useStore().fulfillmentType;
-  const addLabel = t("agents.add", { context });
+  const addLabel = t("agents.add");
   const openEditor = () => navigation.navigate("AddAgent");
   const addButton = agentsQuery.data?.length > 0 && (
     <IconButton variant="primary" icon="add" label={addLabel} onPress={openEditor} />
@@ -29,8 +27,8 @@ export default function AgentList({ agentsQuery, chips, onOpenAgent }) {
         empty={
           <EmptyState
             illustration="team"
-            title={t("agents.emptyTitle", { context })}
-            message={t("agents.emptyMessage", { context })}
+            title={t("agents.emptyTitle")}
+            message={t("agents.emptyMessage")}
             actionLabel={addLabel}
             actionIcon="add"
             onAction={openEditor}

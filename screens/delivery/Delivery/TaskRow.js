@@ -11,7 +11,7 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { spacing } from "../../../theme";
 import { calculateDistanceKm } from "../../../utils/distance";
 import { formatTimeAgo } from "../../../utils/elapsedTime";
-import { getTaskContext, isBeingPrepared, isHeadingToCustomer, isTaskLate } from "../../../utils/tasks";
+import { isBeingPrepared, isHeadingToCustomer, isTaskLate } from "../../../utils/tasks";
 
 const STATUS_TONES = { unassigned: "neutral", assigned: "info", picked: "primary" };
 const UPCOMING_SLOT_MS = 60 * 60 * 1000;
@@ -26,7 +26,7 @@ function TaskRow({ task, agentPosition, currentTime }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const { formatDayAndTime, formatDistance } = useFormatters(task.timeZone);
-  const context = getTaskContext(task);
+  const context = task.kind;
   const nextStop = isHeadingToCustomer(task) ? task.customer : task.outlet;
   const openOrder = () => navigation.navigate("OrderDetail", { orderId: task.orderId });
   const badge = isTaskLate(task, currentTime) ? (
@@ -87,7 +87,7 @@ function TaskRow({ task, agentPosition, currentTime }) {
     );
   }
 
-  const agentName = task.agentId ? task.agentName || t("agents.unnamed", { context }) : t("delivery.storeStaff");
+  const agentName = task.agentId ? task.agentName || t("agents.unnamed") : t("delivery.storeStaff");
   return (
     <ListRow
       leading={<Avatar name={agentName} />}

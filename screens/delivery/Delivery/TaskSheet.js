@@ -12,7 +12,6 @@ import OfflineBanner from "../../../components/OfflineBanner";
 import QueryFallback from "../../../components/QueryFallback";
 import SectionHeader from "../../../components/SectionHeader";
 import { SheetBackground, SheetHandle } from "../../../components/Sheet";
-import { useStore } from "../../../state/store";
 import { layout, radii, shadows, spacing } from "../../../theme";
 
 const STATUS_ORDER = ["failed", "picked", "assigned", "unassigned"];
@@ -30,7 +29,6 @@ function sortTasks(tasks, currentTime) {
 export default function TaskSheet({ query, agents, restingHeight, currentTime }) {
   const { t } = useTranslation("staff");
   const insets = useSafeAreaInsets();
-  const context = useStore().fulfillmentType;
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, "100%"], [restingHeight]);
   const tasks = sortTasks(query.data ?? [], currentTime);
   const onDutyCount = agents.filter((agent) => agent.onDuty).length;
@@ -62,11 +60,7 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
         ListHeaderComponent={
           <View style={layout.stack}>
             <SectionHeader
-              title={
-                tasks.length > 0
-                  ? t("delivery.activeCount", { count: tasks.length, context })
-                  : t("delivery.title", { context })
-              }
+              title={tasks.length > 0 ? t("delivery.activeCount", { count: tasks.length }) : t("delivery.title")}
               trailing={
                 <Badge
                   tone={onDutyCount > 0 ? "success" : "neutral"}
@@ -82,7 +76,7 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
             <EmptyState
               illustration="delivery"
               title={t("delivery.emptyTitle")}
-              message={t("delivery.emptyMessage", { context })}
+              message={t("delivery.emptyMessage")}
               style={styles.empty}
             />
           ) : (

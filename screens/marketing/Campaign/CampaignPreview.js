@@ -28,7 +28,7 @@ function EmailPreview({ campaign }) {
           <Text>{campaign.body}</Text>
           <View style={[styles.emailButton, { backgroundColor: primary }]}>
             <Text variant="label" color="onPrimary">
-              {t("inbox.shopNow", { context: store.fulfillmentType })}
+              {t("inbox.shopNow")}
             </Text>
           </View>
         </View>

@@ -17,18 +17,16 @@ function LineEditForm({ order, line, replacement, onClose }) {
   const { t } = useTranslation("staff");
   const { formatMoney } = useFormatters();
   const editLine = useOrderAction("editOrderLine");
-  const context = order.fulfillmentType;
   const maxQty = replacement ? line.qty : line.qty - 1;
   const minQty = replacement || order.lines.length === 1 ? 1 : 0;
   const [qty, setQty] = useState(maxQty);
 
   const { name, photoUrl } = replacement ?? line;
   const priceMinor = Math.min(line.priceMinor, replacement?.priceMinor ?? Infinity);
-  const reductionLabel =
-    qty === 0 ? t("lineEdits.confirmRemoval", { context }) : t("lineEdits.confirmReduction", { qty });
+  const reductionLabel = qty === 0 ? t("lineEdits.confirmRemoval") : t("lineEdits.confirmReduction", { qty });
 
   function finishEdit() {
-    toast.success(t("lineEdits.saved", { context }));
+    toast.success(t("lineEdits.saved"));
     onClose();
   }
 
@@ -49,7 +47,7 @@ function LineEditForm({ order, line, replacement, onClose }) {
         />
       </RowGroup>
       <Button
-        label={replacement ? t("lineEdits.confirmReplacement", { context }) : reductionLabel}
+        label={replacement ? t("lineEdits.confirmReplacement") : reductionLabel}
         variant={qty === 0 ? "danger" : "primary"}
         loading={editLine.isPending}
         onPress={() =>
@@ -68,9 +66,7 @@ export default function LineEditSheet({ visible, ...formProps }) {
   return (
     <Sheet
       visible={visible}
-      title={t(formProps.replacement ? "lineEdits.replacementTitle" : "lineEdits.reductionTitle", {
-        context: formProps.order.fulfillmentType,
-      })}
+      title={t(formProps.replacement ? "lineEdits.replacementTitle" : "lineEdits.reductionTitle", {})}
       onClose={formProps.onClose}
     >
       <LineEditForm {...formProps} />

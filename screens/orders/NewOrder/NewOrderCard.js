@@ -12,7 +12,6 @@ import Illustration from "../../../components/Illustration";
 import OrderThumbnails from "../../../components/order/OrderThumbnails";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { useStore } from "../../../state/store";
 import { colors, layout, radii, shadows, sizes, spacing } from "../../../theme";
 import AnswerButtons from "../AnswerButtons";
 import { dismissOrders } from "../dismissedOrders";
@@ -37,14 +36,13 @@ export default function NewOrderCard({ order, otherOrderCount, onReject, onDismi
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { kind, fulfillmentType: context } = useStore();
   const { formatMoney } = useFormatters();
   const details = [
     useOrderDeadline(order),
     useOrderOutletName(order),
     otherOrderCount > 0 && t("newOrder.moreWaiting", { count: otherOrderCount }),
   ];
-  const title = t("newOrder.title", { context, number: order.number });
+  const title = t("newOrder.title", { number: order.number });
   useRepeatingSound();
 
   function viewOrder() {
@@ -79,7 +77,7 @@ export default function NewOrderCard({ order, otherOrderCount, onReject, onDismi
           <View>
             <Text variant="heading">{formatMoney(order.totalMinor)}</Text>
             <Text variant="caption" color="textMuted">
-              {t("catalog.itemCount", { context: kind, count: order.itemCount })}
+              {t("catalog.itemCount", { count: order.itemCount })}
             </Text>
           </View>
           <OrderThumbnails photoUrls={order.photoUrls} />

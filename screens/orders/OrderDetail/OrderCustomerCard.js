@@ -31,7 +31,7 @@ export default function OrderCustomerCard({ order }) {
         <ListRow
           leading={<Avatar name={order.customerName} />}
           title={order.customerName}
-          subtitle={t("orders.customerOrderCount", { context: order.fulfillmentType, count: order.customerOrderCount })}
+          subtitle={t("orders.customerOrderCount", { count: order.customerOrderCount })}
           trailing={false}
           onPress={canViewCustomer ? openCustomer : undefined}
           style={styles.customer}

@@ -19,7 +19,6 @@ export default function OrderMenu({ order }) {
   const [openSheetName, setOpenSheetName] = useState(null);
   const cancelOrder = useOrderAction("cancelOrder");
   const failTask = useTaskAction("failTask");
-  const context = order.fulfillmentType;
   const closeSheet = () => setOpenSheetName(null);
 
   const isAllowed = (action) => order.staffActions.includes(action);
@@ -44,7 +43,7 @@ export default function OrderMenu({ order }) {
       <IconButton icon="ellipsis-horizontal" label={t("orders.moreActions")} onPress={() => setOpenSheetName("menu")} />
       <Sheet
         visible={openSheetName === "menu"}
-        title={t("orders.title", { context, number: order.number })}
+        title={t("orders.title", { number: order.number })}
         onClose={closeSheet}
       >
         <View>
@@ -53,7 +52,7 @@ export default function OrderMenu({ order }) {
               key={item.name}
               icon={item.icon}
               tone={item.tone}
-              title={t(`orders.actions.${item.name}`, { context })}
+              title={t(`orders.actions.${item.name}`)}
               onPress={() => selectItem(item)}
             />
           ))}
@@ -62,14 +61,14 @@ export default function OrderMenu({ order }) {
       <RefundSheet order={order} visible={openSheetName === "refund"} onClose={closeSheet} />
       <ReasonSheet
         visible={openSheetName === "cancel"}
-        {...t("orders.cancelSheet", { context, returnObjects: true })}
+        {...t("orders.cancelSheet", { returnObjects: true })}
         loading={cancelOrder.isPending}
         onSubmit={(reason) => cancelOrder.mutate({ orderId: order.id, reason }, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />
       <ReasonSheet
         visible={openSheetName === "fail"}
-        {...t("orders.failSheet", { context, returnObjects: true })}
+        {...t("orders.failSheet", { returnObjects: true })}
         loading={failTask.isPending}
         onSubmit={(reason) => failTask.mutate({ taskId: order.task.id, reason }, { onSuccess: closeSheet })}
         onClose={closeSheet}

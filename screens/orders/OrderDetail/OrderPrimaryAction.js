@@ -37,9 +37,7 @@ export default function OrderPrimaryAction({ order }) {
 
   return (
     <Button
-      label={t(`orders.actions.${action}`, {
-        context: order.task.kind === "collection" ? "collection" : order.fulfillmentType,
-      })}
+      label={t(`orders.actions.${action}`, { context: order.task.kind })}
       dimmed={!isOnline}
       loading={Object.values(mutations).some((mutation) => mutation.isPending)}
       onPress={() => mutations[action].mutate(action === "ready" ? { orderId: order.id } : { taskId: order.task.id })}

@@ -6,7 +6,6 @@ import Divider from "../../../components/Divider";
 import { SkeletonBlock } from "../../../components/Skeleton";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { useStore } from "../../../state/store";
 import { shadows, spacing } from "../../../theme";
 
 const MAX_LARGE_VALUE_LENGTH = 9;
@@ -37,7 +36,6 @@ function Metric({ label, value = "–", color, loading, style }) {
 
 export default function DashboardMetrics({ query: { data: dashboard, isLoading } }) {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
   const { formatMoney } = useFormatters();
 
   return (
@@ -49,7 +47,7 @@ export default function DashboardMetrics({ query: { data: dashboard, isLoading }
       />
       <Divider vertical />
       <Metric
-        label={t("orders.openOrders", { context })}
+        label={t("orders.openOrders")}
         value={dashboard?.openOrderCount}
         loading={isLoading}
         style={styles.shrinkable}

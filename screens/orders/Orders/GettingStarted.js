@@ -19,7 +19,7 @@ import { spacing } from "../../../theme";
 function Checklist({ dashboard }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const { kind, mode } = useStore();
+  const { mode } = useStore();
   const outletCount = useOutlets().data?.length ?? 1;
   const { data: store } = useStoreDetail();
   const { shareStore } = useShareStore();
@@ -32,7 +32,7 @@ function Checklist({ dashboard }) {
       onPress: () => navigation.navigate("Outlets"),
     },
     {
-      title: t("gettingStarted.addFirstItems", { context: kind }),
+      title: t("gettingStarted.addFirstItems"),
       isDone: dashboard.hasItems,
       onPress: () => navigation.navigate("ItemEditor"),
     },
@@ -79,16 +79,16 @@ export default function GettingStarted({ dashboard }) {
   const navigation = useNavigation();
   const shouldAddItems = usePermission("manage_catalog") && !dashboard.hasItems;
   const isAdmin = usePermission("manage_store");
-  const { slug, kind, fulfillmentType: context } = useStore();
+  const { slug } = useStore();
   const nextStep = shouldAddItems
     ? {
-        message: t("gettingStarted.noItemsMessage", { context: kind }),
-        actionLabel: t("gettingStarted.addItems", { context: kind }),
+        message: t("gettingStarted.noItemsMessage"),
+        actionLabel: t("gettingStarted.addItems"),
         actionIcon: "add",
         onAction: () => navigation.navigate("ItemEditor"),
       }
     : {
-        message: t("gettingStarted.noOrdersMessage", { context }),
+        message: t("gettingStarted.noOrdersMessage"),
         actionLabel: t("more.viewStore"),
         actionIcon: "bag-handle-outline",
         onAction: () => openStorefront(slug),
@@ -96,12 +96,7 @@ export default function GettingStarted({ dashboard }) {
 
   return (
     <>
-      <EmptyState
-        illustration="orders"
-        title={t("shop.noOrders", { context })}
-        {...nextStep}
-        style={styles.emptyState}
-      />
+      <EmptyState illustration="orders" title={t("shop.noOrders")} {...nextStep} style={styles.emptyState} />
       {isAdmin && <Checklist dashboard={dashboard} />}
     </>
   );

@@ -28,7 +28,7 @@ const LABEL_KEYS = { open: "orders.open", placed: "orders.new", late: "orders.la
 export default function OrderFilters({ dashboard, filterName, onFilterChange, searchText, onSearchTextChange }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const context = useStore().fulfillmentType;
+  const { fulfillmentType } = useStore();
   const [isSearching, setIsSearching] = useState(false);
   const counts = {
     ...dashboard?.openOrderCountsByStatus,
@@ -48,7 +48,7 @@ export default function OrderFilters({ dashboard, filterName, onFilterChange, se
           autoFocus
           value={searchText}
           onChangeText={onSearchTextChange}
-          placeholder={t("orders.searchPlaceholder", { context })}
+          placeholder={t("orders.searchPlaceholder")}
           style={layout.fill}
         />
         <Button variant="link" label={t("common.cancel")} onPress={closeSearch} />
@@ -62,13 +62,13 @@ export default function OrderFilters({ dashboard, filterName, onFilterChange, se
       <Chip
         icon="calendar-outline"
         aria-label={t("schedule.title")}
-        label={context === "delivery" ? undefined : t("schedule.title")}
+        label={fulfillmentType === "delivery" ? undefined : t("schedule.title")}
         onPress={() => navigation.navigate("Schedule")}
       />
       {Object.keys(ORDER_FILTERS).map((name) => (
         <Chip
           key={name}
-          label={t(LABEL_KEYS[name] ?? `order.${name}`, { context })}
+          label={t(LABEL_KEYS[name] ?? `order.${name}`)}
           count={counts[name]}
           selected={name === filterName}
           onPress={() => onFilterChange(name)}

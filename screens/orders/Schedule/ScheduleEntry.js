@@ -22,9 +22,10 @@ function TimelineMarker({ status }) {
 export default function ScheduleEntry({ entry }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const context = useStore().fulfillmentType;
+  const { fulfillmentType } = useStore();
   const { formatTime } = useFormatters(entry.timeZone);
-  const needsAgent = !entry.agentName && ["accepted", "ready"].includes(entry.status) && context !== "round_trip";
+  const needsAgent =
+    !entry.agentName && ["accepted", "ready"].includes(entry.status) && fulfillmentType !== "round_trip";
 
   return (
     <View style={styles.entry}>
@@ -46,7 +47,7 @@ export default function ScheduleEntry({ entry }) {
           </Text>
         </View>
         <View style={layout.wrappingRow}>
-          {context === "round_trip" && <Badge tone="primary" label={t(`schedule.trips.${entry.kind}`)} />}
+          {fulfillmentType === "round_trip" && <Badge tone="primary" label={t(`schedule.trips.${entry.kind}`)} />}
           <OrderStatusBadge status={entry.status} />
           {entry.agentName ? <Badge icon="person-outline" label={entry.agentName} /> : null}
           {needsAgent && <Badge tone="warning" label={t("delivery.status.unassigned")} />}

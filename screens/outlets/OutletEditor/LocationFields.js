@@ -7,11 +7,9 @@ import FormTextField from "../../../components/form/FormTextField";
 import FormTimeZoneField from "../../../components/form/FormTimeZoneField";
 import SectionHeader from "../../../components/SectionHeader";
 import { useOutlets } from "../../../hooks/useOutlets";
-import { useStore } from "../../../state/store";
 
 export default function LocationFields({ form: { control, getValues, setValue } }) {
   const { t } = useTranslation("staff");
-  const context = useStore().kind;
   const { data: outlets } = useOutlets();
   const hasPlace = Boolean(useWatch({ control, name: "place" }));
 
@@ -51,8 +49,8 @@ export default function LocationFields({ form: { control, getValues, setValue } 
           <FormTextField
             control={control}
             name="instructions"
-            label={t("setup.instructions", { context })}
-            hint={t("setup.instructionsHint", { context })}
+            label={t("setup.instructions")}
+            hint={t("setup.instructionsHint")}
             maxLength={500}
           />
         </Card>

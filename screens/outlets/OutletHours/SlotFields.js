@@ -10,7 +10,7 @@ const MINUTES_PER_DAY = 24 * 60;
 
 export default function SlotFields({ control }) {
   const { t } = useTranslation("staff");
-  const context = useStore().fulfillmentType;
+  const { fulfillmentType } = useStore();
   const minuteProps = { control, required: true, suffix: t("outlets.minuteUnit"), style: layout.fill };
 
   return (
@@ -18,7 +18,7 @@ export default function SlotFields({ control }) {
       <FieldRow>
         <FormNumberField
           name="preparationMin"
-          label={t("outlets.preparation", { context })}
+          label={t("outlets.preparation")}
           max={7 * MINUTES_PER_DAY}
           {...minuteProps}
         />
@@ -33,12 +33,12 @@ export default function SlotFields({ control }) {
       <FormNumberField
         control={control}
         name="slotCapacity"
-        label={t("outlets.capacity", { context })}
+        label={t("outlets.capacity")}
         placeholder={t("outlets.noLimit")}
         min={1}
         max={10_000}
       />
-      {context === "round_trip" && (
+      {fulfillmentType === "round_trip" && (
         <FormNumberField
           control={control}
           name="turnaroundHours"

@@ -25,7 +25,7 @@ export default function PaymentActions({ order, payOrder, switchToCash, paymentE
       {takesCash && (
         <Button
           variant={isCashOnly ? "primary" : "secondary"}
-          label={t("payment.payCash", { context: order.fulfillmentType })}
+          label={t("payment.payCash")}
           loading={switchToCash.isPending}
           disabled={payOrder.isPending}
           onPress={() => switchToCash.mutate()}

@@ -7,7 +7,6 @@ import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { useStore } from "../../../state/store";
 import { layout } from "../../../theme";
 
 function TrendBadge({ report }) {
@@ -34,7 +33,6 @@ function Statistic({ label, value }) {
 export default function SalesSummary({ report, period }) {
   const { t } = useTranslation("staff");
   const { formatMoney, formatNumber, formatCalendarDate } = useFormatters();
-  const context = useStore().fulfillmentType;
   const dates = [...new Set([period.from, period.to])].map(formatCalendarDate).join(" – ");
 
   return (
@@ -58,8 +56,8 @@ export default function SalesSummary({ report, period }) {
           <SalesChart key={report.buckets[0].start} buckets={report.buckets} unit={report.bucketUnit} />
           <Divider />
           <View style={layout.spreadRow}>
-            <Statistic label={t("reports.orderCount", { context })} value={formatNumber(report.orderCount)} />
-            <Statistic label={t("reports.averageOrder", { context })} value={formatMoney(report.averageOrderMinor)} />
+            <Statistic label={t("reports.orderCount")} value={formatNumber(report.orderCount)} />
+            <Statistic label={t("reports.averageOrder")} value={formatMoney(report.averageOrderMinor)} />
             <Statistic
               label={t("reports.onTime")}
               value={report.onTimePercent === null ? "–" : `${report.onTimePercent}%`}

@@ -11,7 +11,7 @@ import { layout, spacing } from "../../../theme";
 export default function SearchResultPreview({ control, store }) {
   const { t } = useTranslation();
   const { landingText, seoTitle, seoDesc } = useWatch({ control });
-  const tagline = t("website.tagline", { storeName: store.name, context: store.fulfillmentType });
+  const tagline = t("website.tagline", { storeName: store.name });
 
   return (
     <Card style={styles.card}>

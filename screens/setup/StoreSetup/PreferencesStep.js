@@ -69,7 +69,7 @@ export default function PreferencesStep() {
           control={control}
           name="currency"
           label={t("setup.currency")}
-          hint={t("setup.currencyHint")}
+          hint={t("setup.currencyHint", { context: getValues("kind") })}
           options={currencyOptions ?? []}
           required
         />

@@ -14,7 +14,6 @@ import Touchable from "../../../components/Touchable";
 import { useCustomerUnreadMessageCount } from "../../../hooks/useChat";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useReorder } from "../../../hooks/useReorder";
-import { useStore } from "../../../state/store";
 import { layout, spacing } from "../../../theme";
 import { isAwaitingPayment, OPEN_STATUSES } from "../../../utils/orders";
 
@@ -25,7 +24,7 @@ function ReorderButton({ orderId }) {
     <Button
       small
       variant="tint"
-      label={t("shop.orderAgain", { context: useStore().fulfillmentType })}
+      label={t("shop.orderAgain")}
       loading={reorder.isPending}
       onPress={() => reorder.mutate(orderId)}
     />

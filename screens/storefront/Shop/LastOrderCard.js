@@ -7,13 +7,11 @@ import OrderThumbnails from "../../../components/order/OrderThumbnails";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useLastDeliveredOrder, useReorder } from "../../../hooks/useReorder";
-import { useStore } from "../../../state/store";
 import { layout, sizes } from "../../../theme";
 
 /** Repeats the customer's last delivered order in one tap. */
 export default function LastOrderCard() {
   const { t } = useTranslation();
-  const context = useStore().fulfillmentType;
   const { formatDay, formatMoney } = useFormatters();
   const order = useLastDeliveredOrder();
   const reorder = useReorder();
@@ -22,7 +20,7 @@ export default function LastOrderCard() {
   const title = t("order.title", { number: order.number });
   return (
     <Card
-      aria-label={`${t("shop.orderAgain", { context })}: ${title}`}
+      aria-label={`${t("shop.orderAgain")}: ${title}`}
       disabled={reorder.isPending}
       onPress={() => reorder.mutate(order.id)}
       style={layout.row}

@@ -7,7 +7,6 @@ import Photo from "../../../components/Photo";
 import ProgressBar from "../../../components/ProgressBar";
 import Text from "../../../components/Text";
 import { useCustomerOrders } from "../../../hooks/useCustomerOrders";
-import { useStore } from "../../../state/store";
 import { layout, sizes } from "../../../theme";
 import { isAwaitingPayment, OPEN_STATUSES } from "../../../utils/orders";
 
@@ -15,11 +14,10 @@ import { isAwaitingPayment, OPEN_STATUSES } from "../../../utils/orders";
 export default function OpenOrderCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const context = useStore().fulfillmentType;
   const { data: [order] = [] } = useCustomerOrders({ status: OPEN_STATUSES, limit: 1 });
 
   if (!order) return null;
-  const status = t(isAwaitingPayment(order) ? "order.awaitingPayment" : `order.${order.status}`, { context });
+  const status = t(isAwaitingPayment(order) ? "order.awaitingPayment" : `order.${order.status}`);
   return (
     <Card onPress={() => navigation.navigate("OrderTracking", { orderId: order.id })} style={layout.row}>
       <Photo url={order.photoUrls[0]} size={sizes.touchTarget} />

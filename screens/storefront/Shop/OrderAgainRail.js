@@ -7,13 +7,11 @@ import HorizontalScroller from "../../../components/HorizontalScroller";
 import ItemTile from "../../../components/ItemTile";
 import SectionHeader from "../../../components/SectionHeader";
 import { useOrderedItems } from "../../../hooks/useShopCatalog";
-import { useStore } from "../../../state/store";
 import { spacing } from "../../../theme";
 
 export default function OrderAgainRail() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const context = useStore().fulfillmentType;
   const { data: items = [] } = useOrderedItems();
 
   if (items.length === 0) return null;
@@ -21,7 +19,7 @@ export default function OrderAgainRail() {
   return (
     <>
       <SectionHeader
-        title={t("shop.orderAgain", { context })}
+        title={t("shop.orderAgain")}
         actionLabel={t("shop.seeAll")}
         onAction={() => navigation.navigate("Orders")}
       />

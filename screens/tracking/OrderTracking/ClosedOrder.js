@@ -19,9 +19,8 @@ export default function ClosedOrder({ order, query }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters(order.timeZone);
   const reorder = useReorder();
-  const context = order.fulfillmentType;
   const isDelivered = order.status === "delivered";
-  const photoLabel = t("tracking.photo", { context });
+  const photoLabel = t("tracking.photo");
 
   return (
     <Screen
@@ -31,7 +30,7 @@ export default function ClosedOrder({ order, query }) {
       footer={
         <Button
           icon="repeat"
-          label={t("shop.orderAgain", { context })}
+          label={t("shop.orderAgain")}
           loading={reorder.isPending}
           onPress={() => reorder.mutate(order.id)}
         />

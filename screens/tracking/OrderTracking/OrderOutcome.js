@@ -19,7 +19,7 @@ export default function OrderOutcome({ order }) {
   return (
     <EmptyState
       illustration={illustration}
-      title={t(titleKey, { context: order.fulfillmentType })}
+      title={t(titleKey)}
       message={order.deliveredAt ? formatDayAndTime(order.deliveredAt) : (order.rejectReason ?? order.cancelReason)}
       style={styles.outcome}
     />

@@ -31,7 +31,7 @@ export function describeProgress({ t, formatters, storeName, order, tracking, cu
   if (order.task?.status === "failed") return { caption: t("tracking.tripFailed"), title: t("tracking.failed") };
 
   const [name] = order.task?.agentName?.split(" ") ?? [];
-  const stage = t(getStageKey(order), { context: order.fulfillmentType, storeName, name });
+  const stage = t(getStageKey(order), { storeName, name });
   const arrival = describeArrival({ t, formatters, order, tracking, currentTime });
   return arrival ? { caption: stage, title: arrival } : { title: stage };
 }

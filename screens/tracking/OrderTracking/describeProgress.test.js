@@ -1,6 +1,7 @@
 import { t } from "i18next";
 
 import { describeProgress } from "./describeProgress";
+import { applyVariant } from "../../../locales/i18n";
 import { buildOrder } from "../../../test/builders";
 
 const NOW = "2027-01-08T10:00:00Z";
@@ -10,6 +11,7 @@ const formatters = { formatTime, formatSlot: (start, end) => `${formatTime(start
 
 function listProgressTexts({ task, ...fields }, tracking) {
   const order = buildOrder({ ...fields, task: { kind: "delivery", status: "unassigned", ...task } });
+  applyVariant(order.fulfillmentType);
   const input = { t, formatters, storeName: "Corner Shop", order, tracking, currentTime: Date.parse(NOW) };
   const { caption, title } = describeProgress(input);
   return [caption, title].filter(Boolean);
