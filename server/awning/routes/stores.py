@@ -2,7 +2,6 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from awning.core.access import Permission
 from awning.core.pagination import Page, SearchRequest
 from awning.features.stores import service as stores
 from awning.features.stores.schemas import Currency, StoreCreate, StoreDetail, StoreListing, StoreUpdate
@@ -36,10 +35,7 @@ def get_store(services: AppServices, caller: StaffCaller) -> StoreDetail:
 
 @router.patch(STAFF_PREFIX)
 def update_store(services: AppServices, caller: StaffCaller, body: StoreUpdate) -> StoreDetail:
-    with services.database.begin_scoped_transaction(caller, Permission.MANAGE_STORE) as session:
-        store = stores.get_store(session, caller.store_id)
-        stores.update_store(session, store, body)
-        return stores.build_store_detail(services.settings, store)
+    return store_setup.update_store(services, caller, body)
 
 
 @router.get(STAFF_PREFIX + "/dashboard")

@@ -126,3 +126,15 @@ def test_signed_webhook_may_be_unrelated_but_not_malformed(factory, body, expect
 
 def test_production_has_no_sandbox(settings, database):
     assert list(create_services(settings, database).gateways) == ["stripe", "razorpay"]
+
+
+def test_cash_cannot_be_switched_off_without_a_gateway(factory):
+    response = factory.admin_client.patch("", json={"cashEnabled": False})
+
+    assert response.json()["code"] == "cash_required"
+
+
+def test_cash_can_be_switched_off_with_a_gateway(factory):
+    connect_sandbox(factory)
+
+    assert factory.admin_client.patch("", json={"cashEnabled": False}).json()["cashEnabled"] is False

@@ -45,6 +45,10 @@ def get_store(session: Session, store_id: UUID) -> Store:
     return session.scalars(SELECT_STORE, {"store_id": store_id}).one()
 
 
+def lock_store(session: Session, store_id: UUID) -> Store:
+    return session.get_one(Store, store_id, with_for_update=True)
+
+
 def get_store_id(session: Session | Connection, slug: str) -> UUID:
     store_id = session.scalar(SELECT_STORE_ID, {"slug": slug.lower()})
     if store_id is None:
