@@ -13,10 +13,12 @@ from awning.website.pages import (
     cart,
     catalog,
     checkout,
+    inbox,
     orders,
     payments,
     sign_in,
     sitemaps,
+    subscribe,
     subscriptions,
 )
 from awning.website.visitor import WEBSITE_PREFIX
@@ -29,10 +31,12 @@ PAGE_MODULES = (
     cart,
     catalog,
     checkout,
+    inbox,
     orders,
     payments,
     sign_in,
     sitemaps,
+    subscribe,
     subscriptions,
     error_pages,
 )

@@ -8,6 +8,7 @@ from pydantic import Field
 
 from awning.core.errors import AppError
 from awning.core.schemas import ErrorBody, Note, Schema, ShortText, Timestamp
+from awning.features.customers.schemas import AddressDetail
 from awning.features.orders.checkout_schemas import Quote, QuoteRequest
 from awning.features.scheduling.errors import SlotUnavailableError
 from awning.features.scheduling.schemas import Slot, SlotQuery
@@ -31,6 +32,14 @@ class CheckoutChoices(Schema):
     name: ShortText = ""
     note: Note = ""
     marketing_opt_in: bool = False
+
+    def resolve_address(self, addresses: list[AddressDetail]) -> None:
+        """Select the first of `addresses` unless one of them is already selected."""
+        if all(address.id != self.address_id for address in addresses):
+            self.address_id = addresses[0].id
+
+    def get_payment_method(self, offered_methods: list[PaymentMethod]) -> PaymentMethod:
+        return self.payment_method if self.payment_method in offered_methods else offered_methods[0]
 
 
 @dataclass
@@ -70,7 +79,6 @@ def resolve_slots(visitor: Visitor, state: CheckoutState, choices: CheckoutChoic
         state.return_slots = list_slots(visitor.services, visitor.anonymous_caller, return_query)
         if return_slot := choose_slot(state.return_slots, choices.return_slot_start):
             state.request.return_slot_start = return_slot.start
-    state.quote = request_quote(visitor, state.request)
 
 
 def resolve_codes(visitor: Visitor, state: CheckoutState, choices: CheckoutChoices) -> None:
@@ -92,6 +100,8 @@ def resolve_choices(visitor: Visitor, choices: CheckoutChoices) -> CheckoutState
         is_open = state.outlet is not None and state.outlet.opening_status.open
         state.offers_soonest = is_open and visitor.store.fulfillment_type is FulfillmentType.DELIVERY
         resolve_slots(visitor, state, choices, state.quote)
+        if state.request.slot_start:
+            state.quote = request_quote(visitor, state.request)
         resolve_codes(visitor, state, choices)
         state.blocker = state.quote.blocker
     except AppError as error:

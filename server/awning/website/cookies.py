@@ -25,8 +25,12 @@ class CookieName(StrEnum):
     SESSION = auto()
     CART = auto()
     CHECKOUT = auto()
+    PLAN = auto()
     LANG = auto()
     OUTLET = auto()
+
+
+PERSONAL_COOKIE_NAMES = (CookieName.SESSION, CookieName.CART, CookieName.CHECKOUT, CookieName.PLAN)
 
 
 @dataclass

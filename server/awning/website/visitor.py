@@ -58,10 +58,12 @@ class Visitor:
     def find_outlet(self, outlet_id: UUID | None) -> StorefrontOutlet | None:
         return next((outlet for outlet in self.store.outlets if outlet.id == outlet_id), None)
 
+    def require_token_hash(self) -> bytes:
+        """Return the session's token hash. Without a session, `UnauthenticatedError` leads to the sign-in page."""
+        return tokens.verify_token(self.services.settings.secret_key, self.cookies.get_value(CookieName.SESSION))
+
     def require_caller(self) -> Caller:
-        """Return the signed-in caller. The `UnauthenticatedError` of any other visitor leads to the sign-in page."""
-        token_hash = tokens.verify_token(self.services.settings.secret_key, self.cookies.get_value(CookieName.SESSION))
-        return replace(self.anonymous_caller, token_hash=token_hash)
+        return replace(self.anonymous_caller, token_hash=self.require_token_hash())
 
     def build_url(self, page_path: str = "", **parameters: object) -> str:
         """Return the URL of one of the store's pages, in the visitor's language. Empty `parameters` are left out."""

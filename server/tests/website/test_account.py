@@ -2,6 +2,7 @@ import json
 import re
 
 from tests.support.places import build_position
+from tests.support.website import Browser
 
 EMAIL = "maya@example.com"
 
@@ -74,3 +75,37 @@ def test_delete_removes_the_address(factory, customer, customer_browser):
     customer_browser.submit_form(f"/addresses/{customer.address.id}/delete")
 
     assert factory.reload_row(customer.address) is None
+
+
+def test_profile_form_saves_the_name_and_ends_the_opt_in(factory):
+    customer = factory.create_customer(marketing_opt_in=True)
+
+    Browser(factory, customer.token).submit_form("/account/profile", name="Maya Ray")
+
+    profile = customer.client.get("/profile").json()
+    assert (profile["name"], profile["marketingOptIn"]) == ("Maya Ray", False)
+
+
+def test_invalid_profile_phone_is_explained(customer_browser):
+    response = customer_browser.submit_form("/account/profile", name="Maya", phone="none")
+
+    assert "Enter a valid phone number." in response.text
+
+
+def test_deleting_the_account_ends_its_sessions(customer, customer_browser):
+    response = customer_browser.submit_form("/account/delete")
+
+    assert "Your account was deleted." in response.text
+    assert customer.client.get("/profile").status_code == 401
+
+
+def test_open_order_blocks_account_deletion(factory, customer, customer_browser):
+    factory.create_order(customer=customer)
+
+    assert "Wait until your orders from Corner Shop" in customer_browser.submit_form("/account/delete").text
+
+
+def test_only_admin_is_sent_to_the_app_to_delete_the_account(factory):
+    response = Browser(factory, factory.admin.token).open_page("/account/delete")
+
+    assert "Use the app to delete your account." in response.text

@@ -10,9 +10,10 @@ from awning.core.errors import AppError
 from awning.core.schemas import Note, Schema
 from awning.features.catalog import items
 from awning.features.catalog.rules import resolve_options
-from awning.features.catalog.schemas import OptionGroup
+from awning.features.catalog.schemas import Option, OptionGroup
 from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import MAX_LINE_QTY, Quote, QuoteRequest
+from awning.features.storefront.schemas import StorefrontItemDetail
 from awning.features.stores import service as stores
 from awning.website.cart_state import Cart, CartFullError, SavedCartLine, save_cart
 from awning.website.forms import FormValues, parse_form
@@ -48,26 +49,42 @@ async def read_new_line_form(request: Request) -> NewLineForm:
     return parse_form(NewLineForm, {**form, "optionIds": option_ids})
 
 
+NewLine = Annotated[NewLineForm, Depends(read_new_line_form)]
+
+
 def is_selection_valid(group: OptionGroup, option_ids: list[UUID]) -> bool:
     return group.min_selections <= sum(option.id in option_ids for option in group.options) <= group.max_selections
 
 
-@router.post("/items/{item_id}")
-def add_to_cart(
-    visitor: CurrentVisitor, item_id: UUID, form: Annotated[NewLineForm, Depends(read_new_line_form)]
-) -> Response:
+def load_item(visitor: Visitor, item_id: UUID) -> StorefrontItemDetail:
     with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        item = get_item(session, stores.get_store(session, visitor.store.id), visitor, item_id)
+        return get_item(session, stores.get_store(session, visitor.store.id), visitor, item_id)
+
+
+def list_selected_options(item: StorefrontItemDetail, option_ids: list[UUID]) -> list[Option]:
+    return [option for group in item.option_groups for option in group.options if option.id in option_ids]
+
+
+def render_refused_line(visitor: Visitor, item: StorefrontItemDetail, form: NewLineForm) -> Response | None:
+    """Return the item's page if `item` is sold out or the options of `form` are invalid, and otherwise None."""
     invalid_group_ids = [group.id for group in item.option_groups if not is_selection_valid(group, form.option_ids)]
-    if invalid_group_ids or item.sold_out:
-        return render_item(
-            visitor, item_id, HTTPStatus.UNPROCESSABLE_ENTITY, form=form, invalid_group_ids=invalid_group_ids
-        )
+    if not invalid_group_ids and not item.sold_out:
+        return None
+    return render_item(
+        visitor, item.id, HTTPStatus.UNPROCESSABLE_ENTITY, form=form, invalid_group_ids=invalid_group_ids
+    )
+
+
+@router.post("/items/{item_id}")
+def add_to_cart(visitor: CurrentVisitor, item_id: UUID, form: NewLine) -> Response:
+    item = load_item(visitor, item_id)
+    if refusal := render_refused_line(visitor, item, form):
+        return refusal
     cart = Cart() if form.replaces_cart else visitor.cart
     if item.outlet_id and cart.outlet_id not in (None, item.outlet_id):
         return render_page(visitor, "replace_cart", HTTPStatus.CONFLICT, form=form)
 
-    options = [option for group in item.option_groups for option in group.options if option.id in form.option_ids]
+    options = list_selected_options(item, form.option_ids)
     cart.add_line(
         SavedCartLine(
             item_id=item.id,

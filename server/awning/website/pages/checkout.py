@@ -21,8 +21,7 @@ def render_checkout(visitor: Visitor, choices: CheckoutChoices, error: AppError 
     addresses = customer_profile.list_addresses(visitor.services, visitor.require_caller())
     if not addresses:
         return redirect_to_page(visitor, "/addresses/new", next=visitor.build_url("/checkout"))
-    if all(address.id != choices.address_id for address in addresses):
-        choices.address_id = addresses[0].id
+    choices.resolve_address(addresses)
     state = resolve_choices(visitor, choices)
     # A refused code is not saved, or each reload would count as another guess.
     visitor.cookies.write_model(CookieName.CHECKOUT, choices.model_copy(update=dict.fromkeys(state.errors_by_field)))
@@ -40,13 +39,17 @@ def render_checkout(visitor: Visitor, choices: CheckoutChoices, error: AppError 
     )
 
 
+def save_profile(visitor: Visitor, choices: CheckoutChoices) -> None:
+    changes = choices.model_dump(include={"name", "marketing_opt_in"}, exclude_defaults=True)
+    body = ProfileUpdate(lang=visitor.lang, **changes)
+    if not customer_profile.update_profile(visitor.services, visitor.require_caller(), body).name:
+        raise UnprocessableError("name is empty and the profile has none")
+
+
 def place_order(visitor: Visitor, choices: CheckoutChoices, values: dict[str, str]) -> CustomerOrder:
     services, caller = visitor.services, visitor.require_caller()
     body = parse_form(CheckoutRequest, values | {"lines": visitor.cart.lines, "paymentMethod": choices.payment_method})
-    profile_changes = choices.model_dump(include={"name", "marketing_opt_in"}, exclude_defaults=True)
-    profile = customer_profile.update_profile(services, caller, ProfileUpdate(lang=visitor.lang, **profile_changes))
-    if not profile.name:
-        raise UnprocessableError("name is empty and the profile has none")
+    save_profile(visitor, choices)
     return checkout.place_order(services, caller, body, str(visitor.cart.idempotency_key), visitor.client_address)
 
 

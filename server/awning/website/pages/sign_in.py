@@ -6,7 +6,7 @@ from pydantic import ValidationError
 from awning.core.errors import AppError
 from awning.features.accounts import tokens
 from awning.features.accounts.schemas import SignInCodeRequest, SignInCodeVerification
-from awning.website.cookies import CookieName
+from awning.website.cookies import PERSONAL_COOKIE_NAMES, CookieName
 from awning.website.forms import FormValues, describe_field_errors
 from awning.website.rendering import redirect_to_page, redirect_to_url, render_page
 from awning.website.visitor import CurrentVisitor, Visitor
@@ -57,5 +57,5 @@ def submit_sign_in_form(visitor: CurrentVisitor, values: FormValues, next: str =
 @router.post("/sign-out")
 def end_session(visitor: CurrentVisitor) -> Response:
     sign_in.end_session(visitor.services, tokens.hash_token(visitor.cookies.get_value(CookieName.SESSION)))
-    visitor.cookies.delete_values(CookieName.SESSION, CookieName.CHECKOUT, CookieName.CART)
+    visitor.cookies.delete_values(*PERSONAL_COOKIE_NAMES)
     return redirect_to_page(visitor)

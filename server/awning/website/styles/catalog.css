@@ -93,6 +93,7 @@
   border-radius: 16px;
   background: var(--primary-tint);
   font-size: 0.875rem;
+  text-align: start;
 }
 .offer .illustration {
   width: 40px;
