@@ -1,5 +1,14 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+
+const getExportDirectory = () => new Directory(Paths.cache, "exports");
+
+/** Returns the destination of a report or a receipt that is about to be shared. */
+export function prepareExportFile(fileName) {
+  const directory = getExportDirectory();
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
 
 export const files = {
   /** Returns a multipart body whose `file` field is the local file `{uri, name, type}`. */
@@ -11,7 +20,12 @@ export const files = {
 
   /** Downloads `url` to the cache directory and opens the system share sheet for it. */
   async shareDownload({ url, headers, fileName, mimeType }) {
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { headers, idempotent: true });
+    const file = await File.downloadFileAsync(url, prepareExportFile(fileName), { headers, idempotent: true });
     await shareAsync(file.uri, { mimeType });
+  },
+
+  async deleteExports() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
   },
 };

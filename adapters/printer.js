@@ -1,6 +1,8 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+
+import { prepareExportFile } from "./files";
 
 export const printer = {
   /** Opens the system print dialog. */
@@ -16,7 +18,7 @@ export const printer = {
   /** Renders `html` to a PDF file and opens the system share sheet for it. */
   async sharePdf(html, fileName) {
     const { uri } = await printToFileAsync({ html });
-    const namedFile = new File(Paths.cache, fileName);
+    const namedFile = prepareExportFile(fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },

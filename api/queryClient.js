@@ -36,9 +36,19 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Marks the cached results of `operationIds` as stale, and refetches those on screen. */
+/** Marks the queries that match `filters` as stale, and refetches those on screen. */
+export async function invalidateQueries(filters) {
+  // TanStack Query restarts a refetch but awaits a first fetch, whose response can predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: "fetching" })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 export function invalidateOperations(operationIds) {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => operationIds.includes(queryKey[0]) });
+  return invalidateQueries({ predicate: ({ queryKey }) => operationIds.includes(queryKey[0]) });
 }
 
 /** Returns the later revision of an order, since a fetch, an action's response and a live event can race. */

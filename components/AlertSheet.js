@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "./Button";
@@ -5,11 +6,15 @@ import Sheet from "./Sheet";
 import Text from "./Text";
 import { answerAlertSheet, useAlertSheetStore } from "../state/alertSheet";
 
+const cancelAlert = () => answerAlertSheet(false);
+
 /** Renders the alert that `showAlertSheet` asked for. */
 export default function AlertSheet() {
   const { t } = useTranslation();
   const { alert, resolve } = useAlertSheetStore();
-  const cancelAlert = () => answerAlertSheet(false);
+
+  // An open question belongs to its workspace, and must not reappear in the next one.
+  useEffect(() => cancelAlert, []);
 
   if (!alert) return null;
 

@@ -14,7 +14,7 @@ import { layout } from "../theme";
 const isBrowser = Platform.OS === "web";
 const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(":")[0];
 // Loaded on demand, because each set of adapters throws on the other's platform.
-const adapters = isBrowser ? require("./browser").prepareBrowser() : require("./phone").preparePhone();
+const adapters = isBrowser ? require("./browser").prepareBrowser() : require("../adapters").nativeAdapters;
 
 setServerUrl(`http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8000}`);
 registerLocationTask(adapters);

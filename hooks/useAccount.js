@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
-import { useApiList, useApiMutation, useApiQuery } from "./useApi";
+import { CONNECTION_ERROR_CODES, useApiList, useApiMutation, useApiQuery } from "./useApi";
 import { api } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { setToken, useIsSignedIn } from "../state/session";
@@ -23,7 +23,7 @@ export function useAccount() {
 export function useUpdateAccount() {
   return useApiMutation({
     request: (body) => api.updateAccount(null, body),
-    invalidates: ["getProfile", "listMembers"],
+    invalidates: ["getAgentOverview", "getProfile", "listMembers"],
     onSuccess: (account) => queryClient.setQueryData(["getAccount", {}], account),
   });
 }
@@ -63,6 +63,6 @@ export function useVerifySignInCode() {
 export function useSignOut() {
   return useApiMutation({
     request: () => api.endSession().finally(() => setToken(null)),
-    inlineErrorCodes: ["offline", "network", "unauthenticated"],
+    inlineErrorCodes: [...CONNECTION_ERROR_CODES, "unauthenticated"],
   });
 }

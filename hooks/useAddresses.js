@@ -5,6 +5,8 @@ import { selectAddress, useDestinationsBySlug } from "../state/destination";
 import { useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
 
+const DEPENDENT_OPERATION_IDS = ["getProfile", "getSubscription", "quoteCart", "quoteSubscription"];
+
 function useStoreAddresses(slug) {
   return useApiList("listAddresses", { slug }, { enabled: useIsSignedIn(), persist: true });
 }
@@ -31,7 +33,7 @@ export function useSaveAddress(addressId) {
   return useApiMutation({
     request: (body) =>
       addressId ? api.updateAddress({ slug, id: addressId }, body) : api.createAddress({ slug }, body),
-    invalidates: ["getProfile", "quoteCart"],
+    invalidates: DEPENDENT_OPERATION_IDS,
     onSuccess: (address) => {
       if (!addressId) selectAddress(slug, address.id);
       return invalidateOperations(["listAddresses"]);
@@ -41,5 +43,8 @@ export function useSaveAddress(addressId) {
 
 export function useDeleteAddress(addressId) {
   const { slug } = useStore();
-  return useApiMutation({ request: () => api.deleteAddress({ slug, id: addressId }), invalidates: ["listAddresses"] });
+  return useApiMutation({
+    request: () => api.deleteAddress({ slug, id: addressId }),
+    invalidates: ["listAddresses", "getSubscription"],
+  });
 }

@@ -1,5 +1,8 @@
-import { useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { useMutation } from "@tanstack/react-query";
+
+import { useApiPages, useApiQuery } from "./useApi";
 import { api } from "../api/client";
+import { invalidateOperations } from "../api/queryClient";
 import { useMembership, useStore } from "../state/store";
 
 const ALERT_PERMISSIONS = ["manage_orders", "manage_delivery", "issue_refunds"];
@@ -17,12 +20,11 @@ export function useUnreadAlertCount() {
   return useApiQuery("getAlertUnreadCount", { storeId: useStore().id }, { enabled }).data?.unreadCount ?? 0;
 }
 
-/** A mutation that takes an alert's id, and marks that alert and every earlier one as read. */
+/** Returns a function that marks alerts read up to an id. A failure shows no toast, since no tap caused the call. */
 export function useMarkAlertsRead() {
   const storeId = useStore().id;
-  return useApiMutation({
-    request: (lastReadAlertId) => api.markAlertsRead({ storeId }, { lastReadAlertId }),
-    invalidates: ["getAlertUnreadCount"],
-    inlineErrorCodes: ["offline", "network"],
-  });
+  return useMutation({
+    mutationFn: (lastReadAlertId) => api.markAlertsRead({ storeId }, { lastReadAlertId }),
+    onSuccess: () => invalidateOperations(["getAlertUnreadCount"]),
+  }).mutate;
 }

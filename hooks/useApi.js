@@ -8,6 +8,7 @@ import { invalidateOperations, showTimeoutToast } from "../api/queryClient";
 
 /** @typedef {import("../api/schema").OperationMethods} Operations */
 
+export const CONNECTION_ERROR_CODES = ["offline", "network", "timeout"];
 const TRANSIENT_LIFETIME_MS = 10 * 60 * 1000;
 
 function buildCacheOptions(persist) {
@@ -55,13 +56,14 @@ export function useApiPages(operationId, params = {}, { persist = false, ...opti
 /**
  * Writes through `request`, a function from the mutation's variables to an `api` call.
  * Success refetches the operations in `invalidates`. Failure shows a toast, unless the screen shows that error code
- * itself and lists it in `inlineErrorCodes`.
+ * itself and lists it in `inlineErrorCodes`. Other options go to `useMutation`.
  */
-export function useApiMutation({ request, invalidates = [], inlineErrorCodes = [], onSuccess }) {
+export function useApiMutation({ request, invalidates = [], inlineErrorCodes = [], onSuccess, ...options }) {
   const lastArgumentsRef = useRef([]);
   const getErrorMessage = useErrorMessage();
 
   const mutation = useMutation({
+    ...options,
     mutationFn: async (variables) => (await request(variables)).data,
     onSuccess: (data, variables) => {
       invalidateOperations(invalidates);
@@ -70,8 +72,9 @@ export function useApiMutation({ request, invalidates = [], inlineErrorCodes = [
     onError: (error, variables) => {
       // A conflict means that the screen shows outdated data.
       if (error.status === 409) invalidateOperations(invalidates);
+      if (inlineErrorCodes.includes(error.code)) return;
       if (error.code === "timeout") showTimeoutToast(() => mutation.mutate(variables, lastArgumentsRef.current[1]));
-      else if (!inlineErrorCodes.includes(error.code)) toast.error(getErrorMessage(error), { id: error.code });
+      else toast.error(getErrorMessage(error), { id: error.code });
     },
   });
 

@@ -15,13 +15,13 @@ import { fontFiles } from "../theme";
 
 SplashScreen.preventAutoHideAsync();
 
-function clearUserData() {
+async function clearUserData(files) {
   // An open storefront keeps its public profile, unless that was fetched for the customer's address.
   const isPersonal = ({ queryKey: [operationId, params] }) =>
     operationId !== "getStorefront" || params.lat !== undefined;
   queryClient.removeQueries({ predicate: isPersonal });
-  persistOptions.persister.removeClient();
   if (useWorkspaceStore.getState().workspace?.type !== "storefront") closeWorkspace();
+  await Promise.all([persistOptions.persister.removeClient(), files.deleteExports()]);
 }
 
 async function restoreState() {
@@ -31,7 +31,7 @@ async function restoreState() {
 }
 
 /** Loads fonts, the saved token and saved state behind the splash screen, and returns whether that is done. */
-export function useAppStartup({ tokenStorage, crashReporter }) {
+export function useAppStartup({ tokenStorage, files, crashReporter }) {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -47,8 +47,14 @@ export function useAppStartup({ tokenStorage, crashReporter }) {
     });
   }, [tokenStorage, crashReporter]);
 
-  useEffect(() => useSessionStore.subscribe(({ token }) => tokenStorage.writeToken(token)), [tokenStorage]);
-  useEffect(() => subscribeToSignOut(clearUserData), []);
+  useEffect(
+    () => useSessionStore.subscribe(({ token }) => tokenStorage.writeToken(token).catch(crashReporter.recordError)),
+    [tokenStorage, crashReporter],
+  );
+  useEffect(
+    () => subscribeToSignOut(() => clearUserData(files).catch(crashReporter.recordError)),
+    [files, crashReporter],
+  );
 
   return isReady;
 }

@@ -7,7 +7,7 @@ import { playSuccessHaptic } from "../utils/haptics";
 
 export function useCampaigns() {
   const query = useApiPages("listCampaigns", { storeId: useStore().id }, { persist: true });
-  useLiveEvent("campaign.updated", () => query.refetch());
+  useLiveEvent("campaign.updated", () => invalidateOperations(["listCampaigns"]));
   return query;
 }
 
@@ -17,7 +17,7 @@ export function useCampaign(campaignId) {
     { storeId: useStore().id, id: campaignId },
     { enabled: Boolean(campaignId) },
   );
-  useLiveEvent("campaign.updated", ({ id }) => id === campaignId && query.refetch());
+  useLiveEvent("campaign.updated", ({ id }) => id === campaignId && invalidateOperations(["getCampaign"]));
   return query;
 }
 

@@ -26,6 +26,8 @@ export function useReorderCategories() {
   const storeId = useStore().id;
   return useApiMutation({
     request: (categories) => api.reorderCategories({ storeId }, { categoryIds: categories.map(({ id }) => id) }),
+    // Each request holds the whole order, so the last one must also arrive last.
+    scope: { id: "reorderCategories" },
     invalidates: ["listItems"],
     onSuccess: refetchCategories,
   });

@@ -3,7 +3,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { useApiMutation, useApiPages, useApiQuery } from "./useApi";
 import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
-import { queryClient } from "../api/queryClient";
+import { invalidateOperations, queryClient } from "../api/queryClient";
 import { useStore } from "../state/store";
 
 export function useCustomers(searchText) {
@@ -12,7 +12,7 @@ export function useCustomers(searchText) {
 
 export function useCustomer(customerId) {
   const query = useApiQuery("getCustomer", { storeId: useStore().id, id: customerId });
-  useLiveEvent("order.updated", (order) => order.customerId === customerId && query.refetch());
+  useLiveEvent("order.updated", (order) => order.customerId === customerId && invalidateOperations(["getCustomer"]));
   return query;
 }
 

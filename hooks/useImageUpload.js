@@ -1,11 +1,14 @@
+import { useIsMutating } from "@tanstack/react-query";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { useApiMutation } from "./useApi";
 import { api } from "../api/client";
 import { useAdapters } from "../state/adapters";
+import { catchDeviceErrors } from "../utils/deviceErrors";
 
 const MAX_WIDTH_PIXELS = 1600;
+const UPLOAD_MUTATION_KEY = ["uploadImage"];
 
 /** Returns a multipart body with a picked image, shrunk so that it uploads within the timeout. */
 export async function buildImageForm(asset, files) {
@@ -21,14 +24,20 @@ export async function buildImageForm(asset, files) {
 export function useImageUpload(onUploaded) {
   const { files } = useAdapters();
   const upload = useApiMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     request: async (asset) => api.uploadImage(null, await buildImageForm(asset, files)),
     onSuccess: ({ url }) => onUploaded(url),
   });
 
-  async function pickImage() {
+  const pickImage = catchDeviceErrors(async () => {
     const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
     if (!canceled) upload.mutate(assets[0]);
-  }
+  });
 
   return { pickImage, isUploading: upload.isPending };
+}
+
+/** Returns whether any image is uploading. A form that is submitted meanwhile would lack its URL. */
+export function useIsUploadingImage() {
+  return useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
 }

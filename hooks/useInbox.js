@@ -10,7 +10,7 @@ import { useStore } from "../state/store";
 
 export function useInboxMessages() {
   const query = useApiPages("listInboxMessages", { slug: useStore().slug }, { persist: true });
-  useLiveEvent("inbox.message", () => query.refetch());
+  useLiveEvent("inbox.message", () => invalidateOperations(["listInboxMessages"]));
   return query;
 }
 
@@ -19,7 +19,7 @@ export function useUnreadInboxCount() {
   const query = useApiQuery("getInboxSummary", { slug: useStore().slug }, { enabled: useIsSignedIn() });
   useLiveEvent("inbox.message", ({ title }) => {
     toast.info(title, { id: "inbox.message" });
-    query.refetch();
+    invalidateOperations(["getInboxSummary"]);
   });
   return query.data?.unreadCount ?? 0;
 }

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import { resolveServerUrl } from "../api/client";
 import { openEventSocket, subscribeToEvent } from "../api/eventSocket";
-import { invalidateOperations, queryClient } from "../api/queryClient";
+import { invalidateOperations, invalidateQueries } from "../api/queryClient";
 import { useSessionStore } from "../state/session";
 
 /** Calls `handler` with the data of each live event of `type` while the component is mounted. */
@@ -16,7 +16,7 @@ export function useLiveEvent(type, handler) {
 export function useLiveConnection({ storeId, principalType, enabled = true }) {
   const token = useSessionStore((state) => state.token);
 
-  useLiveEvent("ready", () => queryClient.invalidateQueries());
+  useLiveEvent("ready", () => invalidateQueries());
 
   useEffect(() => {
     if (!token || !enabled) return;

@@ -2,7 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { useEffect, useEffectEvent } from "react";
 
-import { useApiMutation } from "./useApi";
+import { CONNECTION_ERROR_CODES, useApiMutation } from "./useApi";
 import { applyCustomerOrderUpdate } from "./useCustomerOrders";
 import { api } from "../api/client";
 import { useStore } from "../state/store";
@@ -10,7 +10,7 @@ import { getBrandedSlug } from "../utils/brandedApp";
 
 const INLINE_PAYMENT_ERROR_CODES = ["amount_not_payable_by_card", "gateway_unavailable", "payment_method_unavailable"];
 // The server also queries the gateway on a schedule, and the screen shows a lost connection or a removed order itself.
-const IGNORED_REFRESH_ERROR_CODES = ["gateway_unavailable", "network", "not_found", "offline"];
+const IGNORED_REFRESH_ERROR_CODES = [...CONNECTION_ERROR_CODES, "gateway_unavailable", "not_found"];
 // Without this, iOS first asks whether the app may use the site "to sign in".
 const BROWSER_OPTIONS = { preferEphemeralSession: true };
 

@@ -2,7 +2,7 @@ import { useApiMutation, useApiQuery } from "./useApi";
 import { applyCustomerOrderUpdate } from "./useCustomerOrders";
 import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
-import { queryClient } from "../api/queryClient";
+import { invalidateOperations, queryClient } from "../api/queryClient";
 import { useStore } from "../state/store";
 
 /** Reads the outlet's and the agent's positions, the distance and the ETA of a customer's order, and keeps them live. */
@@ -10,7 +10,7 @@ export function useOrderTracking(orderId) {
   const params = { slug: useStore().slug, id: orderId };
   const query = useApiQuery("getOrderTracking", params);
 
-  useLiveEvent("order.updated", (order) => order.id === orderId && query.refetch());
+  useLiveEvent("order.updated", (order) => order.id === orderId && invalidateOperations(["getOrderTracking"]));
   useLiveEvent("agent.location", ({ orderId: eventOrderId, lat, lon, at, distanceKm, etaMin }) => {
     if (eventOrderId !== orderId) return;
     queryClient.setQueryData(["getOrderTracking", params], (tracking) => {

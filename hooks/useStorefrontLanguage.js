@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { CONNECTION_ERROR_CODES } from "./useApi";
 import { useIsOnline } from "./useIsOnline";
 import { useProfile, useUpdateProfile } from "./useProfile";
 import { useStoreLanguage } from "../state/language";
@@ -10,7 +11,7 @@ export function useStorefrontLanguage() {
   const language = useStoreLanguage(useStore());
   const isOnline = useIsOnline();
   const { data: profile } = useProfile();
-  const updateProfile = useUpdateProfile({ inlineErrorCodes: ["offline", "network"] });
+  const updateProfile = useUpdateProfile({ inlineErrorCodes: CONNECTION_ERROR_CODES });
   const saveLanguage = useEffectEvent((lang) => updateProfile.mutate({ lang }));
   const savedLanguage = profile?.id ? profile.lang : language;
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useIsUploadingImage } from "../../hooks/useImageUpload";
 import Button from "../Button";
 import Screen from "../Screen";
 
@@ -26,6 +27,7 @@ export default function FormScreen({
   ...screenProps
 }) {
   const { t } = useTranslation("staff");
+  const isUploadingImage = useIsUploadingImage();
   const closeScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty || hasOtherEdits);
 
   function finishEditing(result) {
@@ -44,7 +46,11 @@ export default function FormScreen({
       footer={
         <>
           {footerNotice}
-          <Button label={submitLabel ?? t("forms.saveChanges")} loading={mutation.isPending} onPress={submitForm} />
+          <Button
+            label={submitLabel ?? t("forms.saveChanges")}
+            loading={mutation.isPending || isUploadingImage}
+            onPress={submitForm}
+          />
         </>
       }
       {...screenProps}

@@ -11,4 +11,7 @@ export const files = {
     const href = URL.createObjectURL(await response.blob());
     Object.assign(document.createElement("a"), { href, download: fileName }).click();
   },
+
+  // A download belongs to the browser, so the preview keeps no copy.
+  async deleteExports() {},
 };

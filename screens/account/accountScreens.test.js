@@ -61,3 +61,15 @@ it("signs out after deleting the account", async () => {
 
   await waitFor(() => expect(useSessionStore.getState().token).toBeNull());
 });
+
+it("drops an open question when its workspace closes", async () => {
+  renderScreen(AccountScreen);
+  fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+  await screen.findByText("Sign out of this device?");
+
+  screen.unmount();
+  renderScreen(ProfileScreen, { responses: { getAccount: buildAccount() } });
+  await screen.findByLabelText("Phone number", { includeHiddenElements: true });
+
+  expect(screen.queryByText("Sign out of this device?")).toBeNull();
+});

@@ -16,6 +16,7 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSelectedOutletId } from "../../state/outlet";
 import { useStore } from "../../state/store";
+import { catchDeviceErrors } from "../../utils/deviceErrors";
 
 export default function CatalogImportScreen({ navigation }) {
   const { t } = useTranslation("staff");
@@ -30,11 +31,11 @@ export default function CatalogImportScreen({ navigation }) {
   const file = preview.variables?.file;
   const title = t("catalogImport.title");
 
-  async function pickFile() {
+  const pickFile = catchDeviceErrors(async () => {
     // Android file providers give a CSV many different MIME types, so the picker accepts them all.
     const { canceled, assets } = await getDocumentAsync();
     if (!canceled) preview.mutate({ file: assets[0], outletId });
-  }
+  });
 
   if (catalogImport.data) {
     const { errors, skippedCount } = catalogImport.data;

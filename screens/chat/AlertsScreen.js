@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import AlertCard from "./Alerts/AlertCard";
@@ -13,12 +13,12 @@ export default function AlertsScreen() {
   const { t } = useTranslation("staff");
   const query = useAlerts();
   const isFocused = useIsFocused();
-  const markAlertsRead = useEffectEvent(useMarkAlertsRead().mutate);
+  const markAlertsRead = useMarkAlertsRead();
   const newestUnreadId = query.data?.find((alert) => !alert.read)?.id;
 
   useEffect(() => {
     if (newestUnreadId && isFocused) markAlertsRead(newestUnreadId);
-  }, [newestUnreadId, isFocused]);
+  }, [newestUnreadId, isFocused, markAlertsRead]);
 
   return (
     <Screen title={t("alerts.title")} scrollable={false}>

@@ -14,6 +14,7 @@ import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";
 import { useAccount } from "../../hooks/useAccount";
 import { confirmDiscard } from "../../hooks/useDiscardGuard";
+import { useIsUploadingImage } from "../../hooks/useImageUpload";
 import { useCreateStore } from "../../hooks/useStores";
 import { closeWorkspace } from "../../state/workspace";
 import { colors, radii } from "../../theme";
@@ -26,6 +27,7 @@ export default function StoreSetupScreen({ navigation }) {
   const form = useForm({ defaultValues: DEFAULT_SETUP_VALUES });
   const { isDirty } = form.formState;
   const createStore = useCreateStore();
+  const isUploadingImage = useIsUploadingImage();
   const [stepIndex, setStepIndex] = useState(0);
   const [returnsToReview, setReturnsToReview] = useState(false);
 
@@ -65,7 +67,7 @@ export default function StoreSetupScreen({ navigation }) {
       footer={
         <Button
           label={t(isLastStep ? "setup.submit" : "common.continue")}
-          loading={createStore.isPending}
+          loading={createStore.isPending || isUploadingImage}
           onPress={submitStep}
         />
       }

@@ -10,17 +10,18 @@ import SectionHeader from "../../../components/SectionHeader";
 import Text from "../../../components/Text";
 import { colors, layout, radii, spacing } from "../../../theme";
 import { capturePhoto } from "../../../utils/camera";
+import { catchDeviceErrors } from "../../../utils/deviceErrors";
 
 export default function ProofPicker({ photo, context, onChange }) {
   const { t } = useTranslation("staff");
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const title = t("agent.proof.title", { context });
 
-  async function pickPhoto() {
+  const pickPhoto = catchDeviceErrors(async () => {
     const result = await capturePhoto();
     setIsCameraDenied(result.isCameraDenied);
     if (result.asset) onChange(result.asset);
-  }
+  });
 
   return (
     <>

@@ -1,5 +1,0 @@
-import { nativeAdapters } from "../adapters";
-
-export function preparePhone() {
-  return nativeAdapters;
-}
