@@ -17,6 +17,28 @@ export function SkeletonPicture({ width, height }) {
   return <SkeletonBlock width={width} height={height} style={styles.picture} />;
 }
 
+/** The shape of cards that start with an edge-to-edge picture. */
+export function SkeletonCoverCards({ count, coverHeight }) {
+  return repeatShape(count, (index) => (
+    <Card key={index} style={styles.coverCard}>
+      <SkeletonBlock height={coverHeight} style={styles.cover} />
+      <SkeletonBlock width="85%" />
+      <SkeletonBlock width="45%" />
+    </Card>
+  ));
+}
+
+/** The shape of a centred illustration above a title and a sentence. */
+export function SkeletonIntro() {
+  return (
+    <View style={styles.intro}>
+      <SkeletonPicture width={104} height={104} />
+      <SkeletonBlock width="65%" height={26} />
+      <SkeletonBlock width="80%" />
+    </View>
+  );
+}
+
 /** The shape of a `RowGroup`. */
 export function SkeletonRows({ count }) {
   return (
@@ -61,6 +83,9 @@ export function SkeletonMetrics({ count }) {
 const styles = StyleSheet.create({
   heading: { marginVertical: 5 },
   picture: { borderRadius: radii.card },
+  coverCard: { paddingBottom: spacing.xl, overflow: "hidden" },
+  cover: { margin: -spacing.card, marginBottom: spacing.sm, borderRadius: 0 },
+  intro: { alignItems: "center", gap: spacing.md, paddingVertical: spacing.lg },
   row: { paddingVertical: spacing.md },
   field: { gap: spacing.sm, paddingTop: spacing.xs },
   input: { borderRadius: radii.input, opacity: 0.5 },

@@ -59,6 +59,7 @@ export function buildSubscription(fields) {
     paymentMethod: "cash",
     timeZone: "Europe/London",
     upcomingSlotStart: "2027-01-15T10:00:00Z",
+    laterSlotStarts: ["2027-01-22T10:00:00Z", "2027-01-29T10:00:00Z", "2027-02-05T10:00:00Z"],
     payable: false,
     currentOrder: null,
     ...fields,

@@ -86,6 +86,7 @@ export function createFormatters({ t, language, store, timeZone }) {
     formatTime,
     formatTimeRange,
     formatDay,
+    formatMonth: (instant) => formatInstant(instant, { month: hasLocaleData ? "short" : "2-digit" }),
     formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
     formatSlot: (start, end) => `${formatDay(start)} ${formatTimeRange(start, end)}`,
     /** Formats a `yyyy-MM-dd` value. */

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import SubscribeForm from "./Subscribe/SubscribeForm";
-import EmptyState from "../../components/EmptyState";
-import QueryFallback from "../../components/QueryFallback";
+import BrowsePrompt from "../../components/BrowsePrompt";
+import CheckoutShapes from "../../components/checkout/CheckoutShapes";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
+import { SkeletonRows } from "../../components/SkeletonShapes";
 import { useAddresses } from "../../hooks/useAddresses";
 import { useShopItem } from "../../hooks/useShopCatalog";
 import { useSubscriptionOffers } from "../../hooks/useSubscriptions";
@@ -20,14 +21,18 @@ export default function SubscribeScreen({ route }) {
   const plan = offersQuery.data?.find(({ id }) => id === planId);
   const outlet = vendorId ? outlets.find(({ id }) => id === vendorId) : outlets[0];
 
-  if (pendingQuery || !plan || !outlet) {
+  if (pendingQuery) {
+    return (
+      <QueryScreen query={pendingQuery} title={t("subscription.subscribe")}>
+        <SkeletonRows count={2} />
+        <CheckoutShapes />
+      </QueryScreen>
+    );
+  }
+  if (!plan || !outlet) {
     return (
       <Screen title={t("subscription.subscribe")}>
-        {pendingQuery ? (
-          <QueryFallback query={pendingQuery} skeleton={<Skeleton cardHeights={[150, 74, 120, 96]} />} />
-        ) : (
-          <EmptyState illustration="subscriptions" title={t("shop.unavailable")} />
-        )}
+        <BrowsePrompt illustration="subscriptions" title={t("shop.unavailable")} />
       </Screen>
     );
   }

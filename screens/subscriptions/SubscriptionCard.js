@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import PlanHeading from "./PlanHeading";
 import Badge from "../../components/Badge";
@@ -17,38 +17,54 @@ const BADGES = {
   cancelled: { tone: "neutral", labelKey: "order.cancelled" },
 };
 
-export default function SubscriptionCard({ subscription, onPress }) {
+export function SubscriptionBadge({ subscription: { status, payable } }) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters(subscription.timeZone);
-  const { plan, qty, options, subtotalMinor, status, payable } = subscription;
+  const { labelKey, ...badgeProps } = BADGES[payable ? "payable" : status];
+  return <Badge label={t(labelKey)} {...badgeProps} />;
+}
+
+export function SubscriptionHeading({ subscription: { plan, qty, options, subtotalMinor } }) {
+  const { t } = useTranslation();
   const { outlets } = useStore();
   const hasFee = outlets.some(
     ({ deliveryFeeMinor, freeDeliveryThresholdMinor }) =>
       deliveryFeeMinor > 0 && subtotalMinor < (freeDeliveryThresholdMinor ?? Infinity),
   );
-  const { labelKey, ...badgeProps } = BADGES[payable ? "payable" : status];
+
+  return (
+    <PlanHeading
+      plan={plan}
+      qty={qty}
+      options={options}
+      priceMinor={subtotalMinor}
+      priceCaption={hasFee && `+ ${t("order.deliveryFee")}`}
+    />
+  );
+}
+
+export default function SubscriptionCard({ subscription, onPress }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters(subscription.timeZone);
 
   return (
     <Card onPress={onPress}>
-      <PlanHeading
-        plan={plan}
-        qty={qty}
-        options={options}
-        priceMinor={subtotalMinor}
-        priceCaption={hasFee && `+ ${t("order.deliveryFee")}`}
-      />
+      <SubscriptionHeading subscription={subscription} />
       <Divider />
-      <View style={layout.spreadRow}>
-        {status === "active" && (
-          <View style={layout.fill}>
+      <View style={layout.wrappingRow}>
+        {subscription.status === "active" && (
+          <View style={styles.nextOrder}>
             <Text variant="caption" color="textMuted">
               {t("subscription.nextOrder")}
             </Text>
             <Text variant="label">{formatDayAndTime(subscription.upcomingSlotStart)}</Text>
           </View>
         )}
-        <Badge label={t(labelKey)} {...badgeProps} />
+        <SubscriptionBadge subscription={subscription} />
       </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  nextOrder: { flexGrow: 1, flexShrink: 1 },
+});

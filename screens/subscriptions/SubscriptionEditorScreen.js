@@ -13,6 +13,7 @@ import ListRow from "../../components/ListRow";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
+import { SkeletonHeading, SkeletonRows } from "../../components/SkeletonShapes";
 import Text from "../../components/Text";
 import { useAddresses } from "../../hooks/useAddresses";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -75,8 +76,16 @@ function SubscriptionForm({ subscription }) {
 }
 
 export default function SubscriptionEditorScreen({ route }) {
+  const { t } = useTranslation();
   const query = useSubscription(route.params.subscriptionId);
 
-  if (!query.data) return <QueryScreen query={query} />;
-  return <SubscriptionForm subscription={query.data} />;
+  if (query.data) return <SubscriptionForm subscription={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("subscription.detailTitle")}>
+      <SkeletonRows count={2} />
+      <SkeletonRows count={1} />
+      <SkeletonHeading />
+      <SkeletonRows count={2} />
+    </QueryScreen>
+  );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
+import ScheduleCard from "./Subscription/ScheduleCard";
 import { CancelButton, ScheduleButtons } from "./Subscription/SubscriptionActions";
 import { CurrentOrderCard, TermsCard } from "./Subscription/SubscriptionCards";
 import SubscriptionCard from "./SubscriptionCard";
@@ -9,6 +10,7 @@ import IconButton from "../../components/IconButton";
 import OfflineBanner from "../../components/OfflineBanner";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
+import { SkeletonCoverCards, SkeletonRows } from "../../components/SkeletonShapes";
 import { usePlaceSubscriptionOrder, useSubscription } from "../../hooks/useSubscriptions";
 import { buildOrderRoute } from "../../utils/orders";
 
@@ -34,9 +36,16 @@ export default function SubscriptionScreen({ navigation, route }) {
     if (payImmediately) followPaymentLink();
   }, [payImmediately]);
 
-  if (!subscription)
-    return <QueryScreen query={query} title={t("subscription.detailTitle")} cardHeights={[150, 74, 140]} />;
+  if (!subscription) {
+    return (
+      <QueryScreen query={query} title={t("subscription.detailTitle")}>
+        <SkeletonCoverCards count={1} coverHeight={170} />
+        <SkeletonRows count={2} />
+      </QueryScreen>
+    );
+  }
 
+  const SummaryCard = subscription.status === "active" ? ScheduleCard : SubscriptionCard;
   const isOngoing = subscription.status !== "cancelled";
   const footer = (
     <>
@@ -58,7 +67,7 @@ export default function SubscriptionScreen({ navigation, route }) {
       footer={isOngoing && footer}
     >
       <OfflineBanner query={query} />
-      <SubscriptionCard subscription={subscription} />
+      <SummaryCard subscription={subscription} />
       {subscription.currentOrder && <CurrentOrderCard order={subscription.currentOrder} />}
       {isOngoing && <TermsCard subscription={subscription} onEdit={openEditor} />}
       {isOngoing && <CancelButton subscription={subscription} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import SubscriptionCard from "./SubscriptionCard";
-import EmptyState from "../../components/EmptyState";
+import BrowsePrompt from "../../components/BrowsePrompt";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
@@ -16,12 +16,10 @@ export default function SubscriptionsScreen({ navigation }) {
         query={useSubscriptions()}
         skeleton={<Skeleton cardHeights={[150, 150]} />}
         empty={
-          <EmptyState
+          <BrowsePrompt
             illustration="subscriptions"
             title={t("subscription.emptyTitle")}
             message={t("subscription.emptyMessage")}
-            actionLabel={t("shop.browse")}
-            onAction={() => navigation.popTo("Tabs", { screen: "Shop" })}
           />
         }
         renderItem={({ item }) => (

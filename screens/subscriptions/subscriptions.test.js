@@ -83,6 +83,15 @@ it("places the order and opens payment from a payment link", async () => {
   expect(await screen.findByText("Route: Payment")).toBeOnTheScreen();
 });
 
+it("shows the dates of later orders", async () => {
+  const getSubscription = buildSubscription({ laterSlotStarts: ["2027-02-26T10:00:00Z"] });
+
+  renderCustomerScreen(SubscriptionScreen, { getSubscription });
+
+  expect(await screen.findByText("Feb")).toBeOnTheScreen();
+  expect(screen.getByText("26")).toBeOnTheScreen();
+});
+
 it("offers to resume a paused subscription", async () => {
   renderCustomerScreen(SubscriptionScreen, { getSubscription: buildSubscription({ status: "paused" }) });
 

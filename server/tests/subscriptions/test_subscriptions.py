@@ -80,6 +80,10 @@ def test_skip_moves_to_the_following_cycle(customer, subscription):
     assert response.json()["upcomingSlotStart"] == THIRD_SLOT_START
 
 
+def test_later_cycles_keep_the_local_time_across_a_clock_change(subscription):
+    assert subscription["laterSlotStarts"] == [THIRD_SLOT_START, "2027-04-06T09:00:00Z", "2027-04-13T09:00:00Z"]
+
+
 def test_repeated_skip_is_refused(customer, subscription):
     post_subscription_action(customer, subscription, "skip", slotStart=SECOND_SLOT_START)
 

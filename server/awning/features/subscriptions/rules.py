@@ -9,6 +9,7 @@ from awning.models.subscriptions import Subscription, SubscriptionStatus
 
 # How long before its preparation a cycle opens: a cash order is placed, or a card customer is asked to pay.
 CYCLE_LEAD_TIME = timedelta(hours=24)
+LATER_CYCLE_COUNT = 3
 
 
 def get_minute_offset(instant: datetime, time_zone: str) -> int:
@@ -41,3 +42,11 @@ def get_payable_slot_start(subscription: Subscription, now: datetime) -> datetim
 
 def get_upcoming_slot_start(subscription: Subscription, now: datetime) -> datetime:
     return get_payable_slot_start(subscription, now) or subscription.next_slot_start
+
+
+def list_later_slot_starts(subscription: Subscription, now: datetime) -> list[datetime]:
+    """Return the starts of the `LATER_CYCLE_COUNT` cycles that follow the upcoming one."""
+    slot_starts = [get_upcoming_slot_start(subscription, now)]
+    for _ in range(LATER_CYCLE_COUNT):
+        slot_starts.append(find_slot_start_after(subscription, slot_starts[-1]))
+    return slot_starts[1:]

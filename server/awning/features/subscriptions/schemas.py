@@ -96,4 +96,5 @@ class SubscriptionDetail(IdentifiedSchema):
     # The earliest cycle without an order. `payable` tells whether the customer can pay for it now.
     upcoming_slot_start: datetime
     payable: bool
+    later_slot_starts: list[datetime]
     current_order: OrderSummary | None

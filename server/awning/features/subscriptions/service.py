@@ -39,6 +39,7 @@ def build_subscription_detail(subscription: Subscription, now: datetime) -> Subs
         options=options,
         subtotal_minor=(plan.price_minor + sum(option.price_minor for option in options)) * subscription.qty,
         upcoming_slot_start=rules.get_upcoming_slot_start(subscription, now),
+        later_slot_starts=rules.list_later_slot_starts(subscription, now),
         payable=rules.get_payable_slot_start(subscription, now) is not None,
         current_order=rules.get_current_order(subscription),
     )
