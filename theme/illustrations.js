@@ -31,6 +31,7 @@ export const illustrations = {
   home: require("../assets/illustrations/home.webp"),
   home_cleaning: require("../assets/illustrations/home_cleaning.webp"),
   jewellery: require("../assets/illustrations/jewellery.webp"),
+  key: require("../assets/illustrations/key.webp"),
   laundry: require("../assets/illustrations/laundry.webp"),
   mail: require("../assets/illustrations/mail.webp"),
   map: require("../assets/illustrations/map.webp"),
@@ -51,4 +52,5 @@ export const illustrations = {
   tailoring: require("../assets/illustrations/tailoring.webp"),
   team: require("../assets/illustrations/team.webp"),
   watches: require("../assets/illustrations/watches.webp"),
+  wave: require("../assets/illustrations/wave.webp"),
 };

@@ -1,14 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import StoreCard, { STORE_CARD_HEIGHT } from "./FindStore/StoreCard";
 import EmptyState from "../../components/EmptyState";
-import ListRow from "../../components/ListRow";
+import GradientHeader from "../../components/GradientHeader";
+import GradientTitleBar from "../../components/GradientTitleBar";
 import NoResults from "../../components/NoResults";
 import PagedList from "../../components/PagedList";
-import Photo from "../../components/Photo";
-import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
+import Skeleton from "../../components/Skeleton";
+import { SkeletonPicture } from "../../components/SkeletonShapes";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useStoreSearch } from "../../hooks/useStores";
 import { openStorefront } from "../../state/workspace";
@@ -25,10 +27,24 @@ export default function FindStoreScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t("account.findStore")} scrollable={false}>
+    <Screen
+      scrollable={false}
+      header={
+        <GradientHeader>
+          <GradientTitleBar title={t("account.findStore")} />
+          <SearchField value={typedText} onChangeText={setTypedText} placeholder={t("account.searchStores")} />
+        </GradientHeader>
+      }
+    >
       <PagedList
         query={query}
-        header={<SearchField value={typedText} onChangeText={setTypedText} placeholder={t("account.searchStores")} />}
+        skeleton={
+          <Skeleton>
+            {[0, 1, 2, 3].map((index) => (
+              <SkeletonPicture key={index} height={STORE_CARD_HEIGHT} />
+            ))}
+          </Skeleton>
+        }
         empty={
           searchText ? (
             <NoResults />
@@ -36,16 +52,7 @@ export default function FindStoreScreen({ navigation }) {
             <EmptyState illustration="other" title={t("shop.emptyTitle")} message={t("shop.emptyMessage")} />
           )
         }
-        renderItem={({ item: store }) => (
-          <RowGroup>
-            <ListRow
-              leading={<Photo url={store.logoUrl} businessType={store.businessType} size={56} />}
-              title={store.name}
-              subtitle={store.address}
-              onPress={() => openStore(store)}
-            />
-          </RowGroup>
-        )}
+        renderItem={({ item: store }) => <StoreCard store={store} onPress={() => openStore(store)} />}
       />
     </Screen>
   );

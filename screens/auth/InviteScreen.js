@@ -10,6 +10,8 @@ import Photo from "../../components/Photo";
 import QueryFallback from "../../components/QueryFallback";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { SkeletonIntro, SkeletonRows } from "../../components/SkeletonShapes";
 import Text from "../../components/Text";
 import { useAccount } from "../../hooks/useAccount";
 import { useAcceptInvite, useInvite } from "../../hooks/useInvites";
@@ -92,7 +94,19 @@ export default function InviteScreen({ navigation }) {
 
   return (
     <Screen onBack={closeWorkspace} footer={invite && actions}>
-      {invite ? <InviteSummary invite={invite} user={account?.user} /> : <QueryFallback query={query} />}
+      {invite ? (
+        <InviteSummary invite={invite} user={account?.user} />
+      ) : (
+        <QueryFallback
+          query={query}
+          skeleton={
+            <Skeleton>
+              <SkeletonIntro />
+              <SkeletonRows count={2} />
+            </Skeleton>
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -2,10 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import CodeInput, { CODE_LENGTH } from "./SignInCode/CodeInput";
+import SignInFrame from "./SignInFrame";
 import { useSignInCompletion } from "./useSignInCompletion";
 import Button from "../../components/Button";
-import PageIntro from "../../components/PageIntro";
-import Screen from "../../components/Screen";
 import { useSendSignInCode, useVerifySignInCode } from "../../hooks/useAccount";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 
@@ -47,8 +46,17 @@ export default function SignInCodeScreen({ route }) {
   }
 
   return (
-    <Screen
-      title={t("auth.signIn")}
+    <SignInFrame
+      illustration="key"
+      title={t("auth.codeTitle")}
+      message={t("auth.codeHint", { email })}
+      field={
+        <CodeInput
+          value={code}
+          onChange={changeCode}
+          error={isCodeRefused ? t("errors.invalid_sign_in_code") : undefined}
+        />
+      }
       footer={
         <Button
           label={t("common.continue")}
@@ -58,13 +66,7 @@ export default function SignInCodeScreen({ route }) {
         />
       }
     >
-      <PageIntro illustration="mail" title={t("auth.codeTitle")} message={t("auth.codeHint", { email })} />
-      <CodeInput
-        value={code}
-        onChange={changeCode}
-        error={isCodeRefused ? t("errors.invalid_sign_in_code") : undefined}
-      />
       <ResendButton email={email} />
-    </Screen>
+    </SignInFrame>
   );
 }

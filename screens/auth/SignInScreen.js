@@ -2,10 +2,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import AppleSignInButton from "./AppleSignInButton";
+import SignInFrame from "./SignInFrame";
 import Button from "../../components/Button";
 import FormTextField from "../../components/form/FormTextField";
-import PageIntro from "../../components/PageIntro";
-import Screen from "../../components/Screen";
 import { useSendSignInCode } from "../../hooks/useAccount";
 import { useStore } from "../../state/store";
 
@@ -23,22 +22,25 @@ export default function SignInScreen({ navigation, route }) {
   });
 
   return (
-    <Screen
-      title={t("auth.signIn")}
+    <SignInFrame
+      illustration="mail"
+      title={t("auth.emailTitle")}
+      message={t("auth.emailHint")}
+      field={
+        <FormTextField
+          control={control}
+          name="email"
+          type="email"
+          label={t("auth.email")}
+          required
+          autoFocus
+          enterKeyHint="send"
+          onSubmitEditing={submitForm}
+        />
+      }
       footer={<Button label={t("auth.sendCode")} loading={sendCode.isPending} onPress={submitForm} />}
     >
-      <PageIntro illustration="mail" title={t("auth.emailTitle")} message={t("auth.emailHint")} />
-      <FormTextField
-        control={control}
-        name="email"
-        type="email"
-        label={t("auth.email")}
-        required
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={submitForm}
-      />
       {isInStorefront && <AppleSignInButton />}
-    </Screen>
+    </SignInFrame>
   );
 }

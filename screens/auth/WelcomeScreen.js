@@ -8,19 +8,21 @@ import AppleSignInButton from "./AppleSignInButton";
 import WelcomeHero from "./Welcome/WelcomeHero";
 import Button from "../../components/Button";
 import Text from "../../components/Text";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { colors, layout, radii, spacing } from "../../theme";
 
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation("staff");
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isCompact = useIsShortWindow();
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       {isFocused && <StatusBar style="light" />}
-      <WelcomeHero />
-      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
-        <Text variant="display" role="heading" align="center">
+      <WelcomeHero isCompact={isCompact} />
+      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
+        <Text variant={isCompact ? "metric" : "display"} role="heading" align="center">
           {t("welcome.title")}
         </Text>
         <Text color="textMuted" align="center" style={styles.subtitle}>

@@ -5,12 +5,13 @@ import { useTranslation } from "react-i18next";
 import PaymentActions from "./Payment/PaymentActions";
 import PaymentStatus from "./Payment/PaymentStatus";
 import PaymentSummary from "./Payment/PaymentSummary";
-import EmptyState from "../../components/EmptyState";
+import BrowsePrompt from "../../components/BrowsePrompt";
 import OfflineBanner from "../../components/OfflineBanner";
 import CancelOrderButton from "../../components/order/CancelOrderButton";
 import HelpButton from "../../components/order/HelpButton";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
+import { SkeletonIntro, SkeletonRows } from "../../components/SkeletonShapes";
 import { useCustomerOrder } from "../../hooks/useCustomerOrders";
 import { useOrderPayment } from "../../hooks/useOrderPayment";
 
@@ -32,17 +33,18 @@ export default function PaymentScreen({ route, navigation }) {
   if (isRemoved) {
     return (
       <Screen title={order && t("order.title", { number: order.number })}>
-        <EmptyState
-          illustration="orders"
-          title={t("payment.removedTitle")}
-          message={t("tracking.notCharged")}
-          actionLabel={t("shop.browse")}
-          onAction={() => navigation.popTo("Tabs", { screen: "Shop" })}
-        />
+        <BrowsePrompt illustration="orders" title={t("payment.removedTitle")} message={t("tracking.notCharged")} />
       </Screen>
     );
   }
-  if (!order || isSettled) return <QueryScreen query={query} cardHeights={[300, 120]} />;
+  if (!order || isSettled) {
+    return (
+      <QueryScreen query={query}>
+        <SkeletonIntro />
+        <SkeletonRows count={2} />
+      </QueryScreen>
+    );
+  }
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Badge from "../../../components/Badge";
 import Icon from "../../../components/Icon";
@@ -9,10 +9,10 @@ import Text from "../../../components/Text";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useErrorMessage } from "../../../hooks/useErrorMessage";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { usePalette } from "../../../state/store";
 import { colors, layout, radii, shadows, spacing } from "../../../theme";
 
-const COMPACT_WINDOW_HEIGHT = 700;
 const FAILURE_MARK = { icon: "close", fill: "badge" };
 
 /** Says where the payment stands, and for how long the order is held. `error` is why no page could be opened. */
@@ -21,7 +21,7 @@ export default function PaymentStatus({ order, error }) {
   const palette = usePalette();
   const { formatNumber } = useFormatters();
   const getErrorMessage = useErrorMessage();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const heldMinutes = differenceInMinutes(order.paymentDeadline, useCurrentTime(), { roundingMethod: "round" });
 
   function describeStatus() {

@@ -1,18 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Card from "../../../components/Card";
 import GradientHeader from "../../../components/GradientHeader";
-import IconButton from "../../../components/IconButton";
+import GradientTitleBar from "../../../components/GradientTitleBar";
 import Photo from "../../../components/Photo";
 import Text from "../../../components/Text";
 import { useStore } from "../../../state/store";
 import { layout, shadows } from "../../../theme";
 
 export default function VendorHeader({ vendor }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const store = useStore();
 
   return (
@@ -33,17 +29,7 @@ export default function VendorHeader({ vendor }) {
         </Card>
       }
     >
-      <View style={layout.row}>
-        <IconButton
-          icon="arrow-back"
-          variant="onPrimary"
-          label={t("common.back")}
-          onPress={() => navigation.goBack()}
-        />
-        <Text variant="heading" color="onPrimary" numberOfLines={1} style={layout.fill}>
-          {store.name}
-        </Text>
-      </View>
+      <GradientTitleBar title={store.name} />
     </GradientHeader>
   );
 }
