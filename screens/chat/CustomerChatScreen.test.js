@@ -8,6 +8,7 @@ import { useUnsentMessageStore } from "../../state/unsentMessages";
 import { buildOrder, buildPage } from "../../test/builders";
 import { buildChatMessage } from "../../test/chatBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { buildStorefront } from "../../test/storefrontBuilders";
 import { buildErrorResponse } from "../../test/stubApi";
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => "client-message-1" }));
@@ -21,7 +22,9 @@ beforeEach(() => {
 
 async function renderChat(responses) {
   renderScreen(CustomerChatScreen, {
+    store: buildStorefront(),
     membership: null,
+    otherRouteNames: ["OrderTracking"],
     params: { orderId: "order-1" },
     responses: { getCustomerOrder: buildOrder(), listCustomerChatMessages: buildPage([]), ...responses },
   });
@@ -36,6 +39,22 @@ function sendText(text) {
 function receiveMessage(fields) {
   return act(async () => dispatchLiveEvent({ type: "chat.message", data: buildChatMessage(fields) }));
 }
+
+it("puts a suggested question in the composer", async () => {
+  await renderChat();
+
+  fireEvent.press(await screen.findByRole("button", { name: "When will you arrive?" }));
+
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("When will you arrive?");
+});
+
+it("opens the order from its card", async () => {
+  await renderChat();
+
+  fireEvent.press(await screen.findByRole("button", { name: "View order" }));
+
+  expect(await screen.findByText("Route: OrderTracking")).toBeOnTheScreen();
+});
 
 it("shows a repeated live message once", async () => {
   await renderChat();

@@ -10,7 +10,7 @@ import QueryFallback from "../../../components/QueryFallback";
 import Screen from "../../../components/Screen";
 import Skeleton, { SkeletonBlock } from "../../../components/Skeleton";
 import { useChatMessages, useChatOutbox } from "../../../hooks/useChat";
-import { spacing } from "../../../theme";
+import { layout, spacing } from "../../../theme";
 import { describeOrder } from "../describeOrder";
 
 function ConversationSkeleton() {
@@ -23,8 +23,19 @@ function ConversationSkeleton() {
   );
 }
 
-/** The chat screen of both sides. `order` fills the subtitle once it has loaded. */
-export default function Conversation({ orderId, order, empty, quickReplies, ...headerProps }) {
+/**
+ * The chat screen of both sides. `order` fills the subtitle once it has loaded, and `intro` precedes the messages.
+ * The composer suggests `quickReplies` always, and `openingMessages` until the first message.
+ */
+export default function Conversation({
+  orderId,
+  order,
+  intro,
+  empty,
+  quickReplies,
+  openingMessages = quickReplies,
+  ...headerProps
+}) {
   const { t } = useTranslation();
   const query = useChatMessages(orderId);
   const savedMessages = query.data ?? [];
@@ -50,13 +61,14 @@ export default function Conversation({ orderId, order, empty, quickReplies, ...h
     <Screen
       scrollable={isEmpty}
       subtitle={subtitle}
-      footer={<Composer quickReplies={quickReplies} onSend={sendMessage} />}
+      footer={<Composer quickReplies={isEmpty ? openingMessages : quickReplies} onSend={sendMessage} />}
       {...headerProps}
     >
-      <View style={!isEmpty && styles.banner}>
+      <View style={isEmpty ? layout.stack : styles.banner}>
         <OfflineBanner query={query} />
+        {isEmpty && intro}
       </View>
-      {isEmpty ? empty : <MessageList query={query} messages={messages} onResend={resendMessage} />}
+      {isEmpty ? empty : <MessageList query={query} messages={messages} intro={intro} onResend={resendMessage} />}
     </Screen>
   );
 }

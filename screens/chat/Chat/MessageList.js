@@ -22,7 +22,7 @@ function KeyboardSpacer() {
 }
 
 /** Shows `messages`, which are newest first, from the bottom up. Scrolling to the top loads older pages of `query`. */
-export default function MessageList({ query, messages, onResend }) {
+export default function MessageList({ query, messages, intro, onResend }) {
   const palette = usePalette();
   const ownSenderType = useOwnSenderType();
   const { formatDay } = useFormatters();
@@ -55,8 +55,9 @@ export default function MessageList({ query, messages, onResend }) {
         keyExtractor={getMessageKey}
         renderItem={renderMessage}
         ListFooterComponent={
-          query.isFetchingNextPage ? <ActivityIndicator color={palette.primary} aria-hidden /> : null
+          query.isFetchingNextPage ? <ActivityIndicator color={palette.primary} aria-hidden /> : intro
         }
+        ListFooterComponentStyle={styles.listStart}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
@@ -69,7 +70,8 @@ export default function MessageList({ query, messages, onResend }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  listStart: { flexGrow: 1, justifyContent: "flex-end" },
   sameSender: { paddingTop: spacing.xs },
   newSender: { paddingTop: spacing.md },
   day: { alignSelf: "center", marginVertical: spacing.md },
