@@ -8660,6 +8660,10 @@ declare namespace Components {
              * Payable
              */
             payable: boolean;
+            /**
+             * Laterslotstarts
+             */
+            laterSlotStarts: string /* date-time */[];
             currentOrder: /**
              * OrderSummary
              * A row of an order list. Each field is a column of `orders`.

@@ -6,7 +6,9 @@ import Button from "./Button";
 import ChoiceRow from "./ChoiceRow";
 import IconButton from "./IconButton";
 import PlaceSearch from "./PlaceSearch";
+import { SectionFallback } from "./QueryFallback";
 import Sheet from "./Sheet";
+import Skeleton, { SkeletonRow } from "./Skeleton";
 import { useAddresses, useSelectedAddress } from "../hooks/useAddresses";
 import { selectAddress, selectPlace } from "../state/destination";
 import { useIsSignedIn } from "../state/session";
@@ -16,7 +18,7 @@ import { layout } from "../theme";
 function SavedAddresses({ value, onSelect, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: addresses = [] } = useAddresses();
+  const query = useAddresses();
 
   function chooseAddress(addressId) {
     onClose();
@@ -28,10 +30,24 @@ function SavedAddresses({ value, onSelect, onClose }) {
     navigation.navigate("AddressEditor", { addressId });
   }
 
+  if (!query.data) {
+    return (
+      <SectionFallback
+        query={query}
+        skeleton={
+          <Skeleton>
+            <SkeletonRow />
+            <SkeletonRow />
+          </Skeleton>
+        }
+      />
+    );
+  }
+
   return (
     <>
       <View>
-        {addresses.map(({ id, label, line }) => (
+        {query.data.map(({ id, label, line }) => (
           <View key={id} style={layout.tightRow}>
             <ChoiceRow
               icon="location-outline"

@@ -6,10 +6,11 @@ import Button from "./Button";
 import ListRow from "./ListRow";
 import NoResults from "./NoResults";
 import Notice from "./Notice";
-import QueryFallback from "./QueryFallback";
+import { SectionFallback } from "./QueryFallback";
 import RowGroup from "./RowGroup";
 import SearchField from "./SearchField";
 import Skeleton from "./Skeleton";
+import { SkeletonRows } from "./SkeletonShapes";
 import Text from "./Text";
 import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { MIN_PLACE_QUERY_LENGTH, useLocateDevice, usePlaceSearch } from "../hooks/usePlaces";
@@ -18,7 +19,18 @@ import { layout } from "../theme";
 const DATA_ATTRIBUTION = "© GeoNames · CC BY 4.0";
 
 function PlaceResults({ query, onSelect }) {
-  if (!query.data) return <QueryFallback query={query} skeleton={<Skeleton cardHeights={[74, 74]} />} />;
+  if (!query.data) {
+    return (
+      <SectionFallback
+        query={query}
+        skeleton={
+          <Skeleton>
+            <SkeletonRows count={3} />
+          </Skeleton>
+        }
+      />
+    );
+  }
   if (query.data.length === 0) return <NoResults />;
 
   return (

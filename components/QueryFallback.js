@@ -43,7 +43,7 @@ export default function QueryFallback({ query, skeleton = <Skeleton />, style })
   }
   if (!query.error) return skeleton;
   if (query.error.status === 403) {
-    const message = isStaff ? t("team.forbiddenHint", { ns: "staff" }) : null;
+    const message = isStaff ? t("team.forbiddenHint", { ns: "staff" }) : t("common.forbiddenHint");
     return <EmptyState illustration="forbidden" title={t("errors.forbidden")} message={message} style={style} />;
   }
   return (

@@ -5,7 +5,7 @@ import Card from "./Card";
 import Chip from "./Chip";
 import HorizontalScroller from "./HorizontalScroller";
 import Notice from "./Notice";
-import QueryFallback from "./QueryFallback";
+import { SectionFallback } from "./QueryFallback";
 import Skeleton, { SkeletonBlock } from "./Skeleton";
 import Text from "./Text";
 import { useFormatters } from "../hooks/useFormatters";
@@ -50,7 +50,7 @@ export default function SlotPicker({ outlet, durationMin, collectionEnd, offersS
   const { formatDay, formatTimeRange } = useFormatters(outlet.timeZone);
   const query = useSlots({ outletId: outlet.id, durationMin, collectionEnd });
 
-  if (!query.data) return <QueryFallback query={query} skeleton={<SlotSkeleton />} />;
+  if (!query.data) return <SectionFallback query={query} skeleton={<SlotSkeleton />} />;
   if (query.data.length === 0 && !offersSoonest) return <Notice message={t("checkout.noSlots")} />;
 
   const slotsByDate = groupSlotsByDate(query.data, outlet.timeZone);

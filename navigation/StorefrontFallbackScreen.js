@@ -5,7 +5,7 @@ import Button from "../components/Button";
 import EmptyState from "../components/EmptyState";
 import QueryFallback from "../components/QueryFallback";
 import Screen from "../components/Screen";
-import ItemGridSkeleton from "../screens/storefront/ItemGridSkeleton";
+import ShopSkeleton from "../screens/storefront/Shop/ShopSkeleton";
 import { closeWorkspace, useWorkspaceStore } from "../state/workspace";
 import { getBrandedSlug } from "../utils/brandedApp";
 
@@ -33,7 +33,7 @@ export default function StorefrontFallbackScreen({ navigation }) {
       {query.error?.status === 404 ? (
         <EmptyState illustration="search" title={t("shop.unknownStoreTitle")} message={t("shop.unknownStoreMessage")} />
       ) : (
-        <QueryFallback query={query} skeleton={<ItemGridSkeleton />} />
+        <QueryFallback query={query} skeleton={<ShopSkeleton />} />
       )}
     </Screen>
   );

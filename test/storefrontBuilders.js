@@ -11,6 +11,7 @@ export function buildStorefrontOutlet(fields) {
     lat: 51.54,
     lon: -0.1,
     timeZone: "Europe/London",
+    deliveryRadiusKm: 5,
     deliveryFeeMinor: 0,
     freeDeliveryThresholdMinor: null,
     minOrderMinor: 0,

@@ -4,7 +4,7 @@ import Button from "../../components/Button";
 import ListRow from "../../components/ListRow";
 import Notice from "../../components/Notice";
 import PageIntro from "../../components/PageIntro";
-import QueryScreen from "../../components/QueryScreen";
+import { SectionFallback } from "../../components/QueryFallback";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import { useDeleteAccount, useDeletionBlockers } from "../../hooks/useAccount";
@@ -31,29 +31,28 @@ export default function DeleteAccountScreen() {
     if (isConfirmed) deleteAccount.mutate();
   }
 
-  if (!blockers) return <QueryScreen query={query} />;
-
   return (
     <Screen
       footer={
         <Button
           variant="danger"
           label={t("account.delete")}
-          disabled={blockers.length > 0}
-          loading={deleteAccount.isPending}
+          disabled={blockers?.length !== 0}
+          loading={query.isLoading || deleteAccount.isPending}
           onPress={confirmDeletion}
         />
       }
     >
-      <PageIntro title={t("account.deleteTitle")} message={t("account.deleteMessage")} />
-      {blockers.map((blocker, index) => (
-        <Notice key={index} message={describeBlocker(t, blocker)} />
-      ))}
+      <PageIntro illustration="wave" title={t("account.deleteTitle")} message={t("account.deleteMessage")} />
       <RowGroup>
         <ListRow icon="person-remove-outline" title={t("account.deleteErases")} />
         <ListRow icon="repeat-outline" title={t("account.deleteEnds")} />
         <ListRow icon="receipt-outline" title={t("account.deleteKeeps")} />
       </RowGroup>
+      {!blockers && <SectionFallback query={query} />}
+      {blockers?.map((blocker, index) => (
+        <Notice key={index} message={describeBlocker(t, blocker)} />
+      ))}
     </Screen>
   );
 }

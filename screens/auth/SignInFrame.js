@@ -38,9 +38,11 @@ export default function SignInFrame({ illustration, title, message, field, foote
     <Screen header={<BrandHeader />} footer={footer}>
       <Card style={styles.card}>
         <View style={styles.intro}>
-          {!isCompact && (<View style={[layout.center, styles.halo, { backgroundColor: primaryTint }]}>
-            <Illustration name={illustration} size={52} />
-          </View>)}
+          {!isCompact && (
+            <View style={[layout.center, styles.halo, { backgroundColor: primaryTint }]}>
+              <Illustration name={illustration} size={52} />
+            </View>
+          )}
           <Text variant="metric" role="heading" align="center">
             {title}
           </Text>

@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import CheckoutForm from "./Checkout/CheckoutForm";
 import EmptyCart from "./EmptyCart";
-import OutletNotice from "../../components/OutletNotice";
+import BrowsePrompt from "../../components/BrowsePrompt";
+import CheckoutShapes from "../../components/checkout/CheckoutShapes";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import { useAddresses } from "../../hooks/useAddresses";
@@ -20,12 +21,17 @@ export default function CheckoutScreen() {
   const pendingQuery = [profileQuery, useAddresses()].find(({ data }) => !data) ?? (cartQuery.isPending && cartQuery);
 
   if (isCartEmpty) return <EmptyCart />;
-  if (pendingQuery)
-    return <QueryScreen query={pendingQuery} title={t("checkout.title")} cardHeights={[74, 120, 96, 96]} />;
+  if (pendingQuery) {
+    return (
+      <QueryScreen query={pendingQuery} title={t("checkout.title")}>
+        <CheckoutShapes />
+      </QueryScreen>
+    );
+  }
   if (!outlet) {
     return (
       <Screen title={t("checkout.title")}>
-        <OutletNotice />
+        <BrowsePrompt illustration="marketplace" title={t("shop.closed")} message={t("errors.outlet_paused")} />
       </Screen>
     );
   }

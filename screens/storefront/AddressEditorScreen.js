@@ -3,12 +3,14 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import AddressFields from "./AddressEditor/AddressFields";
+import DeliveryAreaCard from "./AddressEditor/DeliveryAreaCard";
 import Button from "../../components/Button";
 import DeleteButton from "../../components/DeleteButton";
 import FormPlaceField from "../../components/form/FormPlaceField";
 import Notice from "../../components/Notice";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
+import { SkeletonFields, SkeletonPicture } from "../../components/SkeletonShapes";
 import { useAddresses, useDeleteAddress, useDestination, useSaveAddress } from "../../hooks/useAddresses";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useProfile } from "../../hooks/useProfile";
@@ -32,7 +34,7 @@ function useDefaultValues(addressId) {
   return { ...emptyValues, label: t("checkout.home"), place: place ?? null };
 }
 
-function AddressForm({ addressId }) {
+function AddressForm({ addressId, title }) {
   const { t } = useTranslation();
   const { outlets } = useStore();
   const { control, handleSubmit, setValue, formState } = useForm({ defaultValues: useDefaultValues(addressId) });
@@ -52,7 +54,7 @@ function AddressForm({ addressId }) {
 
   return (
     <Screen
-      title={t(addressId ? "checkout.editAddress" : "checkout.addAddress")}
+      title={title}
       action={
         addressId && (
           <DeleteButton
@@ -71,14 +73,22 @@ function AddressForm({ addressId }) {
         onPlaceSelected={() => setHasLocality(true)}
       />
       {isOutsideArea && <Notice tone="danger" icon="location-outline" message={t("errors.outside_delivery_area")} />}
-      {currentPlace && <AddressFields control={control} setValue={setValue} />}
+      {currentPlace ? <AddressFields control={control} setValue={setValue} /> : <DeliveryAreaCard />}
     </Screen>
   );
 }
 
 export default function AddressEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const addressId = route.params?.addressId;
+  const title = t(addressId ? "checkout.editAddress" : "checkout.addAddress");
   const pendingQuery = [useAddresses(), useProfile()].find(({ data }) => !data);
 
-  if (pendingQuery) return <QueryScreen query={pendingQuery} />;
-  return <AddressForm addressId={route.params?.addressId} />;
+  if (!pendingQuery) return <AddressForm addressId={addressId} title={title} />;
+  return (
+    <QueryScreen query={pendingQuery} title={title}>
+      <SkeletonPicture height={260} />
+      <SkeletonFields count={3} />
+    </QueryScreen>
+  );
 }

@@ -33,3 +33,9 @@ it("asks before deleting", async () => {
 
   expect(await screen.findByText("Delete this address?")).toBeOnTheScreen();
 });
+
+it("shows the delivery radius until a new address has a place", async () => {
+  renderStorefrontScreen(AddressEditorScreen, {});
+
+  expect(await screen.findByText("5 km")).toBeOnTheScreen();
+});

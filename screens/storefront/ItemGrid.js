@@ -6,6 +6,7 @@ import ItemGridSkeleton from "./ItemGridSkeleton";
 import EmptyState from "../../components/EmptyState";
 import ItemTile from "../../components/ItemTile";
 import PagedList from "../../components/PagedList";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useStore } from "../../state/store";
 import { spacing } from "../../theme";
 
@@ -16,19 +17,28 @@ export function EmptyCatalog() {
   );
 }
 
-/** Returns the margins of the cell at `index` of a two-column list. */
-export function getCellStyle(index) {
+export function useColumnCount() {
+  return useHasLargeText() ? 1 : 2;
+}
+
+/** Returns the margins of the cell at `index`. */
+export function getCellStyle(index, columnCount) {
+  if (columnCount === 1) return styles.wideCell;
   return index % 2 === 0 ? styles.startCell : styles.endCell;
 }
 
-/** The items of `query` in two columns, under the cart bar. Other props go to `PagedList`. */
+/** The items of `query` in a grid, under the cart bar. Other props go to `PagedList`. */
 export default function ItemGrid({ vendorId, ...listProps }) {
+  const columnCount = useColumnCount();
+
   return (
     <>
       <PagedList
-        numColumns={2}
+        numColumns={columnCount}
         ItemSeparatorComponent={null}
-        renderItem={({ item, index }) => <ItemTile item={item} vendorId={vendorId} style={getCellStyle(index)} />}
+        renderItem={({ item, index }) => (
+          <ItemTile item={item} vendorId={vendorId} style={getCellStyle(index, columnCount)} />
+        )}
         skeleton={<ItemGridSkeleton />}
         empty={<EmptyCatalog />}
         keyboardDismissMode="on-drag"
@@ -41,6 +51,7 @@ export default function ItemGrid({ vendorId, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
+  wideCell: { marginBottom: spacing.lg },
   startCell: { flex: 1, marginEnd: spacing.md / 2, marginBottom: spacing.card },
   endCell: { flex: 1, marginStart: spacing.md / 2, marginBottom: spacing.card },
 });

@@ -4,14 +4,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { toast } from "sonner-native";
 
-import ItemPhotos from "./Item/ItemPhotos";
+import ItemPhotos, { PHOTO_ASPECT_RATIO } from "./Item/ItemPhotos";
 import ItemSummary from "./Item/ItemSummary";
+import BrowsePrompt from "../../components/BrowsePrompt";
 import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import NoteField from "../../components/NoteField";
+import OfflineBanner from "../../components/OfflineBanner";
 import OptionGroups from "../../components/OptionGroups";
-import QueryFallback from "../../components/QueryFallback";
+import { SectionFallback } from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import ScreenHeader from "../../components/ScreenHeader";
 import Skeleton, { SkeletonBlock } from "../../components/Skeleton";
@@ -36,8 +38,20 @@ function FloatingHeader({ item }) {
 
   return (
     <View style={styles.header}>
-      <ScreenHeader action={<IconButton icon="share-outline" label={t("common.share")} onPress={shareItem} />} />
+      <ScreenHeader
+        action={item && <IconButton icon="share-outline" label={t("common.share")} onPress={shareItem} />}
+      />
     </View>
+  );
+}
+
+function DetailsSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="55%" height={26} />
+      <SkeletonBlock />
+      <SkeletonBlock width="75%" />
+    </Skeleton>
   );
 }
 
@@ -86,8 +100,9 @@ function ItemDetail({ item, query, vendorId, lineKey }) {
       <View style={styles.page}>
         <ItemPhotos photos={item.photos} />
         <View style={styles.details}>
+          <OfflineBanner query={query} />
           <ItemSummary item={item} />
-          {areOptionsPending && <QueryFallback query={query} skeleton={<Skeleton cardHeights={[110]} />} />}
+          {areOptionsPending && <SectionFallback query={query} skeleton={<DetailsSkeleton />} />}
           <OptionGroups
             groups={item.optionGroups}
             value={optionIds}
@@ -104,17 +119,19 @@ function ItemDetail({ item, query, vendorId, lineKey }) {
 
 function ItemSkeleton() {
   return (
-    <Skeleton>
-      <SkeletonBlock height={260} />
-      <SkeletonBlock width="60%" height={28} />
-      <SkeletonBlock />
-      <SkeletonBlock width="75%" />
-    </Skeleton>
+    <Screen header={<FloatingHeader />}>
+      <View style={styles.page}>
+        <SkeletonBlock height="auto" style={styles.photoSkeleton} />
+        <View style={styles.details}>
+          <DetailsSkeleton />
+        </View>
+      </View>
+    </Screen>
   );
 }
 
 /** With `route.params.lineKey`, it edits that cart line instead of adding one. */
-export default function ItemScreen({ navigation, route }) {
+export default function ItemScreen({ route }) {
   const { t } = useTranslation();
   const { itemId, vendorId, lineKey } = route.params;
   const query = useShopItem(itemId, vendorId);
@@ -122,23 +139,12 @@ export default function ItemScreen({ navigation, route }) {
   if (query.error?.status === 404) {
     return (
       <Screen>
-        <EmptyState
-          illustration="search"
-          title={t("shop.unavailable")}
-          message={t("shop.browseHint")}
-          actionLabel={t("shop.browse")}
-          onAction={() => navigation.popTo("Tabs", { screen: "Shop" })}
-        />
+        <BrowsePrompt illustration="search" title={t("shop.unavailable")} />
       </Screen>
     );
   }
-  if (!query.data) {
-    return (
-      <Screen>
-        <QueryFallback query={query} skeleton={<ItemSkeleton />} />
-      </Screen>
-    );
-  }
+  if (query.isLoading) return <ItemSkeleton />;
+  if (!query.data) return <QueryScreen query={query} />;
   return <ItemDetail key={itemId} item={query.data} query={query} vendorId={vendorId} lineKey={lineKey} />;
 }
 
@@ -146,6 +152,7 @@ const styles = StyleSheet.create({
   header: { position: "absolute", zIndex: 1, width: "100%" },
   // The negative margins cancel the screen's padding.
   page: { flexGrow: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.sm, marginBottom: -spacing.xl },
+  photoSkeleton: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: 0 },
   details: {
     flexGrow: 1,
     gap: spacing.md,

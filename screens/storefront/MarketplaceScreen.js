@@ -13,6 +13,8 @@ import { OutsideAreaNotice } from "../../components/OutletNotice";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
+import Skeleton from "../../components/Skeleton";
+import { SkeletonCoverCards } from "../../components/SkeletonShapes";
 import { useVendorPreviews } from "../../hooks/useShopCatalog";
 import { useStore } from "../../state/store";
 
@@ -43,6 +45,11 @@ export default function MarketplaceScreen() {
           </>
         }
         renderItem={({ item }) => <VendorCard vendor={item} />}
+        skeleton={
+          <Skeleton>
+            <SkeletonCoverCards count={3} coverHeight={112} />
+          </Skeleton>
+        }
         empty={<EmptyCatalog />}
         bottomPadding={CART_BAR_CLEARANCE}
       />

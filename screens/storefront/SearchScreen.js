@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import ItemGrid, { getCellStyle } from "./ItemGrid";
+import ItemGrid, { getCellStyle, useColumnCount } from "./ItemGrid";
 import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
 import GradientHeader from "../../components/GradientHeader";
@@ -27,6 +27,7 @@ function SearchResults({ searchText }) {
 function CategoryGrid({ emptyTitle, onSelect }) {
   const { t } = useTranslation();
   const query = useShopCategories();
+  const columnCount = useColumnCount();
 
   return (
     <ItemGrid
@@ -34,7 +35,7 @@ function CategoryGrid({ emptyTitle, onSelect }) {
       header={query.data?.length > 0 && <SectionHeader title={t("shop.categories")} />}
       empty={<EmptyState illustration="search" title={emptyTitle} />}
       renderItem={({ item: category, index }) => (
-        <Card onPress={() => onSelect(category.id)} style={[getCellStyle(index), styles.category]}>
+        <Card onPress={() => onSelect(category.id)} style={[getCellStyle(index, columnCount), styles.category]}>
           <Photo url={category.photoUrl} style={styles.categoryPhoto} />
           <View style={styles.categoryCaption}>
             <Text variant="label" numberOfLines={2}>

@@ -1,14 +1,17 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import CategoryChips from "./CategoryChips";
 import ItemGrid from "./ItemGrid";
 import VendorFacts from "./Vendor/VendorFacts";
 import VendorHeader from "./Vendor/VendorHeader";
+import BrowsePrompt from "../../components/BrowsePrompt";
 import OutletNotice from "../../components/OutletNotice";
 import Screen from "../../components/Screen";
 import { useCatalogOutlet, useShopItems } from "../../hooks/useShopCatalog";
 
 export default function VendorScreen({ route }) {
+  const { t } = useTranslation();
   const { vendorId } = route.params;
   const vendor = useCatalogOutlet(vendorId);
   const [categoryId, setCategoryId] = useState();
@@ -17,7 +20,7 @@ export default function VendorScreen({ route }) {
   if (!vendor) {
     return (
       <Screen>
-        <OutletNotice />
+        <BrowsePrompt illustration="marketplace" title={t("shop.unavailable")} />
       </Screen>
     );
   }

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import ClosedOrder from "./OrderTracking/ClosedOrder";
 import OpenOrder from "./OrderTracking/OpenOrder";
 import QueryScreen from "../../components/QueryScreen";
+import { SkeletonCoverCards, SkeletonRows } from "../../components/SkeletonShapes";
 import { useCustomerOrder } from "../../hooks/useCustomerOrders";
 import { OPEN_STATUSES } from "../../utils/orders";
 
@@ -16,7 +17,14 @@ export default function OrderTrackingScreen({ route, navigation }) {
     if (needsPayment) navigation.replace("Payment", { orderId });
   }, [needsPayment, navigation, orderId]);
 
-  if (!order || needsPayment) return <QueryScreen query={query} />;
+  if (!order || needsPayment) {
+    return (
+      <QueryScreen query={query}>
+        <SkeletonCoverCards count={1} coverHeight={320} />
+        <SkeletonRows count={2} />
+      </QueryScreen>
+    );
+  }
 
   const OrderView = OPEN_STATUSES.includes(order.status) ? OpenOrder : ClosedOrder;
   return <OrderView key={orderId} order={order} query={query} />;

@@ -1,11 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import HorizontalScroller from "../../../components/HorizontalScroller";
-import ItemTile from "../../../components/ItemTile";
+import ItemRail from "../../../components/ItemRail";
 import SectionHeader from "../../../components/SectionHeader";
 import { useShopItems } from "../../../hooks/useShopCatalog";
-import { spacing } from "../../../theme";
 import { findOwningOutletId } from "../../../utils/cartLines";
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -21,15 +18,7 @@ export default function SuggestedItems({ lines }) {
   return (
     <>
       <SectionHeader title={t("website.related")} />
-      <HorizontalScroller>
-        {suggestedItems.slice(0, MAX_SUGGESTION_COUNT).map((item) => (
-          <ItemTile key={item.id} item={item} vendorId={vendorId} style={styles.tile} />
-        ))}
-      </HorizontalScroller>
+      <ItemRail items={suggestedItems.slice(0, MAX_SUGGESTION_COUNT)} vendorId={vendorId} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { width: 136, marginEnd: spacing.xs },
-});

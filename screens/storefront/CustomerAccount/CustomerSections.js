@@ -5,13 +5,25 @@ import { useTranslation } from "react-i18next";
 import AddressSheet from "../../../components/AddressSheet";
 import CountBadge from "../../../components/CountBadge";
 import ListRow from "../../../components/ListRow";
+import OfflineBanner from "../../../components/OfflineBanner";
 import ProfileCard from "../../../components/ProfileCard";
 import QueryFallback from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
+import Skeleton from "../../../components/Skeleton";
+import { SkeletonPicture, SkeletonRows } from "../../../components/SkeletonShapes";
 import SwitchRow from "../../../components/SwitchRow";
 import { useSelectedAddress } from "../../../hooks/useAddresses";
 import { useUnreadInboxCount } from "../../../hooks/useInbox";
 import { useProfile, useUpdateProfile } from "../../../hooks/useProfile";
+
+function SectionsSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonPicture height={112} />
+      <SkeletonRows count={4} />
+    </Skeleton>
+  );
+}
 
 export default function CustomerSections() {
   const { t } = useTranslation();
@@ -22,11 +34,12 @@ export default function CustomerSections() {
   const unreadCount = useUnreadInboxCount();
   const [isAddressSheetOpen, setIsAddressSheetOpen] = useState(false);
 
-  if (!query.data) return <QueryFallback query={query} />;
+  if (!query.data) return <QueryFallback query={query} skeleton={<SectionsSkeleton />} />;
 
   const { marketingOptIn } = query.data;
   return (
     <>
+      <OfflineBanner query={query} />
       <ProfileCard user={query.data} onPress={() => navigation.navigate("Profile")} />
       <RowGroup>
         <ListRow

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import Photo from "../../../components/Photo";
 import { colors, layout, radii, spacing } from "../../../theme";
 
-const PHOTO_ASPECT_RATIO = 1.08;
+export const PHOTO_ASPECT_RATIO = 1.08;
 
 /** An item's photos, edge to edge and one page each. */
 export default function ItemPhotos({ photos }) {

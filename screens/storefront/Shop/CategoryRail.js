@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import HorizontalScroller from "../../../components/HorizontalScroller";
 import Photo from "../../../components/Photo";
@@ -8,10 +8,12 @@ import Touchable from "../../../components/Touchable";
 import { useShopCategories } from "../../../hooks/useShopCatalog";
 import { radii, spacing } from "../../../theme";
 
-const PHOTO_SIZE = 66;
+export const CATEGORY_PHOTO_SIZE = 66;
+const MAX_TILE_WIDTH = 96;
 
 export default function CategoryRail() {
   const navigation = useNavigation();
+  const maxWidth = MAX_TILE_WIDTH * useWindowDimensions().fontScale;
   const { data: categories = [] } = useShopCategories();
 
   if (categories.length === 0) return null;
@@ -19,8 +21,12 @@ export default function CategoryRail() {
   return (
     <HorizontalScroller>
       {categories.map(({ id, name, photoUrl }) => (
-        <Touchable key={id} onPress={() => navigation.navigate("Category", { categoryId: id })} style={styles.tile}>
-          <Photo url={photoUrl} size={PHOTO_SIZE} style={styles.photo} />
+        <Touchable
+          key={id}
+          onPress={() => navigation.navigate("Category", { categoryId: id })}
+          style={[styles.tile, { maxWidth }]}
+        >
+          <Photo url={photoUrl} size={CATEGORY_PHOTO_SIZE} style={styles.photo} />
           <Text variant="captionMedium" align="center" numberOfLines={2}>
             {name}
           </Text>
@@ -31,6 +37,6 @@ export default function CategoryRail() {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: "center", gap: spacing.xs, minWidth: PHOTO_SIZE + spacing.xs, maxWidth: 96 },
+  tile: { alignItems: "center", gap: spacing.xs, minWidth: CATEGORY_PHOTO_SIZE + spacing.xs },
   photo: { borderRadius: radii.card },
 });

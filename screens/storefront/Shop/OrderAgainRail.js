@@ -1,13 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import LastOrderCard from "./LastOrderCard";
-import HorizontalScroller from "../../../components/HorizontalScroller";
-import ItemTile from "../../../components/ItemTile";
+import ItemRail from "../../../components/ItemRail";
 import SectionHeader from "../../../components/SectionHeader";
 import { useOrderedItems } from "../../../hooks/useShopCatalog";
-import { spacing } from "../../../theme";
 
 export default function OrderAgainRail() {
   const { t } = useTranslation();
@@ -24,15 +21,7 @@ export default function OrderAgainRail() {
         onAction={() => navigation.navigate("Orders")}
       />
       <LastOrderCard />
-      <HorizontalScroller>
-        {items.map((item) => (
-          <ItemTile key={item.id} item={item} style={styles.tile} />
-        ))}
-      </HorizontalScroller>
+      <ItemRail items={items} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { width: 156, marginEnd: spacing.xs },
-});

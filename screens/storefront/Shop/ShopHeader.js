@@ -18,6 +18,9 @@ import { isolateText } from "../../../utils/bidi";
 import LanguageSheet from "../LanguageSheet";
 import { useDeliveryEstimate } from "../useDeliveryEstimate";
 
+// The header does not scroll, so large text in it takes space from the content.
+const MAX_FONT_SCALE = 1.4;
+
 export default function ShopHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,7 +41,13 @@ export default function ShopHeader() {
           </Text>
           <View style={styles.destination}>
             <Icon name="location-outline" size={14} color="onPrimary" />
-            <Text variant="caption" color="onPrimary" numberOfLines={1} style={styles.destinationLabel}>
+            <Text
+              variant="caption"
+              color="onPrimary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.destinationLabel}
+            >
               {destinationLabel || t("checkout.chooseAddress")}
             </Text>
             <Icon name="chevron-down" size={14} color="onPrimary" />
@@ -58,7 +67,7 @@ export default function ShopHeader() {
         style={[layout.tightRow, styles.search]}
       >
         <Icon name="search-outline" size={19} color="textMuted" />
-        <Text color="textMuted" numberOfLines={1} style={layout.fill}>
+        <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={layout.fill}>
           {t("shop.searchIn", { storeName: store.name })}
         </Text>
       </Touchable>

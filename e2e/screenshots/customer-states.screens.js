@@ -1,0 +1,116 @@
+import { buildCustomerActor, buildEmail, createClient, signInDemoActor } from "../support/api";
+import { getButton, getVisibleText, test } from "../support/fixtures";
+import { captureScreen } from "../support/screenshots";
+import { captureScreens, openRoute } from "../support/screenStates";
+import { addToCart } from "../support/storefront";
+
+const CUSTOMER_EMAIL = "maya.lin@example.com";
+
+const buildScreen = (name, route, params) => ({ name: `customer-${name}`, route, params });
+const buildTab = (name, screen) => buildScreen(name, "Tabs", { screen });
+
+async function openShop(openApp, customer) {
+  const page = await openApp(customer);
+  await page.getByRole("tab", { name: "Shop" }).waitFor();
+  return page;
+}
+
+async function getFirstItem(customer, path) {
+  return (await customer.api.get(path)).items[0];
+}
+
+test("shopping states", async ({ openApp }) => {
+  test.slow();
+  const customer = await signInDemoActor(CUSTOMER_EMAIL);
+  const category = await getFirstItem(customer, "/categories");
+  const item = await getFirstItem(customer, "/items?q=Sourdough");
+  const page = await openShop(openApp, customer);
+  await captureScreens(page, [buildTab("shop", "Shop")]);
+  await addToCart(page, "Ripe avocados", 5);
+  await captureScreens(page, [
+    buildScreen("item", "Item", { itemId: item.id }),
+    buildScreen("cart", "Cart"),
+    buildScreen("checkout", "Checkout"),
+    buildScreen("category", "Category", { categoryId: category.id }),
+    buildTab("search", "Search"),
+  ]);
+});
+
+test("order states", async ({ openApp }) => {
+  test.slow();
+  const customer = await signInDemoActor(CUSTOMER_EMAIL);
+  const openOrder = await getFirstItem(
+    customer,
+    "/orders?status=accepted&status=ready&status=out_for_delivery&status=placed",
+  );
+  const deliveredOrder = await getFirstItem(customer, "/orders?status=delivered");
+  await captureScreens(await openShop(openApp, customer), [
+    buildTab("orders", "Orders"),
+    buildScreen("tracking", "OrderTracking", { orderId: openOrder.id }),
+    buildScreen("delivered", "OrderTracking", { orderId: deliveredOrder.id }),
+    buildScreen("chat", "Chat", { orderId: openOrder.id }),
+  ]);
+});
+
+test("subscription states", async ({ openApp }) => {
+  test.slow();
+  const customer = await signInDemoActor(CUSTOMER_EMAIL);
+  const { id: subscriptionId, plan } = await getFirstItem(customer, "/subscriptions");
+  await captureScreens(await openShop(openApp, customer), [
+    buildScreen("subscriptions", "Subscriptions"),
+    buildScreen("subscription", "Subscription", { subscriptionId }),
+    buildScreen("subscription-editor", "SubscriptionEditor", { subscriptionId }),
+    buildScreen("subscribe", "Subscribe", { planId: plan.id, itemId: plan.itemId, qty: 1, optionIds: [] }),
+  ]);
+});
+
+test("account states", async ({ openApp }) => {
+  test.slow();
+  const customer = await signInDemoActor(CUSTOMER_EMAIL);
+  const address = await getFirstItem(customer, "/addresses");
+  await captureScreens(await openShop(openApp, customer), [
+    buildTab("account", "CustomerAccount"),
+    buildScreen("inbox", "Inbox"),
+    buildScreen("find-store", "FindStore"),
+    buildScreen("new-address", "AddressEditor"),
+    buildScreen("address", "AddressEditor", { addressId: address.id }),
+    buildScreen("manage-account", "Account"),
+    buildScreen("delete-account", "DeleteAccount"),
+  ]);
+});
+
+test("marketplace states", async ({ openApp }) => {
+  const store = await createClient().get("/storefronts/canal-street-eats");
+  const customer = buildCustomerActor(await signInDemoActor(CUSTOMER_EMAIL), store);
+  await captureScreens(await openShop(openApp, customer), [
+    buildTab("marketplace", "Shop"),
+    buildScreen("vendor", "Vendor", { vendorId: (await getFirstItem(customer, "/vendors")).id }),
+  ]);
+});
+
+test("a visitor's sheets and sign-in errors", async ({ openApp }) => {
+  const page = await openShop(openApp, buildCustomerActor({}, { slug: "fern-and-fig" }));
+  await getButton(page, /Choose an address/).click();
+  await page.getByRole("searchbox").fill("High");
+  await getButton(page, /^Highbury/)
+    .first()
+    .waitFor();
+  await captureScreen(page, "visitor-1-location");
+  await getButton(page, /^Highbury/)
+    .first()
+    .click();
+  await getButton(page, "Language").click();
+  await captureScreen(page, "visitor-2-language");
+  await page.getByRole("radio", { name: "English" }).click();
+  await openRoute(page, "Tabs", { screen: "CustomerAccount" });
+  await captureScreen(page, "visitor-3-account");
+  await getButton(page, "Sign in").click();
+  await page.getByRole("textbox", { name: "Email" }).fill("maya@");
+  await getButton(page, "Send code").click();
+  await captureScreen(page, "visitor-4-invalid-email");
+  await page.getByRole("textbox", { name: "Email" }).fill(buildEmail());
+  await getButton(page, "Send code").click();
+  await page.getByRole("textbox", { name: "Sign-in code" }).fill("000000");
+  await getVisibleText(page, "That code is wrong").waitFor();
+  await captureScreen(page, "visitor-5-refused-code");
+});
