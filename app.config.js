@@ -52,7 +52,7 @@ module.exports = {
           "While you’re on duty, the store uses your location to send you the nearest deliveries.",
         locationAlwaysPermission: false,
         // The app never asks for motion data, but the App Store requires a description for every linked framework.
-        motionUsagePermission: "Motion data can improve your position while you deliver orders.",
+        motionUsagePermission: "Motion data can improve your position while you’re on duty.",
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

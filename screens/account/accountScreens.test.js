@@ -43,7 +43,7 @@ it("refuses an invalid phone number beside its field", async () => {
 });
 
 it.each([
-  ["open_orders", "Wait until your orders from Corner Shop are complete."],
+  ["open_orders", "Wait until your orders or bookings with Corner Shop are complete."],
   ["cash_in_hand", "Hand in the cash you collected for Corner Shop."],
 ])("explains the deletion blocker %s", async (kind, expectedText) => {
   const responses = { listDeletionBlockers: buildPage([{ kind, storeName: "Corner Shop" }]) };

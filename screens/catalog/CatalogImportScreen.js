@@ -20,7 +20,7 @@ import { catchDeviceErrors } from "../../utils/deviceErrors";
 
 export default function CatalogImportScreen({ navigation }) {
   const { t } = useTranslation("staff");
-  const context = useStore().mode;
+  const { kind, mode } = useStore();
   const getErrorMessage = useErrorMessage();
   const { data: outlets = [] } = useOutlets();
   const defaultOutletId = useSelectedOutletId() ?? outlets.find((outlet) => outlet.active)?.id;
@@ -30,6 +30,7 @@ export default function CatalogImportScreen({ navigation }) {
   const catalogImport = useCatalogImport({ dryRun: false });
   const file = preview.variables?.file;
   const title = t("catalogImport.title");
+  const needsOutlet = outlets.length > 1 && (kind === "product" || mode === "multi");
 
   const pickFile = catchDeviceErrors(async () => {
     // Android file providers give a CSV many different MIME types, so the picker accepts them all.
@@ -96,11 +97,11 @@ export default function CatalogImportScreen({ navigation }) {
       title={title}
       footer={
         <>
-          {outlets.length > 1 && (
+          {needsOutlet && (
             <FormSelectField
               control={control}
               name="outletId"
-              label={t("catalogImport.outlet", { context })}
+              label={t("catalogImport.outlet", { context: mode })}
               options={outlets.map((outlet) => ({ value: outlet.id, label: outlet.name }))}
             />
           )}

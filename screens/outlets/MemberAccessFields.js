@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { GRANTABLE_PERMISSIONS } from "./permissions";
+import { listGrantablePermissions } from "./permissions";
 import Card from "../../components/Card";
 import ChoiceRow from "../../components/ChoiceRow";
 import FormSelectField from "../../components/form/FormSelectField";
@@ -35,6 +35,7 @@ function OutletField({ control, required }) {
 
 function PermissionSwitches({ control }) {
   const { t } = useTranslation("staff");
+  const store = useStore();
   const { field } = useController({ control, name: "perms" });
 
   function changePermission(permission, isGranted) {
@@ -46,7 +47,7 @@ function PermissionSwitches({ control }) {
     <>
       <SectionHeader title={t("team.permissionsTitle")} />
       <RowGroup>
-        {GRANTABLE_PERMISSIONS.map((permission) => (
+        {listGrantablePermissions(store).map((permission) => (
           <SwitchRow
             key={permission}
             title={t(`team.permissions.${permission}`)}

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import MemberInviteScreen from "./MemberInviteScreen";
 import MemberScreen from "./MemberScreen";
 import { buildMember } from "../../test/accountBuilders";
+import { buildStore } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
 
 it("requires an outlet to invite a manager", async () => {
@@ -39,6 +40,13 @@ it("grants a permission to a manager", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Save changes" }));
 
   await waitFor(() => expect(updateMember.mock.lastCall[0].body.perms).toEqual(["issue_refunds", "manage_orders"]));
+});
+
+it("offers no stock permission in a service store", () => {
+  renderScreen(MemberInviteScreen, { store: buildStore({ kind: "service", fulfillmentType: "visit" }) });
+
+  expect(screen.getByRole("switch", { name: /^Bookings/ })).toBeOnTheScreen();
+  expect(screen.queryByRole("switch", { name: /^Stock/ })).not.toBeOnTheScreen();
 });
 
 it("revokes an invite after confirmation", async () => {

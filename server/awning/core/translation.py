@@ -5,6 +5,7 @@ import re
 from decimal import Decimal
 from functools import cache
 from importlib.resources import files
+from typing import Protocol
 
 from babel import Locale
 from babel.numbers import format_currency
@@ -15,6 +16,13 @@ from awning.core.money import CURRENCY_EXPONENTS
 FALLBACK_LANG = "en"
 PLACEHOLDER_PATTERN = re.compile(r"\{\{(\w+)\}\}")
 LATIN_CURRENCY_SYMBOL_PATTERN = re.compile(r"[A-Z]+[^\s\d]?")
+# A later variant overrides an earlier one.
+VARIANTS_BY_FULFILLMENT_TYPE = {"delivery": [], "visit": ["service", "visit"], "round_trip": ["service", "round_trip"]}
+
+
+class HasFulfillmentType(Protocol):
+    @property
+    def fulfillment_type(self) -> str: ...
 
 
 @cache
@@ -22,6 +30,16 @@ def load_strings(lang: str) -> dict[str, str]:
     """Return the strings of `lang` by `section.key`."""
     sections = json.loads((files("awning") / "locales" / f"{lang}.json").read_bytes())
     return {f"{section}.{key}": text for section, strings in sections.items() for key, text in strings.items()}
+
+
+@cache
+def load_variant_strings(lang: str, fulfillment_type: str) -> dict[str, str]:
+    """Return the strings of `lang`, in which each `key_{variant}` of `fulfillment_type` replaces `key`."""
+    strings = dict(load_strings(lang))
+    for variant in VARIANTS_BY_FULFILLMENT_TYPE[fulfillment_type]:
+        suffix_pattern = re.compile(rf"_{variant}(?=(_(zero|one|two|few|many|other))?$)")
+        strings |= {suffix_pattern.sub("", key): text for key, text in strings.items() if suffix_pattern.search(key)}
+    return strings
 
 
 @cache
@@ -42,13 +60,18 @@ def isolate_text(lang: str, text: str) -> str:
     return "\N{RIGHT-TO-LEFT MARK}" + wrap_in_isolate(text)
 
 
-def translate_text(lang: str, key: str, **values: str | int) -> str:
-    """Return the string `key` in `lang`. A `context` value selects a variant, and a `count` value a plural form."""
+def translate_text(store: HasFulfillmentType | None, lang: str, key: str, **values: str | int) -> str:
+    """Return the string `key` in `lang` and in the wording of `store`.
+
+    A `context` value selects `key_{context}` where it exists, and a `count` value selects a plural form.
+    """
+    fulfillment_type = store.fulfillment_type if store else "delivery"
     count = values.get("count")
-    variant_suffixes = [f"_{values['context']}", ""] if "context" in values else [""]
+    context_suffixes = [f"_{values['context']}", ""] if "context" in values else [""]
     plural_suffixes = [f"_{load_locale(lang).plural_form(count)}", "_other", ""] if isinstance(count, int) else [""]
-    suffixes = [variant + plural for variant in variant_suffixes for plural in plural_suffixes]
-    for strings in (load_strings(lang), load_strings(FALLBACK_LANG)):
+    suffixes = [context + plural for context in context_suffixes for plural in plural_suffixes]
+    for strings_lang in (lang, FALLBACK_LANG):
+        strings = load_variant_strings(strings_lang, fulfillment_type)
         for suffix in suffixes:
             if key + suffix in strings:
                 return PLACEHOLDER_PATTERN.sub(

@@ -39,8 +39,8 @@ def render_unbranded_error(connection: HTTPConnection, status_code: int, code: s
         Palette.PURPLE,
         status_code,
         lang=FALLBACK_LANG,
-        heading=translate_text(FALLBACK_LANG, title_key),
-        message=translate_text(FALLBACK_LANG, message_key),
+        heading=translate_text(None, FALLBACK_LANG, title_key),
+        message=translate_text(None, FALLBACK_LANG, message_key),
     )
 
 

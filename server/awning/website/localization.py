@@ -61,7 +61,7 @@ class Formatter:
     date_locale: Locale
 
     def translate_text(self, key: str, **values: Any) -> str:
-        return translation.translate_text(self.lang, key, **{"context": self.store.fulfillment_type} | values)
+        return translation.translate_text(self.store, self.lang, key, **values)
 
     def localize_name(self, names: Mapping[str, str]) -> str:
         return localize_name(names, self.lang, self.store.default_lang)

@@ -28,12 +28,16 @@ def describe_edit(store: Store, lang: str, order: Order, line: OrderLine, replac
     item_name = localize_name(line.names, lang, store.default_lang)
     if replacement:
         replacement_name = f"{replacement.qty} × {localize_name(replacement.names, lang, store.default_lang)}"
-        change_text = translate_text(lang, "order.lineReplaced", itemName=item_name, replacement=replacement_name)
+        change_text = translate_text(
+            store, lang, "order.lineReplaced", itemName=item_name, replacement=replacement_name
+        )
     elif line in order.lines:
-        change_text = translate_text(lang, "order.lineReduced", itemName=item_name, qty=line.qty)
+        change_text = translate_text(store, lang, "order.lineReduced", itemName=item_name, qty=line.qty)
     else:
-        change_text = translate_text(lang, "order.lineRemoved", itemName=item_name)
-    total_text = translate_text(lang, "order.newTotal", total=format_money(order.total_minor, store.currency, lang))
+        change_text = translate_text(store, lang, "order.lineRemoved", itemName=item_name)
+    total_text = translate_text(
+        store, lang, "order.newTotal", total=format_money(order.total_minor, store.currency, lang)
+    )
     return f"{change_text}\n{total_text}"
 
 

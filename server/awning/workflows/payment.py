@@ -64,7 +64,7 @@ def get_or_create_payment(session: Session, store: Store, order: Order, return_t
 
 
 def open_payment_page(services: Services, store: Store, order: Order, payment: Payment) -> None:
-    order_title = translate_text(store.default_lang, "order.title", context=order.fulfillment_type, number=order.number)
+    order_title = translate_text(store, store.default_lang, "order.title", number=order.number)
     request = PaymentRequest(
         reference=str(payment.id),
         amount_minor=payment.amount_minor,

@@ -30,8 +30,8 @@ def send_sign_in_code(services: Services, body: SignInCodeRequest, client_addres
     services.mailer.send_email(
         OutgoingEmail(
             to=body.email,
-            subject=translate_text(body.lang, "auth.emailSubject", code=code, storeName=sender_name),
-            text=translate_text(body.lang, "auth.emailBody", code=code),
+            subject=translate_text(None, body.lang, "auth.emailSubject", code=code, storeName=sender_name),
+            text=translate_text(None, body.lang, "auth.emailBody", code=code),
             sender_name=sender_name,
         )
     )

@@ -26,6 +26,7 @@ def build_message(
     settings: Settings, store: Store, subscription: Subscription, notice: SubscriptionNotice, lang: str
 ) -> InboxNotification:
     body = translate_text(
+        store,
         lang,
         "subscription.notice",
         context=notice.kind,
@@ -35,14 +36,14 @@ def build_message(
     )
     payment_url = f"{stores.build_store_url(settings, store)}/subscriptions/{subscription.id}"
     return InboxNotification(
-        title=translate_text(lang, "subscription.detailTitle"),
+        title=translate_text(store, lang, "subscription.detailTitle"),
         body=body,
         link_url=payment_url if notice.kind is SubscriptionNoticeKind.PAYMENT_DUE else None,
     )
 
 
 def build_email(settings: Settings, store: Store, customer: Customer, message: InboxNotification) -> OutgoingEmail:
-    button_label = translate_text(customer.lang, "subscription.pay")
+    button_label = translate_text(store, customer.lang, "subscription.pay")
     return build_branded_email(
         settings,
         store,

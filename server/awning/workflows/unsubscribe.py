@@ -17,8 +17,8 @@ def render_page(settings: Settings, store: Store, lang: str, heading_key: str, s
         settings,
         store,
         lang=lang,
-        heading=translate_text(lang, heading_key, storeName=store.name),
-        paragraphs=[translate_text(lang, "inbox.unsubscribeHint")],
+        heading=translate_text(store, lang, heading_key, storeName=store.name),
+        paragraphs=[translate_text(store, lang, "inbox.unsubscribeHint")],
         submit_label=submit_label,
         store_url=stores.build_store_url(settings, store),
     )
@@ -28,7 +28,7 @@ def render_confirmation_page(services: Services, customer_id: UUID, signature: s
     with services.database.begin_system_transaction() as session:
         customer = get_signed_customer(session, services.settings, customer_id, signature)
         store = stores.get_store(session, customer.store_id)
-    submit_label = translate_text(customer.lang, "inbox.unsubscribe")
+    submit_label = translate_text(store, customer.lang, "inbox.unsubscribe")
     return render_page(services.settings, store, customer.lang, "inbox.unsubscribeQuestion", submit_label)
 
 

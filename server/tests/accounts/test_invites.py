@@ -44,6 +44,14 @@ def test_invited_email_joins_its_outlet_at_sign_in(factory, client):
     assert (membership["role"], membership["outletId"]) == ("manager", str(factory.outlet.id))
 
 
+def test_salon_invites_an_agent_as_a_professional(salon, client):
+    send_invite(salon, role="agent")
+
+    response = client.get(f"http://testserver/invite/{read_invite_token(salon, EMAIL)}")
+
+    assert "invited you to be a professional" in response.text
+
+
 @pytest.mark.parametrize(("mode", "expected_permission"), [("single", False), ("multi", True)])
 def test_only_a_vendors_manager_edits_the_catalog_by_default(create_factory, mode, expected_permission):
     member = send_invite(create_factory(mode=mode)).json()

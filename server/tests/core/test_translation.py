@@ -9,6 +9,7 @@ import awning
 from awning.core.languages import LANGUAGES
 from awning.core.translation import format_money, load_locale, load_strings, translate_text
 from awning.features.order_emails.receipts import format_placement_time
+from awning.models.stores import Store
 
 PACKAGE_DIRECTORY = Path(awning.__file__).parent
 # These start with the name of a section, and are not keys.
@@ -50,20 +51,39 @@ def test_receipt_time_is_readable(lang):
 
 @pytest.mark.parametrize(("count", "expected_text"), [(2, "صنفان"), (3, "3 أصناف"), (11, "11 صنفًا")])
 def test_count_selects_the_arabic_plural_form(count, expected_text):
-    assert translate_text("ar", "common.itemCount", count=count) == expected_text
+    assert translate_text(None, "ar", "common.itemCount", count=count) == expected_text
 
 
-@pytest.mark.parametrize(("context", "expected_text"), [("visit", "5 услуг"), ("round_trip", "5 товаров")])
-def test_context_combines_with_the_plural_form(context, expected_text):
-    assert translate_text("ru", "common.itemCount", context=context, count=5) == expected_text
+@pytest.mark.parametrize(
+    ("business_type", "expected_text"), [("grocery", "Place order"), ("beauty", "Book"), ("laundry", "Place order")]
+)
+def test_visit_variant_applies_only_to_a_visit_store(business_type, expected_text):
+    assert translate_text(Store(business_type=business_type), "en", "checkout.placeOrder") == expected_text
+
+
+@pytest.mark.parametrize(
+    ("business_type", "expected_text"), [("grocery", "Shop now"), ("beauty", "Book now"), ("laundry", "Book now")]
+)
+def test_service_variant_applies_to_every_service_store(business_type, expected_text):
+    assert translate_text(Store(business_type=business_type), "en", "inbox.shopNow") == expected_text
+
+
+def test_variant_combines_with_the_plural_form():
+    assert translate_text(Store(business_type="beauty"), "ru", "common.itemCount", count=5) == "5 услуг"
+
+
+def test_variant_combines_with_a_context():
+    text = translate_text(Store(business_type="beauty"), "en", "subscription.renewalHint", context="cash")
+
+    assert text == "We make each booking for you the day before."
 
 
 def test_value_is_isolated_in_a_right_to_left_language():
-    assert translate_text("ar", "checkout.applied", code="10-OFF") == "تم تطبيق \u200f\u206810-OFF\u2069"
+    assert translate_text(None, "ar", "checkout.applied", code="10-OFF") == "تم تطبيق \u200f\u206810-OFF\u2069"
 
 
 def test_sign_in_code_has_no_invisible_characters_around_it():
-    assert " 012345،" in translate_text("ar", "auth.emailBody", code="012345")
+    assert " 012345،" in translate_text(None, "ar", "auth.emailBody", code="012345")
 
 
 def test_latin_currency_symbol_stays_in_one_piece_right_to_left():

@@ -27,6 +27,12 @@ def test_page_uses_the_customers_language(client, settings, factory):
     assert '<html lang="ar" dir="rtl">' in response.text
 
 
+def test_page_uses_the_stores_variant(client, settings, salon):
+    response = client.get(build_unsubscribe_url(settings, salon.create_customer().id))
+
+    assert "emails about your bookings" in response.text
+
+
 def test_another_customers_signature_is_refused(client, settings, factory, customer):
     other_id = factory.create_customer().id
 

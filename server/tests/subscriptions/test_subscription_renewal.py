@@ -149,6 +149,16 @@ def test_service_subscription_renews(create_factory, run_jobs_at, business_type)
     assert list_order_slot_starts(customer) == [FIRST_SLOT_START, SECOND_SLOT_START]
 
 
+def test_notice_uses_the_stores_variant(salon, run_jobs_at):
+    customer = salon.create_customer()
+    create_subscription(customer, create_plan(salon, salon.create_item(stock_qty=None, duration_min=90)))
+    salon.update_outlet(closed_dates=["2027-03-23"])
+
+    run_jobs_at(SECOND_CYCLE_OPENING_TIME)
+
+    assert "we had to skip your booking" in list_inbox_bodies(customer)[0]
+
+
 def test_skipped_cycle_reserves_no_stock(factory, customer, run_jobs_at):
     item = factory.create_item()
     create_subscription(customer, create_plan(factory, item))

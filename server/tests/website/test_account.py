@@ -102,7 +102,7 @@ def test_deleting_the_account_ends_its_sessions(customer, customer_browser):
 def test_open_order_blocks_account_deletion(factory, customer, customer_browser):
     factory.create_order(customer=customer)
 
-    assert "Wait until your orders from Corner Shop" in customer_browser.submit_form("/account/delete").text
+    assert "Wait until your orders or bookings with Corner Shop" in customer_browser.submit_form("/account/delete").text
 
 
 def test_only_admin_is_sent_to_the_app_to_delete_the_account(factory):

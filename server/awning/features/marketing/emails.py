@@ -35,9 +35,11 @@ def build_campaign_email(
         heading=campaign.title,
         paragraphs=PARAGRAPH_SEPARATOR.split(campaign.body),
         button=EmailLink(
-            translate_text(lang, "inbox.shopNow", context=store.fulfillment_type),
+            translate_text(store, lang, "inbox.shopNow"),
             build_item_url(store_url, campaign.link_item_id) or store_url,
         ),
-        footer_link=EmailLink(translate_text(lang, "inbox.unsubscribe"), unsubscribe_url) if unsubscribe_url else None,
+        footer_link=EmailLink(translate_text(store, lang, "inbox.unsubscribe"), unsubscribe_url)
+        if unsubscribe_url
+        else None,
         headers=build_unsubscribe_headers(unsubscribe_url) if unsubscribe_url else None,
     )

@@ -7,16 +7,22 @@ from awning.features.members.schemas import Invite
 from awning.integrations.email_layout import EmailLink, build_branded_email
 from awning.integrations.mailer import OutgoingEmail
 from awning.integrations.page_layout import render_branded_page
-from awning.models.stores import Palette, Store
+from awning.models.stores import FulfillmentType, Palette, Store
 
 ROLE_DESCRIPTIONS = {Role.ADMIN: "an admin", Role.MANAGER: "a manager", Role.AGENT: "an agent"}
+
+
+def describe_role(invite: Invite) -> str:
+    if invite.role is Role.AGENT and invite.store.fulfillment_type is FulfillmentType.VISIT:
+        return "a professional"
+    return ROLE_DESCRIPTIONS[invite.role]
 
 
 def describe_invite(settings: Settings, invite: Invite) -> list[str]:
     app_name = invite.store.name if invite.store.slug in settings.branded_apps else "Awning"
     outlet_clause = f" at {invite.outlet_name}" if invite.outlet_name else ""
     return [
-        f"{invite.store.name} has invited you to be {ROLE_DESCRIPTIONS[invite.role]}{outlet_clause}.",
+        f"{invite.store.name} has invited you to be {describe_role(invite)}{outlet_clause}.",
         f"Install the {app_name} app on your phone, then open this invite there.",
     ]
 

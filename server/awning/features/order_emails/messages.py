@@ -18,21 +18,21 @@ STAFF_LANG = "en"
 def list_paragraphs(order_email: OrderEmail, order: Order, store: Store, lang: str) -> list[str]:
     if order_email.kind is OrderEmailKind.RECEIPT:
         return [
-            translate_text(lang, "payment.thanks", context=order.fulfillment_type),
+            translate_text(store, lang, "payment.thanks"),
             receipts.format_placement_time(order, lang),
         ]
     paragraphs = []
     reasons = {OrderEmailKind.REJECTED: order.reject_reason, OrderEmailKind.CANCELLED: order.cancel_reason}
     if reason := reasons.get(order_email.kind):
-        paragraphs.append(translate_text(lang, "payment.reason", reason=reason))
+        paragraphs.append(translate_text(store, lang, "payment.reason", reason=reason))
     elif order_email.kind is OrderEmailKind.REJECTED:
-        paragraphs.append(translate_text(lang, "payment.unanswered"))
+        paragraphs.append(translate_text(store, lang, "payment.unanswered"))
     if order_email.refund_minor == 0:
-        return [*paragraphs, translate_text(lang, "tracking.notCharged")]
+        return [*paragraphs, translate_text(store, lang, "tracking.notCharged")]
     amount = format_money(order_email.refund_minor, store.currency, lang)
-    paragraphs.append(translate_text(lang, "tracking.refund", amount=amount))
+    paragraphs.append(translate_text(store, lang, "tracking.refund", amount=amount))
     if order.gateway_ref:
-        paragraphs.append(translate_text(lang, "tracking.refundDelay"))
+        paragraphs.append(translate_text(store, lang, "tracking.refundDelay"))
     return paragraphs
 
 
@@ -43,17 +43,13 @@ def build_customer_email(
     amount_rows = []
     if order_email.kind is OrderEmailKind.RECEIPT:
         amount_rows = receipts.list_line_rows(order, store, lang) + receipts.list_total_rows(order, store, lang)
-    order_link = EmailLink(
-        translate_text(lang, "payment.viewOrder", context=order.fulfillment_type), f"{store_url}/orders/{order.id}"
-    )
+    order_link = EmailLink(translate_text(store, lang, "payment.viewOrder"), f"{store_url}/orders/{order.id}")
     return build_branded_email(
         settings,
         store,
         to=customer.email,
         lang=lang,
-        heading=translate_text(
-            lang, f"payment.{order_email.kind}Subject", context=order.fulfillment_type, number=order.number
-        ),
+        heading=translate_text(store, lang, f"payment.{order_email.kind}Subject", number=order.number),
         paragraphs=list_paragraphs(order_email, order, store, lang),
         amount_rows=amount_rows,
         button=None if order.payment_state is PaymentState.FAILED else order_link,

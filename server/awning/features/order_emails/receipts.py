@@ -37,7 +37,7 @@ def list_line_rows(order: Order, store: Store, lang: str) -> list[AmountRow]:
 
 def list_total_rows(order: Order, store: Store, lang: str) -> list[AmountRow]:
     def build_row(key: str, amount_minor: int) -> AmountRow:
-        label = translate_text(lang, f"order.{key}", context=order.fulfillment_type)
+        label = translate_text(store, lang, f"order.{key}")
         return AmountRow(label, format_money(amount_minor, store.currency, lang), is_total=key == "total")
 
     is_paid = order.payment_state is not PaymentState.PENDING
@@ -67,12 +67,12 @@ def build_receipt(session: Session, settings: Settings, order: Order) -> Receipt
         settings,
         store,
         lang,
-        heading=translate_text(lang, "payment.receiptSubject", context=order.fulfillment_type, number=order.number),
+        heading=translate_text(store, lang, "payment.receiptSubject", number=order.number),
         placement_time=format_placement_time(order, lang),
         outlet=session.get_one(Outlet, order.outlet_id),
         order=order,
         line_rows=list_line_rows(order, store, lang),
         total_rows=list_total_rows(order, store, lang),
-        closing_text=translate_text(lang, "payment.thanks", context=order.fulfillment_type),
+        closing_text=translate_text(store, lang, "payment.thanks"),
     )
     return Receipt(html=html)
