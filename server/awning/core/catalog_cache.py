@@ -6,31 +6,41 @@ entry was loaded. So a committed change shows in the next response of every proc
 
 import asyncio
 from collections import OrderedDict
-from collections.abc import Awaitable, Callable
 from hashlib import sha256
+from threading import Lock
+from typing import NamedTuple
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Engine, text
+from sqlalchemy import Engine, column, text
 
+from awning.core.column_types import BinaryUuid
 from awning.core.errors import NotFoundError
 
 MAX_BYTE_COUNT = 16 * 2**20
 MAX_ENTRY_COUNT = 5000
 SELECT_REVISION = text(
     "SELECT id, revision FROM stores LEFT JOIN catalog_revisions ON store_id = stores.id WHERE slug = :slug"
-)
+).columns(column("id", BinaryUuid), column("revision"))
 
-# The bytes of a store's id and of its revision.
-StoreRevision = tuple[bytes, bytes | None]
+
+class StoreRevision(NamedTuple):
+    store_id: UUID
+    revision: bytes | None
+
+
+def build_entry_key(revision: StoreRevision, key: str) -> tuple[StoreRevision, bytes]:
+    # A digest, because a client chooses the length of `key`.
+    return revision, sha256(key.encode()).digest()
 
 
 class CatalogCache:
     def __init__(self, autocommit_engine: Engine) -> None:
         self.engine = autocommit_engine
         # Least recently used first.
-        self.entries: OrderedDict[tuple[StoreRevision, str], bytes] = OrderedDict()
+        self.entries: OrderedDict[tuple[StoreRevision, bytes], bytes] = OrderedDict()
         self.byte_count = 0
+        self.lock = Lock()
         self.queued_reads: dict[tuple[asyncio.AbstractEventLoop, str], asyncio.Task[StoreRevision]] = {}
 
     def query_revision(self, slug: str) -> StoreRevision:
@@ -38,7 +48,7 @@ class CatalogCache:
             row = connection.execute(SELECT_REVISION, {"slug": slug.lower()}).first()
         if row is None:
             raise NotFoundError("store", slug)
-        return row.id, row.revision
+        return StoreRevision(*row)
 
     async def run_queued_read(self, slug: str) -> StoreRevision:
         # A request that arrives from here on may follow a commit that this query misses.
@@ -52,19 +62,18 @@ class CatalogCache:
             self.queued_reads[read_key] = asyncio.create_task(self.run_queued_read(slug))
         return await asyncio.shield(self.queued_reads[read_key])
 
-    def save_entry(self, entry_key: tuple[StoreRevision, str], content: bytes) -> None:
-        self.byte_count += len(content) - len(self.entries.pop(entry_key, b""))
-        self.entries[entry_key] = content
-        while self.byte_count > MAX_BYTE_COUNT or len(self.entries) > MAX_ENTRY_COUNT:
-            self.byte_count -= len(self.entries.popitem(last=False)[1])
+    def find_content(self, revision: StoreRevision, key: str) -> bytes | None:
+        entry_key = build_entry_key(revision, key)
+        with self.lock:
+            if entry_key in self.entries:
+                self.entries.move_to_end(entry_key)
+            return self.entries.get(entry_key)
 
-    async def get_content(self, slug: str, key: str, load_content: Callable[[UUID], Awaitable[bytes]]) -> bytes:
-        """Return the current content for `key`. On a miss, `load_content` gets the store's id."""
-        revision = await self.read_revision(slug)
-        # A digest, because a client chooses the length of `key`.
-        entry_key = (revision, sha256(key.encode()).hexdigest())
-        content = self.entries.get(entry_key)
-        if content is None:
-            content = await load_content(UUID(bytes=revision[0]))
-        self.save_entry(entry_key, content)
-        return content
+    def save_content(self, revision: StoreRevision, key: str, content: bytes) -> None:
+        """Keep `content`, which was loaded after `revision` was read."""
+        entry_key = build_entry_key(revision, key)
+        with self.lock:
+            self.byte_count += len(content) - len(self.entries.pop(entry_key, b""))
+            self.entries[entry_key] = content
+            while self.byte_count > MAX_BYTE_COUNT or len(self.entries) > MAX_ENTRY_COUNT:
+                self.byte_count -= len(self.entries.popitem(last=False)[1])

@@ -9,8 +9,6 @@ from sqlalchemy import inspect, text
 from sqlalchemy.orm import DeclarativeBase, Session, UOWTransaction
 
 CATALOG_TABLES = frozenset({"stores", "outlets", "categories", "items", "stock"})
-# Every checkout changes this column, and the catalog does not show it.
-IGNORED_COLUMN = "reserved_qty"
 CHANGED_STORE_IDS_KEY = "changed_catalog_store_ids"
 SAVE_REVISION = text(
     "INSERT INTO catalog_revisions (store_id, revision) VALUES (:store_id, :revision)"
@@ -23,7 +21,12 @@ def mark_catalog_changed(session: Session, store_id: UUID) -> None:
 
 
 def has_visible_change(row: DeclarativeBase) -> bool:
-    return any(attribute.history.has_changes() for attribute in inspect(row).attrs if attribute.key != IGNORED_COLUMN)
+    attributes = inspect(row).attrs
+    if row.__tablename__ != "stock":
+        return any(attribute.history.has_changes() for attribute in attributes)
+    # Every order changes quantities, but the catalog shows only whether an item is sold out.
+    qty_history = attributes.qty.history
+    return 0 in (*qty_history.added, *qty_history.deleted) or attributes.marked_sold_out.history.has_changes()
 
 
 def detect_catalog_changes(session: Session, flush_context: UOWTransaction) -> None:

@@ -1,7 +1,7 @@
 """Transactions on the two MySQL accounts: the owner, and the restricted account that sees only scoped views.
 
 Every transaction takes row locks in this order, and rows of one table by ascending id:
-subscription, order, customer, outlet, stock, promo, gift card, order counter, payment, refund, task, member,
+user, subscription, order, customer, outlet, stock, promo, gift card, order counter, payment, refund, task, member,
 catalog revision.
 """
 
@@ -9,7 +9,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import JSON, URL, Engine, ExceptionContext, create_engine, event, make_url, text
+from sqlalchemy import JSON, URL, Engine, ExceptionContext, column, create_engine, event, make_url, text
 from sqlalchemy.orm import Session
 
 from awning.core.access import Caller, Permission, PrincipalType, Role, Scope, resolve_permissions
@@ -21,7 +21,9 @@ from awning.core.settings import Settings
 
 MAX_ACCOUNT_NAME_LENGTH = 32
 BEGIN_SCOPE = text("CALL begin_scope(:token_hash, :store_id, :principal_type)").columns(
-    user_id=BinaryUuid, member_id=BinaryUuid, outlet_id=BinaryUuid, customer_id=BinaryUuid, perms=JSON
+    column("role"),
+    *(column(name, BinaryUuid) for name in ("user_id", "member_id", "outlet_id", "customer_id")),
+    column("perms", JSON),
 )
 END_SCOPE = text("CALL end_scope()")
 

@@ -3,6 +3,7 @@ from math import asin, ceil, cos, radians, sin, sqrt
 from typing import Protocol
 
 EARTH_RADIUS_KM = 6371.0088
+KM_PER_LATITUDE_DEGREE = radians(EARTH_RADIUS_KM)
 STRAIGHT_LINE_SPEED_KMH = 15
 
 

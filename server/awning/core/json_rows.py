@@ -1,24 +1,28 @@
 """Has MySQL encode a row as one JSON value, which Pydantic parses several times faster than PyMySQL parses columns."""
 
-from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import JSON, ColumnElement, Text, literal_column
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import JSON, ColumnElement, Select, Text, func, literal_column
 
 from awning.core.column_types import BinaryUuid, UtcDateTime
 
-VALUE_TEMPLATES: dict[type, str] = {
-    BinaryUuid: "HEX({})",
-    UtcDateTime: "CONCAT({}, 'Z')",
-    JSON: "JSON_EXTRACT({}, '$')",
-}
+
+def encode_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    match column.type:
+        case BinaryUuid():
+            return func.hex(column)
+        case UtcDateTime():
+            return func.concat(column, literal_column("'Z'"))
+        case JSON():
+            # MariaDB stores JSON as text, which it would otherwise encode as a string.
+            return func.json_extract(column, literal_column("'$'"))
+        case _:
+            return column
 
 
-def build_json_row(columns: Iterable[InstrumentedAttribute[Any]]) -> ColumnElement[str]:
-    """Return the text of a JSON object that has one member per column, under the column's name."""
-    members = [
-        f"'{column.name}', " + VALUE_TEMPLATES.get(type(column.type), "{}").format(column.expression)
-        for column in columns
-    ]
-    return literal_column(f"JSON_OBJECT({', '.join(members)})", Text)
+def select_as_json(statement: Select[*tuple[Any, ...]]) -> Select[str]:
+    """Replace the columns of `statement` with the text of a JSON object that has one member per column."""
+    arguments: list[ColumnElement[Any]] = []
+    for name, column in statement.selected_columns.items():
+        arguments += [literal_column(f"'{name}'"), encode_column(column)]
+    return statement.with_only_columns(func.json_object(*arguments, type_=Text), maintain_column_froms=True)

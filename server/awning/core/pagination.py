@@ -5,7 +5,7 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select
+from sqlalchemy import Select, bindparam
 from sqlalchemy.orm import InstrumentedAttribute
 
 from awning.core.schemas import Schema
@@ -48,6 +48,19 @@ def limit_to_page(
             id_column < page_request.cursor if newest_first else id_column > page_request.cursor
         )
     return statement.order_by(id_column.desc() if newest_first else id_column).limit(page_request.limit + 1)
+
+
+def limit_to_bound_page(
+    statement: SelectT, id_column: InstrumentedAttribute[UUID], *, newest_first: bool = True
+) -> SelectT:
+    """Like `limit_to_page`, for a statement that is built once and executed with `build_page_parameters`."""
+    cursor = bindparam("cursor", type_=id_column.type)
+    statement = statement.where(cursor.is_(None) | (id_column < cursor if newest_first else id_column > cursor))
+    return statement.order_by(id_column.desc() if newest_first else id_column).limit(bindparam("row_count"))
+
+
+def build_page_parameters(page_request: PageRequest) -> dict[str, Any]:
+    return {"cursor": page_request.cursor, "row_count": page_request.limit + 1}
 
 
 def build_page(items: Sequence[IdentifiedT], page_request: PageRequest) -> Page[IdentifiedT]:

@@ -1,9 +1,10 @@
 """Live events, and the names of the channels that form their audiences."""
 
-import json
 from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
+
+from pydantic_core import to_json
 
 from awning.core.access import Permission, Role, Scope
 from awning.core.schemas import Schema
@@ -30,7 +31,7 @@ class Event:
 
 
 def build_event(event_type: EventType, payload: Schema, channels: list[str]) -> Event:
-    return Event(channels, json.dumps({"type": event_type, "data": payload.model_dump(mode="json", by_alias=True)}))
+    return Event(channels, to_json({"type": event_type, "data": payload}, by_alias=True).decode())
 
 
 def build_disconnect_event(channel: str) -> Event:

@@ -1,8 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, String, Text, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String, Text, UniqueConstraint, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from awning.models.base import Base, StoreEntity, build_exact_string_type, build_store_foreign_key
 
@@ -31,7 +31,11 @@ class Item(StoreEntity):
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True, sort_order=-4)
     # The vendor that owns the item; NULL means that every outlet sells it.
     outlet_id: Mapped[UUID | None]
-    category_id: Mapped[UUID | None]
+    category_id: Mapped[UUID | None] = mapped_column()
+    category_names: Mapped[dict[str, str] | None] = column_property(
+        select(Category.names).where(Category.id == category_id).correlate_except(Category).scalar_subquery(),
+        deferred=True,
+    )
     names: Mapped[dict[str, str]]
     description: Mapped[str] = mapped_column(Text, default="")
     pack_size: Mapped[str] = mapped_column(default="")

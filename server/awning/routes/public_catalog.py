@@ -2,7 +2,6 @@
 
 from collections.abc import Callable, Coroutine
 from typing import Annotated, Any
-from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.routing import APIRoute
@@ -27,13 +26,15 @@ class CachedRoute(APIRoute):
         handle_miss = super().get_route_handler()
 
         async def handle_request(request: Request) -> Response:
-            async def load_content(store_id: UUID) -> bytes:
-                request.state.store_id = store_id
-                return bytes((await handle_miss(request)).body)
-
             cache = (await get_services(request)).database.catalog_cache
+            revision = await cache.read_revision(request.path_params["slug"])
             key = f"{self.name}:{request.scope['query_string']}"
-            return EncodedJsonResponse(await cache.get_content(request.path_params["slug"], key, load_content))
+            if content := cache.find_content(revision, key):
+                return EncodedJsonResponse(content)
+            request.state.store_id = revision.store_id
+            response = await handle_miss(request)
+            cache.save_content(revision, key, bytes(response.body))
+            return response
 
         return handle_request
 

@@ -8,16 +8,16 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
-from awning.core.access import Caller
+from awning.core.access import Caller, PrincipalType
 from awning.features.accounts import tokens
-from awning.features.storefront.schemas import Storefront, StorefrontOutlet, StorefrontQuery
+from awning.features.storefront.schemas import Storefront, StorefrontOutlet
 from awning.models.stores import StoreMode
-from awning.routes.dependencies import AppServices, ClientAddress, get_visitor_caller
+from awning.routes.dependencies import AppServices, ClientAddress
 from awning.services import Services
+from awning.website.cached_catalog import CachedCatalog
 from awning.website.cart_state import Cart
 from awning.website.cookies import CookieJar, CookieName
 from awning.website.localization import Formatter, choose_date_locale, negotiate_lang, parse_accept_language
-from awning.workflows import storefront
 
 WEBSITE_PREFIX = "/s"
 
@@ -28,6 +28,7 @@ class Visitor:
     services: Services
     client_address: str
     anonymous_caller: Caller
+    catalog: CachedCatalog
     store: Storefront
     cookies: CookieJar
     cart: Cart
@@ -84,8 +85,9 @@ class Visitor:
 def load_visitor(
     connection: HTTPConnection, services: AppServices, client_address: ClientAddress, slug: str
 ) -> Visitor:
-    caller = get_visitor_caller(services, None, slug)
-    store = storefront.get_storefront(services, caller, StorefrontQuery())
+    catalog = CachedCatalog(services, services.database.catalog_cache.query_revision(slug))
+    store = catalog.get_storefront()
+    caller = Caller(None, store.id, PrincipalType.CUSTOMER)
     cookies = CookieJar(services.settings, f"{WEBSITE_PREFIX}/{store.slug}", connection.cookies)
 
     browser_locales = parse_accept_language(connection.headers.get("Accept-Language", ""))
@@ -96,7 +98,7 @@ def load_visitor(
     formatter = Formatter(store, lang, choose_date_locale(lang, browser_locales))
 
     cart = cookies.read_model(CookieName.CART, Cart)
-    visitor = Visitor(connection, services, client_address, caller, store, cookies, cart, formatter)
+    visitor = Visitor(connection, services, client_address, caller, catalog, store, cookies, cart, formatter)
     # Exception handlers cannot declare dependencies.
     connection.state.visitor = visitor
     return visitor

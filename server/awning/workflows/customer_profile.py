@@ -12,7 +12,7 @@ def get_profile(services: Services, caller: Caller) -> Profile:
     with services.database.begin_system_transaction() as session:
         user = tokens.get_token_user(session, caller.token_hash)
         store = stores.get_store(session, caller.store_id)
-        customer = customers.find_customer(session, store, user)
+        customer = customers.find_customer(session, store.id, user)
         return Profile.model_validate(customer) if customer else customers.build_default_profile(store, user)
 
 

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from awning.core.access import Caller
 from awning.core.clock import get_current_time, get_local_date
-from awning.core.errors import AppError, NotFoundError
+from awning.core.errors import AppError
 from awning.features.accounts import tokens
 from awning.features.catalog import items
 from awning.features.catalog.errors import ItemUnavailableError
@@ -21,8 +21,6 @@ from awning.features.orders import drafts
 from awning.features.orders.checkout_schemas import CartLine, Quote, QuoteLine, QuoteRequest
 from awning.features.orders.errors import MinimumOrderNotMetError, MixedVendorsError
 from awning.features.outlets import service as outlets
-from awning.features.outlets.errors import OutsideDeliveryAreaError
-from awning.features.outlets.rules import list_serving_outlets
 from awning.features.payments.methods import list_payment_methods
 from awning.features.promotions import redemption
 from awning.features.scheduling import service as scheduling
@@ -31,7 +29,7 @@ from awning.features.scheduling.rules import get_earliest_start, get_opening_sta
 from awning.features.stores import service as stores
 from awning.models.catalog import Item
 from awning.models.customers import Address, Customer
-from awning.models.orders import Order, PaymentMethod
+from awning.models.orders import Order
 from awning.models.stores import FulfillmentType, Outlet, Store
 from awning.services import Services
 from awning.workflows.code_guessing import verify_codes
@@ -43,9 +41,7 @@ class Draft:
     store: Store
     outlet: Outlet
     cart_lines: list[CartLine]
-    # The available quantity of each item of which the cart holds more.
-    shortfalls: dict[UUID, int]
-    payment_methods: list[PaymentMethod]
+    items: Collection[Item]
 
 
 def choose_outlet(
@@ -59,13 +55,7 @@ def choose_outlet(
     required_ids = {value for value in (outlet_id, *(item.outlet_id for item in cart_items)) if value}
     if len(required_ids) > 1:
         raise MixedVendorsError(required_ids)
-    candidates = [outlet for outlet in outlets.list_active_outlets(session, store.id) if required_ids <= {outlet.id}]
-    if not candidates:
-        raise NotFoundError("outlet", outlet_id)
-    serving_outlets = list_serving_outlets(candidates, address, now)
-    if not serving_outlets:
-        raise OutsideDeliveryAreaError
-    return serving_outlets[0]
+    return outlets.get_serving_outlet(session, store.id, min(required_ids, default=None), address, now)
 
 
 def calculate_visit_minutes(order: Order, outlet: Outlet) -> int | None:
@@ -89,14 +79,6 @@ def schedule_order(session: Session, order: Order, outlet: Outlet, body: QuoteRe
     order.promised_at = slot.end
 
 
-def find_shortfalls(session: Session, order: Order, cart_items: Collection[Item]) -> dict[UUID, int]:
-    ordered_quantities: Counter[UUID] = Counter()
-    for line in order.lines:
-        ordered_quantities[line.item_id] += line.qty
-    available_quantities = reservations.get_available_quantities(session, order.outlet_id, cart_items)
-    return {item_id: qty for item_id, qty in available_quantities.items() if qty < ordered_quantities[item_id]}
-
-
 def build_draft(
     session: Session,
     store: Store,
@@ -111,7 +93,7 @@ def build_draft(
         address = customers.get_address(session, customer.id if customer else None, body.address_id)
     items_by_id = items.get_active_items(session, store.id, {line.item_id for line in body.lines})
     outlet = choose_outlet(session, store, items_by_id.values(), body.outlet_id, address, now)
-    lines = drafts.build_lines(session, store, items_by_id, body.lines)
+    lines = drafts.build_lines(store, items_by_id, body.lines)
     if unit_price_minor is not None:
         for line in lines:
             line.price_minor += unit_price_minor - items_by_id[line.item_id].price_minor
@@ -128,11 +110,19 @@ def build_draft(
     if body.gift_card_code:
         redemption.apply_gift_card(session, order, body.gift_card_code, today)
     schedule_order(session, order, outlet, body, now)
-    shortfalls = find_shortfalls(session, order, items_by_id.values())
-    return Draft(order, store, outlet, body.lines, shortfalls, list_payment_methods(session, store))
+    return Draft(order, store, outlet, body.lines, items_by_id.values())
 
 
-def find_blocker(draft: Draft) -> AppError | None:
+def find_shortfalls(session: Session, draft: Draft, *, for_update: bool = False) -> dict[UUID, int]:
+    """Return the available quantity of each item of which `draft` holds more."""
+    ordered_quantities: Counter[UUID] = Counter()
+    for line in draft.order.lines:
+        ordered_quantities[line.item_id] += line.qty
+    quantities = reservations.get_available_quantities(session, draft.outlet.id, draft.items, for_update=for_update)
+    return {item_id: qty for item_id, qty in quantities.items() if qty < ordered_quantities[item_id]}
+
+
+def find_blocker(draft: Draft, shortfalls: dict[UUID, int]) -> AppError | None:
     """Return the first reason why `draft` cannot be placed, though it has valid amounts."""
     order, outlet = draft.order, draft.outlet
     available_positions = {line.position for line in order.lines}
@@ -140,8 +130,8 @@ def find_blocker(draft: Draft) -> AppError | None:
         if position not in available_positions:
             return ItemUnavailableError(cart_line.item_id)
     for line in order.lines:
-        if line.item_id in draft.shortfalls:
-            return InsufficientStockError(line.item_id, line.name, draft.shortfalls[line.item_id])
+        if line.item_id in shortfalls:
+            return InsufficientStockError(line.item_id, line.name, shortfalls[line.item_id])
     if outlet.paused:
         return OutletPausedError()
     if order.subscription_id is None and order.subtotal_minor < outlet.min_order_minor:
@@ -151,27 +141,27 @@ def find_blocker(draft: Draft) -> AppError | None:
     return None
 
 
-def build_quote(draft: Draft) -> Quote:
+def build_quote(session: Session, draft: Draft) -> Quote:
+    shortfalls = find_shortfalls(session, draft)
     quote_lines = [
         QuoteLine.build_from_row(cart_line, names={}, price_minor=0, total_minor=0, available_qty=0)
         for cart_line in draft.cart_lines
     ]
     for line in draft.order.lines:
-        quote_lines[line.position] = QuoteLine.build_from_row(line, available_qty=draft.shortfalls.get(line.item_id))
+        quote_lines[line.position] = QuoteLine.build_from_row(line, available_qty=shortfalls.get(line.item_id))
     return Quote.build_from_row(
         draft.order,
         lines=quote_lines,
         duration_min=calculate_visit_minutes(draft.order, draft.outlet),
-        payment_methods=draft.payment_methods,
-        blocker=find_blocker(draft),
+        payment_methods=list_payment_methods(session, draft.store),
+        blocker=find_blocker(draft, shortfalls),
     )
 
 
 def find_caller_customer(session: Session, caller: Caller) -> Customer | None:
     if caller.token_hash is None:
         return None
-    store = stores.get_store(session, caller.store_id)
-    return customers.find_customer(session, store, tokens.get_token_user(session, caller.token_hash))
+    return customers.find_customer(session, caller.store_id, tokens.get_token_user(session, caller.token_hash))
 
 
 def quote_cart(services: Services, caller: Caller, body: QuoteRequest, client_address: str) -> Quote:
@@ -179,4 +169,4 @@ def quote_cart(services: Services, caller: Caller, body: QuoteRequest, client_ad
     with services.database.begin_system_transaction() as session:
         store = stores.get_store(session, caller.store_id)
         customer = find_caller_customer(session, caller)
-        return build_quote(build_draft(session, store, customer, body, get_current_time()))
+        return build_quote(session, build_draft(session, store, customer, body, get_current_time()))

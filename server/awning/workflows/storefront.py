@@ -1,5 +1,6 @@
-from awning.core.access import Caller
-from awning.core.clock import get_current_time
+from datetime import datetime
+from uuid import UUID
+
 from awning.core.distance import Point, calculate_distance_km
 from awning.features.outlets import service as outlets
 from awning.features.outlets.rules import estimate_delivery_minutes, list_serving_outlets
@@ -10,12 +11,11 @@ from awning.features.stores import service as stores
 from awning.services import Services
 
 
-def get_storefront(services: Services, caller: Caller, query: StorefrontQuery) -> Storefront:
-    now = get_current_time()
+def get_storefront(services: Services, store_id: UUID, query: StorefrontQuery, now: datetime) -> Storefront:
     address = None if query.lat is None or query.lon is None else Point(query.lat, query.lon)
     # A system transaction, because the payment methods depend on gateway connections.
     with services.database.begin_system_transaction() as session:
-        store = stores.get_store(session, caller.store_id)
+        store = stores.get_store(session, store_id)
         active_outlets = outlets.list_active_outlets(session, store.id)
         payment_methods = list_payment_methods(session, store)
 

@@ -15,7 +15,6 @@ from awning.models.subscriptions import Subscription, SubscriptionNoticeKind
 from awning.services import Services
 from awning.workflows import checkout, notifications
 from awning.workflows.batches import process_each
-from awning.workflows.quote import find_blocker
 from awning.workflows.subscription_orders import build_cycle_draft
 
 
@@ -25,9 +24,8 @@ def fill_next_cycle(session: Session, subscription: Subscription, now: datetime)
     if subscription.payment_method is PaymentMethod.CASH or draft.order.amount_due_minor == 0:
         checkout.save_draft(session, draft)
         return draft.order
-    if blocker := find_blocker(draft):
-        raise blocker
-    checkout.require_payment_method(draft)
+    checkout.require_no_blocker(session, draft)
+    checkout.require_payment_method(session, draft)
     queue_notice(session, subscription, SubscriptionNoticeKind.PAYMENT_DUE)
     return None
 

@@ -9,7 +9,6 @@ from awning.core.access import Caller
 from awning.core.clock import get_current_time
 from awning.core.ids import generate_id
 from awning.core.pagination import Page, PageRequest
-from awning.features.accounts import tokens
 from awning.features.customers import service as customers
 from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import Quote
@@ -46,7 +45,7 @@ def quote_subscription(services: Services, caller: Caller, body: SubscriptionQuo
     with services.database.begin_system_transaction() as session:
         plan = plans.get_active_plan(session, caller.store_id, body.plan_id)
         customer = find_caller_customer(session, caller)
-        return build_quote(build_plan_draft(session, plan, customer, body, generate_id(), get_current_time()))
+        return build_quote(session, build_plan_draft(session, plan, customer, body, generate_id(), get_current_time()))
 
 
 def create_subscription(
@@ -56,13 +55,13 @@ def create_subscription(
     now = get_current_time()
     with services.database.begin_system_transaction() as session:
         store = stores.get_store(session, caller.store_id)
-        customer = customers.lock_or_create_customer(session, store, tokens.get_token_user(session, caller.token_hash))
+        customer = checkout.lock_caller_customer(session, store, caller)
         if idempotency_key and (order := orders.find_by_idempotency_key(session, customer.id, idempotency_key)):
             return subscriptions.build_subscription_detail(subscriptions.get_order_subscription(session, order), now)
 
         plan = plans.get_active_plan(session, store.id, body.plan_id)
         draft = build_plan_draft(session, plan, customer, body, generate_id(now), now)
-        checkout.require_expected_total(draft, body.expected_total_minor)
+        checkout.require_expected_total(session, draft, body.expected_total_minor)
         draft.order.idempotency_key = idempotency_key
         checkout.save_draft(session, draft)
         subscription = subscriptions.create_subscription(session, plan, body, draft.order)
@@ -98,7 +97,7 @@ def update_subscription(
         # Building a draft refuses an address outside the delivery area.
         draft = build_cycle_draft(session, subscription, None, now)
         if body.payment_method:
-            checkout.require_payment_method(draft)
+            checkout.require_payment_method(session, draft)
         return subscriptions.build_subscription_detail(subscription, now)
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
 from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.database import ScopedSession
@@ -15,8 +15,10 @@ from awning.features.catalog.schemas import ItemCreate, ItemDetail, ItemUpdate
 from awning.models.catalog import Item, Stock
 from awning.models.stores import Store, StoreKind
 
-SELECT_ACTIVE_ITEMS = select(Item).where(
-    Item.store_id == bindparam("store_id"), Item.id.in_(bindparam("item_ids")), Item.active
+SELECT_ACTIVE_ITEMS = (
+    select(Item)
+    .options(undefer(Item.category_names))
+    .where(Item.store_id == bindparam("store_id"), Item.id.in_(bindparam("item_ids")), Item.active)
 )
 
 

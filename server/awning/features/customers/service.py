@@ -9,13 +9,18 @@ from sqlalchemy.orm import Session
 from awning.core.errors import NotFoundError, UnauthenticatedError
 from awning.features.customers.errors import AddressLimitError
 from awning.features.customers.schemas import AddressInput, Profile
-from awning.models.accounts import User
+from awning.models.accounts import AuthSession, User
 from awning.models.customers import Address, Customer
 from awning.models.stores import Store
 
 MAX_ADDRESS_COUNT = 50
 SELECT_CUSTOMER = select(Customer).filter_by(store_id=bindparam("store_id"), user_id=bindparam("user_id"))
 LOCK_CUSTOMER = SELECT_CUSTOMER.with_for_update()
+# A subquery, because a join would lock the session's row too.
+TOKEN_USER_ID = select(AuthSession.user_id).filter_by(token_hash=bindparam("token_hash")).scalar_subquery()
+LOCK_TOKEN_CUSTOMER = (
+    select(Customer).filter_by(store_id=bindparam("store_id"), user_id=TOKEN_USER_ID).with_for_update()
+)
 SELECT_ADDRESS = select(Address).filter_by(customer_id=bindparam("customer_id"), id=bindparam("address_id"))
 
 
@@ -23,8 +28,12 @@ def build_default_profile(store: Store, user: User) -> Profile:
     return Profile.build_from_row(user, id=None, marketing_opt_in=False, lang=store.default_lang)
 
 
-def find_customer(session: Session, store: Store, user: User) -> Customer | None:
-    return session.scalar(SELECT_CUSTOMER, {"store_id": store.id, "user_id": user.id})
+def find_customer(session: Session, store_id: UUID, user: User) -> Customer | None:
+    return session.scalar(SELECT_CUSTOMER, {"store_id": store_id, "user_id": user.id})
+
+
+def lock_token_customer(session: Session, store_id: UUID, token_hash: bytes | None) -> Customer | None:
+    return session.scalar(LOCK_TOKEN_CUSTOMER, {"store_id": store_id, "token_hash": token_hash})
 
 
 def lock_or_create_customer(session: Session, store: Store, user: User) -> Customer:

@@ -11,20 +11,21 @@ from awning.features.inventory.errors import InsufficientStockError
 from awning.models.catalog import Item, Stock
 from awning.models.orders import Order, OrderStatus
 
-IS_REQUESTED = (Stock.outlet_id == bindparam("outlet_id")) & Stock.item_id.in_(bindparam("item_ids"))
+IS_REQUESTED = (Stock.outlet_id == bindparam("stock_outlet_id")) & Stock.item_id.in_(bindparam("item_ids"))
 SELECT_AVAILABILITY = select(Stock.item_id, Stock.qty - Stock.reserved_qty, Stock.marked_sold_out).where(IS_REQUESTED)
+LOCK_AVAILABILITY = SELECT_AVAILABILITY.order_by(Stock.item_id).with_for_update()
 LOCK_STOCK = select(Stock).where(IS_REQUESTED).order_by(Stock.item_id).with_for_update()
-RESERVE_UNITS = (
-    update(Stock)
-    .filter_by(item_id=bindparam("stock_item_id"), outlet_id=bindparam("stock_outlet_id"))
-    .where(Stock.qty - Stock.reserved_qty >= bindparam("ordered_qty"))
-    .values(reserved_qty=Stock.reserved_qty + bindparam("ordered_qty"))
-)
+RESERVE_UNITS = update(Stock).where(IS_REQUESTED).values(reserved_qty=Stock.reserved_qty + bindparam("ordered_qty"))
 
 
-def get_available_quantities(session: Session, outlet_id: UUID, items: Collection[Item]) -> dict[UUID, int]:
+def get_available_quantities(
+    session: Session, outlet_id: UUID, items: Collection[Item], *, for_update: bool = False
+) -> dict[UUID, int]:
     """Return how many units of each item can be ordered. An item without a limit is omitted."""
-    stock_rows = session.execute(SELECT_AVAILABILITY, {"outlet_id": outlet_id, "item_ids": [item.id for item in items]})
+    stock_rows = session.connection().execute(
+        LOCK_AVAILABILITY if for_update else SELECT_AVAILABILITY,
+        {"stock_outlet_id": outlet_id, "item_ids": [item.id for item in items]},
+    )
     quantities = {item.id: 0 for item in items if item.track_stock}
     for item_id, unreserved_qty, marked_sold_out in stock_rows:
         if item_id in quantities:
@@ -47,7 +48,7 @@ def lock_order_stock(session: Session, order: Order) -> Sequence[tuple[Stock, in
     quantities = count_stock_units(order)
     if not quantities:
         return []
-    stock_rows = session.scalars(LOCK_STOCK, {"outlet_id": order.outlet_id, "item_ids": list(quantities)})
+    stock_rows = session.scalars(LOCK_STOCK, {"stock_outlet_id": order.outlet_id, "item_ids": list(quantities)})
     return [(stock, quantities[stock.item_id]) for stock in stock_rows]
 
 
@@ -57,11 +58,13 @@ def build_shortage_error(order: Order, item_id: UUID, available_qty: int) -> Ins
 
 
 def reserve_stock(session: Session, order: Order) -> None:
-    for item_id, qty in sorted(count_stock_units(order).items()):
-        parameters = {"stock_item_id": item_id, "stock_outlet_id": order.outlet_id, "ordered_qty": qty}
-        if session.connection().execute(RESERVE_UNITS, parameters).rowcount == 0:
-            stock = session.get(Stock, (item_id, order.outlet_id), populate_existing=True)
-            raise build_shortage_error(order, item_id, stock.qty - stock.reserved_qty if stock else 0)
+    """Reserve the units of `order`. The caller has locked their stock rows and found no shortfall."""
+    quantities = count_stock_units(order)
+    for ordered_qty in set(quantities.values()):
+        item_ids = [item_id for item_id, qty in quantities.items() if qty == ordered_qty]
+        session.connection().execute(
+            RESERVE_UNITS, {"stock_outlet_id": order.outlet_id, "item_ids": item_ids, "ordered_qty": ordered_qty}
+        )
 
 
 def commit_reservation(session: Session, order: Order) -> None:

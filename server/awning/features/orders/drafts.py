@@ -1,11 +1,7 @@
 """Builds an unsaved order. A quote is a draft's amounts, and checkout saves the same draft."""
 
-from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
-
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session
 
 from awning.core.distance import calculate_distance_km
 from awning.core.ids import generate_id
@@ -14,33 +10,27 @@ from awning.features.catalog.rules import resolve_options
 from awning.features.orders.checkout_schemas import CartLine
 from awning.features.orders.rules import recalculate_totals
 from awning.features.outlets.rules import estimate_delivery_minutes
-from awning.models.catalog import Category, Item
+from awning.models.catalog import Item
 from awning.models.customers import Address, Customer
 from awning.models.orders import Order, OrderLine
 from awning.models.stores import Outlet, Store
 
-SELECT_CATEGORY_NAMES = select(Category.id, Category.names).where(Category.id.in_(bindparam("category_ids")))
 
-
-def get_category_names(session: Session, store: Store, items: Collection[Item]) -> dict[UUID | None, str]:
-    category_ids = {item.category_id for item in items if item.category_id}
-    rows = session.execute(SELECT_CATEGORY_NAMES, {"category_ids": list(category_ids)})
-    return {category_id: localize_name(names, None, store.default_lang) for category_id, names in rows}
-
-
-def build_line(store: Store, item: Item, cart_line: CartLine, category_name: str) -> OrderLine | None:
+def build_line(store: Store, item: Item, cart_line: CartLine) -> OrderLine | None:
     """Return None if the options of `cart_line` are not valid for `item`."""
     options = resolve_options(item, cart_line.option_ids)
     if options is None:
         return None
     return OrderLine(
+        # SQLAlchemy inserts rows in one statement only if they already have ids.
+        id=generate_id(),
         item_id=item.id,
         name=localize_name(item.names, None, store.default_lang),
         names=item.names,
         pack_size=item.pack_size,
         photo_url=item.photos[0] if item.photos else None,
         category_id=item.category_id,
-        category_name=category_name,
+        category_name=localize_name(item.category_names or {}, None, store.default_lang),
         options=[option.model_dump(mode="json") for option in options],
         note=cart_line.note,
         duration_min=item.duration_min,
@@ -51,15 +41,12 @@ def build_line(store: Store, item: Item, cart_line: CartLine, category_name: str
     )
 
 
-def build_lines(
-    session: Session, store: Store, items_by_id: dict[UUID, Item], cart_lines: list[CartLine]
-) -> list[OrderLine]:
+def build_lines(store: Store, items_by_id: dict[UUID, Item], cart_lines: list[CartLine]) -> list[OrderLine]:
     """Return a line for each cart line that can be ordered. Its `position` is the cart line's index."""
-    category_names = get_category_names(session, store, items_by_id.values())
     lines = []
     for position, cart_line in enumerate(cart_lines):
         item = items_by_id.get(cart_line.item_id)
-        if item and (line := build_line(store, item, cart_line, category_names.get(item.category_id, ""))):
+        if item and (line := build_line(store, item, cart_line)):
             line.position = position
             lines.append(line)
     return lines

@@ -40,7 +40,7 @@ def build_replacement(session: Session, store: Store, line: OrderLine, item_id: 
     if item is None or not item.active or item.outlet_id not in (None, line.outlet_id):
         raise ItemUnavailableError(item_id)
     cart_line = CartLine(item_id=item.id, qty=qty, option_ids=list_default_option_ids(item), note=line.note)
-    [replacement] = build_lines(session, store, {item.id: item}, [cart_line])
+    [replacement] = build_lines(store, {item.id: item}, [cart_line])
     replacement.position = line.position
     replacement.sold_at = line.sold_at
     replacement.price_minor = min(replacement.price_minor, line.price_minor)

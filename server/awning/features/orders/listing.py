@@ -1,33 +1,46 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from awning.core.access import Scope
+from awning.core.bound_conditions import match_if_given
+from awning.core.column_types import BinaryUuid
 from awning.core.database import ScopedSession
-from awning.core.json_rows import build_json_row
-from awning.core.pagination import Page, build_page, limit_to_page
+from awning.core.json_rows import select_as_json
+from awning.core.pagination import Page, build_page, build_page_parameters, limit_to_bound_page
 from awning.features.orders.schemas import OrderQuery, OrderSummary
 from awning.models.customers import Customer
 from awning.models.orders import OPEN_STATUSES, Order, PaymentState
 
-SUMMARY_COLUMNS = [getattr(Order, field_name) for field_name in OrderSummary.model_fields]
-SUMMARY_JSON = build_json_row(SUMMARY_COLUMNS)
 MAX_ORDER_NUMBER_LENGTH = 9
 MAX_LISTED_CUSTOMER_COUNT = 100
+# The view applies the scope too. Repeating it with literal ids lets MySQL choose an index.
+IS_LISTED = and_(
+    Order.store_id == bindparam("store_id"),
+    bindparam("scope_member_id", type_=BinaryUuid).is_not(None) | (Order.customer_id == bindparam("scope_customer_id")),
+    match_if_given(Order.outlet_id, "scope_outlet_id"),
+    match_if_given(Order.outlet_id, "outlet_id"),
+    Order.payment_state != PaymentState.FAILED,
+)
+IS_LATE = Order.status.in_(OPEN_STATUSES) & (Order.promised_at < bindparam("now")) & ~Order.awaiting_payment
+SELECT_SUMMARIES = select(*(getattr(Order, field_name) for field_name in OrderSummary.model_fields)).where(IS_LISTED)
+SELECT_PAGE = limit_to_bound_page(
+    select_as_json(SELECT_SUMMARIES).where(match_if_given(Order.customer_id, "customer_id")), Order.id
+)
+SELECT_PAGE_BY_STATUS = SELECT_PAGE.where(Order.status.in_(bindparam("statuses")))
 
 
-def list_scope_conditions(scope: Scope, outlet_id: UUID | None = None) -> list[ColumnElement[bool]]:
-    """Match the listed orders of `scope`. The view applies the scope too; literal ids let MySQL choose an index."""
-    conditions = [Order.store_id == scope.store_id, Order.payment_state != PaymentState.FAILED]
-    conditions += [Order.outlet_id == value for value in (scope.outlet_id, outlet_id) if value]
-    if scope.member_id is None:
-        conditions.append(Order.customer_id == scope.customer_id)
-    return conditions
-
-
-def build_late_condition(now: datetime) -> ColumnElement[bool]:
-    return Order.status.in_(OPEN_STATUSES) & (Order.promised_at < now) & ~Order.awaiting_payment
+def build_scope_parameters(scope: Scope, outlet_id: UUID | None) -> dict[str, Any]:
+    """Return the parameters of `IS_LISTED`. `outlet_id` narrows `scope` to one outlet."""
+    return {
+        "store_id": scope.store_id,
+        "scope_member_id": scope.member_id,
+        "scope_customer_id": scope.customer_id,
+        "scope_outlet_id": scope.outlet_id,
+        "outlet_id": outlet_id,
+    }
 
 
 def build_search_condition(session: ScopedSession, search_text: str) -> ColumnElement[bool]:
@@ -47,14 +60,12 @@ def build_search_condition(session: ScopedSession, search_text: str) -> ColumnEl
 
 
 def list_orders(session: ScopedSession, query: OrderQuery, now: datetime) -> Page[OrderSummary]:
-    statement = select(SUMMARY_JSON).where(*list_scope_conditions(session.scope, query.outlet_id))
-    if query.status:
-        statement = statement.where(Order.status.in_(query.status))
-    if query.customer_id:
-        statement = statement.where(Order.customer_id == query.customer_id)
+    statement = SELECT_PAGE_BY_STATUS if query.status else SELECT_PAGE
     if query.late:
-        statement = statement.where(build_late_condition(now))
+        statement = statement.where(IS_LATE)
     if query.q:
         statement = statement.where(build_search_condition(session, query.q))
-    rows = session.connection().scalars(limit_to_page(statement, Order.id, query)).all()
+    parameters = build_scope_parameters(session.scope, query.outlet_id) | build_page_parameters(query)
+    parameters |= {"customer_id": query.customer_id, "statuses": query.status, "now": now}
+    rows = session.connection().scalars(statement, parameters).all()
     return build_page([OrderSummary.model_validate_json(row) for row in rows], query)

@@ -1,12 +1,16 @@
 from collections.abc import Sequence
 from datetime import datetime
+from math import floor
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
+from awning.core.bound_conditions import match_if_given
+from awning.core.distance import KM_PER_LATITUDE_DEGREE, Located
 from awning.core.errors import NotFoundError
-from awning.features.outlets.errors import OutletHasOpenOrdersError, OutletLimitError
+from awning.features.outlets.errors import OutletHasOpenOrdersError, OutletLimitError, OutsideDeliveryAreaError
+from awning.features.outlets.rules import list_serving_outlets
 from awning.features.outlets.schemas import OutletCreate, OutletDetail, OutletUpdate
 from awning.features.places.schemas import PlaceDetail
 from awning.features.scheduling.rules import get_opening_status
@@ -15,6 +19,12 @@ from awning.models.stores import FulfillmentType, Outlet, Store
 
 MAX_OUTLET_COUNT = 500
 SELECT_OUTLETS = select(Outlet).where(Outlet.store_id == bindparam("store_id")).order_by(Outlet.id)
+SELECT_CANDIDATES = SELECT_OUTLETS.where(Outlet.active, match_if_given(Outlet.id, "outlet_id"))
+SELECT_FIRST_CANDIDATE = SELECT_CANDIDATES.limit(1)
+# No distance is shorter than its north-south part, so this keeps every outlet that covers an address at `lat`.
+SELECT_NEARBY_CANDIDATES = SELECT_CANDIDATES.where(
+    func.abs(Outlet.lat - bindparam("lat")) * floor(KM_PER_LATITUDE_DEGREE) <= Outlet.delivery_radius_km
+)
 
 
 def create_outlet(session: Session, store: Store, body: OutletCreate, nearest_place: PlaceDetail | None) -> Outlet:
@@ -57,6 +67,23 @@ def list_outlets(session: Session, store_id: UUID) -> Sequence[Outlet]:
 
 def list_active_outlets(session: Session, store_id: UUID) -> list[Outlet]:
     return [outlet for outlet in list_outlets(session, store_id) if outlet.active]
+
+
+def get_serving_outlet(
+    session: Session, store_id: UUID, outlet_id: UUID | None, address: Located | None, now: datetime
+) -> Outlet:
+    """Return the active outlet that serves `address`, or the first if it is None. `outlet_id` excludes the others."""
+    parameters = {"store_id": store_id, "outlet_id": outlet_id}
+    if address:
+        nearby_outlets = session.scalars(SELECT_NEARBY_CANDIDATES, parameters | {"lat": address.lat}).all()
+        if serving_outlets := list_serving_outlets(nearby_outlets, address, now):
+            return serving_outlets[0]
+    first_outlet = session.scalar(SELECT_FIRST_CANDIDATE, parameters)
+    if first_outlet is None:
+        raise NotFoundError("outlet", outlet_id)
+    if address:
+        raise OutsideDeliveryAreaError
+    return first_outlet
 
 
 def build_outlet_detail(outlet: Outlet, now: datetime) -> OutletDetail:

@@ -10,6 +10,7 @@ from pydantic import SecretStr
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.crypto import create_cipher
 from awning.features.payments.errors import GatewayKeysUnreadableError, InvalidCredentialFieldError
 from awning.integrations.gateways.interface import Credentials, GatewayDescriptor
@@ -59,6 +60,8 @@ def deactivate_connections(session: Session, store_id: UUID) -> None:
     # The store's lock keeps two simultaneous changes from leaving two active connections.
     session.execute(select(Store.id).where(Store.id == store_id).with_for_update())
     session.execute(update(GatewayConnection).where(GatewayConnection.store_id == store_id).values(active=False))
+    # The cached storefront lists the store's payment methods.
+    mark_catalog_changed(session, store_id)
 
 
 def activate_connection(

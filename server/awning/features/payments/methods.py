@@ -10,8 +10,12 @@ SELECT_HAS_GATEWAY = select(
 )
 
 
+def is_method_accepted(session: Session, store: Store, method: PaymentMethod) -> bool:
+    """Only an admin's or a system session sees gateway connections."""
+    if method is PaymentMethod.CASH:
+        return store.cash_enabled
+    return bool(session.connection().scalar(SELECT_HAS_GATEWAY, {"store_id": store.id}))
+
+
 def list_payment_methods(session: Session, store: Store) -> list[PaymentMethod]:
-    """Return the methods that `store` accepts. Only an admin's or a system session sees gateway connections."""
-    has_gateway = session.scalar(SELECT_HAS_GATEWAY, {"store_id": store.id})
-    availability = {PaymentMethod.CARD: has_gateway, PaymentMethod.CASH: store.cash_enabled}
-    return [method for method, is_available in availability.items() if is_available]
+    return [method for method in PaymentMethod if is_method_accepted(session, store, method)]

@@ -1,14 +1,19 @@
 """The catalog as a customer sees it. The scoped views already hide inactive items and outlets."""
 
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, case, func, select
+from pydantic_core import from_json
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.orm import Session
 
+from awning.core.bound_conditions import match_if_given
+from awning.core.column_types import BinaryUuid
 from awning.core.errors import NotFoundError
+from awning.core.json_rows import select_as_json
 from awning.core.languages import localize_name
-from awning.core.pagination import Page, build_page, limit_to_page
+from awning.core.pagination import Page, build_page, build_page_parameters, limit_to_bound_page
 from awning.features.storefront.schemas import (
     CatalogQuery,
     StorefrontCategory,
@@ -27,67 +32,83 @@ VENDOR_PHOTO_COUNT = 3
 IS_SOLD_OUT = case(
     (Item.track_stock, func.coalesce(Stock.qty, 0) == 0), else_=func.coalesce(Stock.marked_sold_out, False)
 )
-
-
-def build_sold_at_condition(store: Store, outlet_id: UUID | None) -> ColumnElement[bool]:
-    """Match the items that `outlet_id` sells, or that any active outlet sells if it is None."""
-    is_owned = Item.outlet_id.in_(select(Outlet.id).filter_by(id=outlet_id) if outlet_id else select(Outlet.id))
-    return (Item.store_id == store.id) & (Item.outlet_id.is_(None) | is_owned)
-
-
-def select_items(store: Store, outlet_id: UUID | None) -> Select[*tuple[Any, ...]]:
-    first_outlet_id = select(func.min(Outlet.id)).where(Outlet.store_id == store.id).scalar_subquery()
-    stock_outlet_id = outlet_id or func.coalesce(Item.outlet_id, first_outlet_id)
-    return (
-        select(Item.id, Item.outlet_id, Item.names, Item.pack_size, Item.price_minor, Item.photos, Item.duration_min)
-        .add_columns((func.json_length(Item.option_groups) > 0).label("has_options"), IS_SOLD_OUT.label("sold_out"))
-        .outerjoin(Stock, (Stock.item_id == Item.id) & (Stock.outlet_id == stock_outlet_id))
-        .where(build_sold_at_condition(store, outlet_id))
+# The statements below take the parameters of `build_parameters`.
+OUTLET_ID = bindparam("outlet_id", type_=BinaryUuid)
+FIRST_OUTLET_ID = select(func.min(Outlet.id)).where(Outlet.store_id == bindparam("store_id")).scalar_subquery()
+DEFAULT_LANG = select(Store.default_lang).where(Store.id == bindparam("store_id")).label("default_lang")
+# Matches the items that the outlet sells, or that any active outlet sells if `outlet_id` is None.
+IS_SOLD = (Item.store_id == bindparam("store_id")) & (
+    Item.outlet_id.is_(None) | Item.outlet_id.in_(select(Outlet.id).where(match_if_given(Outlet.id, "outlet_id")))
+)
+SELECT_ITEMS = (
+    select(Item.id, Item.outlet_id, Item.names, Item.pack_size, Item.price_minor, Item.photos, Item.duration_min)
+    .add_columns((func.json_length(Item.option_groups) > 0).label("has_options"), IS_SOLD_OUT.label("sold_out"))
+    .add_columns(DEFAULT_LANG)
+    .outerjoin_from(
+        Item,
+        Stock,
+        (Stock.item_id == Item.id) & (Stock.outlet_id == func.coalesce(OUTLET_ID, Item.outlet_id, FIRST_OUTLET_ID)),
     )
+    .where(IS_SOLD)
+)
+SELECT_ITEM = SELECT_ITEMS.add_columns(Item.category_id, Item.description, Item.option_groups).where(
+    Item.id == bindparam("item_id")
+)
+SELECT_PAGE = limit_to_bound_page(
+    select_as_json(SELECT_ITEMS).where(match_if_given(Item.category_id, "category_id")), Item.id, newest_first=False
+)
 
 
-def build_item_fields(row: Row[*tuple[Any, ...]], store: Store, lang: str | None) -> dict[str, Any]:
-    name = localize_name(row.names, lang, store.default_lang)
-    return row._asdict() | {"name": name, "photo_url": row.photos[0] if row.photos else None}
+def build_parameters(store_id: UUID, query: CatalogQuery) -> dict[str, Any]:
+    return {"store_id": store_id, "outlet_id": query.outlet_id}
 
 
-def list_items(session: Session, store: Store, query: StorefrontItemQuery) -> Page[StorefrontItem]:
-    statement = select_items(store, query.outlet_id)
-    if query.category_id:
-        statement = statement.where(Item.category_id == query.category_id)
+def localize_fields(fields: Mapping[str, Any], lang: str | None) -> dict[str, Any]:
+    name = localize_name(fields["names"], lang, fields["default_lang"])
+    return {**fields, "name": name, "photo_url": next(iter(fields["photos"]), None)}
+
+
+def list_items(session: Session, store_id: UUID, query: StorefrontItemQuery) -> Page[StorefrontItem]:
+    statement = SELECT_PAGE
     for word in query.q.split():
         statement = statement.where(Item.search_text.contains(word, autoescape=True))
-    rows = session.execute(limit_to_page(statement, Item.id, query, newest_first=False))
-    return build_page([StorefrontItem(**build_item_fields(row, store, query.lang)) for row in rows], query)
+    parameters = build_parameters(store_id, query) | build_page_parameters(query) | {"category_id": query.category_id}
+    rows = session.connection().scalars(statement, parameters).all()
+    return build_page([StorefrontItem(**localize_fields(from_json(row), query.lang)) for row in rows], query)
 
 
-def get_item(session: Session, store: Store, item_id: UUID, query: CatalogQuery) -> StorefrontItemDetail:
-    statement = select_items(store, query.outlet_id).add_columns(Item.category_id, Item.description, Item.option_groups)
-    row = session.execute(statement.where(Item.id == item_id)).first()
+def list_item_ids(session: Session, store_id: UUID, max_item_count: int) -> Sequence[UUID]:
+    statement = select(Item.id).where(IS_SOLD).order_by(Item.id).limit(max_item_count)
+    return session.scalars(statement, build_parameters(store_id, CatalogQuery())).all()
+
+
+def get_item(session: Session, store_id: UUID, item_id: UUID, query: CatalogQuery) -> StorefrontItemDetail:
+    row = session.execute(SELECT_ITEM, build_parameters(store_id, query) | {"item_id": item_id}).first()
     if row is None:
         raise NotFoundError("item", item_id)
-    return StorefrontItemDetail(**build_item_fields(row, store, query.lang))
+    return StorefrontItemDetail(**localize_fields(row._asdict(), query.lang))
 
 
-def list_categories(session: Session, store: Store, query: CatalogQuery) -> list[StorefrontCategory]:
+def list_categories(session: Session, store_id: UUID, query: CatalogQuery) -> list[StorefrontCategory]:
     """Return the categories that have items, each with the photo of its first item."""
     totals = (
         select(Item.category_id, func.min(Item.id).label("first_item_id"), func.count().label("item_count"))
-        .where(build_sold_at_condition(store, query.outlet_id))
+        .where(IS_SOLD)
         .group_by(Item.category_id)
         .subquery()
     )
     rows = session.execute(
-        select(Category.id, Category.names, Item.photos, totals.c.item_count)
+        select(Category.id, Category.names, Item.photos, totals.c.item_count, DEFAULT_LANG)
         .join(totals, totals.c.category_id == Category.id)
         .join(Item, Item.id == totals.c.first_item_id)
-        .order_by(Category.sort, Category.id)
+        .order_by(Category.sort, Category.id),
+        build_parameters(store_id, query),
     )
-    return [StorefrontCategory(**build_item_fields(row, store, query.lang)) for row in rows]
+    return [StorefrontCategory(**localize_fields(row._asdict(), query.lang)) for row in rows]
 
 
 def list_ordered_items(
-    session: Session, store: Store, customer_id: UUID | None, query: CatalogQuery
+    session: Session, store_id: UUID, customer_id: UUID | None, query: CatalogQuery
 ) -> list[StorefrontItem]:
     """Return the available items of the customer's recent orders, most often ordered first."""
     order_ids = session.scalars(
@@ -100,13 +121,13 @@ def list_ordered_items(
         .subquery()
     )
     rows = session.execute(
-        select_items(store, query.outlet_id)
-        .join(line_counts, line_counts.c.item_id == Item.id)
+        SELECT_ITEMS.join(line_counts, line_counts.c.item_id == Item.id)
         .where(~IS_SOLD_OUT)
         .order_by(line_counts.c.line_count.desc(), Item.id)
-        .limit(MAX_ORDERED_ITEM_COUNT)
+        .limit(MAX_ORDERED_ITEM_COUNT),
+        build_parameters(store_id, query),
     )
-    return [StorefrontItem(**build_item_fields(row, store, query.lang)) for row in rows]
+    return [StorefrontItem(**localize_fields(row._asdict(), query.lang)) for row in rows]
 
 
 def list_vendor_previews(session: Session, store_id: UUID) -> list[VendorPreview]:

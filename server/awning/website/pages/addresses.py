@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from pydantic import Field, Json, ValidationError
 
+from awning.core.clock import get_current_time
 from awning.core.schemas import AddressLine, Name, Note, Phone, Schema
 from awning.features.customers import service as customers
 from awning.features.customers.errors import AddressLimitError
@@ -81,7 +82,8 @@ def append_locality(line: str, place: PlaceChoice) -> str:
 
 def save_address(visitor: Visitor, address_id: UUID | None, form: AddressForm) -> UUID:
     services, caller, place = visitor.services, visitor.require_caller(), form.place
-    store = storefront.get_storefront(services, caller, StorefrontQuery(lat=place.lat, lon=place.lon))
+    position = StorefrontQuery(lat=place.lat, lon=place.lon)
+    store = storefront.get_storefront(services, caller.store_id, position, get_current_time())
     if not any(outlet.covers_address for outlet in store.outlets):
         raise OutsideDeliveryAreaError
     body = AddressInput.build_from_row(

@@ -14,7 +14,6 @@ from awning.features.catalog.schemas import Option, OptionGroup
 from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import MAX_LINE_QTY, Quote, QuoteRequest
 from awning.features.storefront.schemas import StorefrontItemDetail
-from awning.features.stores import service as stores
 from awning.website.cart_state import Cart, CartFullError, SavedCartLine, save_cart
 from awning.website.forms import FormValues, parse_form
 from awning.website.pages.catalog import get_item, render_item
@@ -58,7 +57,7 @@ def is_selection_valid(group: OptionGroup, option_ids: list[UUID]) -> bool:
 
 def load_item(visitor: Visitor, item_id: UUID) -> StorefrontItemDetail:
     with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        return get_item(session, stores.get_store(session, visitor.store.id), visitor, item_id)
+        return get_item(session, visitor, item_id)
 
 
 def list_selected_options(item: StorefrontItemDetail, option_ids: list[UUID]) -> list[Option]:

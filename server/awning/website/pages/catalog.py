@@ -5,7 +5,6 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.orm import Session
 
 from awning.core.errors import NotFoundError
@@ -20,8 +19,8 @@ from awning.features.storefront.schemas import (
 from awning.features.stores import service as stores
 from awning.features.subscriptions import plans
 from awning.models.catalog import Category
-from awning.models.stores import Store, StoreMode
-from awning.website import cached_catalog, seo
+from awning.models.stores import StoreMode
+from awning.website import seo
 from awning.website.cookies import CookieName
 from awning.website.rendering import redirect_to_page, render_page
 from awning.website.visitor import CurrentVisitor, Visitor
@@ -47,11 +46,11 @@ def select_outlet(visitor: Visitor, outlet_id: UUID) -> StorefrontOutlet:
     return outlet
 
 
-def get_item(session: Session, store: Store, visitor: Visitor, item_id: UUID) -> StorefrontItemDetail:
+def get_item(session: Session, visitor: Visitor, item_id: UUID) -> StorefrontItemDetail:
     """Return the item with the stock of the outlet that owns it, or else of the visitor's outlet."""
-    item = storefront_catalog.get_item(session, store, item_id, build_query(visitor, None))
+    item = storefront_catalog.get_item(session, visitor.store.id, item_id, build_query(visitor, None))
     if item.outlet_id is None and len(visitor.store.outlets) > 1:
-        return storefront_catalog.get_item(session, store, item_id, build_query(visitor, visitor.outlet))
+        return storefront_catalog.get_item(session, visitor.store.id, item_id, build_query(visitor, visitor.outlet))
     return item
 
 
@@ -61,12 +60,12 @@ def list_banners(visitor: Visitor) -> list[StorefrontBanner]:
 
 
 @router.get("")
-async def show_landing_page(visitor: CurrentVisitor) -> Response:
+def show_landing_page(visitor: CurrentVisitor) -> Response:
     query = build_query(visitor, visitor.outlet, limit=LANDING_ITEM_COUNT)
-    categories = await cached_catalog.list_categories(visitor, query)
-    page = await cached_catalog.list_items(visitor, query)
-    store_banners = await run_in_threadpool(list_banners, visitor)
-    vendors = await cached_catalog.list_vendor_previews(visitor) if visitor.store.mode is StoreMode.MULTI else []
+    categories = visitor.catalog.list_categories(query)
+    page = visitor.catalog.list_items(query)
+    store_banners = list_banners(visitor)
+    vendors = visitor.catalog.list_vendor_previews() if visitor.store.mode is StoreMode.MULTI else []
     metadata = seo.build_store_metadata(visitor)
     return render_page(
         visitor, "landing", metadata=metadata, banners=store_banners, categories=categories, page=page, vendors=vendors
@@ -74,11 +73,11 @@ async def show_landing_page(visitor: CurrentVisitor) -> Response:
 
 
 @router.get("/outlets/{outlet_id}")
-async def show_outlet(visitor: CurrentVisitor, outlet_id: UUID) -> Response:
+def show_outlet(visitor: CurrentVisitor, outlet_id: UUID) -> Response:
     outlet = select_outlet(visitor, outlet_id)
     query = build_query(visitor, outlet, limit=PAGE_SIZE)
-    categories = await cached_catalog.list_categories(visitor, query)
-    page = await cached_catalog.list_items(visitor, query)
+    categories = visitor.catalog.list_categories(query)
+    page = visitor.catalog.list_items(query)
     metadata = seo.build_outlet_metadata(visitor, outlet)
     return render_page(visitor, "outlet", metadata=metadata, outlet=outlet, categories=categories, page=page)
 
@@ -87,13 +86,13 @@ async def show_outlet(visitor: CurrentVisitor, outlet_id: UUID) -> Response:
 @router.get("/categories/{category_id}")
 @router.get("/outlets/{outlet_id}/items")
 @router.get("/outlets/{outlet_id}/categories/{category_id}")
-async def show_item_list(
+def show_item_list(
     visitor: CurrentVisitor, outlet_id: UUID | None = None, category_id: UUID | None = None, cursor: UUID | None = None
 ) -> Response:
     outlet = select_outlet(visitor, outlet_id) if outlet_id else None
     query = build_query(visitor, outlet or visitor.outlet, category_id=category_id, cursor=cursor, limit=PAGE_SIZE)
-    categories = await cached_catalog.list_categories(visitor, query)
-    page = await cached_catalog.list_items(visitor, query)
+    categories = visitor.catalog.list_categories(query)
+    page = visitor.catalog.list_items(query)
     category = next((category for category in categories if category.id == category_id), None)
     if category_id and category is None:
         raise NotFoundError("category", category_id)
@@ -114,25 +113,24 @@ async def show_item_list(
 
 
 @router.get("/search")
-async def show_search_results(
+def show_search_results(
     visitor: CurrentVisitor, q: Annotated[str, Query(max_length=120)] = "", cursor: UUID | None = None
 ) -> Response:
     query = build_query(visitor, visitor.outlet, q=q, cursor=cursor, limit=PAGE_SIZE)
     if not query.q:
         return redirect_to_page(visitor, "/items")
-    page = await cached_catalog.list_items(visitor, query)
+    page = visitor.catalog.list_items(query)
     return render_page(visitor, "search", search_text=query.q, page=page)
 
 
 def render_item(visitor: Visitor, item_id: UUID, status_code: int = HTTPStatus.OK, **form_state: object) -> Response:
     with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        store = stores.get_store(session, visitor.store.id)
-        item = get_item(session, store, visitor, item_id)
-        outlet = visitor.find_outlet(item.outlet_id) or visitor.outlet
-        query = build_query(visitor, outlet, category_id=item.category_id, limit=RELATED_ITEM_COUNT + 1)
-        similar_items = storefront_catalog.list_items(session, store, query).items
+        item = get_item(session, visitor, item_id)
         category = session.get(Category, item.category_id) if item.category_id else None
         offers = plans.list_offers(session, item_id)
+    outlet = visitor.find_outlet(item.outlet_id) or visitor.outlet
+    query = build_query(visitor, outlet, category_id=item.category_id, limit=RELATED_ITEM_COUNT + 1)
+    similar_items = visitor.catalog.list_items(query).items
     return render_page(
         visitor,
         "item",

@@ -5,8 +5,6 @@ from fastapi.responses import PlainTextResponse
 from sqlalchemy import select
 
 from awning.features.storefront import service as storefront_catalog
-from awning.features.stores import service as stores
-from awning.models.catalog import Item
 from awning.models.stores import Store
 from awning.routes.dependencies import AppServices
 from awning.website.pages.catalog import build_query
@@ -44,10 +42,8 @@ def get_sitemap_index(services: AppServices) -> Response:
 @router.get("/sitemap.xml")
 def get_store_sitemap(visitor: CurrentVisitor) -> Response:
     with visitor.services.database.begin_scoped_read(visitor.anonymous_caller) as session:
-        store = stores.get_store(session, visitor.store.id)
-        categories = storefront_catalog.list_categories(session, store, build_query(visitor, visitor.outlet))
-        is_sold = storefront_catalog.build_sold_at_condition(store, None)
-        item_ids = session.scalars(select(Item.id).where(is_sold).order_by(Item.id).limit(MAX_URL_COUNT)).all()
+        item_ids = storefront_catalog.list_item_ids(session, visitor.store.id, MAX_URL_COUNT)
+    categories = visitor.catalog.list_categories(build_query(visitor, visitor.outlet))
     page_paths = [
         "",
         "/items",
