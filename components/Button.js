@@ -1,10 +1,11 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { usePalette } from "../state/store";
 import { radii, sizes, spacing } from "../theme";
+import Spinner from "./Spinner";
 
 const VARIANTS = {
   primary: { fill: "primary", text: "onPrimary" },
@@ -47,7 +48,7 @@ export default function Button({
       ]}
       {...props}
     >
-      {loading && <ActivityIndicator color={palette[text]} aria-hidden />}
+      {loading && <Spinner color={text} />}
       {icon && !loading && <Icon name={icon} size={small ? 18 : 20} color={text} />}
       <Text variant={small || isLink ? "label" : "button"} color={text} align="center" style={styles.label}>
         {label}

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
@@ -10,9 +9,9 @@ import QueryFallback from "./QueryFallback";
 import SearchField from "./SearchField";
 import Sheet from "./Sheet";
 import Text from "./Text";
-import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { useFormatters } from "../hooks/useFormatters";
 import { useItems } from "../hooks/useItems";
+import { useSearchText } from "../hooks/useSearchText";
 import { layout, sizes } from "../theme";
 
 const MAX_RESULT_COUNT = 30;
@@ -52,13 +51,13 @@ function ItemResults({ searchText, outletId, onSelect }) {
 function ItemSearch(props) {
   const { t } = useTranslation("staff");
   const { height } = useWindowDimensions();
-  const [typedText, setTypedText] = useState("");
+  const { typedText, setTypedText, searchText } = useSearchText();
 
   return (
     // The minimum height stops the sheet from resizing with each typed character.
     <View style={[layout.stack, { minHeight: height * 0.85 }]}>
       <SearchField value={typedText} onChangeText={setTypedText} placeholder={t("catalog.search")} />
-      <ItemResults searchText={useDebouncedValue(typedText.trim())} {...props} />
+      <ItemResults searchText={searchText} {...props} />
     </View>
   );
 }

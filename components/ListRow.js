@@ -9,13 +9,13 @@ import { layout, sizes, spacing } from "../theme";
 
 /**
  * A row with an icon tile or `leading`, two lines of text, and `trailing` or, if it is pressable, a chevron.
- * A `trailing` that would leave the text too narrow moves below it.
+ * A `trailing` that would leave the text too narrow moves below it. `unpadded` is for a row inside a padded `Card`.
  */
-export default function ListRow({ title, subtitle, icon, tone, leading, trailing, style, ...props }) {
+export default function ListRow({ title, subtitle, icon, tone, leading, trailing, unpadded, style, ...props }) {
   const hasLargeText = useHasLargeText();
   const Container = props.onPress ? Touchable : View;
   return (
-    <Container style={[layout.row, styles.row, style]} {...props}>
+    <Container style={[layout.row, styles.row, unpadded && styles.unpadded, style]} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
         <View style={[styles.text, hasLargeText && styles.largeText]}>
@@ -36,6 +36,7 @@ export default function ListRow({ title, subtitle, icon, tone, leading, trailing
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
+  unpadded: { paddingVertical: 0 },
   content: {
     flex: 1,
     flexDirection: "row",

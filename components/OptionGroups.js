@@ -8,9 +8,7 @@ import Divider from "./Divider";
 import { FieldMessage } from "./form/FieldFrame";
 import SectionHeader from "./SectionHeader";
 import { useFormatters } from "../hooks/useFormatters";
-import { useStore } from "../state/store";
 import { listSelectedOptions, toggleOption } from "../utils/itemOptions";
-import { localizeName } from "../utils/languages";
 
 function describeSelectionRange(t, { minSelections, maxSelections }) {
   if (maxSelections === 1) return t(minSelections === 1 ? "shop.chooseOne" : "shop.optional");
@@ -19,10 +17,8 @@ function describeSelectionRange(t, { minSelections, maxSelections }) {
 }
 
 function OptionGroup({ group, value, onChange, showsErrors }) {
-  const { t, i18n } = useTranslation();
-  const { defaultLang } = useStore();
-  const { formatMoney } = useFormatters();
-  const getName = ({ names }) => localizeName(names, i18n.language, defaultLang);
+  const { t } = useTranslation();
+  const { formatMoney, formatName } = useFormatters();
   const selectedCount = listSelectedOptions([group], value).length;
   const hasError = showsErrors && selectedCount < group.minSelections;
   const isAtMaximum = group.maxSelections > 1 && selectedCount >= group.maxSelections;
@@ -30,7 +26,7 @@ function OptionGroup({ group, value, onChange, showsErrors }) {
   return (
     <View>
       <SectionHeader
-        title={getName(group)}
+        title={formatName(group.names)}
         trailing={
           <Badge tone={hasError ? "danger" : "neutral"} label={describeSelectionRange(t, group)} style={styles.badge} />
         }
@@ -43,7 +39,7 @@ function OptionGroup({ group, value, onChange, showsErrors }) {
           <Fragment key={option.id}>
             {index > 0 && <Divider />}
             <ChoiceRow
-              title={getName(option)}
+              title={formatName(option.names)}
               subtitle={option.priceMinor > 0 && `+${formatMoney(option.priceMinor)}`}
               multiple={group.maxSelections > 1 || group.minSelections === 0}
               selected={isSelected}

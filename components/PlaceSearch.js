@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,8 +11,8 @@ import SearchField from "./SearchField";
 import Skeleton from "./Skeleton";
 import { SkeletonRows } from "./SkeletonShapes";
 import Text from "./Text";
-import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { MIN_PLACE_QUERY_LENGTH, useLocateDevice, usePlaceSearch } from "../hooks/usePlaces";
+import { useSearchText } from "../hooks/useSearchText";
 import { layout } from "../theme";
 
 const DATA_ATTRIBUTION = "© GeoNames · CC BY 4.0";
@@ -59,8 +58,7 @@ function PlaceResults({ query, onSelect }) {
 /** Search as you type over the server's place data, with the phone's position as the alternative. */
 export default function PlaceSearch({ nearPosition, autoFocus, onSelect }) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState("");
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const query = usePlaceSearch(searchText, nearPosition);
   const locateDevice = useLocateDevice();
 

@@ -4,6 +4,7 @@ import { toast } from "sonner-native";
 import { CONNECTION_ERROR_CODES, useApiList, useApiMutation, useApiQuery } from "./useApi";
 import { api } from "../api/client";
 import { queryClient } from "../api/queryClient";
+import { showAlertSheet } from "../state/alertSheet";
 import { setToken, useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
 import { isStoreAccessible } from "../utils/brandedApp";
@@ -65,4 +66,8 @@ export function useSignOut() {
     request: () => api.endSession().finally(() => setToken(null)),
     inlineErrorCodes: [...CONNECTION_ERROR_CODES, "unauthenticated"],
   });
+}
+
+export function confirmSignOut(t) {
+  return showAlertSheet({ title: t("account.signOutTitle"), confirmLabel: t("auth.signOut") });
 }

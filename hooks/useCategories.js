@@ -10,6 +10,11 @@ export function useCategories(outletId) {
   return useApiList("listCategories", { storeId: useStore().id, outletId }, { persist: true });
 }
 
+/** Reads the categories as customers see them, each with its photo. */
+export function usePublishedCategories() {
+  return useApiList("listStorefrontCategories", { slug: useStore().slug });
+}
+
 /** Renames the category `categoryId`, or creates one if it is undefined. */
 export function useSaveCategory() {
   const storeId = useStore().id;

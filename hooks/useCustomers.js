@@ -17,9 +17,9 @@ export function useCustomer(customerId) {
 }
 
 /** Counts the customers who match a segment's `filters`, and those of them who opted in to email. */
-export function useCustomerCounts(filters = {}) {
+export function useCustomerCounts(filters = {}, options) {
   const givenFilters = Object.fromEntries(Object.entries(filters).filter(([, value]) => value !== null));
-  return useApiQuery("getCustomerSummary", { storeId: useStore().id, ...givenFilters });
+  return useApiQuery("getCustomerSummary", { storeId: useStore().id, ...givenFilters }, options);
 }
 
 export function useUpdateCustomerNote(customerId) {

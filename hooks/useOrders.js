@@ -37,7 +37,7 @@ export function useOrders(filters) {
   );
 }
 
-export function useSchedule(date) {
+export function useScheduleEntries(date) {
   return useApiList(
     "listScheduleEntries",
     { storeId: useStore().id, outletId: useSelectedOutletId(), date },

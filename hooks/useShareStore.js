@@ -1,9 +1,8 @@
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { useStoreDetail, useUpdateStore } from "./useStores";
 import { useAdapters } from "../state/adapters";
+import { copyToClipboard } from "../utils/clipboard";
 
 /** Shares or copies the store's link, and records the first time for the getting-started list. */
 export function useShareStore() {
@@ -23,8 +22,7 @@ export function useShareStore() {
 
   async function copyStoreLink() {
     if (!store) return;
-    await setStringAsync(store.url);
-    toast.success(t("share.linkCopied"));
+    await copyToClipboard(store.url, t("share.linkCopied"));
     recordShare();
   }
 

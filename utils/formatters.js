@@ -3,6 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { getLocales } from "expo-localization";
 
 import { isolateAmount, isolateText } from "./bidi";
+import { localizeName } from "./languages";
 
 // Formats numbers and times for a language that the phone's `Intl` lacks. It has a 24-hour clock.
 const FALLBACK_LOCALE = "en-GB";
@@ -95,6 +96,8 @@ export function createFormatters({ t, language, store, timeZone }) {
     /** Formats an `HH:mm` value. */
     formatTimeOfDay: (time) =>
       formatInstant(`2000-01-01T${time}:00Z`, { timeZone: "UTC", hour: "numeric", minute: "2-digit" }),
+    /** Picks the current language from the `names` of an item, an option or a category. */
+    formatName: (names) => localizeName(names, language, store.defaultLang),
     formatDistance: (distanceKm) =>
       t("common.kilometres", { distance: formatNumber(distanceKm, { maximumFractionDigits: 1 }) }),
     getCurrencySymbol: () =>

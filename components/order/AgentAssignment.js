@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import AgentPickerSheet from "./AgentPickerSheet";
 import DispatchCard from "./DispatchCard";
@@ -8,9 +8,9 @@ import ProofPhoto from "./ProofPhoto";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useOutlets } from "../../hooks/useOutlets";
 import { layout } from "../../theme";
-import { callPhone } from "../../utils/phone";
 import { isHeadingToCustomer } from "../../utils/tasks";
 import Avatar from "../Avatar";
+import CallButton from "../CallButton";
 import Card from "../Card";
 import IconButton from "../IconButton";
 import ListRow from "../ListRow";
@@ -33,14 +33,7 @@ function AssignedAgentCard({ order, task, pickupPoint }) {
         subtitle={subtitleParts.filter(Boolean).join(" · ")}
         trailing={
           <View style={layout.tightRow}>
-            {task.agentPhone ? (
-              <IconButton
-                variant="tint"
-                icon="call-outline"
-                label={t("agents.call", { name: agentName })}
-                onPress={() => callPhone(task.agentPhone)}
-              />
-            ) : null}
+            <CallButton phone={task.agentPhone} label={t("agents.call", { name: agentName })} />
             {order.staffActions.includes("assign") && (
               <IconButton
                 variant="tint"
@@ -51,7 +44,7 @@ function AssignedAgentCard({ order, task, pickupPoint }) {
             )}
           </View>
         }
-        style={styles.row}
+        unpadded
       />
       {task.proofPhotoUrl && (
         <ProofPhoto url={task.proofPhotoUrl} label={t("agent.proof.title", { context: task.kind })} />
@@ -92,7 +85,3 @@ export default function AgentAssignment({ order }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: 0 },
-});

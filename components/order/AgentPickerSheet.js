@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import { useAgents, useAssignAgent } from "../../hooks/useAgents";
 import { useAgentStatusText } from "../../hooks/useAgentStatusText";
 import { useFormatters } from "../../hooks/useFormatters";
-import { colors } from "../../theme";
+import { getDisplayName } from "../../utils/displayName";
 import { calculateDistanceKm } from "../../utils/distance";
-import { getAgentName } from "../../utils/tasks";
 import Avatar from "../Avatar";
 import Badge from "../Badge";
 import EmptyState from "../EmptyState";
@@ -15,6 +14,7 @@ import ListRow from "../ListRow";
 import QueryFallback from "../QueryFallback";
 import Sheet from "../Sheet";
 import Skeleton from "../Skeleton";
+import Spinner from "../Spinner";
 
 /** Returns the active agents with their `distanceKm`, nearest first. Those without a position come last. */
 function rankAgents(agents, pickupPoint) {
@@ -42,7 +42,7 @@ function AgentChoices({ task, outletId, pickupPoint, onClose }) {
 
   function renderTrailing(agent) {
     if (assignment.isPending && assignment.variables.agentId === agent.id) {
-      return <ActivityIndicator color={colors.primary} aria-hidden />;
+      return <Spinner />;
     }
     if (agent.id === task.agentId) return <Badge tone="info" label={t("delivery.status.assigned")} />;
     if (agent.activeTaskCount === 0)
@@ -71,8 +71,8 @@ function AgentChoices({ task, outletId, pickupPoint, onClose }) {
       {agents.map((agent) => (
         <ListRow
           key={agent.id}
-          leading={<Avatar name={getAgentName(agent)} />}
-          title={getAgentName(agent)}
+          leading={<Avatar name={getDisplayName(agent)} />}
+          title={getDisplayName(agent)}
           subtitle={[agent.distanceKm !== null && formatDistance(agent.distanceKm), getStatusText(agent)]
             .filter(Boolean)
             .join(" · ")}

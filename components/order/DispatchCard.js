@@ -22,7 +22,7 @@ export default function DispatchCard({ task, outletId, pickupPoint, urgent, styl
       <ListRow
         icon={urgent ? "alert-circle-outline" : "person-add-outline"}
         tone={urgent ? "warning" : "primary"}
-        style={styles.row}
+        unpadded
         {...rowProps}
       />
       <View style={layout.wrappingRow}>
@@ -57,7 +57,6 @@ export default function DispatchCard({ task, outletId, pickupPoint, urgent, styl
 
 const styles = StyleSheet.create({
   urgent: { borderColor: colors.warningBorder, backgroundColor: `${colors.warningTint}59` },
-  row: { paddingVertical: 0 },
   chooseButton: { flexGrow: 1, paddingHorizontal: spacing.md },
   dispatchButton: { flexGrow: 4, paddingHorizontal: 12 },
 });

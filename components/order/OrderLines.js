@@ -2,26 +2,24 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormatters } from "../../hooks/useFormatters";
-import { useStore } from "../../state/store";
 import { layout, sizes } from "../../theme";
-import { localizeName } from "../../utils/languages";
+import { describeItemSize } from "../../utils/cartLines";
 import Photo from "../Photo";
 import Text from "../Text";
 
 export default function OrderLines({ lines }) {
-  const { t, i18n } = useTranslation();
-  const { defaultLang } = useStore();
-  const { formatMoney } = useFormatters();
-  const getName = ({ names }) => localizeName(names, i18n.language, defaultLang);
+  const { t } = useTranslation();
+  const { formatMoney, formatName } = useFormatters();
 
   return lines.map((line) => {
-    const duration = line.durationMin && t("common.minutes", { minutes: line.durationMin });
-    const details = [line.packSize, duration, ...line.options.map(getName)].filter(Boolean).join(" · ");
+    const details = [describeItemSize(t, line), ...line.options.map(({ names }) => formatName(names))]
+      .filter(Boolean)
+      .join(" · ");
     return (
       <View key={line.id} style={[layout.row, styles.line]}>
         <Photo url={line.photoUrl} size={sizes.touchTarget} />
         <View style={styles.details}>
-          <Text variant="label">{`${line.qty} × ${getName(line)}`}</Text>
+          <Text variant="label">{`${line.qty} × ${formatName(line.names)}`}</Text>
           {details ? (
             <Text variant="caption" color="textMuted">
               {details}

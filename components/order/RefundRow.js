@@ -75,7 +75,7 @@ export default function RefundRow({ refund }) {
             </Text>
           </View>
         }
-        style={styles.row}
+        unpadded
       />
       {hasFailed && <Notice tone="danger" message={refund.failureReason || t("refunds.defaultFailureReason")} />}
       {hasFailed && canIssueRefunds && <FailedRefundActions refund={refund} />}
@@ -84,6 +84,5 @@ export default function RefundRow({ refund }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 0 },
   amount: { alignItems: "flex-end" },
 });

@@ -8,14 +8,14 @@ import { usePalette } from "../../state/store";
 
 function MapShapes({ projection, lines, circle }) {
   const { primary } = usePalette();
-  const centre = circle && projection.projectPosition(circle);
+  const center = circle && projection.projectPosition(circle);
 
   return (
     <g stroke={primary} strokeLinecap="round" strokeLinejoin="round">
       {circle && (
         <circle
-          cx={centre.x}
-          cy={centre.y}
+          cx={center.x}
+          cy={center.y}
           r={circle.radiusKm * projection.pixelsPerKm}
           fill={primary}
           fillOpacity={0.12}

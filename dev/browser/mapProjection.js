@@ -4,8 +4,8 @@ import { calculateMapBounds, DEFAULT_MAP_PADDING, KM_PER_LATITUDE_DEGREE } from 
 export function createProjection({ framedPoints, circle }, size, padding) {
   const { top, right, bottom, left } = { ...DEFAULT_MAP_PADDING, ...padding };
   const { southWest, northEast } = calculateMapBounds(framedPoints, circle);
-  const centre = { lat: (southWest.lat + northEast.lat) / 2, lon: (southWest.lon + northEast.lon) / 2 };
-  const kmPerLongitudeDegree = KM_PER_LATITUDE_DEGREE * Math.cos((centre.lat * Math.PI) / 180);
+  const center = { lat: (southWest.lat + northEast.lat) / 2, lon: (southWest.lon + northEast.lon) / 2 };
+  const kmPerLongitudeDegree = KM_PER_LATITUDE_DEGREE * Math.cos((center.lat * Math.PI) / 180);
   const width = Math.max(1, size.width - left - right);
   const height = Math.max(1, size.height - top - bottom);
   const pixelsPerKm = Math.min(
@@ -17,12 +17,12 @@ export function createProjection({ framedPoints, circle }, size, padding) {
   return {
     pixelsPerKm,
     projectPosition: ({ lat, lon }) => ({
-      x: origin.x + (lon - centre.lon) * kmPerLongitudeDegree * pixelsPerKm,
-      y: origin.y - (lat - centre.lat) * KM_PER_LATITUDE_DEGREE * pixelsPerKm,
+      x: origin.x + (lon - center.lon) * kmPerLongitudeDegree * pixelsPerKm,
+      y: origin.y - (lat - center.lat) * KM_PER_LATITUDE_DEGREE * pixelsPerKm,
     }),
     unprojectPoint: ({ x, y }) => ({
-      lat: centre.lat - (y - origin.y) / pixelsPerKm / KM_PER_LATITUDE_DEGREE,
-      lon: centre.lon + (x - origin.x) / pixelsPerKm / kmPerLongitudeDegree,
+      lat: center.lat - (y - origin.y) / pixelsPerKm / KM_PER_LATITUDE_DEGREE,
+      lon: center.lon + (x - origin.x) / pixelsPerKm / kmPerLongitudeDegree,
     }),
   };
 }

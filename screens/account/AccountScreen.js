@@ -8,8 +8,7 @@ import QueryFallback from "../../components/QueryFallback";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
-import { useAccount, useSignOut } from "../../hooks/useAccount";
-import { showAlertSheet } from "../../state/alertSheet";
+import { confirmSignOut, useAccount, useSignOut } from "../../hooks/useAccount";
 import { openStoreSetup } from "../../state/workspace";
 import { getBrandedSlug } from "../../utils/brandedApp";
 
@@ -24,8 +23,8 @@ export default function AccountScreen({ navigation }) {
     openWorkspace();
   }
 
-  async function confirmSignOut() {
-    if (await showAlertSheet({ title: t("account.signOutTitle"), confirmLabel: t("auth.signOut") })) signOut.mutate();
+  async function requestSignOut() {
+    if (await confirmSignOut(t)) signOut.mutate();
   }
 
   return (
@@ -59,7 +58,7 @@ export default function AccountScreen({ navigation }) {
           tone="neutral"
           title={t("auth.signOut")}
           disabled={signOut.isPending}
-          onPress={confirmSignOut}
+          onPress={requestSignOut}
         />
         <ListRow
           icon="trash-outline"

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import StoreCard, { STORE_CARD_HEIGHT } from "./FindStore/StoreCard";
@@ -11,14 +10,13 @@ import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
 import Skeleton from "../../components/Skeleton";
 import { SkeletonPicture } from "../../components/SkeletonShapes";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearchText } from "../../hooks/useSearchText";
 import { useStoreSearch } from "../../hooks/useStores";
 import { openStorefront } from "../../state/workspace";
 
 export default function FindStoreScreen({ navigation }) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState("");
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const query = useStoreSearch(searchText);
 
   function openStore(store) {

@@ -14,9 +14,9 @@ import SectionHeader from "../../components/SectionHeader";
 import Skeleton from "../../components/Skeleton";
 import StaffHeader from "../../components/StaffHeader";
 import { useCategories } from "../../hooks/useCategories";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useCatalogSummary, useItems, useLiveStock } from "../../hooks/useItems";
 import { useOutlets } from "../../hooks/useOutlets";
+import { useSearchText } from "../../hooks/useSearchText";
 import { useSelectedOutletId } from "../../state/outlet";
 import { spacing } from "../../theme";
 
@@ -25,13 +25,12 @@ export default function CatalogScreen() {
   const outletId = useSelectedOutletId();
   // A category id, `LOW_STOCK_FILTER`, or null for every item.
   const [filter, setFilter] = useState(null);
-  const [typedText, setTypedText] = useState("");
+  const { typedText, setTypedText, searchText } = useSearchText();
   const stockSheet = useSheetSubject();
   const { data: outlets = [] } = useOutlets();
   const { data: categories = [] } = useCategories(outletId);
   const { data: summary } = useCatalogSummary(outletId);
 
-  const searchText = useDebouncedValue(typedText.trim());
   const findCategory = (id) => categories.find((category) => category.id === id);
   const filterParams = { categoryId: findCategory(filter)?.id, lowStock: filter === LOW_STOCK_FILTER || undefined };
   const query = useItems({ outletId, ...(searchText ? { q: searchText } : filterParams) });

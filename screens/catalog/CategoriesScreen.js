@@ -11,17 +11,19 @@ import ListRow from "../../components/ListRow";
 import PagedList from "../../components/PagedList";
 import Photo from "../../components/Photo";
 import Screen from "../../components/Screen";
-import { useApiList } from "../../hooks/useApi";
-import { useCategories, useDeleteCategory, useReorderCategories } from "../../hooks/useCategories";
+import {
+  useCategories,
+  useDeleteCategory,
+  usePublishedCategories,
+  useReorderCategories,
+} from "../../hooks/useCategories";
 import { showAlertSheet } from "../../state/alertSheet";
-import { useStore } from "../../state/store";
 import { layout, sizes, spacing } from "../../theme";
 
 export default function CategoriesScreen() {
   const { t } = useTranslation("staff");
   const query = useCategories();
-  const { slug } = useStore();
-  const { data: shopCategories } = useApiList("listStorefrontCategories", { slug });
+  const { data: publishedCategories } = usePublishedCategories();
   const reorderCategories = useReorderCategories();
   const deleteCategory = useDeleteCategory();
   const sheet = useSheetSubject();
@@ -48,7 +50,7 @@ export default function CategoriesScreen() {
     <Card style={styles.card}>
       <ListRow
         leading={
-          <Photo url={shopCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.touchTarget} />
+          <Photo url={publishedCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.touchTarget} />
         }
         title={category.name}
         subtitle={t("catalog.itemCount", { count: category.itemCount })}

@@ -7,12 +7,11 @@ import EmptyCart from "./EmptyCart";
 import Button from "../../components/Button";
 import QuoteErrorNotice from "../../components/checkout/QuoteErrorNotice";
 import QuoteTotals from "../../components/checkout/QuoteTotals";
-import IconButton from "../../components/IconButton";
+import DeleteButton from "../../components/DeleteButton";
 import OutletNotice from "../../components/OutletNotice";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import { useCartOutlet, useCartQuote } from "../../hooks/useQuote";
-import { showAlertSheet } from "../../state/alertSheet";
 import { clearCart, updateCartLines, useCart } from "../../state/cart";
 import { useIsSignedIn } from "../../state/session";
 import { useStore } from "../../state/store";
@@ -33,11 +32,6 @@ export default function CartScreen({ navigation }) {
   const hasShortfall = lines.some(({ qty }, index) => orderableQuantities[index] < qty);
   const canCheckOut = outlet?.coversAddress && !outlet.paused && subtotalMinor >= outlet.minOrderMinor;
 
-  async function confirmClearing() {
-    const alert = { title: t("shop.clearCartTitle"), confirmLabel: t("common.remove"), destructive: true };
-    if (await showAlertSheet(alert)) clearCart(slug);
-  }
-
   function openCheckout() {
     if (isSignedIn) navigation.navigate("Checkout");
     else navigation.navigate("SignIn", { nextRoute: { name: "Checkout" } });
@@ -47,7 +41,14 @@ export default function CartScreen({ navigation }) {
     <Screen
       title={t("shop.cart")}
       subtitle={outlets.length > 1 && outlet?.name}
-      action={<IconButton icon="trash-outline" label={t("common.clear")} onPress={confirmClearing} />}
+      action={
+        <DeleteButton
+          label={t("common.clear")}
+          question={t("shop.clearCartTitle")}
+          confirmLabel={t("common.remove")}
+          onConfirm={() => clearCart(slug)}
+        />
+      }
       footer={
         hasShortfall ? (
           <Button

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import CustomerOverview from "./Customers/CustomerOverview";
@@ -10,7 +9,7 @@ import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useCustomers } from "../../hooks/useCustomers";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearchText } from "../../hooks/useSearchText";
 import { useShareStore } from "../../hooks/useShareStore";
 import { usePermission } from "../../state/store";
 
@@ -33,8 +32,7 @@ function NoCustomers() {
 
 export default function CustomersScreen() {
   const { t } = useTranslation("staff");
-  const [typedText, setTypedText] = useState("");
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const query = useCustomers(searchText);
   const currentTime = useCurrentTime();
   const isSearchResult = Boolean(searchText) || query.isPlaceholderData;

@@ -5,7 +5,7 @@ import ListRow from "../../components/ListRow";
 import { useRatingSummary } from "../../hooks/useCustomers";
 
 /** Summarises and opens the ratings by `customerId`, or by every customer if it is omitted. */
-export default function RatingsRow({ customerId, style }) {
+export default function RatingsRow({ customerId, unpadded }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const { data: summary } = useRatingSummary(customerId);
@@ -19,7 +19,7 @@ export default function RatingsRow({ customerId, style }) {
         t("customers.ratingSummary", { count: summary.ratingCount, average: summary.averageStarCount?.toFixed(1) })
       }
       onPress={() => navigation.navigate("Ratings", { customerId })}
-      style={style}
+      unpadded={unpadded}
     />
   );
 }

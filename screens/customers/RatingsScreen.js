@@ -39,7 +39,7 @@ function RatingCard({ rating, onPress }) {
         title={rating.customerName}
         subtitle={`#${rating.orderNumber} · ${formatDay(rating.createdAt)}`}
         trailing={<StarRating starCount={rating.starCount} size={14} />}
-        style={styles.heading}
+        unpadded
       />
       {rating.comment ? <Text>{rating.comment}</Text> : null}
     </Card>
@@ -74,5 +74,4 @@ export default function RatingsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   average: { backgroundColor: colors.primaryTint },
-  heading: { paddingVertical: 0 },
 });

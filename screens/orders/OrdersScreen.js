@@ -14,15 +14,14 @@ import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
 import StaffHeader from "../../components/StaffHeader";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useDashboard, useOrders } from "../../hooks/useOrders";
+import { useSearchText } from "../../hooks/useSearchText";
 
 export default function OrdersScreen() {
   const { t } = useTranslation("staff");
   const [filterName, setFilterName] = useState("open");
-  const [typedText, setTypedText] = useState("");
+  const { typedText, setTypedText, searchText } = useSearchText();
   const [orderToReject, setOrderToReject] = useState(null);
-  const searchText = useDebouncedValue(typedText.trim());
   const dashboardQuery = useDashboard();
   const dashboard = dashboardQuery.data;
   const query = useOrders(searchText ? { q: searchText } : ORDER_FILTERS[filterName]);

@@ -14,7 +14,7 @@ import Skeleton from "../../components/Skeleton";
 import Text from "../../components/Text";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useSchedule } from "../../hooks/useOrders";
+import { useScheduleEntries } from "../../hooks/useOrders";
 import { useAdapters } from "../../state/adapters";
 import { useStore } from "../../state/store";
 import { radii, spacing } from "../../theme";
@@ -57,7 +57,7 @@ export default function ScheduleScreen() {
   const today = getLocalDate(useCurrentTime(), timeZone);
   const [date, setDate] = useState(today);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const query = useSchedule(date);
+  const query = useScheduleEntries(date);
 
   function selectPickedDate(pickedDate) {
     setIsPickerOpen(false);

@@ -6,14 +6,15 @@ import Badge from "../../components/Badge";
 import ListRow from "../../components/ListRow";
 import { useOutlet } from "../../hooks/useOutlets";
 import { useMembership } from "../../state/store";
+import { getDisplayName } from "../../utils/displayName";
 
 export default function MemberRow({ member }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const isCurrentUser = useMembership().id === member.id;
   const { data: outlet } = useOutlet(member.outletId);
-  const name = member.name || member.email;
-  const facts = [t(`team.roles.${member.role}`), member.outletId ? outlet?.name : t("team.wholeStore")];
+  const name = getDisplayName(member);
+  const details = [t(`team.roles.${member.role}`), member.outletId ? outlet?.name : t("team.wholeStore")];
 
   function renderBadge() {
     if (member.status === "invited") return <Badge tone="warning" label={t("team.invited")} />;
@@ -24,7 +25,7 @@ export default function MemberRow({ member }) {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={facts.filter(Boolean).join(" · ")}
+      subtitle={details.filter(Boolean).join(" · ")}
       trailing={renderBadge()}
       onPress={() => navigation.navigate("Member", { memberId: member.id })}
     />

@@ -1,4 +1,4 @@
-import { useController, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import AreaMap from "./AreaMap";
@@ -7,9 +7,9 @@ import FieldRow from "../../components/form/FieldRow";
 import FormMoneyField from "../../components/form/FormMoneyField";
 import FormNumberField from "../../components/form/FormNumberField";
 import FormScreen from "../../components/form/FormScreen";
+import FormSwitchField from "../../components/form/FormSwitchField";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
-import SwitchRow from "../../components/SwitchRow";
 import { useOutlet, useOutletAction } from "../../hooks/useOutlets";
 import { layout } from "../../theme";
 
@@ -28,7 +28,6 @@ function AreaForm({ outlet }) {
     },
   });
   const { control } = form;
-  const { field: dispatchField } = useController({ control, name: "autoDispatch" });
   const typedRadiusKm = useWatch({ control, name: "radiusTenthsKm" }) / 10;
   const updateOutlet = useOutletAction("updateOutlet");
 
@@ -75,11 +74,11 @@ function AreaForm({ outlet }) {
         />
       </Card>
       <RowGroup>
-        <SwitchRow
+        <FormSwitchField
+          control={control}
+          name="autoDispatch"
           title={t("outlets.autoDispatch")}
           subtitle={t("outlets.autoDispatchHint")}
-          value={dispatchField.value}
-          onChange={dispatchField.onChange}
         />
       </RowGroup>
     </FormScreen>

@@ -1,22 +1,17 @@
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
 import { useStoreDetail } from "../../hooks/useStores";
 import { useAdapters } from "../../state/adapters";
+import { copyToClipboard } from "../../utils/clipboard";
 
 /** Copies `code`, or shares `message` with the store's link. */
 export default function CodeActions({ code, message }) {
   const { t } = useTranslation("staff");
   const { shareLink } = useAdapters();
   const { data: store } = useStoreDetail();
-
-  async function copyCode() {
-    await setStringAsync(code);
-    toast.success(t("codes.copied"));
-  }
+  const copyCode = () => copyToClipboard(code, t("codes.copied"));
 
   return (
     <ButtonRow balanced>

@@ -1,15 +1,13 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import CodeListScreen from "./CodeListScreen";
 import GiftCardRow from "./GiftCards/GiftCardRow";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useGiftCards } from "../../hooks/useGiftCards";
+import { useSearchText } from "../../hooks/useSearchText";
 
 export default function GiftCardsScreen({ navigation }) {
   const { t } = useTranslation("staff");
-  const [typedText, setTypedText] = useState("");
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
 
   return (
     <CodeListScreen

@@ -1,15 +1,13 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import CodeListScreen from "./CodeListScreen";
 import PromoTicket from "./PromoTicket";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { usePromos } from "../../hooks/usePromos";
+import { useSearchText } from "../../hooks/useSearchText";
 
 export default function PromosScreen({ navigation }) {
   const { t } = useTranslation("staff");
-  const [typedText, setTypedText] = useState("");
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
 
   return (
     <CodeListScreen

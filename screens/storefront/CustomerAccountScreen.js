@@ -9,8 +9,7 @@ import Button from "../../components/Button";
 import ListRow from "../../components/ListRow";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
-import { useAccount, useSignOut } from "../../hooks/useAccount";
-import { showAlertSheet } from "../../state/alertSheet";
+import { confirmSignOut, useAccount, useSignOut } from "../../hooks/useAccount";
 import { useStoreLanguage } from "../../state/language";
 import { useIsSignedIn } from "../../state/session";
 import { useStore } from "../../state/store";
@@ -26,8 +25,8 @@ export default function CustomerAccountScreen({ navigation }) {
   const signOut = useSignOut();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
-  async function confirmSignOut() {
-    if (await showAlertSheet({ title: t("account.signOutTitle"), confirmLabel: t("auth.signOut") })) signOut.mutate();
+  async function requestSignOut() {
+    if (await confirmSignOut(t)) signOut.mutate();
   }
 
   return (
@@ -57,7 +56,7 @@ export default function CustomerAccountScreen({ navigation }) {
           icon="log-out-outline"
           label={t("auth.signOut")}
           loading={signOut.isPending}
-          onPress={confirmSignOut}
+          onPress={requestSignOut}
         />
       )}
       <LanguageSheet visible={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />

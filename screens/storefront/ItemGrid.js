@@ -41,7 +41,6 @@ export default function ItemGrid({ vendorId, ...listProps }) {
         )}
         skeleton={<ItemGridSkeleton />}
         empty={<EmptyCatalog />}
-        keyboardDismissMode="on-drag"
         bottomPadding={CART_BAR_CLEARANCE}
         {...listProps}
       />

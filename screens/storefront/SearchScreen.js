@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,7 @@ import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
 import SectionHeader from "../../components/SectionHeader";
 import Text from "../../components/Text";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearchText } from "../../hooks/useSearchText";
 import { useShopCategories, useShopSearch } from "../../hooks/useShopCatalog";
 import { useStore } from "../../state/store";
 import { spacing } from "../../theme";
@@ -55,8 +55,7 @@ function CategoryGrid({ emptyTitle, onSelect }) {
 export default function SearchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
-  const [typedText, setTypedText] = useState("");
-  const searchText = useDebouncedValue(typedText.trim());
+  const { typedText, setTypedText, searchText } = useSearchText();
   const prompt = t("shop.searchIn", { storeName: useStore().name });
 
   useEffect(() => {

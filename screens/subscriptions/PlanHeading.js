@@ -15,8 +15,8 @@ export default function PlanHeading({
   usualPriceMinor,
   priceCaption,
 }) {
-  const { formatMoney } = useFormatters();
-  const { formatName, formatInterval } = usePlanLabels();
+  const { formatMoney, formatName } = useFormatters();
+  const { formatInterval } = usePlanLabels();
   const name = formatName(plan.itemNames);
 
   return (

@@ -1,18 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import Avatar from "../../../components/Avatar";
 import Button from "../../../components/Button";
+import CallButton from "../../../components/CallButton";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
-import IconButton from "../../../components/IconButton";
 import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { openDirections } from "../../../utils/directions";
 import { calculateDistanceKm } from "../../../utils/distance";
-import { callPhone } from "../../../utils/phone";
 import { isHeadingToCustomer } from "../../../utils/tasks";
 
 function ContactRow({ contact, isCustomer, title = contact.name }) {
@@ -22,17 +20,8 @@ function ContactRow({ contact, isCustomer, title = contact.name }) {
       leading={isCustomer ? <Avatar name={contact.name} /> : <IconTile icon="storefront-outline" />}
       title={title}
       subtitle={contact.address}
-      trailing={
-        contact.phone ? (
-          <IconButton
-            variant="tint"
-            icon="call-outline"
-            label={t("agents.call", { name: contact.name })}
-            onPress={() => callPhone(contact.phone)}
-          />
-        ) : null
-      }
-      style={styles.row}
+      trailing={<CallButton phone={contact.phone} label={t("agents.call", { name: contact.name })} />}
+      unpadded
     />
   );
 }
@@ -71,7 +60,3 @@ export default function DestinationCard({ task, position }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: 0 },
-});

@@ -8,7 +8,7 @@ import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStore } from "../../../state/store";
 import { layout, sizes } from "../../../theme";
-import { getAgentName } from "../../../utils/tasks";
+import { getDisplayName } from "../../../utils/displayName";
 
 export default function AgentHeader({ overview, card }) {
   const { t } = useTranslation("staff");
@@ -24,7 +24,7 @@ export default function AgentHeader({ overview, card }) {
     <GradientHeader card={card}>
       <View style={layout.row}>
         {overview ? (
-          <Avatar name={getAgentName(overview)} fill="surface" />
+          <Avatar name={getDisplayName(overview)} fill="surface" />
         ) : (
           <Photo url={store.logoUrl} size={sizes.touchTarget} />
         )}

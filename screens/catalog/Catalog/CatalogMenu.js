@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import Chip from "../../../components/Chip";
 import ListRow from "../../../components/ListRow";
 import Sheet from "../../../components/Sheet";
+import Spinner from "../../../components/Spinner";
 import { useCsvExport } from "../../../hooks/useCsvExport";
 import { usePermission, useStore } from "../../../state/store";
-import { colors } from "../../../theme";
 
 export default function CatalogMenu({ hasLabel }) {
   const { t } = useTranslation("staff");
@@ -53,7 +53,7 @@ export default function CatalogMenu({ hasLabel }) {
             title={t("catalog.export")}
             subtitle={t("catalog.exportHint")}
             disabled={catalogExport.isPending}
-            trailing={catalogExport.isPending ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined}
+            trailing={catalogExport.isPending ? <Spinner /> : undefined}
             onPress={() => catalogExport.mutate({ operationId: "exportItems", fileName }, { onSuccess: closeMenu })}
           />
         </View>

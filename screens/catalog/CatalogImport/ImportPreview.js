@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import ProblemList from "./ProblemList";
 import Button from "../../../components/Button";
@@ -29,7 +28,7 @@ export default function ImportPreview({ fileName, result, updateStock, onUpdateS
           title={fileName}
           subtitle={t(`catalogImport.formats.${result.format}`)}
           trailing={<Button variant="link" label={t("common.change")} onPress={onChangeFile} />}
-          style={styles.file}
+          unpadded
         />
         <Divider />
         <MetricRow
@@ -88,7 +87,3 @@ export default function ImportPreview({ fileName, result, updateStock, onUpdateS
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  file: { paddingVertical: 0 },
-});

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
 import ListRow from "../../../components/ListRow";
 import ProgressBar from "../../../components/ProgressBar";
-import { colors } from "../../../theme";
+import Spinner from "../../../components/Spinner";
 
 export default function UploadProgress({ fileName, progress, processingLabel }) {
   const { t } = useTranslation("staff");
@@ -13,18 +12,8 @@ export default function UploadProgress({ fileName, progress, processingLabel }) 
 
   return (
     <Card>
-      <ListRow
-        icon="document-text-outline"
-        title={fileName}
-        subtitle={status}
-        trailing={<ActivityIndicator color={colors.primary} aria-hidden />}
-        style={styles.file}
-      />
+      <ListRow icon="document-text-outline" title={fileName} subtitle={status} trailing={<Spinner />} unpadded />
       <ProgressBar fraction={progress} label={status} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  file: { paddingVertical: 0 },
-});

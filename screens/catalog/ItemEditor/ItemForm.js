@@ -1,4 +1,3 @@
-import { useIsMutating } from "@tanstack/react-query";
 import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -32,8 +31,6 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
   const createItem = useCreateItem();
   const updateItem = useUpdateItem();
   const deleteItem = useDeleteItem();
-  // This counts photo uploads too, which a save must wait for.
-  const isBusy = useIsMutating() > 0;
 
   function handleSaveError(error) {
     stockEdits.handleSaveError(error);
@@ -61,7 +58,7 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
       title={t(item ? "itemEditor.editTitle" : "itemEditor.newTitle")}
       form={form}
       hasOtherEdits={stockEdits.isDirty}
-      mutation={{ ...(item ? updateItem : createItem), isPending: isBusy }}
+      mutation={item ? updateItem : createItem}
       buildVariables={buildVariables}
       onError={handleSaveError}
       submitLabel={item ? undefined : t("itemEditor.save")}
@@ -72,6 +69,7 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
             label={t("itemEditor.delete")}
             question={t("itemEditor.deleteTitle", { itemName: localizeName(item.names, store.defaultLang) })}
             message={t("itemEditor.deleteMessage")}
+            disabled={deleteItem.isPending}
             onConfirm={() => deleteItem.mutate(item.id, { onSuccess: closeScreen })}
           />
         )

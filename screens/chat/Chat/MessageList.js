@@ -1,14 +1,14 @@
 import { useEffect, useRef } from "react";
-import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import MessageBubble from "./MessageBubble";
 import Badge from "../../../components/Badge";
+import Spinner from "../../../components/Spinner";
 import { useOwnSenderType } from "../../../hooks/useChat";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { usePalette } from "../../../state/store";
 import { spacing } from "../../../theme";
 
 const getMessageKey = (message) => message.clientMessageId;
@@ -23,7 +23,6 @@ function KeyboardSpacer() {
 
 /** Shows `messages`, which are newest first, from the bottom up. Scrolling to the top loads older pages of `query`. */
 export default function MessageList({ query, messages, intro, onResend }) {
-  const palette = usePalette();
   const ownSenderType = useOwnSenderType();
   const { formatDay } = useFormatters();
   const listRef = useRef(null);
@@ -54,9 +53,7 @@ export default function MessageList({ query, messages, intro, onResend }) {
         data={messages}
         keyExtractor={getMessageKey}
         renderItem={renderMessage}
-        ListFooterComponent={
-          query.isFetchingNextPage ? <ActivityIndicator color={palette.primary} aria-hidden /> : intro
-        }
+        ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : intro}
         ListFooterComponentStyle={styles.listStart}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
         keyboardDismissMode="interactive"

@@ -13,16 +13,16 @@ import { setCartLineQty } from "../../../state/cart";
 import { useStore } from "../../../state/store";
 import { layout, spacing } from "../../../theme";
 import { describeItemSize } from "../../../utils/cartLines";
-import { localizeName } from "../../../utils/languages";
 
 /** `orderableQty` is how many of the line's units the outlet can supply. */
 export default function CartLineRow({ line, orderableQty }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { slug, defaultLang } = useStore();
-  const { formatMoney } = useFormatters();
-  const getName = ({ names }) => localizeName(names, i18n.language, defaultLang);
-  const details = [describeItemSize(t, line), ...line.options.map(getName), line.note].filter(Boolean).join(" · ");
+  const { slug } = useStore();
+  const { formatMoney, formatName } = useFormatters();
+  const details = [describeItemSize(t, line), ...line.options.map(({ names }) => formatName(names)), line.note]
+    .filter(Boolean)
+    .join(" · ");
   const isUnavailable = orderableQty === 0;
   const changeQty = (qty) => setCartLineQty(slug, line.key, qty);
   const editLine = () =>
@@ -39,7 +39,7 @@ export default function CartLineRow({ line, orderableQty }) {
         <Photo url={line.photoUrl} size={60} style={isUnavailable && styles.unavailablePhoto} />
         <View style={layout.fill}>
           <Text variant="label" color={isUnavailable ? "textMuted" : "text"} numberOfLines={3}>
-            {getName(line)}
+            {formatName(line.names)}
           </Text>
           {details ? (
             <Text variant="caption" color="textMuted">
@@ -65,11 +65,11 @@ export default function CartLineRow({ line, orderableQty }) {
         <IconButton
           icon="trash-outline"
           variant="tint"
-          label={`${t("common.remove")}: ${getName(line)}`}
+          label={`${t("common.remove")}: ${formatName(line.names)}`}
           onPress={() => changeQty(0)}
         />
       ) : (
-        <Stepper label={getName(line)} value={line.qty} onChange={changeQty} />
+        <Stepper label={formatName(line.names)} value={line.qty} onChange={changeQty} />
       )}
     </View>
   );

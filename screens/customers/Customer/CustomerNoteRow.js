@@ -7,6 +7,7 @@ import FormTextField from "../../../components/form/FormTextField";
 import ListRow from "../../../components/ListRow";
 import Sheet from "../../../components/Sheet";
 import { useUpdateCustomerNote } from "../../../hooks/useCustomers";
+import { getDisplayName } from "../../../utils/displayName";
 
 const MAX_NOTE_LENGTH = 5000;
 
@@ -26,7 +27,7 @@ export default function CustomerNoteRow({ customer }) {
         subtitle={customer.note || t("customers.addNote")}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} title={customer.name || customer.email} onClose={closeSheet}>
+      <Sheet visible={isOpen} title={getDisplayName(customer)} onClose={closeSheet}>
         <FormTextField
           control={control}
           name="text"

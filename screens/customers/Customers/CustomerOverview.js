@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
@@ -22,11 +21,7 @@ export default function CustomerOverview() {
         ]}
       />
       <Divider />
-      <RatingsRow style={styles.ratings} />
+      <RatingsRow unpadded />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  ratings: { paddingVertical: 0 },
-});

@@ -6,13 +6,14 @@ import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { getDisplayName } from "../../../utils/displayName";
 import { formatTimeAgo } from "../../../utils/elapsedTime";
 
 export default function CustomerRow({ customer, currentTime }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const displayName = customer.name || customer.email;
+  const displayName = getDisplayName(customer);
 
   return (
     <RowGroup>

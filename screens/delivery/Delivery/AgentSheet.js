@@ -11,8 +11,8 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useMemberAction } from "../../../hooks/useMembers";
 import { showAlertSheet } from "../../../state/alertSheet";
 import { useMembership, useStore } from "../../../state/store";
+import { getDisplayName } from "../../../utils/displayName";
 import { callPhone } from "../../../utils/phone";
-import { getAgentName } from "../../../utils/tasks";
 
 export default function AgentSheet({ agent, visible, onClose }) {
   const { t } = useTranslation("staff");
@@ -23,7 +23,7 @@ export default function AgentSheet({ agent, visible, onClose }) {
   const handover = useAgentAction("confirmCashHandover");
   const invite = useMemberAction("resendInvite");
   const removal = useMemberAction("removeMember");
-  const name = getAgentName(agent);
+  const name = getDisplayName(agent);
   const amount = formatMoney(agent.cashInHandMinor);
   const canManageMember = membership.role === "admin" || membership.outletId === agent.outletId;
   const canTakeCash = canManageMember || store.mode === "single";

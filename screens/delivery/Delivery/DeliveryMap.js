@@ -14,8 +14,9 @@ import { useOutlets } from "../../../hooks/useOutlets";
 import { useAdapters } from "../../../state/adapters";
 import { useSelectedOutletId } from "../../../state/outlet";
 import { colors, layout } from "../../../theme";
+import { getDisplayName } from "../../../utils/displayName";
 import { formatElapsedTime } from "../../../utils/elapsedTime";
-import { getAgentName, isHeadingToCustomer, isPositionStale } from "../../../utils/tasks";
+import { isHeadingToCustomer, isPositionStale } from "../../../utils/tasks";
 
 const SHEET_HEIGHT_RATIO = 0.41;
 const TOOLBAR_CLEARANCE = 84;
@@ -75,13 +76,13 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
       id: agent.id,
       lat: position.lat,
       lon: position.lon,
-      initials: getInitials(getAgentName(agent)),
+      initials: getInitials(getDisplayName(agent)),
       caption:
         currentTime - Date.parse(position.at) < MINUTE_MS
           ? t("delivery.now")
           : formatElapsedTime(t, position.at, currentTime),
       color: isPositionStale(position, currentTime) ? "neutral" : "primary",
-      label: getAgentName(agent),
+      label: getDisplayName(agent),
       onPress: () => onOpenAgent(agent.id),
     })),
   ];

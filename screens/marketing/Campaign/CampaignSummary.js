@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
@@ -61,13 +60,9 @@ export default function CampaignSummary({ campaign }) {
         title={campaign.segmentName || t("segments.allCustomers")}
         subtitle={[t(`campaigns.channel.${campaign.channel}`), ...listFilterLabels(campaign.segment)].join(" · ")}
         trailing={<CampaignStatusBadge status={campaign.status} />}
-        style={styles.audience}
+        unpadded
       />
       {campaign.sentAt && <SendingResults campaign={campaign} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  audience: { paddingVertical: 0 },
-});

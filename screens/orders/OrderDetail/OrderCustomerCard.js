@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import Avatar from "../../../components/Avatar";
+import CallButton from "../../../components/CallButton";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import Icon from "../../../components/Icon";
@@ -13,7 +14,6 @@ import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { usePermission } from "../../../state/store";
 import { layout } from "../../../theme";
-import { callPhone } from "../../../utils/phone";
 import { useOrderOutletName } from "../useOrderOutletName";
 
 export default function OrderCustomerCard({ order }) {
@@ -34,16 +34,10 @@ export default function OrderCustomerCard({ order }) {
           subtitle={t("orders.customerOrderCount", { count: order.customerOrderCount })}
           trailing={false}
           onPress={canViewCustomer ? openCustomer : undefined}
-          style={styles.customer}
+          unpadded
+          style={layout.fill}
         />
-        {order.customerPhone ? (
-          <IconButton
-            variant="tint"
-            icon="call-outline"
-            label={t("common.call")}
-            onPress={() => callPhone(order.customerPhone)}
-          />
-        ) : null}
+        <CallButton phone={order.customerPhone} />
         {canChat && (
           <IconButton
             variant="tint"
@@ -78,7 +72,3 @@ export default function OrderCustomerCard({ order }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  customer: { flex: 1, paddingVertical: 0 },
-});

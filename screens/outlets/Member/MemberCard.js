@@ -4,13 +4,13 @@ import { toast } from "sonner-native";
 
 import Avatar from "../../../components/Avatar";
 import Button from "../../../components/Button";
+import CallButton from "../../../components/CallButton";
 import Card from "../../../components/Card";
-import IconButton from "../../../components/IconButton";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useMemberAction } from "../../../hooks/useMembers";
 import { layout } from "../../../theme";
-import { callPhone } from "../../../utils/phone";
+import { getDisplayName } from "../../../utils/displayName";
 
 export default function MemberCard({ member }) {
   const { t } = useTranslation("staff");
@@ -21,7 +21,7 @@ export default function MemberCard({ member }) {
   return (
     <Card>
       <View style={layout.row}>
-        <Avatar name={member.name || member.email} size={56} />
+        <Avatar name={getDisplayName(member)} size={56} />
         <View style={layout.fill}>
           <Text variant="heading">{member.name || t(`team.roles.${member.role}`)}</Text>
           <Text variant="caption" color="textMuted" selectable>
@@ -33,14 +33,7 @@ export default function MemberCard({ member }) {
             </Text>
           )}
         </View>
-        {member.phone ? (
-          <IconButton
-            icon="call-outline"
-            variant="tint"
-            label={t("common.call")}
-            onPress={() => callPhone(member.phone)}
-          />
-        ) : null}
+        <CallButton phone={member.phone} />
       </View>
       {isInvited && (
         <Button

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import IconButton from "../../../components/IconButton";
+import DeleteButton from "../../../components/DeleteButton";
 import { useMemberAction } from "../../../hooks/useMembers";
-import { showAlertSheet } from "../../../state/alertSheet";
 import { useMembership } from "../../../state/store";
+import { getDisplayName } from "../../../utils/displayName";
 
 function getActionName(member, currentMemberId) {
   if (member.status === "invited") return "revoke";
@@ -14,24 +14,16 @@ export default function RemoveMemberButton({ member, onRemoved }) {
   const { t } = useTranslation("staff");
   const actionName = getActionName(member, useMembership().id);
   const removeMember = useMemberAction("removeMember");
-
-  async function confirmRemoval() {
-    const name = member.name || member.email;
-    const isConfirmed = await showAlertSheet({
-      title: t(`team.${actionName}Title`, { name }),
-      message: t(`team.${actionName}Message`, { name }),
-      confirmLabel: t(`team.${actionName}Confirm`),
-      destructive: true,
-    });
-    if (isConfirmed) removeMember.mutate({ memberId: member.id }, { onSuccess: onRemoved });
-  }
+  const name = getDisplayName(member);
 
   return (
-    <IconButton
-      icon="trash-outline"
+    <DeleteButton
       label={t(`team.${actionName}`)}
+      question={t(`team.${actionName}Title`, { name })}
+      message={t(`team.${actionName}Message`, { name })}
+      confirmLabel={t(`team.${actionName}Confirm`)}
       disabled={removeMember.isPending}
-      onPress={confirmRemoval}
+      onConfirm={() => removeMember.mutate({ memberId: member.id }, { onSuccess: onRemoved })}
     />
   );
 }

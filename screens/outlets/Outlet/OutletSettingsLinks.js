@@ -11,12 +11,12 @@ export default function OutletSettingsLinks({ outlet }) {
   const { formatDistance, formatMoney } = useFormatters();
   const { id: outletId, hours, deliveryFeeMinor, minOrderMinor } = outlet;
 
-  const areaFacts = [
+  const areaDetails = [
     formatDistance(outlet.deliveryRadiusKm),
     deliveryFeeMinor > 0 ? t("outlets.feeFact", { fee: formatMoney(deliveryFeeMinor) }) : t("outlets.noFeeFact"),
     minOrderMinor > 0 && t("outlets.minimumFact", { minimum: formatMoney(minOrderMinor) }),
   ];
-  const hoursFacts = [
+  const hoursDetails = [
     hours
       ? t("outlets.openDayCount", { count: new Set(hours.map(({ weekday }) => weekday)).size })
       : t("hours.alwaysOpen"),
@@ -34,13 +34,13 @@ export default function OutletSettingsLinks({ outlet }) {
       <ListRow
         icon="bicycle-outline"
         title={t("outlets.delivery")}
-        subtitle={areaFacts.filter(Boolean).join(" · ")}
+        subtitle={areaDetails.filter(Boolean).join(" · ")}
         onPress={() => navigation.navigate("OutletArea", { outletId })}
       />
       <ListRow
         icon="time-outline"
         title={t("outlets.hours")}
-        subtitle={hoursFacts.join(" · ")}
+        subtitle={hoursDetails.join(" · ")}
         onPress={() => navigation.navigate("OutletHours", { outletId })}
       />
     </RowGroup>

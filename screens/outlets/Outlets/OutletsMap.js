@@ -12,7 +12,6 @@ export default function OutletsMap({ outlets }) {
     lat,
     lon,
     icon: "storefront",
-
     label: name,
     color: active ? "primary" : "neutral",
   }));

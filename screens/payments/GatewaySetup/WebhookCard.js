@@ -1,7 +1,5 @@
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { toast } from "sonner-native";
 
 import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
@@ -9,14 +7,11 @@ import IconButton from "../../../components/IconButton";
 import SectionHeader from "../../../components/SectionHeader";
 import Text from "../../../components/Text";
 import { colors, layout, radii, spacing } from "../../../theme";
+import { copyToClipboard } from "../../../utils/clipboard";
 
 export default function WebhookCard({ gateway }) {
   const { t } = useTranslation("staff");
-
-  async function copyWebhookUrl() {
-    await setStringAsync(gateway.webhookUrl);
-    toast.success(t("gatewaySetup.webhookCopied"));
-  }
+  const copyWebhookUrl = () => copyToClipboard(gateway.webhookUrl, t("gatewaySetup.webhookCopied"));
 
   return (
     <>

@@ -1,19 +1,16 @@
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
 import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormNumberField from "../../../components/form/FormNumberField";
-import SwitchRow from "../../../components/SwitchRow";
+import FormSwitchField from "../../../components/form/FormSwitchField";
 import OptionalDateField from "../OptionalDateField";
 
 const MAX_USE_COUNT = 10 ** 9;
 
 export default function LimitFields({ control }) {
   const { t } = useTranslation("staff");
-  const { field: onceField } = useController({ control, name: "oncePerCustomer" });
   const validateEnd = (endsAt, { startsAt }) =>
     !endsAt || !startsAt || endsAt >= startsAt || t("promos.endsBeforeStart");
 
@@ -36,12 +33,12 @@ export default function LimitFields({ control }) {
             max={MAX_USE_COUNT}
           />
         </FieldRow>
-        <SwitchRow
+        <FormSwitchField
+          control={control}
+          name="oncePerCustomer"
           title={t("promos.oncePerCustomer")}
           subtitle={t("promos.oncePerCustomerHint")}
-          value={onceField.value}
-          onChange={onceField.onChange}
-          style={styles.switchRow}
+          unpadded
         />
       </Card>
       <Card>
@@ -62,7 +59,3 @@ export default function LimitFields({ control }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  switchRow: { paddingVertical: 0 },
-});

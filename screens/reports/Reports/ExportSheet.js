@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import ListRow from "../../../components/ListRow";
 import Sheet from "../../../components/Sheet";
+import Spinner from "../../../components/Spinner";
 import { useCsvExport } from "../../../hooks/useCsvExport";
 import { useStore } from "../../../state/store";
-import { colors } from "../../../theme";
 
 const GROUPING_ICONS = {
   line: "receipt-outline",
@@ -25,7 +25,7 @@ export default function ExportSheet({ visible, filters, onClose }) {
     const isDownloading = csvExport.isPending && csvExport.variables.fileName === fileName;
     return {
       disabled: csvExport.isPending,
-      trailing: isDownloading ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined,
+      trailing: isDownloading ? <Spinner /> : undefined,
       onPress: () => csvExport.mutate({ operationId, params, fileName }, { onSuccess: onClose }),
     };
   }

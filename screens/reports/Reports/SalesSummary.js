@@ -5,6 +5,7 @@ import SalesChart from "./SalesChart";
 import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
+import Statistic from "../../../components/Statistic";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { layout } from "../../../theme";
@@ -17,17 +18,6 @@ function TrendBadge({ report }) {
   if (percent < 0)
     return <Badge tone="danger" icon="trending-down" label={t("reports.decrease", { percent: -percent })} />;
   return <Badge tone="success" icon="trending-up" label={t("reports.increase", { percent })} />;
-}
-
-function Statistic({ label, value }) {
-  return (
-    <View accessible>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="heading">{value}</Text>
-    </View>
-  );
 }
 
 export default function SalesSummary({ report, period }) {

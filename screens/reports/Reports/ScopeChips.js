@@ -6,8 +6,6 @@ import HorizontalScroller from "../../../components/HorizontalScroller";
 import SelectSheet from "../../../components/SelectSheet";
 import { useCategories } from "../../../hooks/useCategories";
 import { useOutlets } from "../../../hooks/useOutlets";
-import { useStore } from "../../../state/store";
-import { localizeName } from "../../../utils/languages";
 
 function FilterChip({ name, options, value, onChange }) {
   const { t } = useTranslation("staff");
@@ -35,16 +33,12 @@ function FilterChip({ name, options, value, onChange }) {
 }
 
 export default function ScopeChips({ scope, onChange }) {
-  const { defaultLang } = useStore();
   const { data: outlets = [] } = useOutlets();
   const { data: categories = [] } = useCategories();
 
   const optionsByFilterName = {
     region: [...new Set(outlets.map((outlet) => outlet.region))].map((region) => ({ value: region, label: region })),
-    categoryId: categories.map(({ id, names }) => ({
-      value: id,
-      label: localizeName(names, defaultLang, defaultLang),
-    })),
+    categoryId: categories.map(({ id, name }) => ({ value: id, label: name })),
     outletId: outlets.map(({ id, name }) => ({ value: id, label: name })),
   };
 

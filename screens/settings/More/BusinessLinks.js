@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
-import { useApiQuery } from "../../../hooks/useApi";
+import { useCustomerCounts } from "../../../hooks/useCustomers";
 import { useWaitingInviteCount } from "../../../hooks/useMembers";
 import { useOutlets } from "../../../hooks/useOutlets";
 import { usePermission, useStore } from "../../../state/store";
@@ -12,14 +12,14 @@ import { usePermission, useStore } from "../../../state/store";
 export default function BusinessLinks() {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const { id: storeId, mode: context } = useStore();
+  const context = useStore().mode;
   const canViewReports = usePermission("view_reports");
   const canViewCustomers = usePermission("manage_orders");
   const isAdmin = usePermission("manage_store");
   const { data: outlets } = useOutlets();
-  const { data: customers } = useApiQuery("getCustomerSummary", { storeId }, { enabled: canViewCustomers });
+  const { data: customers } = useCustomerCounts({}, { enabled: canViewCustomers });
   const inviteCount = useWaitingInviteCount();
-  const outletFacts = [
+  const outletDetails = [
     outlets && t("more.outletCount", { context, count: outlets.length }),
     inviteCount > 0 && t("more.inviteCount", { count: inviteCount }),
   ];
@@ -50,7 +50,7 @@ export default function BusinessLinks() {
           <ListRow
             icon="business-outline"
             title={t("outlets.title", { context })}
-            subtitle={outletFacts.filter(Boolean).join(" · ")}
+            subtitle={outletDetails.filter(Boolean).join(" · ")}
             onPress={() => navigation.navigate("Outlets")}
           />
         )}

@@ -22,7 +22,7 @@ export default function SettingsLinks() {
   const { langs } = useStore();
   const { data: store } = useStoreDetail();
   const { data: dashboard } = useDashboard();
-  const paymentFacts = [
+  const paymentDetails = [
     dashboard && t(dashboard.acceptsCards ? "more.cardsOn" : "more.cardsOff"),
     store && t(store.cashEnabled ? "more.cashOn" : "more.cashOff"),
   ];
@@ -34,7 +34,7 @@ export default function SettingsLinks() {
         <ListRow
           icon="card-outline"
           title={t("more.payments")}
-          subtitle={paymentFacts.filter(Boolean).join(" · ")}
+          subtitle={paymentDetails.filter(Boolean).join(" · ")}
           onPress={() => navigation.navigate("PaymentSettings")}
         />
         <ListRow

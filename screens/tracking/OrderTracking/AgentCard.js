@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import Avatar from "../../../components/Avatar";
-import IconButton from "../../../components/IconButton";
+import CallButton from "../../../components/CallButton";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { callPhone } from "../../../utils/phone";
 
 const LIVE_POSITION_AGE_MS = 60_000;
 
@@ -29,16 +28,7 @@ export default function AgentCard({ order, tracking, currentTime }) {
         leading={<Avatar name={agentName} />}
         title={agentName}
         subtitle={positionDetails?.filter(Boolean).join(" · ")}
-        trailing={
-          agentPhone ? (
-            <IconButton
-              variant="tint"
-              icon="call-outline"
-              label={t("common.call")}
-              onPress={() => callPhone(agentPhone)}
-            />
-          ) : null
-        }
+        trailing={<CallButton phone={agentPhone} />}
       />
     </RowGroup>
   );

@@ -1,0 +1,7 @@
+import { setStringAsync } from "expo-clipboard";
+import { toast } from "sonner-native";
+
+export async function copyToClipboard(text, successMessage) {
+  await setStringAsync(text);
+  toast.success(successMessage);
+}
