@@ -14,14 +14,12 @@ import OutletNotice from "../../components/OutletNotice";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
 import { useCatalogOutlet, useShopCategories, useShopItems } from "../../hooks/useShopCatalog";
-import { useStore } from "../../state/store";
 
 // Pulling the list refreshes the banners, categories and opening status too.
 const refetchScreen = () => queryClient.refetchQueries({ type: "active" });
 
 export default function ShopScreen() {
   const { t } = useTranslation();
-  const { kind } = useStore();
   const outlet = useCatalogOutlet();
   const query = useShopItems();
   const areCategoriesLoading = useShopCategories().isLoading;
@@ -40,7 +38,7 @@ export default function ShopScreen() {
             <CategoryRail />
             <OrderAgainRail />
             {query.data?.length > 0 && (
-              <SectionHeader title={t(kind === "service" ? "shop.services" : "shop.allItems")} />
+              <SectionHeader title={t("shop.allItems")} />
             )}
           </>
         }
