@@ -1,10 +1,13 @@
 import re
-from datetime import timedelta
+from dataclasses import replace
 
 import pytest
+from pydantic import SecretStr
 from starlette.websockets import WebSocketDisconnect
 
 from awning.core.clock import get_current_time
+from awning.features.accounts.sign_in_codes import hash_code
+from tests.support.clock import travel_forward
 
 EMAIL = "maya@example.com"
 
@@ -54,11 +57,11 @@ def test_code_works_once(client, request_code):
     assert verify_code(client, code).json()["code"] == "invalid_sign_in_code"
 
 
-def test_code_expires_after_ten_minutes(client, request_code, time_machine):
+def test_code_expires_after_ten_minutes(client, request_code):
     code = request_code()
-    time_machine.shift(timedelta(minutes=10))
 
-    assert verify_code(client, code).json()["code"] == "invalid_sign_in_code"
+    with travel_forward(minutes=10):
+        assert verify_code(client, code).json()["code"] == "invalid_sign_in_code"
 
 
 @pytest.mark.parametrize(("wrong_attempt_count", "expected_status"), [(4, 200), (5, 422)])
@@ -75,6 +78,18 @@ def test_eleventh_code_request_in_an_hour_is_refused(client, time_machine):
     statuses = [client.post("/auth/code", json={"email": EMAIL}).status_code for _ in range(11)]
 
     assert statuses == [204] * 10 + [429]
+
+
+def test_code_requests_are_limited_per_client_address(app, client, services):
+    settings = services.settings.model_copy(update={"sign_in_codes_per_address_per_hour": 1})
+    app.state.services = replace(services, settings=settings)
+    client.post("/auth/code", json={"email": "tom@example.com"})
+
+    assert client.post("/auth/code", json={"email": EMAIL}).status_code == 429
+
+
+def test_hash_of_a_code_depends_on_the_secret_key():
+    assert hash_code(SecretStr("first"), EMAIL, "123456") != hash_code(SecretStr("second"), EMAIL, "123456")
 
 
 def test_forged_token_is_refused(client):

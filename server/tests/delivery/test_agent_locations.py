@@ -7,6 +7,7 @@ from awning.models.delivery import LocationPoint
 from awning.workflows import agent_locations
 from tests.support.concurrency import run_before_first_write, run_concurrently
 from tests.support.delivery import (
+    assign_order,
     build_point,
     create_agent,
     create_assigned_order,
@@ -150,6 +151,19 @@ def test_customer_receives_no_position_before_pickup(factory, agent, customer):
     with customer.open_socket() as socket:
         upload_points(agent, build_point())
         agent.client.post(f"/tasks/{order.task.id}/pickup")
+
+        assert socket.receive_json()["type"] == "order.updated"
+
+
+def test_customer_receives_no_position_during_a_collection(laundry):
+    agent, customer = create_agent(laundry, age_seconds=60), laundry.create_customer()
+    order = laundry.create_order(status="accepted", customer=customer)
+    assign_order(laundry, order, agent)
+    agent.client.post(f"/tasks/{order.task.id}/pickup").raise_for_status()
+
+    with customer.open_socket() as socket:
+        upload_points(agent, build_point())
+        deliver_order(agent, order)
 
         assert socket.receive_json()["type"] == "order.updated"
 

@@ -12,6 +12,7 @@ from tests.support.delivery import (
     list_alert_kinds,
 )
 from tests.support.places import build_position
+from tests.support.promotions import create_gift_card
 
 REASON = {"reason": "Nobody was home"}
 
@@ -61,6 +62,15 @@ def test_repeated_delivery_changes_the_agents_counter_once(factory, agent, count
     deliver_order(agent, order)
 
     assert getattr(get_member(factory, agent), counter_name) == expected_value
+
+
+def test_agent_collects_only_what_the_gift_card_left_due(factory, agent):
+    gift_card = create_gift_card(factory, balance_minor=100)
+    item = factory.create_item(price_minor=250)
+
+    deliver_order(agent, create_picked_order(factory, agent, item=item, giftCardCode=gift_card["code"]))
+
+    assert get_member(factory, agent).cash_in_hand_minor == 150
 
 
 def test_simultaneous_deliveries_keep_only_the_recorded_photo(factory, services, agent):

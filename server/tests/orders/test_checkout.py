@@ -68,6 +68,13 @@ def test_open_outlet_is_preferred_to_a_nearer_closed_one(factory, customer):
     assert customer.place_order(factory.create_item()).json()["outletId"] == str(factory.outlet.id)
 
 
+def test_nearest_outlet_serves_the_address_when_all_are_closed(factory, customer):
+    factory.update_outlet(hours=[])
+    nearest_outlet = factory.create_outlet(hours=[], **build_position(distance_km=1.1))
+
+    assert customer.request_quote(factory.create_item()).json()["outletId"] == str(nearest_outlet.id)
+
+
 def test_another_customers_address_is_refused(factory, customer):
     other_address = factory.create_customer().address
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.payments import connect_sandbox, create_paid_order, summarize_refunds
+from tests.support.promotions import create_promo
 
 
 def edit_line(client, order, qty, replacement=None):
@@ -21,6 +22,14 @@ def test_free_delivery_stays_free_below_the_threshold(factory, admin_client):
     order = factory.create_order(factory.create_item(price_minor=250), qty=3)
 
     assert edit_line(admin_client, order, qty=2).json()["deliveryFeeMinor"] == 0
+
+
+def test_promo_keeps_its_terms_at_placement(factory, admin_client):
+    promo = create_promo(factory, value=10, minOrderMinor=700)
+    order = factory.create_order(factory.create_item(price_minor=250), qty=3, promoCode=promo["code"])
+    admin_client.put(f"/promos/{promo['id']}", json=promo | {"value": 50}).raise_for_status()
+
+    assert edit_line(admin_client, order, qty=2).json()["discountMinor"] == 50
 
 
 def test_removing_a_line_keeps_the_other_lines(factory, admin_client):

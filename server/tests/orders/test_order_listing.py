@@ -1,7 +1,6 @@
-from datetime import timedelta
-
 import pytest
 
+from tests.support.clock import travel_forward
 from tests.support.payments import connect_sandbox
 
 
@@ -51,13 +50,13 @@ def test_dashboard_sales_exclude_orders_that_are_only_placed(factory, admin_clie
     assert admin_client.get("/dashboard").json()["salesTodayMinor"] == 250
 
 
-def test_dashboard_counts_an_open_order_past_its_promise_as_late(factory, admin_client, time_machine):
+def test_dashboard_counts_an_open_order_past_its_promise_as_late(factory, admin_client):
     factory.create_order(status="delivered")
     factory.create_order(status="accepted")
-    time_machine.shift(timedelta(hours=1))
-    factory.create_order()
 
-    dashboard = admin_client.get("/dashboard").json()
+    with travel_forward(hours=1):
+        factory.create_order()
+        dashboard = admin_client.get("/dashboard").json()
 
     assert (dashboard["openOrderCount"], dashboard["lateOrderCount"]) == (2, 1)
 

@@ -4,6 +4,7 @@ from datetime import datetime
 import pytest
 
 from tests.support.concurrency import run_concurrently
+from tests.support.payments import connect_sandbox, run_payment_jobs
 from tests.support.promotions import create_promo, get_promo
 
 
@@ -41,6 +42,13 @@ def test_free_delivery_threshold_is_compared_before_the_discount(factory, custom
     quote = customer.request_quote(factory.create_item(price_minor=2000), promoCode="FRESH10").json()
 
     assert quote["totalMinor"] == 1800
+
+
+def test_minimum_order_is_compared_before_the_discount(factory, customer):
+    factory.update_outlet(min_order_minor=2000)
+    create_promo(factory)
+
+    assert customer.place_order(factory.create_item(price_minor=2000), promoCode="FRESH10").status_code == 201
 
 
 @pytest.mark.parametrize("typed_code", ["fresh10", "  Fresh10 ", "ＦＲＥＳＨ１０", "\u200eFRESH10\u00a0"])
@@ -132,6 +140,16 @@ def test_rejection_by_a_manager_returns_the_use(factory):
     order = factory.create_order(promoCode="FRESH10")
 
     factory.create_manager().client.post(f"/orders/{order.id}/reject", json={"reason": "Closed"})
+
+    assert get_promo(factory, promo)["used"] == 0
+
+
+def test_removal_of_an_unpaid_order_returns_the_use(services, factory):
+    connect_sandbox(factory)
+    promo = create_promo(factory)
+    factory.create_order(promoCode="FRESH10", paymentMethod="card")
+
+    run_payment_jobs(services, minutes=30)
 
     assert get_promo(factory, promo)["used"] == 0
 

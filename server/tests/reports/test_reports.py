@@ -15,6 +15,7 @@ from awning.models.catalog import Category
 from awning.models.orders import Order, OrderLine
 from awning.models.promotions import Promo
 from tests.support.delivery import create_agent, create_picked_order, deliver_order
+from tests.support.payments import connect_sandbox, create_paid_order
 
 
 def download_rows(client, path="/reports/sales.csv", **params):
@@ -93,6 +94,15 @@ def test_sales_are_net_of_refunds(factory, admin_client):
     admin_client.post(f"/orders/{order.id}/refund", json={"amountMinor": 300})
 
     assert get_report(admin_client)["totalMinor"] == 700
+
+
+def test_refund_for_a_line_edit_lowers_sales_once(factory, admin_client):
+    connect_sandbox(factory)
+    order = create_paid_order(factory, factory.create_item(price_minor=250), "accepted", qty=3)
+
+    admin_client.post(f"/orders/{order.id}/edit-line", json={"lineId": str(order.lines[0].id), "qty": 2})
+
+    assert get_report(admin_client)["totalMinor"] == 500
 
 
 def test_cancelled_sale_leaves_the_top_items(factory, admin_client):

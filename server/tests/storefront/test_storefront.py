@@ -24,6 +24,13 @@ def test_sold_out_follows_tracked_stock(factory, item_fields, expected_sold_out)
     assert factory.visitor_client.get(f"/items/{item.id}").json()["soldOut"] is expected_sold_out
 
 
+def test_reserved_last_unit_is_not_sold_out(factory):
+    item = factory.create_item(stock_qty=1)
+    factory.create_order(item)
+
+    assert factory.visitor_client.get(f"/items/{item.id}").json()["soldOut"] is False
+
+
 def test_missing_translation_falls_back_to_the_default_language(factory):
     factory.create_item(names={"en": "Mango", "hi": "आम"})
     factory.create_item(names={"en": "Bread", "hi": " "})
