@@ -108,7 +108,7 @@ def test_customer_gets_a_chat_message(factory, customer):
     edit_line(factory.create_manager().client, order, 1, factory.create_item(names={"en": "Papaya"}, price_minor=200))
 
     [message] = customer.client.get(f"/orders/{order.id}/messages").json()["items"]
-    assert message["text"] == "Sorry, we’re out of Mango. We replaced it with 1 × Papaya.\nYour new total is £2.00."
+    assert message["text"] == "Sorry, Mango isn’t available. We replaced it with 1 × Papaya.\nYour new total is £2.00."
 
 
 def test_shortened_visit_frees_the_rest_of_its_booking(salon):
