@@ -1,73 +1,39 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Button from "./Button";
 import Divider from "./Divider";
-import DateTimeField from "./form/DateTimeField";
-import IconButton from "./IconButton";
+import DayFields, { DEFAULT_PERIOD } from "./hours/DayFields";
+import DayTimeline, { TimelineAxis } from "./hours/DayTimeline";
+import Icon from "./Icon";
 import SwitchRow from "./SwitchRow";
+import Text from "./Text";
+import Touchable from "./Touchable";
+import { useFormatters } from "../hooks/useFormatters";
 import { layout, spacing } from "../theme";
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const DEFAULT_PERIOD = { opensAt: "09:00", closesAt: "18:00" };
-const SECOND_PERIOD = { opensAt: "19:00", closesAt: "22:00" };
-const MAX_PERIODS_PER_DAY = 4;
 
 const repeatEveryDay = (periods) => WEEKDAYS.flatMap((weekday) => periods.map((period) => ({ ...period, weekday })));
 
-function DayHours({ dayName, periods, onChange, onCopyToAllDays }) {
+function DaySummary({ dayName, periods, isExpanded, onPress, children }) {
   const { t } = useTranslation("staff");
-  const isOpen = periods.length > 0;
-  const updatePeriod = (target, changes) =>
-    onChange(periods.map((period) => (period === target ? { ...period, ...changes } : period)));
+  const { formatTimeOfDay } = useFormatters();
+  const ranges = periods.map(({ opensAt, closesAt }) => `${formatTimeOfDay(opensAt)}–${formatTimeOfDay(closesAt)}`);
 
   return (
-    <View>
-      <Divider />
-      <SwitchRow
-        title={dayName}
-        subtitle={isOpen ? undefined : t("hours.closed")}
-        value={isOpen}
-        onChange={(shouldOpen) => onChange(shouldOpen ? [DEFAULT_PERIOD] : [])}
-      />
-      {periods.map((period, index) => (
-        <View key={index} style={styles.period}>
-          <DateTimeField
-            mode="time"
-            label={t("hours.opens")}
-            value={period.opensAt}
-            onChange={(opensAt) => updatePeriod(period, { opensAt })}
-            style={layout.fill}
-          />
-          <DateTimeField
-            mode="time"
-            label={t(period.closesAt > period.opensAt ? "hours.closes" : "hours.closesNextDay")}
-            value={period.closesAt}
-            onChange={(closesAt) => updatePeriod(period, { closesAt })}
-            style={layout.fill}
-          />
-          {periods.length > 1 && (
-            <IconButton
-              icon="close"
-              variant="plain"
-              label={t("common.remove")}
-              onPress={() => onChange(periods.filter((other) => other !== period))}
-            />
-          )}
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.day}>
+      <View style={layout.tightRow}>
+        <View style={styles.dayText}>
+          <Text variant="label" color={isExpanded ? "primaryDark" : "text"}>
+            {dayName}
+          </Text>
+          <Text color={ranges.length > 0 ? "text" : "textMuted"}>{ranges.join(", ") || t("hours.closed")}</Text>
         </View>
-      ))}
-      {isOpen && (
-        <View style={layout.spreadRow}>
-          <Button
-            variant="link"
-            label={t("hours.addPeriod")}
-            disabled={periods.length >= MAX_PERIODS_PER_DAY}
-            onPress={() => onChange([...periods, SECOND_PERIOD])}
-          />
-          <Button variant="link" label={t("hours.copyToAllDays")} onPress={onCopyToAllDays} />
-        </View>
-      )}
-    </View>
+        <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textMuted" />
+      </View>
+      {children}
+    </Touchable>
   );
 }
 
@@ -75,33 +41,52 @@ function DayHours({ dayName, periods, onChange, onCopyToAllDays }) {
 export default function HoursEditor({ hours, onChange }) {
   const { t } = useTranslation("staff");
   const dayNames = t("hours.weekdays", { returnObjects: true });
+  const [expandedWeekday, setExpandedWeekday] = useState(null);
 
   return (
     <View>
       <SwitchRow
+        icon="time-outline"
         title={t("hours.alwaysOpen")}
-        subtitle={t("hours.alwaysOpenHint")}
+        subtitle={t(hours ? "hours.weeklyHint" : "hours.alwaysOpenHint")}
         value={hours === null}
         onChange={(isAlwaysOpen) => onChange(isAlwaysOpen ? null : repeatEveryDay([DEFAULT_PERIOD]))}
       />
+      {hours && <Divider />}
       {hours &&
         WEEKDAYS.map((weekday) => {
           const dayPeriods = hours.filter((period) => period.weekday === weekday);
           const otherPeriods = hours.filter((period) => period.weekday !== weekday);
+          const isExpanded = weekday === expandedWeekday;
           return (
-            <DayHours
-              key={weekday}
-              dayName={dayNames[weekday]}
-              periods={dayPeriods}
-              onChange={(periods) => onChange([...otherPeriods, ...periods.map((period) => ({ ...period, weekday }))])}
-              onCopyToAllDays={() => onChange(repeatEveryDay(dayPeriods))}
-            />
+            <View key={weekday}>
+              <DaySummary
+                dayName={dayNames[weekday]}
+                periods={dayPeriods}
+                isExpanded={isExpanded}
+                onPress={() => setExpandedWeekday(isExpanded ? null : weekday)}
+              >
+                <DayTimeline hours={hours} weekday={weekday} />
+              </DaySummary>
+              {isExpanded && (
+                <DayFields
+                  dayName={dayNames[weekday]}
+                  periods={dayPeriods}
+                  onChange={(periods) =>
+                    onChange([...otherPeriods, ...periods.map((period) => ({ ...period, weekday }))])
+                  }
+                  onCopyToAllDays={() => onChange(repeatEveryDay(dayPeriods))}
+                />
+              )}
+            </View>
           );
         })}
+      {hours && <TimelineAxis />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  period: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm, paddingBottom: spacing.sm },
+  day: { gap: 6, paddingVertical: 10 },
+  dayText: { flex: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
 });

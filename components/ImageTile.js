@@ -38,7 +38,7 @@ export default function ImageTile({ url, addLabel, onChange }) {
       ) : (
         <Icon name="camera-outline" size={26} color="primaryDark" />
       )}
-      <Text variant="captionStrong" color="primaryDark" align="center">
+      <Text variant="captionStrong" color="primaryDark" align="center" maxFontSizeMultiplier={1.5}>
         {addLabel}
       </Text>
     </Touchable>

@@ -9,7 +9,7 @@ import { useBackHandler } from "../hooks/useBackHandler";
 import { layout, sizes, spacing } from "../theme";
 
 // The header does not scroll, so large text in it takes space from the content.
-const MAX_FONT_SCALE = 1.3;
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 function BackButton({ onBack }) {
   const { t } = useTranslation();
@@ -30,7 +30,13 @@ export default function ScreenHeader({ title, subtitle, action, hasBackButton = 
       <View style={styles.side}>{hasBackButton && <BackButton onBack={onBack} />}</View>
       <View style={layout.fill}>
         {title ? (
-          <Text variant="title" role="heading" align="center" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="title"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
@@ -40,7 +46,7 @@ export default function ScreenHeader({ title, subtitle, action, hasBackButton = 
             color="textMuted"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -6,6 +6,7 @@ import GradientHeader from "./GradientHeader";
 import Icon from "./Icon";
 import OutletSheet, { describeOutletStatus } from "./OutletSheet";
 import Photo from "./Photo";
+import { MAX_HEADER_FONT_SCALE } from "./ScreenHeader";
 import StaffInboxButtons from "./StaffInboxButtons";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -30,12 +31,18 @@ export default function StaffHeader({ card }) {
       <View style={layout.row}>
         <Photo url={store.logoUrl} size={sizes.touchTarget} />
         <Touchable disabled={!canSelectOutlet} onPress={() => setIsSheetOpen(true)} style={layout.fill}>
-          <Text variant="title" color="onPrimary" numberOfLines={1}>
+          <Text variant="title" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {store.name}
           </Text>
           <View style={styles.outlet}>
             <Icon name="location-outline" size={14} color="onPrimary" />
-            <Text variant="caption" color="onPrimary" numberOfLines={1} style={styles.outletName}>
+            <Text
+              variant="caption"
+              color="onPrimary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.outletName}
+            >
               {shownOutlet
                 ? `${shownOutlet.name} · ${describeOutletStatus(t, shownOutlet)}`
                 : t("header.allOutlets", { context: store.mode })}

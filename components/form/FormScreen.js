@@ -4,7 +4,9 @@ import { toast } from "sonner-native";
 
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsUploadingImage } from "../../hooks/useImageUpload";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import Button from "../Button";
+import Notice from "../Notice";
 import Screen from "../Screen";
 
 /**
@@ -28,6 +30,7 @@ export default function FormScreen({
 }) {
   const { t } = useTranslation("staff");
   const isUploadingImage = useIsUploadingImage();
+  const isOnline = useIsOnline();
   const closeScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty || hasOtherEdits);
 
   function finishEditing(result) {
@@ -45,9 +48,10 @@ export default function FormScreen({
       action={renderAction?.(closeScreen)}
       footer={
         <>
-          {footerNotice}
+          {isOnline ? footerNotice : <Notice icon="cloud-offline-outline" message={t("errors.offline")} />}
           <Button
             label={submitLabel ?? t("forms.saveChanges")}
+            dimmed={!isOnline}
             loading={mutation.isPending || isUploadingImage}
             onPress={submitForm}
           />

@@ -14,6 +14,7 @@ import ListRow from "../ListRow";
 import QueryFallback from "../QueryFallback";
 import Sheet from "../Sheet";
 import Skeleton from "../Skeleton";
+import { SkeletonRows } from "../SkeletonShapes";
 import Spinner from "../Spinner";
 
 /** Returns the active agents with their `distanceKm`, nearest first. Those without a position come last. */
@@ -50,7 +51,17 @@ function AgentChoices({ task, outletId, pickupPoint, onClose }) {
     return <Badge label={t("agents.taskCount", { count: agent.activeTaskCount })} />;
   }
 
-  if (!query.data) return <QueryFallback query={query} skeleton={<Skeleton cardHeights={[68, 68]} />} />;
+  if (!query.data)
+    return (
+      <QueryFallback
+        query={query}
+        skeleton={
+          <Skeleton>
+            <SkeletonRows count={2} />
+          </Skeleton>
+        }
+      />
+    );
 
   const agents = rankAgents(query.data, pickupPoint);
   if (agents.length === 0) {

@@ -9,9 +9,10 @@ import TaskOutcome from "./TaskDetail/TaskOutcome";
 import Button from "../../components/Button";
 import Notice from "../../components/Notice";
 import OfflineBanner from "../../components/OfflineBanner";
-import QueryFallback from "../../components/QueryFallback";
+import QueryScreen from "../../components/QueryScreen";
 import ReasonSheet from "../../components/ReasonSheet";
 import Screen from "../../components/Screen";
+import { SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useAgentOverview, useTaskSteps } from "../../hooks/useAgentTasks";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -72,14 +73,24 @@ function ActiveTask({ task, query }) {
 }
 
 export default function TaskDetailScreen({ route }) {
+  const { t } = useTranslation("staff");
   const query = useAgentOverview();
   const hasTaskId = ({ id }) => id === route.params.taskId;
   const task = query.data?.tasks.find(hasTaskId);
 
   if (task) return <ActiveTask task={task} query={query} />;
+  if (!query.data) {
+    return (
+      <QueryScreen query={query} title={t("agent.taskTitle")}>
+        <SkeletonRows count={2} />
+        <SkeletonPicture height={88} />
+        <SkeletonRows count={1} />
+      </QueryScreen>
+    );
+  }
   return (
     <Screen>
-      {query.data ? <TaskOutcome taskState={query.data.taskStates.find(hasTaskId)} /> : <QueryFallback query={query} />}
+      <TaskOutcome taskState={query.data.taskStates.find(hasTaskId)} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import QueryFallback from "../../components/QueryFallback";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
 import Skeleton from "../../components/Skeleton";
+import { SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useAgentOverview } from "../../hooks/useAgentTasks";
 import { useDutySwitch } from "../../hooks/useDuty";
 
@@ -57,7 +58,18 @@ export default function TasksScreen() {
   if (!overview) {
     return (
       <Screen header={<AgentHeader />}>
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[74, 270, 124]} />} />
+        <QueryFallback
+          query={query}
+          skeleton={
+            <Skeleton>
+              <SkeletonRows count={1} />
+              <SkeletonHeading />
+              <SkeletonPicture height={280} />
+              <SkeletonHeading />
+              <SkeletonRows count={2} />
+            </Skeleton>
+          }
+        />
       </Screen>
     );
   }

@@ -80,7 +80,11 @@ export default function CategoriesScreen() {
       title={t("categories.title")}
       subtitle={t("categories.subtitle")}
       scrollable={false}
-      footer={<Button icon="add" label={t("categories.add")} onPress={() => sheet.openSheet(null)} />}
+      footer={
+        query.data?.length > 0 && (
+          <Button icon="add" label={t("categories.add")} onPress={() => sheet.openSheet(null)} />
+        )
+      }
     >
       <PagedList
         query={query}
@@ -91,6 +95,9 @@ export default function CategoriesScreen() {
             illustration="catalog"
             title={t("categories.emptyTitle")}
             message={t("categories.emptyMessage")}
+            actionLabel={t("categories.add")}
+            actionIcon="add"
+            onAction={() => sheet.openSheet(null)}
           />
         }
       />

@@ -1,54 +1,26 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import LanguageCard from "./LanguageSettings/LanguageCard";
 import LanguageSheet from "./LanguageSettings/LanguageSheet";
 import { useSheetSubject } from "./useSheetSubject";
-import Badge from "../../components/Badge";
 import Button from "../../components/Button";
-import Card from "../../components/Card";
-import Icon from "../../components/Icon";
-import Illustration from "../../components/Illustration";
-import ListRow from "../../components/ListRow";
+import IntroCard from "../../components/IntroCard";
 import OfflineBanner from "../../components/OfflineBanner";
 import QueryFallback from "../../components/QueryFallback";
-import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import SelectSheet from "../../components/SelectSheet";
-import Text from "../../components/Text";
+import Skeleton from "../../components/Skeleton";
+import { useCatalogSummary } from "../../hooks/useItems";
 import { useLanguageCoverage, useUpdateLanguages } from "../../hooks/useStoreLanguages";
 import { useStore } from "../../state/store";
-import { layout } from "../../theme";
 import { getLanguage, languages } from "../../utils/languages";
-
-function LanguageRow({ coverage, isDefault, onPress }) {
-  const { t } = useTranslation("staff");
-  const { englishName, nativeName } = getLanguage(coverage.lang);
-  const count = coverage.missingItemCount;
-
-  return (
-    <ListRow
-      title={englishName}
-      subtitle={isDefault ? t("languages.default") : nativeName}
-      onPress={onPress}
-      trailing={
-        <View style={layout.tightRow}>
-          {count > 0 ? (
-            <Badge tone="warning" label={t("languages.missingCount", { count })} />
-          ) : (
-            <Badge tone="success" icon="checkmark" label={t("languages.complete")} />
-          )}
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        </View>
-      }
-    />
-  );
-}
 
 export default function LanguageSettingsScreen({ navigation }) {
   const { t } = useTranslation("staff");
   const { langs, defaultLang } = useStore();
   const query = useLanguageCoverage();
+  const { data: catalog } = useCatalogSummary();
   const updateLanguages = useUpdateLanguages();
   const sheet = useSheetSubject();
   const [isAdding, setIsAdding] = useState(false);
@@ -66,6 +38,7 @@ export default function LanguageSettingsScreen({ navigation }) {
     <Screen
       title={t("languages.title")}
       footer={
+        query.data &&
         options.length > 0 && (
           <Button
             icon="add"
@@ -77,28 +50,22 @@ export default function LanguageSettingsScreen({ navigation }) {
       }
     >
       <OfflineBanner query={query} />
-      <Card style={layout.row}>
-        <Illustration name="globe" size={56} />
-        <View style={layout.fill}>
-          <Text variant="label">{t("languages.introTitle", { languageCount: languages.length })}</Text>
-          <Text variant="caption" color="textMuted">
-            {t("languages.introMessage", { language: getLanguage(defaultLang).englishName })}
-          </Text>
-        </View>
-      </Card>
+      <IntroCard
+        illustration="globe"
+        title={t("languages.introTitle", { languageCount: languages.length })}
+        message={t("languages.introMessage", { language: getLanguage(defaultLang).englishName })}
+      />
       {query.data ? (
-        <RowGroup>
-          {query.data.map((coverage) => (
-            <LanguageRow
-              key={coverage.lang}
-              coverage={coverage}
-              isDefault={coverage.lang === defaultLang}
-              onPress={() => sheet.openSheet(coverage)}
-            />
-          ))}
-        </RowGroup>
+        query.data.map((coverage) => (
+          <LanguageCard
+            key={coverage.lang}
+            coverage={coverage}
+            itemCount={catalog?.itemCount}
+            onPress={() => sheet.openSheet(coverage)}
+          />
+        ))
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[116, 116, 116]} />} />
       )}
       {sheet.subject && (
         <LanguageSheet

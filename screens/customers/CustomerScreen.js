@@ -11,6 +11,7 @@ import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonHeading, SkeletonMetrics, SkeletonRows } from "../../components/SkeletonShapes";
 import { useCustomer } from "../../hooks/useCustomers";
 import { useOrders } from "../../hooks/useOrders";
 import { usePermission } from "../../state/store";
@@ -24,7 +25,17 @@ export default function CustomerScreen({ route }) {
   const canEditNote = usePermission("manage_store");
   const customer = query.data;
 
-  if (!customer) return <QueryScreen query={query} title={t("customers.profileTitle")} cardHeights={[210, 138, 74]} />;
+  if (!customer) {
+    return (
+      <QueryScreen query={query} title={t("customers.profileTitle")}>
+        <SkeletonRows count={1} />
+        <SkeletonMetrics count={3} />
+        <SkeletonRows count={2} />
+        <SkeletonHeading />
+        <SkeletonRows count={3} />
+      </QueryScreen>
+    );
+  }
 
   return (
     <Screen

@@ -11,6 +11,7 @@ import FormItemField from "../../components/form/FormItemField";
 import FormScreen from "../../components/form/FormScreen";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
+import { SkeletonFields, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import SwitchRow from "../../components/SwitchRow";
 import { useBanners, useDeleteBanner, useSaveBanner } from "../../hooks/useBanners";
 import { useStore } from "../../state/store";
@@ -80,9 +81,18 @@ function BannerForm({ banner }) {
 }
 
 export default function BannerEditorScreen({ route }) {
+  const { t } = useTranslation("staff");
   const bannerId = route.params?.bannerId;
   const query = useBanners();
 
-  if (bannerId && !query.data) return <QueryScreen query={query} />;
+  if (bannerId && !query.data) {
+    return (
+      <QueryScreen query={query} title={t("banners.edit")}>
+        <SkeletonPicture height={124} />
+        <SkeletonFields count={4} />
+        <SkeletonRows count={1} />
+      </QueryScreen>
+    );
+  }
   return <BannerForm banner={query.data?.find((banner) => banner.id === bannerId)} />;
 }

@@ -9,6 +9,7 @@ import EmptyState from "../../components/EmptyState";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
+import { SkeletonPicture } from "../../components/SkeletonShapes";
 import Text from "../../components/Text";
 import { useBanners } from "../../hooks/useBanners";
 import { useStore } from "../../state/store";
@@ -45,14 +46,26 @@ export default function BannersScreen({ navigation }) {
     <Screen
       title={t("banners.title")}
       scrollable={false}
-      footer={<Button icon="add" label={t("banners.new")} onPress={() => openEditor()} />}
+      footer={query.data?.length > 0 && <Button icon="add" label={t("banners.new")} onPress={() => openEditor()} />}
     >
       <PagedList
         query={query}
         renderItem={({ item }) => <BannerRow banner={item} onPress={() => openEditor(item.id)} />}
-        skeleton={<Skeleton cardHeights={[180, 180]} />}
+        skeleton={
+          <Skeleton>
+            <SkeletonPicture height={176} />
+            <SkeletonPicture height={176} />
+          </Skeleton>
+        }
         empty={
-          <EmptyState illustration="banners" title={t("banners.emptyTitle")} message={t("banners.emptyMessage")} />
+          <EmptyState
+            illustration="banners"
+            title={t("banners.emptyTitle")}
+            message={t("banners.emptyMessage")}
+            actionLabel={t("banners.new")}
+            actionIcon="add"
+            onAction={() => openEditor()}
+          />
         }
       />
     </Screen>

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { CAMPAIGN_CHANNELS } from "./campaignChannels";
 import AudienceField, { ALL_CUSTOMERS } from "./CampaignEditor/AudienceField";
+import NotificationPreview from "./CampaignEditor/NotificationPreview";
 import Card from "../../components/Card";
 import FormItemField from "../../components/form/FormItemField";
 import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
 import QueryScreen from "../../components/QueryScreen";
 import SegmentedControl from "../../components/SegmentedControl";
+import { SkeletonFields, SkeletonPicture } from "../../components/SkeletonShapes";
 import { useCampaign, useSaveCampaign } from "../../hooks/useCampaigns";
 
 const MAX_BODY_LENGTH = 5000;
@@ -41,6 +43,7 @@ function CampaignForm({ navigation, campaign, newSegmentId }) {
       successMessage={t("campaigns.saved")}
       onSaved={(draft) => navigation.navigate("Campaign", { campaignId: draft.id })}
     >
+      <NotificationPreview control={control} />
       <Card>
         <SegmentedControl
           options={Object.keys(CAMPAIGN_CHANNELS).map((value) => ({ value, label: t(`campaigns.channel.${value}`) }))}
@@ -74,9 +77,18 @@ function CampaignForm({ navigation, campaign, newSegmentId }) {
 
 /** Edits the draft `campaignId`, or starts a new draft from a copy of that campaign if it has been sent. */
 export default function CampaignEditorScreen({ navigation, route }) {
+  const { t } = useTranslation("staff");
   const { campaignId, newSegmentId } = route.params ?? {};
   const query = useCampaign(campaignId);
 
-  if (campaignId && !query.data) return <QueryScreen query={query} />;
+  if (campaignId && !query.data) {
+    return (
+      <QueryScreen query={query} title={t("campaigns.detailTitle")}>
+        <SkeletonPicture height={136} />
+        <SkeletonFields count={2} />
+        <SkeletonFields count={3} />
+      </QueryScreen>
+    );
+  }
   return <CampaignForm navigation={navigation} campaign={query.data} newSegmentId={newSegmentId} />;
 }

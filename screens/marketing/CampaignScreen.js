@@ -11,6 +11,7 @@ import OfflineBanner from "../../components/OfflineBanner";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useCampaign, useDeleteCampaign } from "../../hooks/useCampaigns";
 
 function CampaignActions({ campaign, onEdit }) {
@@ -28,7 +29,15 @@ export default function CampaignScreen({ navigation, route }) {
   const deleteCampaign = useDeleteCampaign();
   const campaign = query.data;
 
-  if (!campaign) return <QueryScreen query={query} title={t("campaigns.detailTitle")} cardHeights={[74, 280]} />;
+  if (!campaign) {
+    return (
+      <QueryScreen query={query} title={t("campaigns.detailTitle")}>
+        <SkeletonRows count={1} />
+        <SkeletonHeading />
+        <SkeletonPicture height={280} />
+      </QueryScreen>
+    );
+  }
 
   const isDraft = campaign.status === "draft";
   const openEditor = () => navigation.navigate("CampaignEditor", { campaignId });

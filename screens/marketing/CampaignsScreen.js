@@ -11,12 +11,13 @@ import { useCampaigns } from "../../hooks/useCampaigns";
 export default function CampaignsScreen({ navigation }) {
   const { t } = useTranslation("staff");
   const query = useCampaigns();
+  const openEditor = () => navigation.navigate("CampaignEditor");
 
   return (
     <Screen
       title={t("campaigns.title")}
       scrollable={false}
-      footer={<Button icon="add" label={t("campaigns.new")} onPress={() => navigation.navigate("CampaignEditor")} />}
+      footer={query.data?.length > 0 && <Button icon="add" label={t("campaigns.new")} onPress={openEditor} />}
     >
       <PagedList
         query={query}
@@ -26,7 +27,14 @@ export default function CampaignsScreen({ navigation }) {
           </RowGroup>
         )}
         empty={
-          <EmptyState illustration="mail" title={t("campaigns.emptyTitle")} message={t("campaigns.emptyMessage")} />
+          <EmptyState
+            illustration="mail"
+            title={t("campaigns.emptyTitle")}
+            message={t("campaigns.emptyMessage")}
+            actionLabel={t("campaigns.new")}
+            actionIcon="add"
+            onAction={openEditor}
+          />
         }
       />
     </Screen>

@@ -14,7 +14,7 @@ export default function MarketingScreen() {
     <Screen header={<StaffHeader />}>
       <OfflineBanner query={query} />
       <ShareStoreCard />
-      <MarketingTiles summary={query.data} />
+      <MarketingTiles summary={query.data} loading={query.isLoading} />
       <RecentCampaigns />
       <AudienceSection summary={query.data} />
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import FilterFields from "./SegmentEditor/FilterFields";
 import MemberCount from "./SegmentEditor/MemberCount";
+import SegmentSummary from "./SegmentEditor/SegmentSummary";
 import { EMPTY_FILTERS } from "./useSegmentFilters";
 import Card from "../../components/Card";
 import Chip from "../../components/Chip";
@@ -11,6 +12,7 @@ import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
 import HorizontalScroller from "../../components/HorizontalScroller";
 import QueryScreen from "../../components/QueryScreen";
+import { SkeletonFields, SkeletonPicture } from "../../components/SkeletonShapes";
 import { useDeleteSegment, useSaveSegment, useSegments } from "../../hooks/useSegments";
 
 const PRESET_FILTERS = {
@@ -52,6 +54,7 @@ function SegmentForm({ segment, onSaved }) {
         )
       }
     >
+      <SegmentSummary control={control} />
       {!segment && (
         <HorizontalScroller>
           {Object.keys(PRESET_FILTERS).map((presetName) => (
@@ -64,7 +67,7 @@ function SegmentForm({ segment, onSaved }) {
         </HorizontalScroller>
       )}
       <Card>
-        <FormTextField control={control} name="name" required label={t("segments.name")} hint={t("segments.hint")} />
+        <FormTextField control={control} name="name" required label={t("segments.name")} />
       </Card>
       <FilterFields control={control} />
     </FormScreen>
@@ -72,10 +75,19 @@ function SegmentForm({ segment, onSaved }) {
 }
 
 export default function SegmentEditorScreen({ navigation, route }) {
+  const { t } = useTranslation("staff");
   const { segmentId, isForCampaign } = route.params ?? {};
   const query = useSegments();
 
-  if (segmentId && !query.data) return <QueryScreen query={query} />;
+  if (segmentId && !query.data) {
+    return (
+      <QueryScreen query={query} title={t("segments.edit")}>
+        <SkeletonPicture height={108} />
+        <SkeletonFields count={1} />
+        <SkeletonFields count={3} />
+      </QueryScreen>
+    );
+  }
   return (
     <SegmentForm
       segment={query.data?.find((segment) => segment.id === segmentId)}

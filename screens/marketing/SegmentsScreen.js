@@ -49,7 +49,7 @@ export default function SegmentsScreen({ navigation }) {
     <Screen
       title={t("segments.title")}
       scrollable={false}
-      footer={<Button icon="add" label={t("segments.new")} onPress={() => openEditor()} />}
+      footer={query.data?.length > 0 && <Button icon="add" label={t("segments.new")} onPress={() => openEditor()} />}
     >
       <PagedList
         query={query}
@@ -61,7 +61,16 @@ export default function SegmentsScreen({ navigation }) {
           />
         )}
         skeleton={<Skeleton cardHeights={[110, 110, 110]} />}
-        empty={<EmptyState illustration="mail" title={t("segments.emptyTitle")} message={t("segments.emptyMessage")} />}
+        empty={
+          <EmptyState
+            illustration="mail"
+            title={t("segments.emptyTitle")}
+            message={t("segments.emptyMessage")}
+            actionLabel={t("segments.new")}
+            actionIcon="add"
+            onAction={() => openEditor()}
+          />
+        }
       />
     </Screen>
   );

@@ -50,6 +50,6 @@ export function useFilterLabels() {
 
   return (filters) =>
     Object.entries(filters)
-      .filter(([, value]) => value !== null)
+      .filter(([, value]) => value !== null && !Number.isNaN(value))
       .map(describeFilter);
 }

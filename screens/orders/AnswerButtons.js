@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useOrderAction } from "../../hooks/useOrders";
-import { layout } from "../../theme";
 
 /** Reject and Accept, for a placed order. */
 export default function AnswerButtons({ order, onReject, small, style }) {
@@ -13,7 +12,7 @@ export default function AnswerButtons({ order, onReject, small, style }) {
   const acceptOrder = useOrderAction("acceptOrder");
 
   return (
-    <View style={[layout.tightRow, style]}>
+    <ButtonRow style={style}>
       <Button
         small={small}
         variant="dangerOutline"
@@ -27,8 +26,7 @@ export default function AnswerButtons({ order, onReject, small, style }) {
         dimmed={isOffline}
         loading={acceptOrder.isPending || acceptOrder.isSuccess}
         onPress={() => acceptOrder.mutate({ orderId: order.id })}
-        style={layout.fill}
       />
-    </View>
+    </ButtonRow>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import LineEditSheet from "./EditOrderLines/LineEditSheet";
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
 import Card from "../../components/Card";
 import ItemPickerSheet from "../../components/ItemPickerSheet";
 import Notice from "../../components/Notice";
@@ -11,8 +11,8 @@ import OrderLines from "../../components/order/OrderLines";
 import OrderTotals from "../../components/order/OrderTotals";
 import QueryFallback from "../../components/QueryFallback";
 import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
 import { useOrder } from "../../hooks/useOrders";
-import { layout } from "../../theme";
 
 function EditableLines({ order }) {
   const { t } = useTranslation("staff");
@@ -32,23 +32,21 @@ function EditableLines({ order }) {
         <Card key={line.id} role="group" aria-label={line.name}>
           <OrderLines lines={[line]} />
           {isEditable && (
-            <View style={layout.tightRow}>
+            <ButtonRow balanced>
               <Button
                 small
                 variant="dangerOutline"
                 label={t(line.qty > 1 ? "lineEdits.reduce" : "common.remove")}
                 disabled={order.itemCount === 1}
                 onPress={() => setEdit({ step: "confirm", line })}
-                style={layout.fill}
               />
               <Button
                 small
                 variant="secondary"
                 label={t("lineEdits.replace")}
                 onPress={() => setEdit({ step: "pick", line })}
-                style={layout.fill}
               />
-            </View>
+            </ButtonRow>
           )}
         </Card>
       ))}
@@ -84,7 +82,11 @@ export default function EditOrderLinesScreen({ navigation, route }) {
       title={t("orders.actions.edit_lines")}
       footer={<Button label={t("common.done")} onPress={() => navigation.goBack()} />}
     >
-      {query.data ? <EditableLines order={query.data} /> : <QueryFallback query={query} />}
+      {query.data ? (
+        <EditableLines order={query.data} />
+      ) : (
+        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[130, 130, 130]} />} />
+      )}
     </Screen>
   );
 }

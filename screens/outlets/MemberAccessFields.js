@@ -2,16 +2,27 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { listGrantablePermissions } from "./permissions";
+import RolePicker from "./RolePicker";
+import { ROLE_APPEARANCES } from "./roles";
+import Badge from "../../components/Badge";
 import Card from "../../components/Card";
-import ChoiceRow from "../../components/ChoiceRow";
 import FormSelectField from "../../components/form/FormSelectField";
+import Notice from "../../components/Notice";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
 import SwitchRow from "../../components/SwitchRow";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
 
-const ROLE_ICONS = { manager: "storefront-outline", agent: "bicycle-outline", admin: "shield-checkmark-outline" };
+const PERMISSION_ICONS = {
+  manage_orders: "receipt-outline",
+  manage_stock: "cube-outline",
+  manage_delivery: "bicycle-outline",
+  reply_to_chat: "chatbubble-ellipses-outline",
+  manage_catalog: "grid-outline",
+  issue_refunds: "arrow-undo-outline",
+  view_reports: "stats-chart-outline",
+};
 
 function OutletField({ control, required }) {
   const { t } = useTranslation("staff");
@@ -20,16 +31,14 @@ function OutletField({ control, required }) {
   const options = outlets.map(({ id, name, address }) => ({ value: id, label: name, subtitle: address }));
 
   return (
-    <Card>
-      <FormSelectField
-        control={control}
-        name="outletId"
-        label={t("outlets.outlet", { context })}
-        placeholder={t("team.chooseOutlet")}
-        options={required ? options : [{ value: null, label: t("team.wholeStore") }, ...options]}
-        required={required}
-      />
-    </Card>
+    <FormSelectField
+      control={control}
+      name="outletId"
+      label={t("outlets.outlet", { context })}
+      placeholder={t("team.chooseOutlet")}
+      options={required ? options : [{ value: null, label: t("team.wholeStore") }, ...options]}
+      required={required}
+    />
   );
 }
 
@@ -37,6 +46,8 @@ function PermissionSwitches({ control }) {
   const { t } = useTranslation("staff");
   const store = useStore();
   const { field } = useController({ control, name: "perms" });
+  const permissions = listGrantablePermissions(store);
+  const grantedCount = permissions.filter((permission) => field.value.includes(permission)).length;
 
   function changePermission(permission, isGranted) {
     const otherPermissions = field.value.filter((other) => other !== permission);
@@ -45,11 +56,18 @@ function PermissionSwitches({ control }) {
 
   return (
     <>
-      <SectionHeader title={t("team.permissionsTitle")} />
+      <SectionHeader
+        title={t("team.permissionsTitle")}
+        trailing={
+          <Badge tone="primary" label={t("team.permissionCount", { grantedCount, totalCount: permissions.length })} />
+        }
+      />
       <RowGroup>
-        {listGrantablePermissions(store).map((permission) => (
+        {permissions.map((permission) => (
           <SwitchRow
             key={permission}
+            icon={PERMISSION_ICONS[permission]}
+            tone={field.value.includes(permission) ? "primary" : "neutral"}
             title={t(`team.permissions.${permission}`)}
             subtitle={t(`team.permissionHints.${permission}`)}
             value={field.value.includes(permission)}
@@ -65,24 +83,21 @@ function PermissionSwitches({ control }) {
 export default function MemberAccessFields({ control, roles }) {
   const { t } = useTranslation("staff");
   const { mode } = useStore();
-  const { field: roleField } = useController({ control, name: "role" });
+  const { value: role, onChange: changeRole } = useController({ control, name: "role" }).field;
 
   return (
     <>
-      <RowGroup>
-        {roles.map((role) => (
-          <ChoiceRow
-            key={role}
-            icon={ROLE_ICONS[role]}
-            title={t(`team.roles.${role}`)}
-            subtitle={t(`team.roleHints.${role}`, { context: mode })}
-            selected={role === roleField.value}
-            onPress={() => roleField.onChange(role)}
-          />
-        ))}
-      </RowGroup>
-      {roleField.value !== "admin" && <OutletField control={control} required={roleField.value === "manager"} />}
-      {roleField.value === "manager" && <PermissionSwitches control={control} />}
+      <SectionHeader title={t("team.role")} />
+      <RolePicker roles={roles} value={role} onChange={changeRole} />
+      <Card>
+        <Notice
+          tone="primary"
+          icon={ROLE_APPEARANCES[role].icon}
+          message={t(`team.roleHints.${role}`, { context: mode })}
+        />
+        {role !== "admin" && <OutletField control={control} required={role === "manager"} />}
+      </Card>
+      {role === "manager" && <PermissionSwitches control={control} />}
     </>
   );
 }

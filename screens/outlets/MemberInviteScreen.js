@@ -6,6 +6,7 @@ import { listDefaultPermissions } from "./permissions";
 import Card from "../../components/Card";
 import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
+import IntroCard from "../../components/IntroCard";
 import { useMemberAction } from "../../hooks/useMembers";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
@@ -35,13 +36,14 @@ export default function MemberInviteScreen({ route }) {
       form={form}
       mutation={inviteMember}
     >
+      <IntroCard illustration="mail" title={t("agents.inviteTitle")} message={t("team.emailHint")} />
       <Card>
         <FormTextField
           control={control}
           name="email"
           type="email"
           label={t("auth.email")}
-          hint={t("team.emailHint")}
+
           autoComplete="off"
           required
         />

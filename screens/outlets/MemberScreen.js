@@ -7,6 +7,7 @@ import MemberAccessFields from "./MemberAccessFields";
 import { listDefaultPermissions } from "./permissions";
 import FormScreen from "../../components/form/FormScreen";
 import QueryScreen from "../../components/QueryScreen";
+import { SkeletonFields, SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useMember, useMemberAction } from "../../hooks/useMembers";
 import { useStore } from "../../state/store";
 
@@ -33,6 +34,18 @@ function MemberForm({ member }) {
 }
 
 export default function MemberScreen({ route }) {
+  const { t } = useTranslation("staff");
   const query = useMember(route.params.memberId);
-  return query.data ? <MemberForm member={query.data} /> : <QueryScreen query={query} />;
+
+  if (query.data) return <MemberForm member={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("team.member")}>
+      <SkeletonRows count={1} />
+      <SkeletonHeading />
+      <SkeletonPicture height={94} />
+      <SkeletonFields count={1} />
+      <SkeletonHeading />
+      <SkeletonRows count={2} />
+    </QueryScreen>
+  );
 }

@@ -10,8 +10,8 @@ import FormScreen from "../../components/form/FormScreen";
 import FormSwitchField from "../../components/form/FormSwitchField";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
+import { SkeletonFields, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useOutlet, useOutletAction } from "../../hooks/useOutlets";
-import { layout } from "../../theme";
 
 const MAX_RADIUS_KM = 500;
 
@@ -63,8 +63,8 @@ function AreaForm({ outlet }) {
       </Card>
       <Card>
         <FieldRow>
-          <FormMoneyField control={control} name="deliveryFeeMinor" label={t("outlets.fee")} style={layout.fill} />
-          <FormMoneyField control={control} name="minOrderMinor" label={t("outlets.minimum")} style={layout.fill} />
+          <FormMoneyField control={control} name="deliveryFeeMinor" label={t("outlets.fee")} />
+          <FormMoneyField control={control} name="minOrderMinor" label={t("outlets.minimum")} />
         </FieldRow>
         <FormMoneyField
           control={control}
@@ -86,6 +86,16 @@ function AreaForm({ outlet }) {
 }
 
 export default function OutletAreaScreen({ route }) {
+  const { t } = useTranslation("staff");
   const query = useOutlet(route.params.outletId);
-  return query.data ? <AreaForm outlet={query.data} /> : <QueryScreen query={query} />;
+
+  if (query.data) return <AreaForm outlet={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("outlets.delivery")}>
+      <SkeletonPicture height={170} />
+      <SkeletonFields count={1} />
+      <SkeletonFields count={2} />
+      <SkeletonRows count={1} />
+    </QueryScreen>
+  );
 }

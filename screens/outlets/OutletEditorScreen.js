@@ -8,6 +8,7 @@ import Card from "../../components/Card";
 import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
 import QueryScreen from "../../components/QueryScreen";
+import { SkeletonFields, SkeletonHeading, SkeletonPicture } from "../../components/SkeletonShapes";
 import { useOutlet, useOutletAction } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
 
@@ -42,7 +43,17 @@ function OutletForm({ outlet }) {
 }
 
 export default function OutletEditorScreen({ route }) {
+  const { t } = useTranslation("staff");
   const outletId = route.params?.outletId;
   const query = useOutlet(outletId);
-  return outletId && !query.data ? <QueryScreen query={query} /> : <OutletForm outlet={query.data} />;
+
+  if (!outletId || query.data) return <OutletForm outlet={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("outlets.details")}>
+      <SkeletonFields count={1} />
+      <SkeletonHeading />
+      <SkeletonPicture height={260} />
+      <SkeletonFields count={2} />
+    </QueryScreen>
+  );
 }

@@ -8,6 +8,7 @@ import HoursEditor from "../../components/HoursEditor";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonFields, SkeletonHeading, SkeletonRows } from "../../components/SkeletonShapes";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useOutlet, useOutletAction } from "../../hooks/useOutlets";
 import { getLocalDate } from "../../utils/formatters";
@@ -45,6 +46,18 @@ function HoursForm({ outlet }) {
 }
 
 export default function OutletHoursScreen({ route }) {
+  const { t } = useTranslation("staff");
   const query = useOutlet(route.params.outletId);
-  return query.data ? <HoursForm outlet={query.data} /> : <QueryScreen query={query} />;
+
+  if (query.data) return <HoursForm outlet={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("outlets.hours")}>
+      <SkeletonHeading />
+      <SkeletonRows count={1} />
+      <SkeletonHeading />
+      <SkeletonFields count={1} />
+      <SkeletonHeading />
+      <SkeletonFields count={2} />
+    </QueryScreen>
+  );
 }

@@ -5,11 +5,13 @@ import MemberRow from "./MemberRow";
 import OutletCard from "./Outlets/OutletCard";
 import OutletsMap from "./Outlets/OutletsMap";
 import Button from "../../components/Button";
+import IntroCard from "../../components/IntroCard";
 import PagedList from "../../components/PagedList";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import SegmentedControl from "../../components/SegmentedControl";
 import Skeleton from "../../components/Skeleton";
+import { SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useMembers } from "../../hooks/useMembers";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useStore } from "../../state/store";
@@ -34,7 +36,11 @@ export default function OutletsScreen({ navigation }) {
     );
 
   return (
-    <Screen title={t("outlets.title", { context })} scrollable={false} footer={footer}>
+    <Screen
+      title={t("outlets.title", { context })}
+      scrollable={false}
+      footer={(tab === "outlets" ? outletsQuery : membersQuery).data && footer}
+    >
       {tab === "outlets" && (
         <PagedList
           query={outletsQuery}
@@ -44,14 +50,26 @@ export default function OutletsScreen({ navigation }) {
               {outletsQuery.data && <OutletsMap outlets={outletsQuery.data} />}
             </>
           }
-          skeleton={<Skeleton cardHeights={[116, 116, 116]} />}
+          skeleton={
+            <Skeleton>
+              <SkeletonPicture height={200} />
+              <SkeletonRows count={3} />
+            </Skeleton>
+          }
           renderItem={({ item }) => <OutletCard outlet={item} />}
         />
       )}
       {tab === "team" && (
         <PagedList
           query={membersQuery}
-          header={header}
+          header={
+            <>
+              {header}
+              {membersQuery.data && (
+                <IntroCard illustration="team" title={t("team.introTitle")} message={t("team.introMessage")} />
+              )}
+            </>
+          }
           renderItem={({ item }) => (
             <RowGroup>
               <MemberRow member={item} />

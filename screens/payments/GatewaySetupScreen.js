@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import CredentialFields from "./GatewaySetup/CredentialFields";
 import WebhookCard from "./GatewaySetup/WebhookCard";
-import IntroCard from "./IntroCard";
 import Button from "../../components/Button";
 import FormScreen from "../../components/form/FormScreen";
+import IntroCard from "../../components/IntroCard";
 import Notice from "../../components/Notice";
 import QueryScreen from "../../components/QueryScreen";
+import { SkeletonFields, SkeletonHeading, SkeletonPicture } from "../../components/SkeletonShapes";
 import { useGatewayAction, usePaymentSettings } from "../../hooks/usePaymentSettings";
 import { showAlertSheet } from "../../state/alertSheet";
 
@@ -60,6 +61,7 @@ function GatewaySetup({ gateway, connection }) {
       successMessage={isConnected ? null : connectedText}
     >
       <IntroCard
+        illustration="card"
         title={isConnected ? connectedText : t("paymentSettings.cardsOffTitle")}
         message={gateway.description}
       />
@@ -78,9 +80,18 @@ function GatewaySetup({ gateway, connection }) {
 }
 
 export default function GatewaySetupScreen({ route }) {
+  const { t } = useTranslation("staff");
   const query = usePaymentSettings();
 
-  if (!query.data) return <QueryScreen query={query} />;
+  if (!query.data) {
+    return (
+      <QueryScreen query={query} title={t("paymentSettings.gateway")}>
+        <SkeletonPicture height={108} />
+        <SkeletonHeading />
+        <SkeletonFields count={3} />
+      </QueryScreen>
+    );
+  }
   const gateway = query.data.gateways.find(({ name }) => name === route.params.gatewayName);
   return <GatewaySetup gateway={gateway} connection={query.data.connection} />;
 }

@@ -11,6 +11,7 @@ import OfflineBanner from "../../components/OfflineBanner";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonFields, SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import SwitchRow from "../../components/SwitchRow";
 import { usePaymentSettings } from "../../hooks/usePaymentSettings";
 import { useFailedRefunds } from "../../hooks/useRefunds";
@@ -82,10 +83,22 @@ function PaymentSettings({ settingsQuery, store }) {
 }
 
 export default function PaymentSettingsScreen() {
+  const { t } = useTranslation("staff");
   const settingsQuery = usePaymentSettings();
   const storeQuery = useStoreDetail();
   const pendingQuery = [settingsQuery, storeQuery].find((query) => !query.data);
 
-  if (pendingQuery) return <QueryScreen query={pendingQuery} />;
+  if (pendingQuery) {
+    return (
+      <QueryScreen query={pendingQuery} title={t("paymentSettings.title")}>
+        <SkeletonPicture height={108} />
+        <SkeletonHeading />
+        <SkeletonRows count={2} />
+        <SkeletonHeading />
+        <SkeletonRows count={1} />
+        <SkeletonFields count={1} />
+      </QueryScreen>
+    );
+  }
   return <PaymentSettings settingsQuery={settingsQuery} store={storeQuery.data} />;
 }

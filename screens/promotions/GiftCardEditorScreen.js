@@ -8,6 +8,7 @@ import FormMoneyField from "../../components/form/FormMoneyField";
 import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
 import QueryScreen from "../../components/QueryScreen";
+import { SkeletonFields, SkeletonPicture } from "../../components/SkeletonShapes";
 import { useGiftCard, useGiftCardAction } from "../../hooks/useGiftCards";
 import { useStore } from "../../state/store";
 import { getLocalDate } from "../../utils/formatters";
@@ -73,9 +74,12 @@ export default function GiftCardEditorScreen({ navigation, route }) {
       />
     );
   }
-  return query.data ? (
-    <GiftCardForm title={t("giftCards.edit")} giftCard={query.data} />
-  ) : (
-    <QueryScreen query={query} />
+
+  if (query.data) return <GiftCardForm title={t("giftCards.edit")} giftCard={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("giftCards.edit")}>
+      <SkeletonPicture height={200} />
+      <SkeletonFields count={2} />
+    </QueryScreen>
   );
 }

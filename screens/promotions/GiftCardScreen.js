@@ -10,6 +10,7 @@ import ListRow from "../../components/ListRow";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
+import { SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useGiftCard, useGiftCardAction, useGiftCardRedemptions } from "../../hooks/useGiftCards";
 import { showAlertSheet } from "../../state/alertSheet";
@@ -88,6 +89,15 @@ export default function GiftCardScreen({ navigation, route }) {
   const { giftCardId } = route.params;
   const query = useGiftCard(giftCardId);
 
-  if (!query.data) return <QueryScreen query={query} title={t("giftCards.detailTitle")} cardHeights={[200, 74, 74]} />;
+  if (!query.data) {
+    return (
+      <QueryScreen query={query} title={t("giftCards.detailTitle")}>
+        <SkeletonPicture height={200} />
+        <SkeletonRows count={1} />
+        <SkeletonHeading />
+        <SkeletonRows count={2} />
+      </QueryScreen>
+    );
+  }
   return <GiftCardDetail giftCard={query.data} onEdit={() => navigation.navigate("GiftCardEditor", { giftCardId })} />;
 }

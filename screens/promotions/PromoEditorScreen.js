@@ -9,6 +9,7 @@ import PromoTicket from "./PromoTicket";
 import FormScreen from "../../components/form/FormScreen";
 import QueryScreen from "../../components/QueryScreen";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonFields, SkeletonHeading, SkeletonPicture } from "../../components/SkeletonShapes";
 import { usePromo, usePromoAction } from "../../hooks/usePromos";
 
 function PromoPreview({ control, used }) {
@@ -53,5 +54,14 @@ export default function PromoEditorScreen({ navigation, route }) {
       />
     );
   }
-  return query.data ? <PromoForm title={t("promos.edit")} promo={query.data} /> : <QueryScreen query={query} />;
+
+  if (query.data) return <PromoForm title={t("promos.edit")} promo={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("promos.edit")}>
+      <SkeletonPicture height={112} />
+      <SkeletonFields count={3} />
+      <SkeletonHeading />
+      <SkeletonFields count={2} />
+    </QueryScreen>
+  );
 }

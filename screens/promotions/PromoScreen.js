@@ -10,6 +10,7 @@ import IconButton from "../../components/IconButton";
 import MetricRow from "../../components/MetricRow";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
+import { SkeletonHeading, SkeletonMetrics, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useFormatters } from "../../hooks/useFormatters";
 import { usePromo, usePromoAction, usePromoRedemptions } from "../../hooks/usePromos";
 import { showAlertSheet } from "../../state/alertSheet";
@@ -63,7 +64,16 @@ export default function PromoScreen({ navigation, route }) {
   const promo = query.data;
   const openEditor = () => navigation.navigate("PromoEditor", { promoId });
 
-  if (!promo) return <QueryScreen query={query} title={t("promos.detailTitle")} cardHeights={[112, 80, 74, 74]} />;
+  if (!promo) {
+    return (
+      <QueryScreen query={query} title={t("promos.detailTitle")}>
+        <SkeletonPicture height={112} />
+        <SkeletonMetrics count={3} />
+        <SkeletonHeading />
+        <SkeletonRows count={3} />
+      </QueryScreen>
+    );
+  }
 
   return (
     <Screen

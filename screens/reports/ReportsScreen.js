@@ -13,6 +13,7 @@ import OfflineBanner from "../../components/OfflineBanner";
 import QueryFallback from "../../components/QueryFallback";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
+import { SkeletonHeading, SkeletonMetrics, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useSalesReport } from "../../hooks/useReports";
 import { useStore } from "../../state/store";
@@ -56,7 +57,11 @@ export default function ReportsScreen() {
   return (
     <Screen
       title={t("reports.title")}
-      action={<IconButton icon="download-outline" label={t("reports.export")} onPress={() => setIsExportOpen(true)} />}
+      action={
+        report && (
+          <IconButton icon="download-outline" label={t("reports.export")} onPress={() => setIsExportOpen(true)} />
+        )
+      }
     >
       <OfflineBanner query={query} />
       <PeriodChips today={today} period={period} onChange={setPeriod} />
@@ -67,7 +72,17 @@ export default function ReportsScreen() {
           <Breakdowns report={report} />
         </View>
       ) : (
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[336, 200]} />} />
+        <QueryFallback
+          query={query}
+          skeleton={
+            <Skeleton>
+              <SkeletonPicture height={260} />
+              <SkeletonMetrics count={3} />
+              <SkeletonHeading />
+              <SkeletonRows count={2} />
+            </Skeleton>
+          }
+        />
       )}
       <ExportSheet visible={isExportOpen} filters={filters} onClose={() => setIsExportOpen(false)} />
     </Screen>

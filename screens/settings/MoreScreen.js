@@ -4,6 +4,7 @@ import BusinessLinks from "./More/BusinessLinks";
 import SettingsLinks from "./More/SettingsLinks";
 import TakingOrders from "./More/TakingOrders";
 import ListRow from "../../components/ListRow";
+import OfflineBanner from "../../components/OfflineBanner";
 import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
@@ -15,10 +16,11 @@ import { openStorefront } from "../../state/workspace";
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation("staff");
   const { store, permissions } = useMembership();
-  const { data: account } = useAccount();
+  const accountQuery = useAccount();
 
   return (
     <Screen header={<StaffHeader />}>
+      <OfflineBanner query={accountQuery} />
       {permissions.includes("manage_orders") && <TakingOrders />}
       <BusinessLinks />
       {permissions.includes("manage_store") && <SettingsLinks />}
@@ -33,7 +35,7 @@ export default function MoreScreen({ navigation }) {
         <ListRow
           icon="person-outline"
           title={t("account.title")}
-          subtitle={account?.user.email}
+          subtitle={accountQuery.data?.user.email}
           onPress={() => navigation.navigate("Account")}
         />
       </RowGroup>

@@ -1,15 +1,14 @@
-import { openBrowserAsync } from "expo-web-browser";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import LandingPreview from "./WebsiteSettings/LandingPreview";
 import SearchResultPreview from "./WebsiteSettings/SearchResultPreview";
 import Card from "../../components/Card";
 import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
-import ListRow from "../../components/ListRow";
 import QueryScreen from "../../components/QueryScreen";
-import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonFields, SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useStoreDetail, useUpdateStore } from "../../hooks/useStores";
 
 function WebsiteForm({ store }) {
@@ -26,14 +25,7 @@ function WebsiteForm({ store }) {
 
   return (
     <FormScreen title={t("more.website")} form={form} mutation={updateStore}>
-      <RowGroup>
-        <ListRow
-          icon="globe-outline"
-          title={t("websiteSettings.view")}
-          subtitle={store.url.replace(/^https?:\/\//, "")}
-          onPress={() => openBrowserAsync(store.url)}
-        />
-      </RowGroup>
+      <LandingPreview control={form.control} store={store} />
       <Card>
         <FormTextField {...getFieldProps("landingText")} multiline maxLength={5000} />
       </Card>
@@ -48,6 +40,16 @@ function WebsiteForm({ store }) {
 }
 
 export default function WebsiteSettingsScreen() {
+  const { t } = useTranslation("staff");
   const query = useStoreDetail();
-  return query.data ? <WebsiteForm store={query.data} /> : <QueryScreen query={query} />;
+
+  if (query.data) return <WebsiteForm store={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("more.website")}>
+      <SkeletonPicture height={256} />
+      <SkeletonFields count={1} />
+      <SkeletonHeading />
+      <SkeletonRows count={1} />
+    </QueryScreen>
+  );
 }

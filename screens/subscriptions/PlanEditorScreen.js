@@ -12,6 +12,7 @@ import OfferRow from "../../components/OfferRow";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonFields, SkeletonHeading, SkeletonRows } from "../../components/SkeletonShapes";
 import SwitchRow from "../../components/SwitchRow";
 import { useFormatters } from "../../hooks/useFormatters";
 import { usePlanLabels } from "../../hooks/usePlanLabels";
@@ -91,5 +92,14 @@ export default function PlanEditorScreen({ route }) {
   if (!planId) {
     return <PlanForm title={t("plans.new")} submitLabel={t("plans.create")} successMessage={t("plans.created")} />;
   }
-  return query.data ? <PlanForm title={t("plans.edit")} plan={query.data} /> : <QueryScreen query={query} />;
+
+  if (query.data) return <PlanForm title={t("plans.edit")} plan={query.data} />;
+  return (
+    <QueryScreen query={query} title={t("plans.edit")}>
+      <SkeletonFields count={1} />
+      <SkeletonRows count={1} />
+      <SkeletonHeading />
+      <SkeletonRows count={1} />
+    </QueryScreen>
+  );
 }

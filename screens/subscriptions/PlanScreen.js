@@ -9,6 +9,7 @@ import PagedList from "../../components/PagedList";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import SectionHeader from "../../components/SectionHeader";
+import { SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useEndPlan, useSubscribers, useSubscriptionPlan } from "../../hooks/useSubscriptionPlans";
 
 export default function PlanScreen({ navigation, route }) {
@@ -19,7 +20,15 @@ export default function PlanScreen({ navigation, route }) {
   const endPlan = useEndPlan(planId);
   const plan = query.data;
 
-  if (!plan) return <QueryScreen query={query} title={t("plans.detailTitle")} cardHeights={[126, 80, 80]} />;
+  if (!plan) {
+    return (
+      <QueryScreen query={query} title={t("plans.detailTitle")}>
+        <SkeletonPicture height={126} />
+        <SkeletonHeading />
+        <SkeletonRows count={4} />
+      </QueryScreen>
+    );
+  }
 
   return (
     <Screen

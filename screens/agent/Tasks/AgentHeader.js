@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Avatar from "../../../components/Avatar";
 import GradientHeader from "../../../components/GradientHeader";
 import Photo from "../../../components/Photo";
+import { MAX_HEADER_FONT_SCALE } from "../../../components/ScreenHeader";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStore } from "../../../state/store";
@@ -29,10 +30,16 @@ export default function AgentHeader({ overview, card }) {
           <Photo url={store.logoUrl} size={sizes.touchTarget} />
         )}
         <View style={layout.fill}>
-          <Text variant="title" role="heading" color="onPrimary" numberOfLines={1}>
+          <Text
+            variant="title"
+            role="heading"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            numberOfLines={1}
+          >
             {firstName ? t("agent.greeting", { name: firstName }) : t("agent.anonymousGreeting")}
           </Text>
-          <Text variant="caption" color="onPrimary">
+          <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {summaryParts.filter(Boolean).join(" · ")}
           </Text>
         </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import Badge from "../../../components/Badge";
 import Button from "../../../components/Button";
+import ButtonRow from "../../../components/ButtonRow";
 import Card from "../../../components/Card";
 import Text from "../../../components/Text";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -59,21 +60,15 @@ export default function NextStopCard({ stop, position }) {
         <Text variant="caption" color="textMuted">
           {summaryParts.filter(Boolean).join(" · ")}
         </Text>
-        <View style={[layout.tightRow, styles.actions]}>
+        <ButtonRow style={styles.actions}>
           <Button
             small
             variant="secondary"
             label={t("agent.details")}
             onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
           />
-          <Button
-            small
-            icon="navigate"
-            label={t("agent.navigate")}
-            onPress={() => openDirections(contact)}
-            style={layout.fill}
-          />
-        </View>
+          <Button small icon="navigate" label={t("agent.navigate")} onPress={() => openDirections(contact)} />
+        </ButtonRow>
       </View>
     </Card>
   );

@@ -10,6 +10,7 @@ import SwitchTrack from "../../../components/SwitchTrack";
 import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { useUpdateStock } from "../../../hooks/useItems";
 import { useMembership, usePermission } from "../../../state/store";
 import { layout, sizes, spacing } from "../../../theme";
@@ -66,6 +67,7 @@ function ItemCard({ item, outlets, onEditStock }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { store, outletId, permissions } = useMembership();
+  const hasLargeText = useHasLargeText();
   const sellingOutlets = listSellingOutlets(outlets, item.outletId);
   const hasStock = store.kind === "product" && sellingOutlets.length > 0;
   const canEditItem = permissions.includes("manage_catalog") && (!outletId || outletId === item.outletId);
@@ -79,11 +81,11 @@ function ItemCard({ item, outlets, onEditStock }) {
   ].filter(Boolean);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, hasLargeText && styles.stackedCard]}>
       <Touchable
         disabled={!canEditItem && !canEditStock}
         onPress={() => (canEditItem ? navigation.navigate("ItemEditor", { itemId: item.id }) : onEditStock(item))}
-        style={[layout.row, layout.fill]}
+        style={[layout.row, hasLargeText ? styles.wideSummary : layout.fill]}
       >
         <Photo url={item.photoUrl} size={PHOTO_SIZE} style={!item.active && styles.hiddenPhoto} />
         <View style={layout.fill}>
@@ -109,7 +111,9 @@ export default memo(ItemCard);
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.xs, padding: 10 },
+  stackedCard: { flexWrap: "wrap", justifyContent: "flex-end" },
+  wideSummary: { width: "100%" },
   hiddenPhoto: { opacity: 0.4 },
-  stockButton: { justifyContent: "center", maxWidth: "38%", minHeight: sizes.touchTarget },
+  stockButton: { justifyContent: "center", maxWidth: "60%", minHeight: sizes.touchTarget },
   availability: { gap: 2, minWidth: PHOTO_SIZE },
 });

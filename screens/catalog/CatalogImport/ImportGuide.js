@@ -32,6 +32,7 @@ export default function ImportGuide() {
                   key={columnIndex}
                   variant={rowIndex === 0 ? "captionStrong" : "caption"}
                   color={rowIndex === 0 ? "primaryDark" : "text"}
+                  maxFontSizeMultiplier={1.1}
                   style={{ flex: COLUMN_WEIGHTS[columnIndex] }}
                 >
                   {cell}

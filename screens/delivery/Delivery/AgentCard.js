@@ -2,27 +2,29 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import Avatar from "../../../components/Avatar";
+import Card from "../../../components/Card";
 import Icon from "../../../components/Icon";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
+import Statistic from "../../../components/Statistic";
 import SwitchRow from "../../../components/SwitchRow";
-import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
 import { useAgentAction } from "../../../hooks/useAgents";
 import { useAgentStatusText } from "../../../hooks/useAgentStatusText";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { layout, spacing } from "../../../theme";
+import { colors, layout, radii, spacing, tones } from "../../../theme";
 import { getAgentName } from "../../../utils/tasks";
 
-function Metric({ label, value, color }) {
+function Metric({ tone, ...props }) {
+  const { text, fill } = tones[tone];
+  return <Statistic {...props} color={text} style={[styles.metric, { backgroundColor: colors[fill] }]} />;
+}
+
+function DutyAvatar({ name, onDuty }) {
   return (
-    <View style={layout.fill}>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="heading" color={color}>
-        {value}
-      </Text>
+    <View>
+      <Avatar name={name} />
+      <View style={[styles.dutyDot, { backgroundColor: onDuty ? colors.success : colors.inputBorder }]} />
     </View>
   );
 }
@@ -33,7 +35,11 @@ export default function AgentCard({ agent, onOpen }) {
   const getStatusText = useAgentStatusText();
   const dutyChange = useAgentAction("setAgentDuty");
   const name = getAgentName(agent);
-  const rowProps = { leading: <Avatar name={name} />, title: name, subtitle: getStatusText(agent) };
+  const rowProps = {
+    leading: <DutyAvatar name={name} onDuty={agent.onDuty} />,
+    title: name,
+    subtitle: getStatusText(agent),
+  };
 
   if (agent.status === "invited") {
     return (
@@ -44,26 +50,43 @@ export default function AgentCard({ agent, onOpen }) {
   }
 
   return (
-    <RowGroup>
+    <Card>
       <SwitchRow
+        unpadded
         {...rowProps}
         value={agent.onDuty}
         disabled={dutyChange.isPending}
         onChange={(onDuty) => dutyChange.mutate({ agentId: agent.id, onDuty })}
       />
-      <Touchable onPress={onOpen} style={[layout.row, styles.metrics]}>
-        <Metric label={t("agents.activeTasks")} value={agent.activeTaskCount} />
-        <Metric
-          label={t("agents.cashInHand")}
-          value={formatMoney(agent.cashInHandMinor)}
-          color={agent.cashInHandMinor > 0 ? "warning" : "text"}
-        />
+      <Touchable onPress={onOpen} style={layout.tightRow}>
+        <View style={[layout.wrappingRow, layout.fill]}>
+          <Metric
+            label={t("agents.activeTasks")}
+            value={agent.activeTaskCount}
+            tone={agent.activeTaskCount > 0 ? "primary" : "neutral"}
+          />
+          <Metric
+            label={t("agents.cashInHand")}
+            value={formatMoney(agent.cashInHandMinor)}
+            tone={agent.cashInHandMinor > 0 ? "warning" : "neutral"}
+          />
+        </View>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </Touchable>
-    </RowGroup>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  metrics: { paddingVertical: spacing.md },
+  metric: { flexGrow: 1, minWidth: "45%", paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.tile },
+  dutyDot: {
+    position: "absolute",
+    end: -1,
+    bottom: -1,
+    width: 14,
+    height: 14,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
 });

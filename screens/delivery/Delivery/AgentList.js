@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import AgentCard from "./AgentCard";
+import AgentTotals from "./AgentTotals";
 import DeliveryToolbar from "./DeliveryToolbar";
 import EmptyState from "../../../components/EmptyState";
 import IconButton from "../../../components/IconButton";
@@ -22,6 +23,7 @@ export default function AgentList({ agentsQuery, chips, onOpenAgent }) {
     <Screen header={<DeliveryToolbar chips={chips} action={addButton} />} scrollable={false}>
       <PagedList
         query={agentsQuery}
+        header={agentsQuery.data?.length > 0 && <AgentTotals agents={agentsQuery.data} />}
         renderItem={({ item }) => <AgentCard agent={item} onOpen={() => onOpenAgent(item.id)} />}
         skeleton={<Skeleton cardHeights={[132, 132, 132]} />}
         empty={

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button";
 import Illustration from "../../../components/Illustration";
 import ListRow from "../../../components/ListRow";
-import QueryFallback from "../../../components/QueryFallback";
+import { SectionFallback } from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
 import Skeleton from "../../../components/Skeleton";
+import { SkeletonRows } from "../../../components/SkeletonShapes";
 import { useCampaigns } from "../../../hooks/useCampaigns";
 import { sizes } from "../../../theme";
 import CampaignRow from "../CampaignRow";
@@ -42,7 +43,14 @@ export default function RecentCampaigns() {
           )}
         </RowGroup>
       ) : (
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[74]} />} />
+        <SectionFallback
+          query={query}
+          skeleton={
+            <Skeleton>
+              <SkeletonRows count={2} />
+            </Skeleton>
+          }
+        />
       )}
     </>
   );

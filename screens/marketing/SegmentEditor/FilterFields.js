@@ -1,21 +1,19 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import Card from "../../../components/Card";
 import FieldRow from "../../../components/form/FieldRow";
 import FormMoneyField from "../../../components/form/FormMoneyField";
 import FormNumberField from "../../../components/form/FormNumberField";
 import FormSelectField from "../../../components/form/FormSelectField";
-import Text from "../../../components/Text";
-import { spacing } from "../../../theme";
+import ListRow from "../../../components/ListRow";
 import { useFilterOptions } from "../useSegmentFilters";
 
 const MAX_ORDER_COUNT = 100_000;
 const MAX_DAY_COUNT = 3650;
 
 /** The pair of filters `min{quantity}` and `max{quantity}`. */
-function RangeFields({ control, quantity, Field = FormNumberField, min = 0, ...fieldProps }) {
+function RangeFields({ control, quantity, icon, Field = FormNumberField, min = 0, ...fieldProps }) {
   const { t } = useTranslation("staff");
   const lowerBound = useWatch({ control, name: `filters.min${quantity}` });
   const title = t(`segments.ranges.${quantity}`);
@@ -33,10 +31,8 @@ function RangeFields({ control, quantity, Field = FormNumberField, min = 0, ...f
   );
 
   return (
-    <Card style={styles.range}>
-      <Text variant="heading" role="heading">
-        {title}
-      </Text>
+    <Card>
+      <ListRow icon={icon} title={title} unpadded />
       <FieldRow>
         {renderField("min", min)}
         {renderField("max", lowerBound || min)}
@@ -51,10 +47,11 @@ export default function FilterFields({ control }) {
 
   return (
     <>
-      <RangeFields control={control} quantity="OrderCount" max={MAX_ORDER_COUNT} />
-      <RangeFields control={control} quantity="SpendMinor" Field={FormMoneyField} />
-      <RangeFields control={control} quantity="DaysSinceOrder" min={1} max={MAX_DAY_COUNT} />
+      <RangeFields control={control} quantity="OrderCount" icon="receipt-outline" max={MAX_ORDER_COUNT} />
+      <RangeFields control={control} quantity="SpendMinor" icon="wallet-outline" Field={FormMoneyField} />
+      <RangeFields control={control} quantity="DaysSinceOrder" icon="calendar-outline" min={1} max={MAX_DAY_COUNT} />
       <Card>
+        <ListRow icon="funnel-outline" title={t("segments.otherFilters")} unpadded />
         {Object.entries(filterOptions).map(([filterName, options]) => (
           <FormSelectField
             key={filterName}
@@ -69,7 +66,3 @@ export default function FilterFields({ control }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  range: { gap: spacing.xs },
-});

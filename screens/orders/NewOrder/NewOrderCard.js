@@ -10,6 +10,7 @@ import Button from "../../../components/Button";
 import IconButton from "../../../components/IconButton";
 import Illustration from "../../../components/Illustration";
 import OrderThumbnails from "../../../components/order/OrderThumbnails";
+import { MAX_HEADER_FONT_SCALE } from "../../../components/ScreenHeader";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { colors, layout, radii, shadows, sizes, spacing } from "../../../theme";
@@ -60,13 +61,18 @@ export default function NewOrderCard({ order, otherOrderCount, onReject, onDismi
       <View style={[layout.row, styles.header]}>
         <Illustration name="bell" size={sizes.touchTarget} />
         <View style={layout.fill}>
-          <Text variant="title" color="onPrimary">
+          <Text variant="title" color="onPrimary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {title}
           </Text>
-          <Text variant="captionStrong" color="onPrimary" numberOfLines={1}>
+          <Text
+            variant="captionStrong"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            numberOfLines={1}
+          >
             {order.customerName}
           </Text>
-          <Text variant="caption" color="onPrimary" numberOfLines={2}>
+          <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} numberOfLines={2}>
             {details.filter(Boolean).join(" · ")}
           </Text>
         </View>

@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import ListRow from "../../../components/ListRow";
-import QueryFallback from "../../../components/QueryFallback";
+import { SectionFallback } from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
 import Skeleton from "../../../components/Skeleton";
+import { SkeletonRows } from "../../../components/SkeletonShapes";
 import { useMembers } from "../../../hooks/useMembers";
 import MemberRow from "../MemberRow";
 
@@ -34,7 +35,14 @@ export default function OutletTeam({ outlet }) {
           />
         </RowGroup>
       ) : (
-        <QueryFallback query={query} skeleton={<Skeleton cardHeights={[138]} />} />
+        <SectionFallback
+          query={query}
+          skeleton={
+            <Skeleton>
+              <SkeletonRows count={2} />
+            </Skeleton>
+          }
+        />
       )}
     </>
   );

@@ -4,14 +4,13 @@ import Card from "../../../components/Card";
 import FieldRow from "../../../components/form/FieldRow";
 import FormNumberField from "../../../components/form/FormNumberField";
 import { useStore } from "../../../state/store";
-import { layout } from "../../../theme";
 
 const MINUTES_PER_DAY = 24 * 60;
 
 export default function SlotFields({ control }) {
   const { t } = useTranslation("staff");
   const { fulfillmentType } = useStore();
-  const minuteProps = { control, required: true, suffix: t("outlets.minuteUnit"), style: layout.fill };
+  const minuteProps = { control, required: true, suffix: t("outlets.minuteUnit") };
 
   return (
     <Card>

@@ -5,11 +5,11 @@ import { View } from "react-native";
 import Avatar from "../../../components/Avatar";
 import Badge from "../../../components/Badge";
 import Icon from "../../../components/Icon";
+import IntroCard from "../../../components/IntroCard";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
 import { layout } from "../../../theme";
-import IntroCard from "../IntroCard";
 
 function GatewayRow({ gateway, isConnected }) {
   const { t } = useTranslation("staff");
@@ -39,6 +39,7 @@ export default function GatewayList({ gateways, connection }) {
   return (
     <>
       <IntroCard
+        illustration="card"
         title={t(`paymentSettings.${state}Title`)}
         message={t(`paymentSettings.${state}Message`, { gateway: connection?.label })}
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import SalesChart from "./SalesChart";
 import Badge from "../../../components/Badge";
@@ -45,7 +45,7 @@ export default function SalesSummary({ report, period }) {
         <>
           <SalesChart key={report.buckets[0].start} buckets={report.buckets} unit={report.bucketUnit} />
           <Divider />
-          <View style={layout.spreadRow}>
+          <View style={[layout.spreadRow, styles.statistics]}>
             <Statistic label={t("reports.orderCount")} value={formatNumber(report.orderCount)} />
             <Statistic label={t("reports.averageOrder")} value={formatMoney(report.averageOrderMinor)} />
             <Statistic
@@ -58,3 +58,7 @@ export default function SalesSummary({ report, period }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  statistics: { flexWrap: "wrap" },
+});

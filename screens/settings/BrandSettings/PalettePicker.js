@@ -6,10 +6,12 @@ import Icon from "../../../components/Icon";
 import SectionHeader from "../../../components/SectionHeader";
 import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { layout, palettes, radii, sizes, spacing } from "../../../theme";
 
 export default function PalettePicker({ value, onChange }) {
   const { t } = useTranslation("staff");
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card>
@@ -26,7 +28,7 @@ export default function PalettePicker({ value, onChange }) {
             role="radio"
             aria-checked={name === value}
             onPress={() => onChange(name)}
-            style={styles.option}
+            style={[styles.option, hasLargeText && styles.wideOption]}
           >
             <View style={[styles.swatch, layout.center, { backgroundColor: primary }]}>
               {name === value && <Icon name="checkmark" color="onPrimary" />}
@@ -42,5 +44,6 @@ export default function PalettePicker({ value, onChange }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md },
   option: { alignItems: "center", gap: spacing.xs, width: "25%" },
+  wideOption: { width: "50%" },
   swatch: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.full },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import ListRow from "../../../components/ListRow";
 import OutletPauseSwitch from "../../../components/OutletPauseSwitch";
-import QueryFallback from "../../../components/QueryFallback";
+import { SectionFallback } from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
 import Sheet from "../../../components/Sheet";
 import Skeleton from "../../../components/Skeleton";
@@ -17,7 +17,7 @@ export default function TakingOrders() {
   const selectedOutletId = useSelectedOutletId();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (!query.data) return <QueryFallback query={query} skeleton={<Skeleton cardHeights={[70]} />} />;
+  if (!query.data) return <SectionFallback query={query} skeleton={<Skeleton cardHeights={[70]} />} />;
 
   const outlets = query.data.filter(({ id, active }) => active && (!selectedOutletId || id === selectedOutletId));
   const unpausedCount = outlets.filter(({ paused }) => !paused).length;

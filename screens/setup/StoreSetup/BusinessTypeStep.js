@@ -9,6 +9,7 @@ import Illustration from "../../../components/Illustration";
 import PageIntro from "../../../components/PageIntro";
 import SegmentedControl from "../../../components/SegmentedControl";
 import Text from "../../../components/Text";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { layout, spacing } from "../../../theme";
 
 const BUSINESS_TYPES_BY_KIND = {
@@ -39,6 +40,7 @@ export default function BusinessTypeStep() {
     name: "businessType",
     rules: { required: t("setup.businessTypeRequired") },
   });
+  const hasLargeText = useHasLargeText();
   const [shownKind, setShownKind] = useState(() => getValues("kind"));
 
   function selectBusinessType(businessType) {
@@ -66,7 +68,7 @@ export default function BusinessTypeStep() {
               aria-checked={isSelected}
               selected={isSelected}
               onPress={() => selectBusinessType(businessType)}
-              style={[styles.tile, layout.center]}
+              style={[styles.tile, layout.center, hasLargeText && styles.wideTile]}
             >
               <Illustration name={businessType} size={48} />
               <Text variant="chip" align="center" color={isSelected ? "primaryDark" : "text"}>
@@ -83,4 +85,5 @@ export default function BusinessTypeStep() {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   tile: { flexBasis: "30%", flexGrow: 1, gap: 6, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  wideTile: { flexBasis: "45%" },
 });
