@@ -50,7 +50,8 @@ def create_pooled_engine(url: URL, pool_size: int, isolation_level: str = "READ 
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
-        connect_args={"connect_timeout": 5, "read_timeout": 60},
+        # With unequal read and write timeouts, PyMySQL makes two more system calls for each query.
+        connect_args={"connect_timeout": 5, "read_timeout": 60, "write_timeout": 60},
         # Closing a connection already rolls back its open transaction.
         pool_reset_on_return=None,
         pool_recycle=1800,

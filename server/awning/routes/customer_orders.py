@@ -5,7 +5,6 @@ from fastapi import APIRouter, Header, Query
 from awning.core.clock import get_current_time
 from awning.core.pagination import Page
 from awning.features.orders import listing
-from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import CheckoutRequest, Quote, QuoteRequest
 from awning.features.orders.schemas import CustomerOrder, OrderQuery, OrderSummary
 from awning.features.scheduling.schemas import Slot, SlotQuery
@@ -17,7 +16,7 @@ from awning.routes.dependencies import (
     PathId,
     VisitorCaller,
 )
-from awning.workflows import checkout, order_ending, quote, slots
+from awning.workflows import checkout, order_ending, payment, quote, slots
 
 IdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", min_length=1, max_length=128)]
 
@@ -57,8 +56,7 @@ def list_customer_orders(
 
 @router.get("/orders/{id}")
 def get_customer_order(services: AppServices, caller: CustomerCaller, order_id: PathId) -> CustomerOrder:
-    with services.database.begin_scoped_read(caller) as session:
-        return orders.build_order_detail(orders.get_order(session, order_id))
+    return payment.get_own_order(services, caller, order_id)
 
 
 @router.post("/orders/{id}/cancel")

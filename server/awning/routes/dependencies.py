@@ -62,8 +62,10 @@ async def require_token_hash(connection: HTTPConnection, credentials: Credential
 TokenHash = Annotated[bytes, Depends(require_token_hash)]
 
 
-async def get_staff_caller(token_hash: TokenHash, store_id: Annotated[UUID, Path(alias="storeId")]) -> Caller:
-    return Caller(token_hash, store_id, PrincipalType.STAFF)
+async def get_staff_caller(
+    connection: HTTPConnection, credentials: Credentials, store_id: Annotated[UUID, Path(alias="storeId")]
+) -> Caller:
+    return Caller(await require_token_hash(connection, credentials), store_id, PrincipalType.STAFF)
 
 
 def get_visitor_caller(services: AppServices, token_hash: OptionalTokenHash, slug: str) -> Caller:

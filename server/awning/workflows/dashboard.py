@@ -51,7 +51,7 @@ def get_dashboard(services: Services, caller: Caller, outlet_id: UUID | None) ->
             open_order_counts_by_status={status: order_count for status, order_count, _ in count_rows},
             late_order_count=sum(late_count for _, _, late_count in count_rows),
             most_overdue_order=session.execute(SELECT_MOST_OVERDUE, parameters).first(),
-            has_orders=session.scalar(SELECT_HAS_ORDERS, parameters),
+            has_orders=bool(count_rows) or session.scalar(SELECT_HAS_ORDERS, parameters),
             has_items=session.scalar(SELECT_HAS_ITEMS, parameters),
             accepts_cards=PaymentMethod.CARD in list_payment_methods(session, store),
         )

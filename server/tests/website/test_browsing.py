@@ -4,7 +4,7 @@ import pytest
 
 from awning.core.languages import LANGUAGES
 from awning.models.catalog import Category
-from awning.website.pages.catalog import PAGE_SIZE
+from awning.website.pages.catalog import LANDING_CATEGORY_COUNT, PAGE_SIZE
 from tests.support.delivery import list_slots
 from tests.support.website import find_elements
 
@@ -19,6 +19,15 @@ def test_landing_page_shows_prices(factory, browser):
     factory.create_item(price_minor=250)
 
     assert "£2.50" in browser.open_page().text
+
+
+def test_landing_page_shows_only_the_first_categories(factory, browser):
+    categories = [factory.insert_row(Category, names={"en": "Aisle"}) for _ in range(LANDING_CATEGORY_COUNT + 1)]
+    items = [factory.create_item(category_id=category.id) for category in categories]
+
+    page = browser.open_page().text
+
+    assert [str(item.category_id) in page for item in items[-2:]] == [True, False]
 
 
 def test_store_without_items_says_so(browser):

@@ -65,7 +65,9 @@ def lock_order(session: Session, order_id: UUID) -> Order:
 
 
 def find_by_idempotency_key(session: Session, customer_id: UUID, idempotency_key: str) -> Order | None:
-    order_id = session.scalar(SELECT_REPEATED_ORDER_ID, {"customer_id": customer_id, "key": idempotency_key})
+    order_id = session.connection().scalar(
+        SELECT_REPEATED_ORDER_ID, {"customer_id": customer_id, "key": idempotency_key}
+    )
     return session.get(Order, order_id) if order_id else None
 
 
@@ -85,9 +87,8 @@ def create_order_counter(session: Session, store_id: UUID) -> None:
 
 def insert_order(session: Session, order: Order) -> None:
     """Number and save a draft. The caller holds the customer's lock, which serialises the limit check."""
-    order_count, placed_count, unpaid_count = session.execute(
-        COUNT_CUSTOMER_ORDERS, {"store_id": order.store_id, "customer_id": order.customer_id}
-    ).one()
+    owner_ids = order.get_owner_ids()
+    order_count, placed_count, unpaid_count = session.connection().execute(COUNT_CUSTOMER_ORDERS, owner_ids).one()
     if placed_count >= MAX_PLACED_ORDER_COUNT or unpaid_count >= MAX_UNPAID_ORDER_COUNT:
         raise OpenOrderLimitError(placed_count, unpaid_count)
 

@@ -27,6 +27,7 @@ from awning.website.visitor import CurrentVisitor, Visitor
 
 # Each count fills the last row of a grid with 2, 3 or 6 columns.
 PAGE_SIZE = 24
+LANDING_CATEGORY_COUNT = 24
 LANDING_ITEM_COUNT = 12
 RELATED_ITEM_COUNT = 6
 
@@ -68,7 +69,14 @@ def show_landing_page(visitor: CurrentVisitor) -> Response:
     vendors = visitor.catalog.list_vendor_previews() if visitor.store.mode is StoreMode.MULTI else []
     metadata = seo.build_store_metadata(visitor)
     return render_page(
-        visitor, "landing", metadata=metadata, banners=store_banners, categories=categories, page=page, vendors=vendors
+        visitor,
+        "landing",
+        metadata=metadata,
+        banners=store_banners,
+        categories=categories[:LANDING_CATEGORY_COUNT],
+        has_more_categories=len(categories) > LANDING_CATEGORY_COUNT,
+        page=page,
+        vendors=vendors,
     )
 
 
