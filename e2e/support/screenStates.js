@@ -5,9 +5,7 @@ const API_URL_PATTERN = "**/api/v1/**";
 
 const buildErrorHandler = (status, code) => (route) => route.fulfill({ status, json: { code, message: code } });
 
-const ROUTE_HANDLERS = {
-  // A route that is never answered keeps its request pending.
-  loading: () => {},
+const ERROR_HANDLERS = {
   error: buildErrorHandler(500, "unknown"),
   forbidden: buildErrorHandler(403, "forbidden"),
 };
@@ -27,6 +25,15 @@ export async function openRoute(page, name, params) {
   await waitUntilLoaded(page);
 }
 
+async function captureLoadingState(page, name) {
+  const pendingRoutes = [];
+  await page.route(API_URL_PATTERN, (route) => pendingRoutes.push(route));
+  await setOnline(page, true);
+  await captureState(page, name);
+  // An unanswered request would time out, and its toast would cover a later picture.
+  await Promise.all(pendingRoutes.map(ERROR_HANDLERS.error));
+}
+
 /**
  * Captures the open screen as `name` with the suffixes `-offline-cached`, `-offline`, `-loading`, `-error` and
  * `-forbidden`, then loads its data again.
@@ -36,9 +43,9 @@ export async function captureDataStates(page, name) {
   await captureState(page, `${name}-offline-cached`);
   await resetScreenData(page);
   await captureState(page, `${name}-offline`);
-  for (const [stateName, handler] of Object.entries(ROUTE_HANDLERS)) {
+  await captureLoadingState(page, `${name}-loading`);
+  for (const [stateName, handler] of Object.entries(ERROR_HANDLERS)) {
     await page.route(API_URL_PATTERN, handler);
-    await setOnline(page, true);
     await resetScreenData(page);
     await captureState(page, `${name}-${stateName}`);
   }
