@@ -1,6 +1,6 @@
 import { fetchInvitePath, inviteManager } from "./support/accounts";
 import { buildEmail, buildStaffActor, createItem, OUTLET_POSITION, placeOrder, signInUser } from "./support/api";
-import { expect, getButton, getVisibleText, test } from "./support/fixtures";
+import { expect, getButton, getTab, getVisibleText, test } from "./support/fixtures";
 import { choosePlace, dismissNewOrders, signInByEmail } from "./support/flows";
 
 test("check 7: a manager sees only their outlet's orders", async ({ openApp, admin, customer }) => {
@@ -20,7 +20,7 @@ test("check 7: a manager sees only their outlet's orders", async ({ openApp, adm
 test("an invited manager signs up and lands in a new outlet", async ({ openApp, admin }) => {
   const email = buildEmail();
   const adminPage = await openApp(admin);
-  await adminPage.getByRole("tab", { name: "More" }).click();
+  await getTab(adminPage, "More").click();
   await getButton(adminPage, /^Outlets and team/).click();
   await getButton(adminPage, "Add outlet").click();
   await adminPage.getByRole("textbox", { name: "Name" }).fill("Market Row");

@@ -1,20 +1,12 @@
 import { createAdmin, createCustomer, createItem, placeOrder } from "./support/api";
 import { expect, getButton, getVisibleText, test } from "./support/fixtures";
-import { addToCart, openCheckout, openItem, submitOrder } from "./support/storefront";
-
-async function pressButtons(page, names) {
-  for (const name of names) await getButton(page, name).click();
-}
+import { pressButtons, viewNewOrder } from "./support/flows";
+import { addToCart, checkOut, openItem } from "./support/storefront";
 
 async function openNewOrder(openApp, admin) {
   const page = await openApp(admin);
-  await getButton(page.getByRole("alert", { name: /^New / }), "View").click();
+  await viewNewOrder(page);
   return page;
-}
-
-async function checkOut(page) {
-  await openCheckout(page);
-  await submitOrder(page);
 }
 
 test("a restaurant order keeps its options to the end", async ({ openApp }) => {

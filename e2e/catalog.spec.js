@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 
-import { SERVER_URL } from "./support/addresses";
 import { createItem } from "./support/api";
-import { chooseCsvFile, chooseFile, getField, openCatalog, openCatalogAction } from "./support/catalog";
+import { chooseCsvFile, getField, openCatalog, openCatalogAction } from "./support/catalog";
 import { expect, getButton, getVisibleText, test } from "./support/fixtures";
+import { chooseFile, restartWithoutServer } from "./support/flows";
 
 async function fillNewItem(page) {
   await openCatalog(page);
@@ -58,10 +58,8 @@ test("the catalog stays readable after a restart without the server", async ({ o
   const item = await createItem(admin);
   const page = await openApp(admin);
   await openCatalog(page);
-  await page.waitForFunction((itemId) => localStorage.getItem("awning.cache")?.includes(itemId), item.id);
 
-  await page.route(`${SERVER_URL}/**`, (route) => route.abort());
-  await page.reload();
+  await restartWithoutServer(page, item.id);
   await openCatalog(page);
 
   await expect(getButton(page, "Ripe avocados £2.50")).toBeVisible();

@@ -1,10 +1,8 @@
-import { createItem, placeOrder } from "./support/api";
-import { expect, getButton, getVisibleText, test as baseTest } from "./support/fixtures";
+import { test as baseTest, expect, getButton, getVisibleText } from "./support/fixtures";
 import { advanceOrder, openTracking, sendChatMessage } from "./support/tracking";
 
 const test = baseTest.extend({
-  order: async ({ admin, customer }, provide) =>
-    provide(await advanceOrder(admin, await placeOrder(customer, await createItem(admin)), "accepted")),
+  order: async ({ admin, order }, provide) => provide(await advanceOrder(admin, order, "accepted")),
 });
 
 test("a customer and staff chat live about an order", async ({ openApp, admin, customer, order }) => {

@@ -1,18 +1,14 @@
-import { createItem, placeOrder } from "./support/api";
 import { buildGeolocation, createAgent, createOnDutyAgent, openAgentApp, takeProofPhoto } from "./support/delivery";
-import { test as baseTest, expect, getButton, getVisibleText } from "./support/fixtures";
+import { test as baseTest, expect, getButton, getTab, getVisibleText } from "./support/fixtures";
 import { advanceOrder, openTracking } from "./support/tracking";
 
 const test = baseTest.extend({
-  order: async ({ admin, customer }, provide) => {
-    const order = await placeOrder(customer, await createItem(admin));
-    await provide(await advanceOrder(admin, order, "accepted"));
-  },
+  order: async ({ admin, order }, provide) => provide(await advanceOrder(admin, order, "accepted")),
 });
 
 async function openDeliveryTab(openApp, admin) {
   const page = await openApp(admin);
-  await page.getByRole("tab", { name: "Delivery" }).click();
+  await getTab(page, "Delivery").click();
   return page;
 }
 

@@ -1,11 +1,9 @@
 import { createAdmin, createItem } from "./support/api";
-import { expect, getButton, getVisibleText, test } from "./support/fixtures";
+import { expect, getButton, getTab, getVisibleText, test } from "./support/fixtures";
 import { loadStrings } from "./support/languages";
 import { addToCart } from "./support/storefront";
 
 const arabic = loadStrings("ar");
-
-const getTab = (page, name) => page.getByRole("tab", { name });
 
 test("choosing Arabic mirrors the layout, and keeps the cart and the open tab", async ({
   openApp,

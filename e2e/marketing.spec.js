@@ -1,5 +1,5 @@
 import { createItem } from "./support/api";
-import { expect, getButton, test } from "./support/fixtures";
+import { expect, getButton, getTab, test } from "./support/fixtures";
 import { openInbox, openMarketingTab } from "./support/marketing";
 
 async function linkItem(page, itemName) {
@@ -18,7 +18,7 @@ test("a push campaign to a new mailing list reaches the customer's open inbox", 
 
   await openMarketingTab(staffPage);
   await getButton(staffPage, "New campaign").click();
-  await staffPage.getByRole("tab", { name: "Push" }).click();
+  await getTab(staffPage, "Push").click();
   await staffPage.getByRole("textbox", { name: "Title" }).fill("Avocados are back");
   await staffPage.getByRole("textbox", { name: "Message" }).fill("Ready to eat today.");
   await linkItem(staffPage, "Ripe avocados");
@@ -51,7 +51,7 @@ test("a new banner opens its item in the storefront", async ({ openApp, admin, c
   await getButton(staffPage, "Back").click();
   await expect(getButton(staffPage, "Banners 2 showing")).toBeVisible();
 
-  const customerPage = await openApp(customer, { reducedMotion: "reduce" });
+  const customerPage = await openApp(customer);
   await getButton(customerPage, "Avocado week Shop now").click();
   await expect(customerPage.getByRole("heading", { name: "Ripe avocados" })).toBeVisible();
 });

@@ -1,11 +1,6 @@
-import { SERVER_URL } from "./support/addresses";
 import { createItem, placeOrder } from "./support/api";
-import { test as baseTest, expect, getButton, getVisibleText } from "./support/fixtures";
-import { dismissNewOrders } from "./support/flows";
-
-const test = baseTest.extend({
-  order: async ({ admin, customer }, provide) => provide(await placeOrder(customer, await createItem(admin))),
-});
+import { expect, getButton, getVisibleText, test } from "./support/fixtures";
+import { dismissNewOrders, pressButtons, restartWithoutServer, viewNewOrder } from "./support/flows";
 
 test("a new order shows the overlay without a reload", async ({ openApp, admin, customer }) => {
   const page = await openApp(admin);
@@ -19,13 +14,11 @@ test("a new order shows the overlay without a reload", async ({ openApp, admin, 
 test("staff take an order to delivered", async ({ openApp, admin, order }) => {
   const page = await openApp(admin);
 
-  await getButton(page.getByRole("alert", { name: `New order #${order.number}` }), "View").click();
-  await getButton(page, "Accept order").click();
-  await getButton(page, "Mark ready").click();
-  await getButton(page, "Mark picked up").click();
-  await getButton(page, "Mark delivered").click();
+  await viewNewOrder(page);
+  await pressButtons(page, ["Accept order", "Mark ready", "Mark picked up", "Mark delivered"]);
 
   await expect(page.getByRole("img", { name: "Delivered" })).toBeVisible();
+  expect((await admin.api.get(`/orders/${order.id}`)).status).toBe("delivered");
 });
 
 test("staff reject an order with a typed reason", async ({ openApp, admin, order }) => {
@@ -47,18 +40,15 @@ test("an offline edit is blocked and never sent", async ({ openApp, admin, order
 
   await getButton(page, "Accept").click();
   await expect(getVisibleText(page, "You can’t make changes while offline.")).toBeVisible();
-  await page.context().setOffline(false);
-  await page.waitForResponse(/\/orders\?/);
+  await Promise.all([page.waitForResponse(/\/orders\?/), page.context().setOffline(false)]);
 
   expect((await admin.api.get(`/orders/${order.id}`)).status).toBe("placed");
 });
 
 test("the order list stays readable after a restart without the server", async ({ openApp, admin, order }) => {
   const page = await openApp(admin);
-  await page.waitForFunction((orderId) => localStorage.getItem("awning.cache")?.includes(orderId), order.id);
 
-  await page.route(`${SERVER_URL}/**`, (route) => route.abort());
-  await page.reload();
+  await restartWithoutServer(page, order.id);
 
   await expect(getVisibleText(page, /^Offline\./)).toBeVisible();
   await expect(getButton(page, new RegExp(`^#${order.number}`))).toBeVisible();

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { buildPosition, createItem, placeOrder } from "./support/api";
-import { expect, getButton, test } from "./support/fixtures";
+import { expect, getButton, getTab, test } from "./support/fixtures";
 
 test("check 10: a region's export holds only its rows and matches the chart total", async ({
   openApp,
@@ -21,7 +21,7 @@ test("check 10: a region's export holds only its rows and matches the chart tota
   await Promise.all([southOrder, northOrder].map((order) => admin.api.post(`/orders/${order.id}/accept`)));
   const page = await openApp(admin);
 
-  await page.getByRole("tab", { name: "More" }).click();
+  await getTab(page, "More").click();
   await getButton(page, /^Reports/).click();
   await getButton(page, "All regions").click();
   await page.getByRole("radio", { name: "North" }).click();

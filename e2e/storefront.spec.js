@@ -1,8 +1,7 @@
-import { SERVER_URL } from "./support/addresses";
 import { buildCustomerActor, buildEmail, buildPosition, createItem, signInUser } from "./support/api";
 import { expect, getButton, getVisibleText, test } from "./support/fixtures";
-import { choosePlace, signInByEmail } from "./support/flows";
-import { addToCart, getSubmitButton, openCheckout, submitOrder } from "./support/storefront";
+import { choosePlace, pressButtons, restartWithoutServer, signInByEmail, viewNewOrder } from "./support/flows";
+import { addToCart, checkOut, getSubmitButton, openCheckout } from "./support/storefront";
 
 async function saveAddress(page) {
   await page.getByRole("textbox", { name: "Street and number" }).fill("22 Cedar Lane");
@@ -11,7 +10,7 @@ async function saveAddress(page) {
 }
 
 async function acceptNewOrder(merchantPage) {
-  await getButton(merchantPage.getByRole("alert", { name: /^New order/ }), "View").click();
+  await viewNewOrder(merchantPage);
   await getButton(merchantPage, "Accept order").click();
 }
 
@@ -29,9 +28,7 @@ test("a visitor places the first order and follows it to delivered", async ({ op
 
   const merchantPage = await openApp(admin);
   await acceptNewOrder(merchantPage);
-  await getButton(merchantPage, "Mark ready").click();
-  await getButton(merchantPage, "Mark picked up").click();
-  await getButton(merchantPage, "Mark delivered").click();
+  await pressButtons(merchantPage, ["Mark ready", "Mark picked up", "Mark delivered"]);
 
   await expect(page.getByRole("heading", { name: "Delivered" })).toBeVisible();
 });
@@ -40,8 +37,7 @@ test("check 3: the last unit shows sold out once its order is accepted", async (
   await createItem(admin, { stockQty: 1 });
   const page = await openApp(customer);
   await addToCart(page, "Ripe avocados");
-  await openCheckout(page);
-  await submitOrder(page);
+  await checkOut(page);
 
   await acceptNewOrder(await openApp(admin));
   await getButton(page, "Back").click();
@@ -84,10 +80,8 @@ test("the catalog and cart stay readable after a restart without the server", as
   const item = await createItem(admin);
   const page = await openApp(customer);
   await addToCart(page, "Ripe avocados");
-  await page.waitForFunction((itemId) => localStorage.getItem("awning.cache")?.includes(itemId), item.id);
 
-  await page.route(`${SERVER_URL}/**`, (route) => route.abort());
-  await page.reload();
+  await restartWithoutServer(page, item.id);
 
   await expect(getVisibleText(page, /^Offline\./)).toBeVisible();
   await expect(getVisibleText(page, "Ripe avocados")).toBeVisible();

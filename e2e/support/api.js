@@ -2,9 +2,11 @@
 import { randomUUID } from "node:crypto";
 
 import { SERVER_URL } from "./addresses";
+import { KM_PER_LATITUDE_DEGREE } from "../../utils/mapBounds";
 
 export const OUTLET_POSITION = { lat: 51.5362, lon: -0.103 };
-const KM_PER_LATITUDE_DEGREE = 111.2;
+// A kept-alive connection fails its next request if the server closes it as idle at that moment.
+const COMMON_HEADERS = { Connection: "close", "Content-Type": "application/json" };
 
 /** Returns the position `distanceKm` north of a test store's first outlet. */
 export function buildPosition(distanceKm) {
@@ -20,7 +22,7 @@ export function createClient(token, prefix = "") {
   const createMethod = (method) => async (path, body) => {
     const response = await fetch(`${SERVER_URL}/api/v1${prefix}${path}`, {
       method: method.toUpperCase(),
-      headers: { "Content-Type": "application/json", ...(token && { Authorization: `Bearer ${token}` }) },
+      headers: { ...COMMON_HEADERS, ...(token && { Authorization: `Bearer ${token}` }) },
       body: body && JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`${method} ${path} gave status=${response.status}: ${await response.text()}`);

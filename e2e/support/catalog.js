@@ -1,7 +1,8 @@
-import { getButton } from "./fixtures";
+import { getButton, getTab } from "./fixtures";
+import { chooseFile } from "./flows";
 
 export async function openCatalog(page) {
-  await page.getByRole("tab", { name: /Catalog|Services/ }).click();
+  await getTab(page, /Catalog|Services/).click();
 }
 
 export async function openCatalogAction(page, actionName) {
@@ -11,12 +12,6 @@ export async function openCatalogAction(page, actionName) {
 
 export function getField(page, name) {
   return page.getByRole("textbox", { name, exact: true });
-}
-
-export async function chooseFile(page, buttonName, file) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, buttonName).click();
-  await (await fileChooser).setFiles(file);
 }
 
 export function chooseCsvFile(page, lines) {

@@ -1,5 +1,6 @@
 import { buildEmail, buildPosition, buildStaffActor, signInUser } from "./api";
 import { getButton } from "./fixtures";
+import { chooseFile } from "./flows";
 
 const PROOF_PHOTO_PATH = "assets/illustrations/home.webp";
 
@@ -30,8 +31,6 @@ export function openAgentApp(openApp, agent, distanceKm) {
 }
 
 export async function takeProofPhoto(page) {
-  const fileChooserPromise = page.waitForEvent("filechooser");
-  await getButton(page, /^Take a photo/).click();
-  await (await fileChooserPromise).setFiles(PROOF_PHOTO_PATH);
+  await chooseFile(page, /^Take a photo/, PROOF_PHOTO_PATH);
   await getButton(page, "Change photo").waitFor();
 }

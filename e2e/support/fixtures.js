@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 import { APP_URL } from "./addresses";
-import { createAdmin, createCustomer } from "./api";
+import { createAdmin, createCustomer, createItem, placeOrder } from "./api";
 
 function buildStorageState({ token, workspace }) {
   const localStorage = [
@@ -30,6 +30,8 @@ export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   admin: async ({}, provide) => provide(await createAdmin()),
   customer: async ({ admin }, provide) => provide(await createCustomer(admin.store)),
+  item: async ({ admin }, provide) => provide(await createItem(admin)),
+  order: async ({ customer, item }, provide) => provide(await placeOrder(customer, item)),
 });
 
 export { expect };
@@ -37,6 +39,10 @@ export { expect };
 /** Locates the button whose whole name is `name`, or matches it if it is a pattern. */
 export function getButton(scope, name) {
   return scope.getByRole("button", { name, exact: true });
+}
+
+export function getTab(scope, name) {
+  return scope.getByRole("tab", { name });
 }
 
 /** Locates `text` on the current screen. Screens further down the stack stay in the page, hidden. */

@@ -1,3 +1,4 @@
+import { SERVER_URL } from "./addresses";
 import { fetchSignInCode } from "./api";
 import { getButton } from "./fixtures";
 
@@ -17,4 +18,24 @@ export async function choosePlace(page, localityName) {
 
 export async function dismissNewOrders(page) {
   await getButton(page, "Dismiss").click();
+}
+
+export async function viewNewOrder(page) {
+  await getButton(page.getByRole("alert", { name: /^New / }), "View").click();
+}
+
+export async function pressButtons(page, names) {
+  for (const name of names) await getButton(page, name).click();
+}
+
+export async function chooseFile(page, buttonName, file) {
+  const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), getButton(page, buttonName).click()]);
+  await fileChooser.setFiles(file);
+}
+
+/** Waits until the offline cache holds the record `cachedId`, then restarts the app with the server unreachable. */
+export async function restartWithoutServer(page, cachedId) {
+  await page.waitForFunction((id) => localStorage.getItem("awning.cache")?.includes(id), cachedId);
+  await page.route(`${SERVER_URL}/**`, (route) => route.abort());
+  await page.reload();
 }

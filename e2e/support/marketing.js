@@ -1,11 +1,11 @@
-import { getButton } from "./fixtures";
+import { getButton, getTab } from "./fixtures";
 
 export async function openMarketingTab(page) {
-  await page.getByRole("tab", { name: "Marketing" }).click();
+  await getTab(page, "Marketing").click();
   await getButton(page, "New campaign").waitFor();
 }
 
 export async function openInbox(page) {
-  await page.getByRole("tab", { name: "Account" }).click();
+  await getTab(page, "Account").click();
   await getButton(page, /^Inbox/).click();
 }

@@ -1,5 +1,5 @@
 import { placeOrder } from "./api";
-import { expect, getButton } from "./fixtures";
+import { expect, getButton, getTab } from "./fixtures";
 import { advanceOrder } from "./tracking";
 
 /** `credentials` may set `payments` to approve, decline or ask, and `refunds` to succeed or fail. */
@@ -16,7 +16,7 @@ export async function createDeliveredCardOrder(admin, customer, item, fields) {
 }
 
 export async function openPaymentSettings(page) {
-  await page.getByRole("tab", { name: "More" }).click();
+  await getTab(page, "More").click();
   await getButton(page, /^Payments/).click();
 }
 

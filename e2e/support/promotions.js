@@ -1,6 +1,6 @@
-import { getButton } from "./fixtures";
+import { getButton, getTab } from "./fixtures";
 
 export async function openMarketingSection(page, sectionName) {
-  await page.getByRole("tab", { name: "Marketing" }).click();
+  await getTab(page, "Marketing").click();
   await getButton(page, new RegExp(`^${sectionName}`)).click();
 }

@@ -41,4 +41,10 @@ export function getSubmitButton(page) {
 
 export async function submitOrder(page) {
   await getSubmitButton(page).click();
+  await page.getByRole("heading", { name: "Checkout" }).waitFor({ state: "hidden" });
+}
+
+export async function checkOut(page) {
+  await openCheckout(page);
+  await submitOrder(page);
 }
