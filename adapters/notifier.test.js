@@ -10,13 +10,18 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
 }));
 
-it("creates a high-importance channel and asks for permission", async () => {
+it("creates a high-importance channel", async () => {
   await notifier.requestPermission("Tasks");
 
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith("tasks", {
     name: "Tasks",
     importance: "high",
   });
+});
+
+it("asks for permission", async () => {
+  await notifier.requestPermission("Tasks");
+
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
 });
 

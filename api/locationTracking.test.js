@@ -65,13 +65,18 @@ it.each([
   expect(adapters.locationTracker.stopTracking).toHaveBeenCalled();
 });
 
-it("stops tracking and clears the queue at sign-out", async () => {
+it("stops tracking at sign-out", () => {
+  setToken(null);
+
+  expect(adapters.locationTracker.stopTracking).toHaveBeenCalled();
+});
+
+it("clears the queue at sign-out", async () => {
   await enqueuePoints([firstPoint]);
 
   setToken(null);
 
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(["awning.duty"]));
-  expect(adapters.locationTracker.stopTracking).toHaveBeenCalled();
 });
 
 it("discards a point that arrives after sign-out", async () => {

@@ -1,19 +1,11 @@
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
-
 import { staffStrings } from "./staff";
 import customerStrings from "../server/awning/locales/en.json";
+import { listSourceFiles, readSource } from "../test/navigators";
 
 const SOURCE_DIRECTORIES = ["api", "components", "hooks", "navigation", "screens", "utils"];
 const DOTTED_LITERAL_PATTERN = /(\bt\(\s*)?"((\w+)\.[\w.]+)"/g;
 // Event types, toast ids and form field names are dotted too.
 const OTHER_NAME_PATTERN = /(useLiveEvent\(\s*|name=|name: |id: )"[\w.]+"/g;
-
-const sourcePaths = SOURCE_DIRECTORIES.flatMap((directory) =>
-  readdirSync(directory, { recursive: true })
-    .filter((fileName) => /(?<!\.test)\.js$/.test(fileName))
-    .map((fileName) => path.join(directory, fileName)),
-);
 
 function listKeys(strings, prefix = "") {
   return Object.entries(strings).flatMap(([name, value]) => [
@@ -29,7 +21,7 @@ function listUsedKeys(source) {
     .map(([, , key]) => key);
 }
 
-const sources = sourcePaths.map((sourcePath) => readFileSync(sourcePath, "utf8"));
+const sources = SOURCE_DIRECTORIES.flatMap(listSourceFiles).map(readSource);
 
 it("has a string for every key in the source", () => {
   const keys = new Set([...listKeys(customerStrings), ...listKeys(staffStrings)]);

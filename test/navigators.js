@@ -15,7 +15,7 @@ const NAVIGATION_PATTERN =
 
 export const NAVIGATOR_NAMES = Object.keys(SOURCE_FILES_BY_NAVIGATOR);
 
-const readSource = (file) => readFileSync(path.join(ROOT_DIRECTORY, file), "utf8");
+export const readSource = (file) => readFileSync(path.join(ROOT_DIRECTORY, file), "utf8");
 const listCaptures = (source, pattern) => [...source.matchAll(pattern)].map(([, ...groups]) => groups.find(Boolean));
 
 export function listSourceFiles(directory) {

@@ -1,5 +1,5 @@
 import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
-import { act, cleanupAsync, configure } from "@testing-library/react-native";
+import { act, cleanupAsync, configure, screen } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { setServerUrl } from "../api/client";
@@ -27,6 +27,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 // FlashList reports its load time one frame after it renders, which is often after a test's last `act`.
 jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({ useOnListLoad: () => {} }));
 
+/** Returns the strings that are rendered outside `<Text>`, which a browser shows and a phone refuses. */
+function listBareStrings(node) {
+  if (typeof node === "string") return [node];
+  if (Array.isArray(node)) return node.flatMap(listBareStrings);
+  return node === null || node.type === "Text" ? [] : listBareStrings(node.children);
+}
+
 setUpTests();
 // A first render transforms modules on demand, which can outlast the default of one second.
 configure({ asyncUtilTimeout: 20_000 });
@@ -49,5 +56,9 @@ beforeEach(() => {
   onlineManager.setOnline(true);
 });
 
-// The library's own cleanup first yields to timers, which then update components outside `act`.
-afterEach(() => cleanupAsync());
+afterEach(async () => {
+  const tree = screen.isDetached ? null : screen.toJSON();
+  // The library's own cleanup first yields to timers, which then update components outside `act`.
+  await cleanupAsync();
+  expect(listBareStrings(tree)).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { waitFor } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 
 import { api } from "../api/client";
@@ -39,4 +40,10 @@ export function stubApi(responses) {
     if (result instanceof ErrorResponse) throw new AxiosError(operationId, "ERR_BAD_REQUEST", config, null, result);
     return { status: 200, data: result, headers: {}, config };
   };
+}
+
+/** Waits until `stub`, a `jest.fn` among the responses of `stubApi`, is called, and returns its latest request body. */
+export async function waitForRequestBody(stub) {
+  await waitFor(() => expect(stub).toHaveBeenCalled());
+  return stub.mock.lastCall[0].body;
 }

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import RefundSheet from "./RefundSheet";
 import { buildOrder, buildStore } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 const ORDER = buildOrder({ paymentMethod: "card", totalMinor: 2500, amountDueMinor: 2000, refundedMinor: 400 });
 const refundOrder = jest.fn(() => ORDER);
@@ -34,9 +35,7 @@ it.each([
 
   await submitPartialRefund(amountText);
 
-  await waitFor(() =>
-    expect(refundOrder.mock.calls[0][0].body).toEqual({ amountMinor: 1250, expectedRefundedMinor: 400 }),
-  );
+  expect(await waitForRequestBody(refundOrder)).toEqual({ amountMinor: 1250, expectedRefundedMinor: 400 });
 });
 
 it("refuses more than remains", async () => {

@@ -56,7 +56,7 @@ it.each([
 it("signs out after deleting the account", async () => {
   renderScreen(DeleteAccountScreen, { responses: { listDeletionBlockers: buildPage([]), deleteAccount: null } });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Delete account" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Delete account", disabled: false }));
   fireEvent.press(await screen.findByRole("button", { name: "Delete" }));
 
   await waitFor(() => expect(useSessionStore.getState().token).toBeNull());

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import TaskDetailScreen from "./TaskDetailScreen";
 import { buildStore } from "../../test/builders";
 import { buildAgentMembership, buildAgentOverview, buildPickedTask, buildTask } from "../../test/deliveryBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 function renderTaskDetail(tasks, responses, store) {
   renderScreen(TaskDetailScreen, {
@@ -52,7 +53,7 @@ it("sends the reason of a failed delivery", async () => {
   fireEvent.press(await screen.findByText("Wrong address"));
   fireEvent.press(screen.getByRole("button", { name: "Tell the store" }));
 
-  await waitFor(() => expect(failTask.mock.calls[0][0].body).toEqual({ reason: "Wrong address" }));
+  expect(await waitForRequestBody(failTask)).toEqual({ reason: "Wrong address" });
 });
 
 it("explains a task that was reassigned", async () => {

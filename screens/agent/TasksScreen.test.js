@@ -12,6 +12,7 @@ import {
   buildTaskState,
 } from "../../test/deliveryBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 const setOwnDuty = jest.fn(() => buildAgent());
 
@@ -27,16 +28,19 @@ function renderTasks(getAgentOverview, permission) {
   return adapters.locationTracker;
 }
 
-it("shows the first stop as the next one, and the rest below it", async () => {
+it.each([
+  ["the first stop as the next one", "1 Upper Street"],
+  ["a later stop with its ETA", "14 min · 22 Cedar Lane"],
+  ["the length of the route", "Shortest route · 3 km"],
+])("shows %s", async (description, expectedText) => {
   const stops = [
     { taskId: "task-1", type: "pickup", atCustomer: false, distanceKm: 1, etaMin: 4 },
     { taskId: "task-1", type: "dropoff", atCustomer: true, distanceKm: 2, etaMin: 14 },
   ];
+
   renderTasks(buildAgentOverview({ tasks: [buildTask()], stops }));
 
-  expect(await screen.findByText("1 Upper Street")).toBeOnTheScreen();
-  expect(screen.getByText("14 min · 22 Cedar Lane")).toBeOnTheScreen();
-  expect(screen.getByText("Shortest route · 3 km")).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it("goes on duty when location is granted", async () => {
@@ -44,7 +48,7 @@ it("goes on duty when location is granted", async () => {
 
   fireEvent.press(await screen.findByRole("switch"));
 
-  await waitFor(() => expect(setOwnDuty.mock.calls[0][0].body).toEqual({ onDuty: true }));
+  expect(await waitForRequestBody(setOwnDuty)).toEqual({ onDuty: true });
 });
 
 it("stays off duty and offers the settings when location is denied", async () => {
@@ -57,7 +61,7 @@ it("stays off duty and offers the settings when location is denied", async () =>
   expect(setOwnDuty).not.toHaveBeenCalled();
 });
 
-it("tracks while on duty, and stops when staff end the duty", async () => {
+it("stops tracking when staff end the duty", async () => {
   const getAgentOverview = jest.fn(() => buildAgentOverview());
   const locationTracker = renderTasks(getAgentOverview);
   await waitFor(() => expect(locationTracker.startTracking).toHaveBeenCalled());

@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import CatalogScreen from "./CatalogScreen";
 import { buildMembership, buildPage } from "../../test/builders";
 import { buildCatalogResponses, buildItem } from "../../test/catalogBuilders";
 import { renderScreen } from "../../test/renderScreen";
-import { buildErrorResponse } from "../../test/stubApi";
+import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
 async function saveQuantity(text) {
   fireEvent.press(await screen.findByRole("button", { name: /Edit stock of Avocados/ }));
@@ -18,7 +18,7 @@ it("sends the displayed quantity with a stock edit", async () => {
 
   await saveQuantity("50");
 
-  await waitFor(() => expect(updateStock.mock.lastCall?.[0].body).toMatchObject({ qty: 50, expectedQty: 38 }));
+  expect(await waitForRequestBody(updateStock)).toMatchObject({ qty: 50, expectedQty: 38 });
 });
 
 it("saves the typed quantity on a second press after a conflict", async () => {
@@ -27,10 +27,11 @@ it("saves the typed quantity on a second press after a conflict", async () => {
   renderScreen(CatalogScreen, { responses: { ...buildCatalogResponses(), updateStock } });
   await saveQuantity("50");
   await screen.findByText(/Stock changed to 36/);
+  updateStock.mockClear();
 
   fireEvent.press(screen.getByRole("button", { name: "Save stock" }));
 
-  await waitFor(() => expect(updateStock.mock.lastCall[0].body).toMatchObject({ qty: 50, expectedQty: 36 }));
+  expect(await waitForRequestBody(updateStock)).toMatchObject({ qty: 50, expectedQty: 36 });
 });
 
 it("marks an untracked item sold out with one press", async () => {
@@ -40,7 +41,7 @@ it("marks an untracked item sold out with one press", async () => {
 
   fireEvent.press(await screen.findByRole("switch", { name: "Avocados is available" }));
 
-  await waitFor(() => expect(updateStock.mock.lastCall?.[0].body).toMatchObject({ markedSoldOut: true }));
+  expect(await waitForRequestBody(updateStock)).toMatchObject({ markedSoldOut: true });
 });
 
 it("opens only the stock of an item for a manager without manage_catalog", async () => {

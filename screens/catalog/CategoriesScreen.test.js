@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import CategoriesScreen from "./CategoriesScreen";
 import { buildPage } from "../../test/builders";
 import { buildCategory } from "../../test/catalogBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 const listCategories = buildPage([buildCategory({ id: "fruit" }), buildCategory({ id: "dairy", name: "Dairy" })]);
 
@@ -13,7 +14,7 @@ it("moves a category up", async () => {
 
   fireEvent.press(await screen.findByRole("button", { name: "Move Dairy up" }));
 
-  await waitFor(() => expect(reorderCategories.mock.lastCall?.[0].body).toEqual({ categoryIds: ["dairy", "fruit"] }));
+  expect(await waitForRequestBody(reorderCategories)).toEqual({ categoryIds: ["dairy", "fruit"] });
 });
 
 it("explains that deleting a category keeps its items", async () => {

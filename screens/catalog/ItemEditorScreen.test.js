@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import ItemEditorScreen from "./ItemEditorScreen";
 import { buildPage, buildStore } from "../../test/builders";
 import { buildCatalogResponses } from "../../test/catalogBuilders";
 import { renderScreen } from "../../test/renderScreen";
-import { buildErrorResponse } from "../../test/stubApi";
+import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
 /** Returns the stub of both saving operations. It never answers, so the screen stays open. */
 function renderEditor({ responses, ...options } = {}) {
@@ -24,11 +24,6 @@ async function pressButton(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
 }
 
-async function waitForBody(saveItem) {
-  await waitFor(() => expect(saveItem).toHaveBeenCalled());
-  return saveItem.mock.lastCall[0].body;
-}
-
 it("creates an item with its stock in one request", async () => {
   const saveItem = renderEditor();
   await fillField("Name", "Bread");
@@ -37,7 +32,10 @@ it("creates an item with its stock in one request", async () => {
 
   await pressButton("Save item");
 
-  expect(await waitForBody(saveItem)).toMatchObject({ priceMinor: 250, stock: [{ outletId: "outlet-1", qty: 4 }] });
+  expect(await waitForRequestBody(saveItem)).toMatchObject({
+    priceMinor: 250,
+    stock: [{ outletId: "outlet-1", qty: 4 }],
+  });
 });
 
 it("sends only the edited fields of an existing item", async () => {
@@ -46,7 +44,7 @@ it("sends only the edited fields of an existing item", async () => {
 
   await pressButton("Save changes");
 
-  expect(await waitForBody(saveItem)).toEqual({ priceMinor: 300, stock: [] });
+  expect(await waitForRequestBody(saveItem)).toEqual({ priceMinor: 300, stock: [] });
 });
 
 it("saves a name in another language", async () => {
@@ -57,7 +55,7 @@ it("saves a name in another language", async () => {
 
   await pressButton("Save changes");
 
-  expect((await waitForBody(saveItem)).names).toEqual({ en: "Avocados", hi: "एवोकाडो" });
+  expect((await waitForRequestBody(saveItem)).names).toEqual({ en: "Avocados", hi: "एवोकाडो" });
 });
 
 it("saves a required option group", async () => {
@@ -72,7 +70,7 @@ it("saves a required option group", async () => {
 
   await pressButton("Save changes");
 
-  expect((await waitForBody(saveItem)).optionGroups).toEqual([
+  expect((await waitForRequestBody(saveItem)).optionGroups).toEqual([
     {
       names: { en: "Size" },
       minSelections: 1,

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import LanguageSettingsScreen from "./LanguageSettingsScreen";
 import { buildPage, buildStore } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 function renderLanguageSettings() {
   const updateStore = jest.fn();
@@ -22,7 +23,7 @@ it("enables a language found by its native name", async () => {
 
   fireEvent.press(screen.getByRole("radio"));
 
-  await waitFor(() => expect(updateStore.mock.lastCall?.[0].body).toEqual({ langs: ["en", "hi", "de"] }));
+  expect(await waitForRequestBody(updateStore)).toEqual({ langs: ["en", "hi", "de"] });
 });
 
 it("changes the default language after a confirmation", async () => {
@@ -33,5 +34,5 @@ it("changes the default language after a confirmation", async () => {
 
   fireEvent.press(screen.getByRole("button", { name: "Make default" }));
 
-  await waitFor(() => expect(updateStore.mock.lastCall?.[0].body).toEqual({ defaultLang: "hi" }));
+  expect(await waitForRequestBody(updateStore)).toEqual({ defaultLang: "hi" });
 });

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import MissingNamesScreen from "./MissingNamesScreen";
 import { buildStore } from "../../test/builders";
 import { buildCatalogResponses, buildItem } from "../../test/catalogBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 it.each([
   ["Avocados", "updateItem"],
@@ -20,5 +21,5 @@ it.each([
 
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
 
-  await waitFor(() => expect(saveNames.mock.lastCall?.[0].body).toEqual({ names: { en: name, hi: "फल" } }));
+  expect(await waitForRequestBody(saveNames)).toEqual({ names: { en: name, hi: "फल" } });
 });

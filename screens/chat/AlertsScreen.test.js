@@ -1,10 +1,11 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import AlertsScreen from "./AlertsScreen";
 import definition from "../../api/openapi.json";
 import { buildPage } from "../../test/builders";
 import { buildAlert } from "../../test/chatBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 function renderAlerts(alerts, markAlertsRead = null) {
   renderScreen(AlertsScreen, { responses: { listAlerts: buildPage(alerts), markAlertsRead } });
@@ -27,5 +28,5 @@ it("marks the newest alert as read", async () => {
 
   renderAlerts([buildAlert({ id: "alert-2" }), buildAlert({ id: "alert-1" })], markAlertsRead);
 
-  await waitFor(() => expect(markAlertsRead.mock.lastCall[0].body).toEqual({ lastReadAlertId: "alert-2" }));
+  expect(await waitForRequestBody(markAlertsRead)).toEqual({ lastReadAlertId: "alert-2" });
 });

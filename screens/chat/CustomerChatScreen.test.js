@@ -9,7 +9,7 @@ import { buildOrder, buildPage } from "../../test/builders";
 import { buildChatMessage } from "../../test/chatBuilders";
 import { renderScreen } from "../../test/renderScreen";
 import { buildStorefront } from "../../test/storefrontBuilders";
-import { buildErrorResponse } from "../../test/stubApi";
+import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => "client-message-1" }));
 
@@ -81,7 +81,7 @@ it("marks the newest received message as read", async () => {
 
   await receiveMessage({ id: "message-7", senderType: "staff" });
 
-  await waitFor(() => expect(markCustomerChatRead.mock.lastCall[0].body).toEqual({ lastReadMessageId: "message-7" }));
+  expect(await waitForRequestBody(markCustomerChatRead)).toEqual({ lastReadMessageId: "message-7" });
 });
 
 it("shows a resent message once", async () => {

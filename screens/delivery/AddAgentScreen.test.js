@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import AddAgentScreen from "./AddAgentScreen";
 import { buildPage } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 it("invites a store-wide agent by email", async () => {
   const inviteMember = jest.fn(() => new Promise(() => {}));
@@ -13,5 +14,5 @@ it("invites a store-wide agent by email", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Send invite" }));
 
   const expectedBody = { role: "agent", name: "Ravi Nair", email: "ravi@example.com", phone: "", outletId: null };
-  await waitFor(() => expect(inviteMember.mock.calls[0][0].body).toEqual(expectedBody));
+  expect(await waitForRequestBody(inviteMember)).toEqual(expectedBody);
 });

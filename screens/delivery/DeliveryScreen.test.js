@@ -7,10 +7,11 @@ import { buildOutletDetail } from "../../test/accountBuilders";
 import { buildMembership, buildOrder, buildPage, buildStore } from "../../test/builders";
 import { buildAgent, buildPickedTask, buildPosition, buildTask } from "../../test/deliveryBuilders";
 import { renderScreen } from "../../test/renderScreen";
-import { buildErrorResponse } from "../../test/stubApi";
+import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
 const MapView = jest.fn(() => null);
 const getMapProps = () => MapView.mock.lastCall[0];
+const outlets = [51.53, 51.4].map((lat, index) => buildOutletDetail({ id: `outlet-${index + 1}`, lat }));
 const unassignedTask = buildTask({ status: "unassigned", agentId: null, agentName: null });
 
 function renderDelivery({ agents = [buildAgent()], tasks = [], trails = [], store, membership, ...responses }) {
@@ -62,10 +63,15 @@ it("lists a failed task with its reason", async () => {
   expect(await screen.findByText("Nobody was home")).toBeOnTheScreen();
 });
 
-it("frames one outlet at first, and every outlet on request", async () => {
-  const outlets = [51.53, 51.4].map((lat, index) => buildOutletDetail({ id: `outlet-${index + 1}`, lat }));
+it("frames one outlet at first", async () => {
   renderDelivery({ agents: [], listOutlets: buildPage(outlets) });
+
   await waitFor(() => expect(getMapProps().framedPoints).toEqual([outlets[0]]));
+});
+
+it("frames every outlet on request", async () => {
+  renderDelivery({ agents: [], listOutlets: buildPage(outlets) });
+  await waitFor(() => expect(MapView).toHaveBeenCalled());
 
   fireEvent.press(screen.getByRole("button", { name: "Show everything on the map" }));
 
@@ -87,7 +93,7 @@ it("assigns the chosen agent", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Choose" }));
   fireEvent.press(await screen.findByText("Ravi Nair"));
 
-  await waitFor(() => expect(assignOrder.mock.calls[0][0].body).toEqual({ agentId: "agent-1" }));
+  expect(await waitForRequestBody(assignOrder)).toEqual({ agentId: "agent-1" });
 });
 
 it("confirms a handover of the displayed amount", async () => {
@@ -99,7 +105,7 @@ it("confirms a handover of the displayed amount", async () => {
   fireEvent.press(await screen.findByText("Confirm cash handover"));
   fireEvent.press(await screen.findByRole("button", { name: "Confirm handover" }));
 
-  await waitFor(() => expect(confirmCashHandover.mock.calls[0][0].body).toEqual({ amountMinor: 5420 }));
+  expect(await waitForRequestBody(confirmCashHandover)).toEqual({ amountMinor: 5420 });
 });
 
 it("offers a vendor no handover of a store-wide agent's cash", async () => {

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
 import InboxScreen from "./InboxScreen";
 import { dispatchLiveEvent } from "../../api/eventSocket";
 import { buildPage } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
 
@@ -26,8 +27,7 @@ it("marks the shown messages as read", async () => {
 
   renderInbox({ markInboxRead });
 
-  await waitFor(() => expect(markInboxRead).toHaveBeenCalled());
-  expect(markInboxRead.mock.calls[0][0].body).toEqual({ lastMessageId: "message-1" });
+  expect(await waitForRequestBody(markInboxRead)).toEqual({ lastMessageId: "message-1" });
 });
 
 it("shows a message that arrives while it is open", async () => {

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import CampaignEditorScreen from "./CampaignEditorScreen";
 import { buildSentCampaign } from "../../test/marketingBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 it.each([
   ["Email", "Reaches 40 customers who accept email offers."],
@@ -25,6 +26,5 @@ it("saves a sent campaign as a new draft with the same segment", async () => {
 
   fireEvent.press(await screen.findByRole("button", { name: "Save and preview" }));
 
-  await waitFor(() => expect(createCampaign).toHaveBeenCalled());
-  expect(createCampaign.mock.calls[0][0].body.segment).toEqual({ minOrderCount: 5 });
+  expect((await waitForRequestBody(createCampaign)).segment).toEqual({ minOrderCount: 5 });
 });

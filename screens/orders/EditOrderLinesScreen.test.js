@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import EditOrderLinesScreen from "./EditOrderLinesScreen";
 import { buildOrder, buildOrderLine } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 const params = { orderId: "order-1" };
 
@@ -14,7 +15,7 @@ it("reduces a line by one unit by default", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Reduce" }));
   fireEvent.press(await screen.findByRole("button", { name: "Reduce to 2" }));
 
-  await waitFor(() => expect(editOrderLine.mock.calls[0][0].body).toEqual({ lineId: "line-1", qty: 2 }));
+  expect(await waitForRequestBody(editOrderLine)).toEqual({ lineId: "line-1", qty: 2 });
 });
 
 it("says so when the order can no longer be edited", async () => {

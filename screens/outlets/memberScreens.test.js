@@ -5,6 +5,7 @@ import MemberScreen from "./MemberScreen";
 import { buildMember } from "../../test/accountBuilders";
 import { buildStore } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 it("requires an outlet to invite a manager", async () => {
   renderScreen(MemberInviteScreen);
@@ -26,7 +27,7 @@ it.each([
   fireEvent.press(screen.getByRole("radio", { name }));
   fireEvent.press(screen.getByRole("button", { name: "Send invite" }));
 
-  await waitFor(() => expect(inviteMember.mock.lastCall[0].body).toMatchObject({ role, outletId: null }));
+  expect(await waitForRequestBody(inviteMember)).toMatchObject({ role, outletId: null });
 });
 
 it("grants a permission to a manager", async () => {
@@ -39,7 +40,7 @@ it("grants a permission to a manager", async () => {
   fireEvent.press(await screen.findByRole("switch", { name: /^Refunds/ }));
   fireEvent.press(screen.getByRole("button", { name: "Save changes" }));
 
-  await waitFor(() => expect(updateMember.mock.lastCall[0].body.perms).toEqual(["issue_refunds", "manage_orders"]));
+  expect((await waitForRequestBody(updateMember)).perms).toEqual(["issue_refunds", "manage_orders"]);
 });
 
 it("offers no stock permission in a service store", () => {

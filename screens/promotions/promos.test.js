@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import PromoEditorScreen from "./PromoEditorScreen";
 import PromoScreen from "./PromoScreen";
@@ -6,7 +6,7 @@ import PromosScreen from "./PromosScreen";
 import { buildPage, buildStore } from "../../test/builders";
 import { buildPromo } from "../../test/promotionBuilders";
 import { renderScreen } from "../../test/renderScreen";
-import { buildErrorResponse } from "../../test/stubApi";
+import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
 describe("PromosScreen", () => {
   it("shows how much of a limited code is used", async () => {
@@ -93,8 +93,6 @@ describe("PromoEditorScreen", () => {
     fireEvent.changeText(screen.getByLabelText("Amount off"), typedAmount);
     fireEvent.press(screen.getByRole("button", { name: "Create code" }));
 
-    await waitFor(() =>
-      expect(createPromo.mock.calls[0][0].body).toMatchObject({ type: "fixed", value: expectedValue }),
-    );
+    expect(await waitForRequestBody(createPromo)).toMatchObject({ type: "fixed", value: expectedValue });
   });
 });

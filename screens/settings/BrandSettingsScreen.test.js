@@ -4,6 +4,7 @@ import { toast } from "sonner-native";
 
 import BrandSettingsScreen from "./BrandSettingsScreen";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 // The image is never rendered, so its upload stays pending.
@@ -19,7 +20,7 @@ it("saves the chosen palette", async () => {
   fireEvent.press(screen.getByRole("radio", { name: "Teal" }));
   fireEvent.press(screen.getByRole("button", { name: "Save changes" }));
 
-  await waitFor(() => expect(updateStore.mock.lastCall[0].body.palette).toBe("teal"));
+  expect((await waitForRequestBody(updateStore)).palette).toBe("teal");
 });
 
 it("locks the currency once the store has items", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import SubscribeScreen from "./SubscribeScreen";
 import SubscriptionEditorScreen from "./SubscriptionEditorScreen";
@@ -9,7 +9,7 @@ import { setToken } from "../../state/session";
 import { buildOrder, buildPage, buildStore } from "../../test/builders";
 import { buildPlan, buildSubscription } from "../../test/promotionBuilders";
 import { renderScreen } from "../../test/renderScreen";
-import { buildErrorResponse } from "../../test/stubApi";
+import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
 const STORE = buildStore({
   paymentMethods: ["card", "cash"],
@@ -114,5 +114,5 @@ it("sends the changed quantity", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Increase: Quantity" }));
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
 
-  await waitFor(() => expect(updateSubscription.mock.calls[0][0].body.qty).toBe(2));
+  expect((await waitForRequestBody(updateSubscription)).qty).toBe(2);
 });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import OrderTrackingScreen from "./OrderTrackingScreen";
 import { dispatchLiveEvent } from "../../api/eventSocket";
 import { setToken } from "../../state/session";
 import { buildOrder } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 const POSITION = { lat: 51.54, lon: -0.1 };
 const ON_THE_WAY = { status: "out_for_delivery", task: { kind: "delivery", status: "picked", agentName: "Ravi Nair" } };
@@ -12,8 +13,9 @@ const DELIVERED = { status: "delivered", paymentState: "paid", deliveredAt: "202
 
 beforeEach(() => setToken("token"));
 
-function renderTracking(orderFields, responses, Screen = OrderTrackingScreen) {
-  renderScreen(Screen, {
+function renderTracking(orderFields, responses) {
+  renderScreen(OrderTrackingScreen, {
+    otherRouteNames: ["Payment"],
     membership: null,
     params: { orderId: "order-1" },
     responses: { getCustomerOrder: buildOrder({ customerActions: [], ...orderFields }), ...responses },
@@ -52,11 +54,16 @@ it("cancels a placed order after confirmation", async () => {
   expect(await screen.findByText("You haven’t been charged.")).toBeOnTheScreen();
 });
 
-it("shows the reason and the refund of a rejected order", async () => {
-  renderTracking({ status: "rejected", rejectReason: "Too busy", paymentState: "refunded", refundedMinor: 250 });
+it("shows the reason of a rejected order", async () => {
+  renderTracking({ status: "rejected", rejectReason: "Too busy" });
 
   expect(await screen.findByText("Too busy")).toBeOnTheScreen();
-  expect(screen.getByText("Your refund: £2.50")).toBeOnTheScreen();
+});
+
+it("shows the refund of a rejected order", async () => {
+  renderTracking({ status: "rejected", paymentState: "refunded", refundedMinor: 250 });
+
+  expect(await screen.findByText("Your refund: £2.50")).toBeOnTheScreen();
 });
 
 it("shows both slots of a round trip", async () => {
@@ -80,7 +87,7 @@ it("sends the stars and the comment of a rating", async () => {
   fireEvent.changeText(screen.getByLabelText("Comment (optional)"), "Lovely");
   fireEvent.press(screen.getByRole("button", { name: "Send rating" }));
 
-  await waitFor(() => expect(rateOrder.mock.lastCall[0].body).toEqual({ starCount: 4, comment: "Lovely" }));
+  expect(await waitForRequestBody(rateOrder)).toEqual({ starCount: 4, comment: "Lovely" });
 });
 
 it("shows an existing rating in place of the form", async () => {
@@ -92,11 +99,7 @@ it("shows an existing rating in place of the form", async () => {
 });
 
 it("replaces itself with Payment for an unpaid card order", async () => {
-  const replace = jest.fn();
+  renderTracking({ customerActions: ["pay", "cancel"] });
 
-  renderTracking({ customerActions: ["pay", "cancel"] }, {}, ({ route }) => (
-    <OrderTrackingScreen route={route} navigation={{ replace }} />
-  ));
-
-  await waitFor(() => expect(replace).toHaveBeenCalledWith("Payment", { orderId: "order-1" }));
+  expect(await screen.findByText("Route: Payment")).toBeOnTheScreen();
 });
