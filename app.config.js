@@ -34,8 +34,6 @@ module.exports = {
   },
   android: {
     package: brand.bundleId,
-    // A cloud backup would copy the offline cache, with its customers' addresses, to other devices.
-    allowBackup: false,
     intentFilters: brand.linkDomain && [linkIntentFilter],
     googleServicesFile: hasFirebaseFiles ? firebaseFiles.android : undefined,
     adaptiveIcon: { foregroundImage: brand.markPath, backgroundColor: brand.color },

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Icon from "./Icon";
 import Photo from "./Photo";
@@ -7,6 +7,7 @@ import Text from "./Text";
 import Touchable from "./Touchable";
 import { useImageUpload } from "../hooks/useImageUpload";
 import { colors, layout, radii, spacing } from "../theme";
+import Spinner from "./Spinner";
 
 const TILE_SIZE = 96;
 
@@ -33,11 +34,7 @@ export default function ImageTile({ url, addLabel, onChange }) {
 
   return (
     <Touchable disabled={isUploading} onPress={pickImage} style={[styles.tile, styles.addButton, layout.center]}>
-      {isUploading ? (
-        <ActivityIndicator color={colors.primary} aria-hidden />
-      ) : (
-        <Icon name="camera-outline" size={26} color="primaryDark" />
-      )}
+      {isUploading ? <Spinner /> : <Icon name="camera-outline" size={26} color="primaryDark" />}
       <Text variant="captionStrong" color="primaryDark" align="center" maxFontSizeMultiplier={1.5}>
         {addLabel}
       </Text>

@@ -1,19 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "./useFormatters";
-import { useStore } from "../state/store";
-import { localizeName } from "../utils/languages";
 
 const INTERVAL_CONTEXTS = { 1: "daily", 7: "weekly" };
 
 /** Returns functions that describe a subscription plan in the current language. */
 export function usePlanLabels() {
-  const { t, i18n } = useTranslation();
-  const { defaultLang } = useStore();
+  const { t } = useTranslation();
   const { formatMoney } = useFormatters();
 
   return {
-    formatName: (names) => localizeName(names, i18n.language, defaultLang),
     formatInterval: (days) => t("subscription.interval", { context: INTERVAL_CONTEXTS[days], count: days }),
     formatOffer: ({ intervalDays: days, priceMinor }) =>
       t("subscription.offer", { context: INTERVAL_CONTEXTS[days], count: days, price: formatMoney(priceMinor) }),

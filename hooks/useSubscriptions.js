@@ -1,9 +1,8 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 
 import { useApiList, useApiMutation, useApiPages, useApiQuery } from "./useApi";
 import { applyCustomerOrderUpdate } from "./useCustomerOrders";
+import { useIdempotencyHeader } from "./useIdempotencyHeader";
 import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
 import { invalidateOperations, queryClient } from "../api/queryClient";
@@ -46,12 +45,11 @@ export function useSubscriptionQuote(body, { enabled }) {
   );
 }
 
-/** Its idempotency key lasts as long as the screen, so a retry after a timeout never subscribes twice. */
 export function useCreateSubscription() {
   const { slug } = useStore();
-  const [idempotencyKey] = useState(randomUUID);
+  const idempotencyHeader = useIdempotencyHeader();
   return useApiMutation({
-    request: (body) => api.createSubscription({ slug, "Idempotency-Key": idempotencyKey }, body),
+    request: (body) => api.createSubscription({ slug, ...idempotencyHeader }, body),
     invalidates: ["listSubscriptions", "listCustomerOrders", "listSlots", "quoteSubscription"],
     onSuccess: (subscription) => {
       playSuccessHaptic();

@@ -23,7 +23,3 @@ export function isHeadingToCustomer(task) {
 export function isPositionStale(position, currentTime) {
   return currentTime - Date.parse(position.at) >= STALE_POSITION_AGE_MS;
 }
-
-export function getAgentName(agent) {
-  return agent.name || agent.email;
-}

@@ -1,4 +1,4 @@
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import HeadlineFields from "./BannerEditor/HeadlineFields";
@@ -9,10 +9,10 @@ import DeleteButton from "../../components/DeleteButton";
 import FormImageField from "../../components/form/FormImageField";
 import FormItemField from "../../components/form/FormItemField";
 import FormScreen from "../../components/form/FormScreen";
+import FormSwitchField from "../../components/form/FormSwitchField";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import { SkeletonFields, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
-import SwitchRow from "../../components/SwitchRow";
 import { useBanners, useDeleteBanner, useSaveBanner } from "../../hooks/useBanners";
 import { useStore } from "../../state/store";
 
@@ -70,11 +70,7 @@ function BannerForm({ banner }) {
         />
       </Card>
       <RowGroup>
-        <Controller
-          control={control}
-          name="active"
-          render={({ field }) => <SwitchRow title={t("banners.show")} value={field.value} onChange={field.onChange} />}
-        />
+        <FormSwitchField control={control} name="active" title={t("banners.show")} />
       </RowGroup>
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { useFilterLabels } from "./useSegmentFilters";
 import Badge from "../../components/Badge";
@@ -26,7 +26,7 @@ function SegmentCard({ segment, filterLabels, onPress }) {
         title={segment.name}
         subtitle={counts && t("segments.counts", { count: counts.customerCount, optedInCount: counts.optedInCount })}
         trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-        style={styles.heading}
+        unpadded
       />
       {filterLabels.length > 0 && (
         <View style={layout.wrappingRow}>
@@ -75,7 +75,3 @@ export default function SegmentsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingVertical: 0 },
-});

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useController, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import IntervalField from "./PlanEditor/IntervalField";
@@ -7,30 +7,19 @@ import Card from "../../components/Card";
 import FormItemField from "../../components/form/FormItemField";
 import FormMoneyField from "../../components/form/FormMoneyField";
 import FormScreen from "../../components/form/FormScreen";
+import FormSwitchField from "../../components/form/FormSwitchField";
 import Notice from "../../components/Notice";
 import OfferRow from "../../components/OfferRow";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
 import { SkeletonFields, SkeletonHeading, SkeletonRows } from "../../components/SkeletonShapes";
-import SwitchRow from "../../components/SwitchRow";
 import { useFormatters } from "../../hooks/useFormatters";
-import { usePlanLabels } from "../../hooks/usePlanLabels";
 import { useSavePlan, useSubscriptionPlan } from "../../hooks/useSubscriptionPlans";
 
 function buildFormValues(plan) {
   if (!plan) return { itemId: null, intervalDays: 7, priceMinor: null };
   return { priceMinor: plan.priceMinor, active: plan.active };
-}
-
-function ActiveSwitch({ control }) {
-  const { t } = useTranslation("staff");
-  const { field } = useController({ control, name: "active" });
-  return (
-    <RowGroup>
-      <SwitchRow title={t("plans.open")} subtitle={t("plans.openHint")} value={field.value} onChange={field.onChange} />
-    </RowGroup>
-  );
 }
 
 function OfferPreview({ control, plan }) {
@@ -48,8 +37,7 @@ function OfferPreview({ control, plan }) {
 
 function PlanForm({ plan, ...screenProps }) {
   const { t } = useTranslation("staff");
-  const { formatMoney } = useFormatters();
-  const { formatName } = usePlanLabels();
+  const { formatMoney, formatName } = useFormatters();
   const form = useForm({ defaultValues: buildFormValues(plan) });
   const { control, setValue } = form;
   const [usualPriceMinor, setUsualPriceMinor] = useState(plan?.itemPriceMinor ?? null);
@@ -78,7 +66,11 @@ function PlanForm({ plan, ...screenProps }) {
         />
         {plan && <Notice tone="info" icon="mail-outline" message={t("plans.priceChangeHint")} />}
       </Card>
-      {plan && <ActiveSwitch control={control} />}
+      {plan && (
+        <RowGroup>
+          <FormSwitchField control={control} name="active" title={t("plans.open")} subtitle={t("plans.openHint")} />
+        </RowGroup>
+      )}
       <OfferPreview control={control} plan={plan} />
     </FormScreen>
   );

@@ -13,7 +13,7 @@ import { useAgentAction } from "../../../hooks/useAgents";
 import { useAgentStatusText } from "../../../hooks/useAgentStatusText";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { colors, layout, radii, spacing, tones } from "../../../theme";
-import { getAgentName } from "../../../utils/tasks";
+import { getDisplayName } from "../../../utils/displayName";
 
 function Metric({ tone, ...props }) {
   const { text, fill } = tones[tone];
@@ -34,7 +34,7 @@ export default function AgentCard({ agent, onOpen }) {
   const { formatMoney } = useFormatters();
   const getStatusText = useAgentStatusText();
   const dutyChange = useAgentAction("setAgentDuty");
-  const name = getAgentName(agent);
+  const name = getDisplayName(agent);
   const rowProps = {
     leading: <DutyAvatar name={name} onDuty={agent.onDuty} />,
     title: name,

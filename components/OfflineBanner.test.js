@@ -1,0 +1,12 @@
+import { onlineManager } from "@tanstack/react-query";
+import { render, screen } from "@testing-library/react-native";
+
+import OfflineBanner from "./OfflineBanner";
+
+it("names the day of data that was not fetched today", () => {
+  onlineManager.setOnline(false);
+
+  render(<OfflineBanner query={{ dataUpdatedAt: Date.parse("2020-03-17T12:00:00Z") }} />);
+
+  expect(screen.getByText(/^Offline\..*Mar.*2020/)).toBeOnTheScreen();
+});
