@@ -24,6 +24,7 @@ T1,Mug,Blue,Stoneware,Home > Kitchen,12.00,N,4,7
 T2,Mug,Red,Stoneware,Home > Kitchen,14.00,N,0,
 T3,Apron,Regular,,Home > Kitchen,20.00,Y,,
 """
+SQUARE_HEADER = "Item Name,Variation Name,Price"
 
 
 @pytest.fixture(params=[SHOPIFY_FILE, WOOCOMMERCE_FILE, SQUARE_FILE], ids=["shopify", "woocommerce", "square"])
@@ -80,3 +81,54 @@ def test_square_location_without_an_outlet_is_reported(admin_client):
     assert [(warning["column"], warning["code"]) for warning in warnings] == [
         ("Current Quantity Camden", "unknown_outlet")
     ]
+
+
+def test_fullest_unknown_square_location_goes_to_the_chosen_outlet(admin_client):
+    import_file(admin_client, f"{SQUARE_HEADER},Current Quantity Stall,Current Quantity Main St\nMug,Regular,12.00,,7")
+
+    assert [stock["qty"] for stock in list_items(admin_client)[0]["stock"]] == [7]
+
+
+def test_square_online_sale_price_replaces_the_price(admin_client):
+    import_file(admin_client, f"{SQUARE_HEADER},Online Sale Price\nMug,Regular,12.00,9.50\nApron,Regular,20.00,")
+
+    assert list_prices(admin_client) == {"Mug": 950, "Apron": 2000}
+
+
+def test_square_category_loses_its_id(admin_client):
+    import_file(admin_client, f"{SQUARE_HEADER},Categories\nMug,Regular,12.00,Kitchen (ABCDEFGHIJKLMNOPQRST2345)")
+
+    assert list_category_names(admin_client) == ["Kitchen"]
+
+
+def test_square_items_with_one_name_get_no_variation_suffix(admin_client):
+    import_file(admin_client, f"{SQUARE_HEADER},SKU\nMug,Regular,12.00,M1\nMug,Regular,14.00,M2")
+
+    assert [item["name"] for item in list_items(admin_client)] == ["Mug", "Mug"]
+
+
+@pytest.mark.parametrize(
+    ("header", "apron_cell", "mug_cell", "expected_names"),
+    [
+        ("Square Online Item Visibility", "hidden", "visible", ["Mug"]),
+        ("Square Online Item Visibility", "unavailable", "visible", ["Mug"]),
+        ("Square Online Item Visibility", "unavailable", "unavailable", ["Apron", "Mug"]),
+        ("Sellable", "N", "", ["Mug"]),
+    ],
+)
+def test_only_square_items_on_sale_are_visible(admin_client, header, apron_cell, mug_cell, expected_names):
+    import_file(admin_client, f"{SQUARE_HEADER},{header}\nApron,Regular,20,{apron_cell}\nMug,Regular,12,{mug_cell}")
+
+    assert sorted(item["name"] for item in list_items(admin_client) if item["active"]) == expected_names
+
+
+def test_uncategorized_is_no_category(admin_client):
+    import_file(admin_client, "Handle,Title,Product Category,Price\nmug,Mug,Uncategorized,12\napron,Apron,Linen,20")
+
+    assert list_category_names(admin_client) == ["Linen"]
+
+
+def test_description_loses_its_null_padding(admin_client):
+    import_file(admin_client, f"{SQUARE_FILE}T4,Bowl,Regular,Glazed\0,,9.00,N,,")
+
+    assert "Glazed" in [item["description"] for item in list_item_details(admin_client)]

@@ -13,6 +13,9 @@ DEFAULT_VARIANT_NAMES = {"default title", "regular"}
 TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "grand total", "sum"}
 LABEL_FIELDS = {"name", "category", "pack_size", "option1", "option2", "option3"}
 CATEGORY_SEPARATOR_PATTERN = re.compile(r"(?<!\\),")
+# Square appends a category's id to its name if another category has the same name.
+SQUARE_CATEGORY_ID_PATTERN = re.compile(r" \([A-Z2-7]{24}\)$")
+DEFAULT_CATEGORY_NAMES = {"uncategorized", "uncategorised"}
 # Above every field's limit. Each variant repeats its product's cells, so their length must be bounded.
 MAX_INHERITED_LENGTH = 10_000
 
@@ -24,7 +27,8 @@ def build_variant_name(product_name: str, row: Row, *, has_siblings: bool) -> st
 
 
 def get_leaf_category(path: str) -> str:
-    return path.rpartition(">")[2].strip()
+    name = path.rpartition(">")[2].strip()
+    return "" if name.casefold() in DEFAULT_CATEGORY_NAMES else name
 
 
 def get_first_category(paths: str) -> str:
@@ -40,6 +44,11 @@ def clamp_oversold_stock(row: Row) -> None:
     for name, text in row.cells.items():
         if name.startswith("stock") and text.startswith("-") and text[1:].isdecimal():
             row.cells[name] = "0"
+
+
+def apply_sale_price(row: Row) -> None:
+    row.cells["price"] = row["sale_price"]
+    row.headers = row.headers | {"price": row.headers["sale_price"]}
 
 
 def group_rows(rows: list[Row], field_name: str) -> list[list[Row]]:
@@ -92,8 +101,7 @@ def convert_woocommerce_row(row: Row, today: date) -> None:
     if row["stock"] in ("", "parent"):
         row.cells["stock"] = SOLD_OUT if row["in_stock"].casefold() in FALSE_WORDS else ""
     if row["sale_price"] and is_sale_running(row, today):
-        row.cells["price"] = row["sale_price"]
-        row.headers = row.headers | {"price": row.headers["sale_price"]}
+        apply_sale_price(row)
 
 
 def convert_woocommerce_rows(rows: list[Row], today: date) -> list[Row]:
@@ -117,18 +125,32 @@ def convert_woocommerce_rows(rows: list[Row], today: date) -> list[Row]:
 
 
 def convert_square_item(rows: list[Row]) -> list[Row]:
+    """`rows` have one item name. They are the variations of an item, or separate items that share the name."""
     item_cells = {name: rows[0][name] for name in ("description", "category", "fallback_category")}
+    has_variations = len({row["option1"] for row in rows}) > 1
     for row in rows:
         inherit_cells(row, item_cells)
-        row.cells["name"] = build_variant_name(row["name"], row, has_siblings=len(rows) > 1)
-        row.cells["category"] = get_first_category(row["category"]) or get_leaf_category(row["fallback_category"])
-        if row["archived"].casefold() in TRUE_WORDS:
-            row.cells["visible"] = "no"
+        row.cells["name"] = build_variant_name(row["name"], row, has_siblings=has_variations)
+        category = get_first_category(row["category"]) or get_leaf_category(row["fallback_category"])
+        row.cells["category"] = SQUARE_CATEGORY_ID_PATTERN.sub("", category)
+        if row["sale_price"]:
+            apply_sale_price(row)
     return rows
 
 
+def convert_square_rows(rows: list[Row]) -> list[Row]:
+    # Every item is "unavailable" in the file of a merchant who sells nothing through Square Online.
+    sells_online = any(row["visibility"].casefold() == "visible" for row in rows)
+    hidden_visibilities = {"hidden", "unavailable"} if sells_online else {"hidden"}
+    for row in rows:
+        is_off_sale = row["archived"].casefold() in TRUE_WORDS or row["sellable"].casefold() in FALSE_WORDS
+        if is_off_sale or row["visibility"].casefold() in hidden_visibilities:
+            row.cells["visible"] = "no"
+    return [row for group in group_rows(rows, "name") for row in convert_square_item(group)]
+
+
 def clean_row(row: Row) -> None:
-    row.cells["description"] = convert_html_to_text(row["description"].replace("\xa0", " "))
+    row.cells["description"] = convert_html_to_text(row["description"].replace("\xa0", " ").replace("\0", ""))
     for name in row.cells.keys() & LABEL_FIELDS:
         row.cells[name] = clean_label(row[name])
     if row["name"].casefold().rstrip(":") in TOTAL_ROW_NAMES and not row["sku"]:
@@ -148,6 +170,6 @@ def list_item_rows(table: Table, today: date) -> list[Row]:
         case FileFormat.WOOCOMMERCE:
             return convert_woocommerce_rows(table.rows, today)
         case FileFormat.SQUARE:
-            return [row for group in group_rows(table.rows, "name") for row in convert_square_item(group)]
+            return convert_square_rows(table.rows)
         case FileFormat.AWNING:
             return table.rows

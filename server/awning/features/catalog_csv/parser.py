@@ -1,5 +1,6 @@
 """Validates rows in Awning's format against one store."""
 
+from collections import Counter
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Any, TypeVar
@@ -76,20 +77,22 @@ class RowParser:
         self.outlet_ids_by_label = {
             normalize_header(label): outlet_id for outlet_id, label in label_outlets(target.outlets).items()
         }
-        self.outlet_ids_by_field = self.map_stock_fields(table.header_row)
+        self.outlet_ids_by_field = self.map_stock_fields(table)
         self.seen_currency_markers = {"", *numbers.list_currency_markers(target.store.currency)}
 
-    def map_stock_fields(self, header_row: Row) -> dict[str, UUID]:
-        """The first stock column that names no outlet goes to the target outlet, unless that has its own."""
+    def map_stock_fields(self, table: Table) -> dict[str, UUID]:
+        """A target outlet without a column of its own gets the plain stock column, or else the fullest unknown one."""
         if self.target.store.kind is StoreKind.SERVICE:
             return {}
-        labels = {name: name.partition(":")[2] for name in header_row.headers if name.startswith("stock")}
+        labels = {name: name.partition(":")[2] for name in table.header_row.headers if name.startswith("stock")}
         outlet_ids = {
             name: self.outlet_ids_by_label[label] for name, label in labels.items() if label in self.outlet_ids_by_label
         }
-        for name in [name for name in labels if name not in outlet_ids]:
+        unknown_fields = [name for name in labels if name not in outlet_ids]
+        cell_counts = Counter(name for row in table.rows for name in row.cells)
+        for name in sorted(unknown_fields, key=lambda name: (name != "stock", -cell_counts[name])):
             if self.target.stock_outlet_id in outlet_ids.values():
-                header_row.add_warning(ProblemCode.UNKNOWN_OUTLET, name)
+                table.header_row.add_warning(ProblemCode.UNKNOWN_OUTLET, name)
             else:
                 outlet_ids[name] = self.target.stock_outlet_id
         return outlet_ids
