@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormatters } from "../../hooks/useFormatters";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { layout, sizes } from "../../theme";
 import { describeItemSize } from "../../utils/cartLines";
 import Photo from "../Photo";
@@ -10,6 +11,7 @@ import Text from "../Text";
 export default function OrderLines({ lines }) {
   const { t } = useTranslation();
   const { formatMoney, formatName } = useFormatters();
+  const hasLargeText = useHasLargeText();
 
   return lines.map((line) => {
     const details = [describeItemSize(t, line), ...line.options.map(({ names }) => formatName(names))]
@@ -18,7 +20,7 @@ export default function OrderLines({ lines }) {
     return (
       <View key={line.id} style={[layout.row, styles.line]}>
         <Photo url={line.photoUrl} size={sizes.touchTarget} />
-        <View style={styles.details}>
+        <View style={[styles.details, hasLargeText && styles.wideDetails]}>
           <Text variant="label">{`${line.qty} × ${formatName(line.names)}`}</Text>
           {details ? (
             <Text variant="caption" color="textMuted">
@@ -40,4 +42,5 @@ export default function OrderLines({ lines }) {
 const styles = StyleSheet.create({
   line: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   details: { flexGrow: 1, flexBasis: 120 },
+  wideDetails: { flexBasis: "70%" },
 });

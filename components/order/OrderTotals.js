@@ -7,8 +7,8 @@ import Text from "../Text";
 
 function AmountRow({ label, amount, variant, color = "textMuted" }) {
   return (
-    <View style={layout.spreadRow}>
-      <Text variant={variant} color={color} style={layout.fill}>
+    <View style={styles.row}>
+      <Text variant={variant} color={color} style={styles.label}>
         {label}
       </Text>
       <Text variant={variant} color={color}>
@@ -35,8 +35,8 @@ export default function OrderTotals({ totals, badge }) {
         label={t("order.deliveryFee")}
         amount={totals.deliveryFeeMinor > 0 ? formatMoney(totals.deliveryFeeMinor) : t("order.free")}
       />
-      <View style={[layout.spreadRow, styles.total]}>
-        <View style={[layout.wrappingRow, layout.fill]}>
+      <View style={[styles.row, styles.total]}>
+        <View style={[layout.wrappingRow, styles.label]}>
           <Text variant="heading">{t("order.total")}</Text>
           {badge}
         </View>
@@ -65,5 +65,7 @@ export default function OrderTotals({ totals, badge }) {
 
 const styles = StyleSheet.create({
   totals: { gap: spacing.xs },
+  row: { ...layout.wrappingRow, justifyContent: "flex-end", rowGap: 0 },
+  label: { flexGrow: 1, flexShrink: 1 },
   total: { paddingTop: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import AccountHeader from "./CustomerAccount/AccountHeader";
 import CustomerSections from "./CustomerAccount/CustomerSections";
 import LeaveStoreRow from "./CustomerAccount/LeaveStoreRow";
 import LanguageSheet from "./LanguageSheet";
@@ -30,7 +31,7 @@ export default function CustomerAccountScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t("account.title")}>
+    <Screen header={<AccountHeader />}>
       {isSignedIn ? <CustomerSections /> : <SignInPrompt illustration={store.businessType} />}
       <RowGroup>
         {store.langs.length > 1 && (

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import OrderHistoryCard from "./OrderHistory/OrderHistoryCard";
 import SignInPrompt from "./SignInPrompt";
+import TabHeader from "./TabHeader";
 import EmptyState from "../../components/EmptyState";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
@@ -13,18 +14,18 @@ export default function OrderHistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const query = useCustomerOrders();
-  const title = t("shop.orders");
+  const header = <TabHeader title={t("shop.orders")} />;
 
   if (!isSignedIn) {
     return (
-      <Screen title={title}>
+      <Screen header={header}>
         <SignInPrompt illustration="orders" />
       </Screen>
     );
   }
 
   return (
-    <Screen title={title} scrollable={false}>
+    <Screen header={header} scrollable={false}>
       <PagedList
         query={query}
         renderItem={({ item }) => <OrderHistoryCard order={item} />}

@@ -9,6 +9,7 @@ import Stepper from "../../../components/Stepper";
 import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { setCartLineQty } from "../../../state/cart";
 import { useStore } from "../../../state/store";
 import { layout, spacing } from "../../../theme";
@@ -20,6 +21,7 @@ export default function CartLineRow({ line, orderableQty }) {
   const navigation = useNavigation();
   const { slug } = useStore();
   const { formatMoney, formatName } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const details = [describeItemSize(t, line), ...line.options.map(({ names }) => formatName(names)), line.note]
     .filter(Boolean)
     .join(" · ");
@@ -34,7 +36,7 @@ export default function CartLineRow({ line, orderableQty }) {
         accessibilityHint={t("common.edit")}
         disabled={isUnavailable}
         onPress={editLine}
-        style={[layout.row, styles.item]}
+        style={[layout.row, styles.item, hasLargeText && styles.wideItem]}
       >
         <Photo url={line.photoUrl} size={60} style={isUnavailable && styles.unavailablePhoto} />
         <View style={layout.fill}>
@@ -78,6 +80,7 @@ export default function CartLineRow({ line, orderableQty }) {
 const styles = StyleSheet.create({
   row: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: spacing.xs, paddingVertical: spacing.md },
   item: { flexGrow: 1, flexBasis: 190 },
+  wideItem: { flexBasis: "100%" },
   price: { rowGap: 0 },
   unavailablePhoto: { opacity: 0.45 },
 });

@@ -6,11 +6,10 @@ import AddressSheet from "../../../components/AddressSheet";
 import CountBadge from "../../../components/CountBadge";
 import ListRow from "../../../components/ListRow";
 import OfflineBanner from "../../../components/OfflineBanner";
-import ProfileCard from "../../../components/ProfileCard";
 import QueryFallback from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
 import Skeleton from "../../../components/Skeleton";
-import { SkeletonPicture, SkeletonRows } from "../../../components/SkeletonShapes";
+import { SkeletonRows } from "../../../components/SkeletonShapes";
 import SwitchRow from "../../../components/SwitchRow";
 import { useSelectedAddress } from "../../../hooks/useAddresses";
 import { useUnreadInboxCount } from "../../../hooks/useInbox";
@@ -19,7 +18,6 @@ import { useProfile, useUpdateProfile } from "../../../hooks/useProfile";
 function SectionsSkeleton() {
   return (
     <Skeleton>
-      <SkeletonPicture height={112} />
       <SkeletonRows count={4} />
     </Skeleton>
   );
@@ -40,7 +38,6 @@ export default function CustomerSections() {
   return (
     <>
       <OfflineBanner query={query} />
-      <ProfileCard user={query.data} onPress={() => navigation.navigate("Profile")} />
       <RowGroup>
         <ListRow
           icon="location-outline"

@@ -27,6 +27,7 @@ function ReorderButton({ orderId }) {
       label={t("shop.orderAgain")}
       loading={reorder.isPending}
       onPress={() => reorder.mutate(orderId)}
+      style={styles.action}
     />
   );
 }
@@ -43,8 +44,8 @@ export default function OrderHistoryCard({ order }) {
   return (
     <Card style={styles.card}>
       <Touchable onPress={openOrder} style={styles.summary}>
-        <View style={layout.spreadRow}>
-          <View style={[layout.wrappingRow, layout.fill]}>
+        <View style={layout.wrappingRow}>
+          <View style={[layout.wrappingRow, styles.title]}>
             <Text variant="heading">{`#${order.number}`}</Text>
             {isOpen && isAwaitingPayment(order) ? (
               <Badge tone="warning" label={t("order.awaitingPayment")} />
@@ -79,6 +80,8 @@ export default function OrderHistoryCard({ order }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  summary: { gap: spacing.xs, padding: spacing.card, paddingBottom: spacing.sm },
+  summary: { gap: spacing.xs, padding: spacing.card, paddingBottom: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { maxWidth: "80%" },
   contents: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
 });

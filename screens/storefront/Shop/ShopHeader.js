@@ -8,6 +8,7 @@ import GradientHeader from "../../../components/GradientHeader";
 import Icon from "../../../components/Icon";
 import IconButton from "../../../components/IconButton";
 import Photo from "../../../components/Photo";
+import { MAX_HEADER_FONT_SCALE } from "../../../components/ScreenHeader";
 import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
 import { useDestination } from "../../../hooks/useAddresses";
@@ -17,9 +18,6 @@ import { colors, layout, radii, sizes, spacing } from "../../../theme";
 import { isolateText } from "../../../utils/bidi";
 import LanguageSheet from "../LanguageSheet";
 import { useDeliveryEstimate } from "../useDeliveryEstimate";
-
-// The header does not scroll, so large text in it takes space from the content.
-const MAX_FONT_SCALE = 1.4;
 
 export default function ShopHeader() {
   const { t } = useTranslation();
@@ -45,7 +43,7 @@ export default function ShopHeader() {
               variant="caption"
               color="onPrimary"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.destinationLabel}
             >
               {destinationLabel || t("checkout.chooseAddress")}
@@ -67,7 +65,7 @@ export default function ShopHeader() {
         style={[layout.tightRow, styles.search]}
       >
         <Icon name="search-outline" size={19} color="textMuted" />
-        <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={layout.fill}>
+        <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={layout.fill}>
           {t("shop.searchIn", { storeName: store.name })}
         </Text>
       </Touchable>
