@@ -1,10 +1,12 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import Button from "./Button";
 import Sheet from "./Sheet";
 import Text from "./Text";
 import { answerAlertSheet, useAlertSheetStore } from "../state/alertSheet";
+import { spacing } from "../theme";
 
 const cancelAlert = () => answerAlertSheet(false);
 
@@ -21,7 +23,7 @@ export default function AlertSheet() {
   return (
     <Sheet visible={resolve !== null} title={alert.title} illustration={alert.illustration} onClose={cancelAlert}>
       {alert.message ? (
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align="center" style={styles.message}>
           {alert.message}
         </Text>
       ) : null}
@@ -34,3 +36,7 @@ export default function AlertSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+});

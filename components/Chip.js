@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: sizes.chip,
     paddingHorizontal: 9,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,
   },

@@ -12,7 +12,7 @@ export default function CategoryScreen({ navigation, route }) {
   const query = useShopItems({ categoryId });
 
   return (
-    <Screen title={category?.name ?? t("shop.all")} scrollable={false}>
+    <Screen title={categoryId ? category?.name : t("shop.allItems")} scrollable={false}>
       <ItemGrid
         query={query}
         header={<CategoryChips value={categoryId} onChange={(id) => navigation.setParams({ categoryId: id })} />}

@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
+import Icon from "../../../components/Icon";
 import Photo from "../../../components/Photo";
 import ProgressBar from "../../../components/ProgressBar";
 import Text from "../../../components/Text";
 import { useCustomerOrders } from "../../../hooks/useCustomerOrders";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { layout, sizes } from "../../../theme";
 import { isAwaitingPayment, OPEN_STATUSES } from "../../../utils/orders";
 
@@ -14,6 +16,7 @@ import { isAwaitingPayment, OPEN_STATUSES } from "../../../utils/orders";
 export default function OpenOrderCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { data: [order] = [] } = useCustomerOrders({ status: OPEN_STATUSES, limit: 1 });
 
   if (!order) return null;
@@ -25,9 +28,13 @@ export default function OpenOrderCard() {
         <Text variant="label">{`#${order.number} · ${status}`}</Text>
         <ProgressBar fraction={(OPEN_STATUSES.indexOf(order.status) + 1) / (OPEN_STATUSES.length + 1)} />
       </View>
-      <Text variant="label" color="primaryDark">
-        {t("shop.track")}
-      </Text>
+      {hasLargeText ? (
+        <Icon name="chevron-forward" color="primaryDark" />
+      ) : (
+        <Text variant="label" color="primaryDark">
+          {t("shop.track")}
+        </Text>
+      )}
     </Card>
   );
 }
