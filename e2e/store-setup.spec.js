@@ -10,7 +10,6 @@ test("check 1: a new grocery store has one outlet, no orders and a prompt to add
   await page.getByRole("textbox", { name: "Store name" }).fill("Corner Shop");
   await getButton(page, "Continue").click();
   await page.getByRole("radio", { name: "Grocery" }).click();
-  await getButton(page, "Continue").click();
   await choosePlace(page, "Islington");
   await page.getByRole("textbox", { name: "Street and number" }).fill("1 Upper Street");
   await getButton(page, "Continue").click();

@@ -17,9 +17,8 @@ test("sign-in and store setup", async ({ openApp }) => {
   await page.getByRole("textbox", { name: "Store name" }).fill("Corner Shop");
   await captureScreen(page, "onboarding-3-name");
   await getButton(page, "Continue").click();
-  await page.getByRole("radio", { name: "Grocery" }).click();
   await captureScreen(page, "onboarding-4-business-type");
-  await getButton(page, "Continue").click();
+  await page.getByRole("radio", { name: "Grocery" }).click();
   await choosePlace(page, "Islington");
   await getButton(page, "Continue").click();
   await captureScreen(page, "onboarding-5-address");

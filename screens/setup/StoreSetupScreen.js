@@ -78,7 +78,7 @@ export default function StoreSetupScreen({ navigation }) {
         ))}
       </View>
       <FormProvider {...form}>
-        <Step onEditStep={editStep} />
+        <Step onSubmit={submitStep} onEditStep={editStep} />
       </FormProvider>
     </Screen>
   );

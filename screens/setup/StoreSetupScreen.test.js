@@ -23,3 +23,13 @@ it("keeps the typed name after going back a step", async () => {
 
   expect(await screen.findByDisplayValue("Corner Shop")).toBeOnTheScreen();
 });
+
+it("moves on as soon as a business type is chosen", async () => {
+  renderSetup();
+  fireEvent.changeText(screen.getByLabelText("Store name"), "Corner Shop");
+  fireEvent.press(screen.getByRole("button", { name: "Continue" }));
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Grocery" }));
+
+  expect(await screen.findByText("Where are you?")).toBeOnTheScreen();
+});

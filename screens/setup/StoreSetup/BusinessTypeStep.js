@@ -33,7 +33,7 @@ const BUSINESS_TYPES_BY_KIND = {
   service: ["beauty", "home_cleaning", "tailoring", "pets", "dry_cleaning", "laundry"],
 };
 
-export default function BusinessTypeStep() {
+export default function BusinessTypeStep({ onSubmit }) {
   const { t } = useTranslation("staff");
   const { getValues, setValue } = useFormContext();
   const { field, fieldState } = useController({
@@ -47,6 +47,7 @@ export default function BusinessTypeStep() {
     field.onChange(businessType);
     setValue("kind", shownKind);
     setValue("categoryNames", t(`starterCategories.${businessType}`, { returnObjects: true }));
+    onSubmit();
   }
 
   return (

@@ -7,6 +7,7 @@ export const DEFAULT_SETUP_VALUES = {
   kind: "product",
   businessType: null,
   place: null,
+  vendorName: "",
   addressLine: "",
   instructions: "",
   phone: "",
@@ -18,8 +19,11 @@ export const DEFAULT_SETUP_VALUES = {
 };
 
 /** Converts the wizard's values to the body of `createStore`. */
-export function buildStoreBody({ place, addressLine, instructions, phone, deliveryRadiusKm, hours, ...storeFields }) {
+export function buildStoreBody(values) {
+  const { place, vendorName, addressLine, instructions, phone, deliveryRadiusKm, hours, ...storeFields } = values;
   const { lat, lon, approximate } = place;
   const address = appendLocality(addressLine, place);
-  return { ...storeFields, outlet: { address, lat, lon, approximate, instructions, phone, deliveryRadiusKm, hours } };
+  // `vendorName` is empty if the mode changed after the address step. The server names an outlet after its locality.
+  const name = values.mode === "multi" ? vendorName || values.name : undefined;
+  return { ...storeFields, outlet: { name, address, lat, lon, approximate, instructions, phone, deliveryRadiusKm, hours } };
 }
