@@ -18,7 +18,7 @@ def get_profile(services: Services, caller: Caller) -> Profile:
 
 def update_profile(services: Services, caller: Caller, body: ProfileUpdate) -> Profile:
     with services.database.begin_system_transaction() as session:
-        user = tokens.get_token_user(session, caller.token_hash)
+        user = tokens.lock_token_user(session, caller.token_hash)
         customer = customers.lock_or_create_customer(session, stores.get_store(session, caller.store_id), user)
         body.apply_changes(customer)
         # The account keeps the first name given at any checkout, so that no other screen or store asks for it again.

@@ -18,7 +18,7 @@ STORE_CREATION_LIMIT = RateLimit("stores_per_user", 20)
 
 def create_store(services: Services, token_hash: bytes, body: StoreCreate) -> StoreDetail:
     with services.database.begin_system_transaction() as session:
-        user = tokens.get_token_user(session, token_hash)
+        user = tokens.lock_token_user(session, token_hash)
         record_hit(session, STORE_CREATION_LIMIT, str(user.id), get_current_time())
         nearest_place = places.find_nearest_place(session, body.outlet)
         time_zone = body.outlet.time_zone or (nearest_place.time_zone if nearest_place else "UTC")

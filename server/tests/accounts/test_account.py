@@ -1,9 +1,7 @@
-from io import BytesIO
 from pathlib import PurePosixPath
 from uuid import UUID, uuid4
 
 import pytest
-from PIL import Image
 from starlette.websockets import WebSocketDisconnect
 
 from awning.core.access import PrincipalType, Role
@@ -14,7 +12,16 @@ from awning.models.customers import Address, CustomerNote, OrderRating
 from awning.models.delivery import AgentLocation, LocationPoint
 from awning.models.subscriptions import Subscription
 from tests.support.accounts import list_tables_containing
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_before_first_write, run_concurrently
+from tests.support.delivery import (
+    build_point,
+    create_agent,
+    create_picked_order,
+    deliver_order,
+    list_slots,
+    upload_points,
+)
+from tests.support.factory import STORE_FIELDS
 from tests.support.subscriptions import create_plan, create_subscription
 
 PERSONAL_TEXT = "Zebedee"
@@ -23,13 +30,6 @@ PHONE = "07700 900987"
 
 def delete_account(factory, actor):
     return factory.build_client(actor.token).delete("/account")
-
-
-def create_carried_order(factory, agent, **fields):
-    order = factory.create_order(status="ready", **fields)
-    factory.admin_client.post(f"/orders/{order.id}/assign", json={"agentId": str(agent.id)}).raise_for_status()
-    agent.client.post(f"/tasks/{order.task.id}/pickup").raise_for_status()
-    return order
 
 
 @pytest.fixture
@@ -53,7 +53,7 @@ def past_customer(factory):
 def past_agent(factory):
     """An agent with a failed task, its alert and recorded positions."""
     agent = factory.create_member(Role.AGENT, name=PERSONAL_TEXT, phone=PHONE)
-    order = create_carried_order(factory, agent)
+    order = create_picked_order(factory, agent)
     agent.client.post(f"/tasks/{order.task.id}/fail", json={"reason": "Nobody home"}).raise_for_status()
     position = {"agent_id": agent.id, "lat": 51.54321, "lon": 0, "captured_at": get_current_time()}
     factory.insert_row(AgentLocation, **position)
@@ -112,10 +112,8 @@ def test_deletion_keeps_order_amounts(factory, admin_client, customer):
 
 def test_deletion_removes_proof_photo_files(factory, services, customer):
     agent = factory.create_member(Role.AGENT)
-    order = create_carried_order(factory, agent, customer=customer)
-    photo = BytesIO()
-    Image.new("RGB", (8, 8)).save(photo, "PNG")
-    task = agent.client.post(f"/tasks/{order.task.id}/deliver", files={"file": photo.getvalue()}).json()
+    order = create_picked_order(factory, agent, customer=customer)
+    task = deliver_order(agent, order).json()
 
     delete_account(factory, customer)
 
@@ -123,7 +121,7 @@ def test_deletion_removes_proof_photo_files(factory, services, customer):
 
 
 def test_deletion_cancels_subscriptions(factory, customer):
-    slot = customer.client.get("/slots", params={"outletId": str(factory.outlet.id)}).json()["items"][3]
+    slot = list_slots(factory)[3]
     subscription = create_subscription(customer, create_plan(factory), slotStart=slot["start"])
     [order] = customer.client.get("/orders").json()["items"]
     factory.admin_client.post(f"/orders/{order['id']}/reject", json={"reason": "Too busy"})
@@ -162,7 +160,7 @@ def test_cash_in_hand_blocks_deletion(factory):
 
 def test_carried_goods_block_deletion(factory):
     agent = factory.create_member(Role.AGENT)
-    create_carried_order(factory, agent)
+    create_picked_order(factory, agent)
 
     assert delete_account(factory, agent).json()["params"]["kind"] == "carrying_goods"
 
@@ -192,3 +190,27 @@ def test_one_admin_remains_when_all_delete_their_accounts_simultaneously(factory
     responses = run_concurrently(lambda admin: delete_account(factory, admin), admins)
 
     assert sorted(response.status_code for response in responses) == [204] * 5 + [409]
+
+
+def test_location_upload_during_the_deletion_is_refused(factory):
+    agent = create_agent(factory)
+
+    with run_before_first_write(lambda: delete_account(factory, agent)):
+        response = upload_points(agent, build_point())
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PATCH", "/account", {"name": PERSONAL_TEXT}),
+        ("PUT", "/storefronts/corner-shop/profile", {"name": PERSONAL_TEXT}),
+        ("POST", "/stores", STORE_FIELDS),
+    ],
+)
+def test_change_to_the_account_during_the_deletion_is_refused(factory, customer, method, path, body):
+    with run_before_first_write(lambda: delete_account(factory, customer)):
+        response = factory.build_client(customer.token).request(method, path, json=body)
+
+    assert response.status_code == 401

@@ -11,6 +11,7 @@ from tests.support.payments import connect_sandbox, create_paid_order, run_payme
 from tests.support.promotions import create_gift_card, create_promo
 
 LOCK_ORDER = [
+    "users",
     "subscriptions",
     "orders",
     "customers",
@@ -83,5 +84,11 @@ def test_agent_removal_follows_the_lock_order(factory, admin_client, lock_sequen
     create_assigned_order(factory, agent)
 
     admin_client.delete(f"/members/{agent.id}").raise_for_status()
+
+    assert_lock_order(lock_sequences)
+
+
+def test_profile_update_follows_the_lock_order(customer, lock_sequences):
+    customer.client.put("/profile", json={"name": "Maya Reed"}).raise_for_status()
 
     assert_lock_order(lock_sequences)
