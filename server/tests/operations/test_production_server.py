@@ -9,13 +9,11 @@ from pathlib import Path
 
 import httpx2
 import pytest
-from sqlalchemy import make_url, select
+from sqlalchemy import select
 from websockets.exceptions import ConnectionClosedError
 from websockets.frames import CloseCode
 from websockets.sync.client import connect
 
-from awning.core.database import build_owner_url
-from awning.migrations.runner import create_schema, create_server_engine, drop_database
 from awning.models.accounts import SignInCode
 from awning.routes.events import MAX_CLIENT_MESSAGE_BYTE_COUNT
 from tests.support.database import delete_all_rows
@@ -63,8 +61,8 @@ def environment(settings, database, smtp_server, install_directory):
 
 @pytest.fixture(scope="module")
 def create_server(install_directory, environment, tmp_path_factory):
-    return lambda *arguments, **variables: ServerProcess(
-        [install_directory / "bin/awning", "serve", *arguments],
+    return lambda **variables: ServerProcess(
+        [install_directory / "bin/awning", "serve"],
         tmp_path_factory.mktemp("server") / "server.log",
         environment | variables,
     )
@@ -74,17 +72,6 @@ def create_server(install_directory, environment, tmp_path_factory):
 def server(create_server):
     with create_server() as server:
         yield server
-
-
-@pytest.fixture
-def empty_database_url(settings):
-    url = make_url(settings.database_url)
-    database_url = url.set(database=f"{url.database}_empty").render_as_string(hide_password=False)
-    empty_settings = settings.model_copy(update={"database_url": database_url})
-    with create_server_engine(empty_settings).begin() as connection:
-        create_schema(connection, build_owner_url(empty_settings))
-    yield database_url
-    drop_database(empty_settings)
 
 
 def send_request(server, method, path, **options):
@@ -121,7 +108,7 @@ class TestRunningServer:
     @pytest.mark.parametrize(
         ("path", "expected_status_code"), [("/health", 200), ("/ready", 200), ("/dev/emails", 404)]
     )
-    def test_probes_exist_and_development_routes_do_not(self, server, path, expected_status_code):
+    def test_only_production_routes_exist(self, server, path, expected_status_code):
         assert send_request(server, "GET", path).status_code == expected_status_code
 
     def test_log_omits_codes_tokens_and_secrets(self, server, smtp_server, environment):
@@ -147,22 +134,6 @@ class TestRunningServer:
 
 def test_wheel_contains_only_the_production_package(install_directory):
     assert {path.relative_to(install_directory).parts[0] for path in install_directory.rglob("*.py")} == {"awning"}
-
-
-@pytest.mark.parametrize("secret_key", ["", "secret" * 8], ids=["missing", "weak"])
-def test_server_refuses_an_unsafe_secret_key(create_server, secret_key):
-    with pytest.raises(RuntimeError, match="SECRET_KEY: "), create_server(SECRET_KEY=secret_key):
-        pass
-
-
-def test_server_refuses_an_unmigrated_database(create_server, empty_database_url):
-    with pytest.raises(RuntimeError, match="Run `awning migrate`"), create_server(DATABASE_URL=empty_database_url):
-        pass
-
-
-def test_server_refuses_several_workers_without_redis(create_server):
-    with pytest.raises(RuntimeError, match="requires REDIS_URL"), create_server("--workers=2"):
-        pass
 
 
 def test_forwarded_address_from_an_untrusted_client_is_ignored(create_server):

@@ -12,6 +12,7 @@ from awning.routes.middleware.body_limits import (
     MAX_JSON_ENTRY_COUNT,
     MAX_MULTIPART_BYTE_COUNT,
 )
+from awning.routes.middleware.request_rate import RequestRateMiddleware
 from tests.support.clock import travel_forward
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -27,12 +28,11 @@ def build_nested_list(depth):
 
 
 @pytest.fixture
-def limited_app(services):
+def limited_app(app):
     """An application that allows one request a minute from each address, and has had one from 127.0.0.2."""
-    settings = services.settings.model_copy(update={"requests_per_address_per_minute": 1})
-    app = create_app(replace(services, settings=settings))
-    send_request_from(app, "127.0.0.2").raise_for_status()
-    return app
+    limited_app = RequestRateMiddleware(app, max_request_count=1)
+    send_request_from(limited_app, "127.0.0.2").raise_for_status()
+    return limited_app
 
 
 def send_request_from(app, client_address, path="/api/v1/auth/methods"):
@@ -86,6 +86,13 @@ def test_request_beyond_the_rate_limit_is_refused(limited_app):
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 60
+
+
+def test_rate_limit_follows_its_setting(services):
+    settings = services.settings.model_copy(update={"requests_per_address_per_minute": 1})
+    client = TestClient(create_app(replace(services, settings=settings)))
+
+    assert [client.get("/api/v1/storefronts/unknown/items").status_code for _ in range(2)] == [404, 429]
 
 
 def test_rate_limit_counts_each_address_separately(limited_app):
