@@ -23,8 +23,8 @@ from awning.migrations.runner import MigrationError, migrate_database, require_m
 from awning.routes.events import MAX_CLIENT_MESSAGE_BYTE_COUNT
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
-# Longer than a proxy's usual 60 seconds, so that a proxy never reuses a connection that the server is closing.
-KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# Longer than Caddy's 120 seconds, so that the proxy never reuses a connection that the server is closing.
+KEEP_ALIVE_TIMEOUT_SECONDS = 130
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 

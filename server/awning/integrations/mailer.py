@@ -1,4 +1,5 @@
 import email.policy
+import logging
 import smtplib
 import ssl
 from dataclasses import dataclass, field
@@ -14,6 +15,8 @@ SMTP_TIMEOUT_SECONDS = 10
 MIN_PERMANENT_REPLY_CODE = 500
 # Python 3.11 corrupts header values that it has to fold, such as a long List-Unsubscribe URL.
 MESSAGE_POLICY = email.policy.SMTP.clone(max_line_length=998)
+
+logger = logging.getLogger(__name__)
 
 
 class MailUnavailableError(ServiceUnavailableError):
@@ -77,6 +80,7 @@ class SmtpMailer:
                 raise MailUnavailableError(f"SMTP server deferred the recipient; reply_code={reply_code}") from error
             raise RecipientRefusedError(f"SMTP server refused the recipient; reply_code={reply_code}") from error
         except OSError as error:
+            logger.warning("delivery to smtp_host=%s failed with %s", self.settings.smtp_host, type(error).__name__)
             raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from error
 
     def open_connection(self) -> smtplib.SMTP:

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from email import message_from_bytes
 
 import pytest
@@ -39,6 +40,13 @@ def test_mailer_distinguishes_permanent_from_temporary_refusal(settings, smtp_se
 def test_incorrect_password_raises_mail_unavailable(settings, smtp_server):
     with pytest.raises(MailUnavailableError):
         smtp_server.create_mailer(settings, smtp_password=SecretStr("incorrect")).send_email(build_email())
+
+
+def test_failed_delivery_logs_its_cause(settings, smtp_server, caplog):
+    with suppress(MailUnavailableError):
+        smtp_server.create_mailer(settings, smtp_password=SecretStr("incorrect")).send_email(build_email())
+
+    assert "SMTPAuthenticationError" in caplog.text
 
 
 def test_mailer_does_not_fall_back_to_plain_text_without_starttls(settings, smtp_server):
