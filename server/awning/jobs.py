@@ -21,6 +21,7 @@ from awning.workflows import (
 
 JOB_INTERVALS: dict[Callable[[Services], None], timedelta] = {
     agent_locations.delete_expired_points: timedelta(minutes=10),
+    campaign_sending.delete_stopped_queues: timedelta(minutes=10),
     campaign_sending.send_queued_messages: timedelta(seconds=2),
     dispatch.dispatch_due_orders: timedelta(seconds=30),
     order_deadlines.process_unanswered_orders: timedelta(seconds=30),

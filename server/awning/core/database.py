@@ -2,7 +2,7 @@
 
 Every transaction takes row locks in this order, and rows of one table by ascending id:
 user, subscription, order, customer, outlet, stock, promo, gift card, order counter, payment, refund, task, member,
-catalog revision.
+customer total, catalog revision.
 """
 
 from collections.abc import Iterator

@@ -84,6 +84,7 @@ POLICIES: dict[str, Policy] = {
         Role.MANAGER: build_outlet_order_condition("customer_id", "id"),
         Role.CUSTOMER: "target.id = {customer_id}",
     },
+    "customer_totals": {Role.MANAGER: OWN_OUTLET},
     "addresses": CUSTOMER_DATA,
     "subscriptions": CUSTOMER_DATA,
     "inbox_messages": {Role.CUSTOMER: OWN_CUSTOMER},

@@ -7,7 +7,7 @@ from awning.core.row_policies import POLICIES, Policy
 # Updating one of these would move a row into another scope, or let an upsert take over a hidden row.
 OWNERSHIP_COLUMNS = frozenset({"id", "store_id", "customer_id", "outlet_id"})
 # Scoped transactions upsert into these tables. MariaDB, unlike MySQL, then requires UPDATE on every inserted column.
-UPSERTED_TABLES = frozenset({"catalog_revisions", "items", "staff_alert_reads", "stock"})
+UPSERTED_TABLES = frozenset({"catalog_revisions", "customer_totals", "items", "staff_alert_reads", "stock"})
 
 BEGIN_SCOPE_PROCEDURE = """
 CREATE PROCEDURE {scoped_schema}.begin_scope(

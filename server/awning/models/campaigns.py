@@ -43,6 +43,8 @@ class Campaign(StoreEntity):
     link_item_id: Mapped[UUID | None] = mapped_column(ForeignKey("items.id", ondelete="SET NULL"))
     status: Mapped[CampaignStatus] = mapped_column(default=CampaignStatus.DRAFT, index=True)
     sent_at: Mapped[datetime | None]
+    # Whether the sending job has created the campaign's `CampaignRecipient` rows.
+    queued: Mapped[bool] = mapped_column(default=False)
     recipient_count: Mapped[int] = mapped_column(default=0)
     sent_count: Mapped[int] = mapped_column(default=0)
     failed_count: Mapped[int] = mapped_column(default=0)

@@ -6,6 +6,8 @@ from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from awning.models.base import Base, StoreEntity, build_exact_string_type, build_store_foreign_key
 
+MAX_SHORT_SEARCH_TEXT_LENGTH = 500
+
 
 class Category(StoreEntity):
     __tablename__ = "categories"
@@ -22,6 +24,8 @@ class Item(StoreEntity):
         UniqueConstraint("id"),
         UniqueConstraint("store_id", "idempotency_key"),
         Index(None, "store_id", "sku"),
+        Index(None, "store_id", "sku_hash"),
+        Index(None, "store_id", "name_hash_lang", "name_hash"),
         Index(None, "store_id", "category_id", "id", "outlet_id", "active"),
         build_store_foreign_key("category_id", "categories"),
         build_store_foreign_key("outlet_id", "outlets"),
@@ -40,7 +44,6 @@ class Item(StoreEntity):
     description: Mapped[str] = mapped_column(Text, default="")
     pack_size: Mapped[str] = mapped_column(default="")
     sku: Mapped[str | None] = mapped_column(String(64))
-    search_text: Mapped[str] = mapped_column(Text)
     price_minor: Mapped[int]
     tax_rate_bps: Mapped[int | None]
     photos: Mapped[list[str]] = mapped_column(default=list)
@@ -50,6 +53,18 @@ class Item(StoreEntity):
     track_stock: Mapped[bool] = mapped_column(default=True)
     active: Mapped[bool] = mapped_column(default=True)
     idempotency_key: Mapped[str | None] = mapped_column(build_exact_string_type(128))
+    # The number of outlets that have a stock row, so that a missing row is found without reading the others.
+    stock_row_count: Mapped[int] = mapped_column(default=0, deferred=True)
+
+    # `build_lookup_fields` derives the remaining columns from `names` and `sku`. Only conditions read them.
+    search_text: Mapped[str] = mapped_column(Text, deferred=True)
+    # `search_text`, or NULL if that is too long. InnoDB scans twice as fast when it reads no TEXT or JSON column.
+    short_search_text: Mapped[str | None] = mapped_column(String(MAX_SHORT_SEARCH_TEXT_LENGTH), deferred=True)
+    # An import finds the items of its rows by these hashes.
+    sku_hash: Mapped[int] = mapped_column(deferred=True)
+    name_hash: Mapped[int] = mapped_column(deferred=True)
+    # The store's default language when the item was saved, or empty if the item has no name in that language.
+    name_hash_lang: Mapped[str] = mapped_column(String(16), deferred=True)
 
 
 class Stock(Base):
@@ -57,8 +72,9 @@ class Stock(Base):
     __table_args__ = (
         build_store_foreign_key("item_id", "items", on_delete="CASCADE"),
         build_store_foreign_key("outlet_id", "outlets"),
-        # The low-stock count reads this index alone.
+        # The catalog export reads this index alone.
         Index(None, "store_id", "item_id", "outlet_id", "qty", "marked_sold_out"),
+        Index(None, "store_id", "marked_sold_out", "qty"),
         CheckConstraint("qty >= 0 AND reserved_qty >= 0", name="non_negative"),
     )
 

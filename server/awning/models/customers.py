@@ -1,14 +1,21 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, String, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from awning.models.base import OrderEntity, StoreEntity, build_order_foreign_key, build_store_foreign_key
+from awning.models.base import Base, OrderEntity, StoreEntity, build_order_foreign_key, build_store_foreign_key
 
 
 class Customer(StoreEntity):
     __tablename__ = "customers"
-    __table_args__ = (UniqueConstraint("store_id", "id"), UniqueConstraint("user_id", "store_id"))
+    __table_args__ = (
+        UniqueConstraint("store_id", "id"),
+        UniqueConstraint("user_id", "store_id"),
+        # A search and a count each read one of these indexes alone.
+        Index("ix_customers_search", "store_id", "id", "user_id", "marketing_opt_in", "name", "email", "phone"),
+        Index("ix_customers_segments", "store_id", "id", "user_id", "marketing_opt_in", "lang"),
+    )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     name: Mapped[str] = mapped_column(default="")
@@ -16,6 +23,20 @@ class Customer(StoreEntity):
     phone: Mapped[str] = mapped_column(String(32), default="")
     marketing_opt_in: Mapped[bool] = mapped_column(default=False)
     lang: Mapped[str] = mapped_column(String(16))
+
+
+class CustomerTotal(Base):
+    """A customer's sales at one outlet, so that segments read no orders. Only `refresh_customer_total` writes it."""
+
+    __tablename__ = "customer_totals"
+
+    # No foreign keys: an insert would lock the customer and the outlet, against the lock order.
+    store_id: Mapped[UUID] = mapped_column(primary_key=True)
+    customer_id: Mapped[UUID] = mapped_column(primary_key=True)
+    outlet_id: Mapped[UUID] = mapped_column(primary_key=True)
+    order_count: Mapped[int] = mapped_column(default=0)
+    spend_minor: Mapped[int] = mapped_column(default=0)
+    last_order_at: Mapped[datetime | None]
 
 
 class Address(StoreEntity):

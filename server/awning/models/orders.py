@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, SmallInteger, String, UniqueConstraint
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -17,6 +17,8 @@ from awning.models.base import (
 )
 from awning.models.delivery import DeliveryTask
 from awning.models.stores import FulfillmentType
+
+ITEM_SHARD_COUNT = 3
 
 
 class OrderStatus(StrEnum):
@@ -50,13 +52,17 @@ class OrderLine(OrderEntity):
     """A copy of an item at placement. `item_id` and `category_id` may refer to deleted rows."""
 
     __tablename__ = "order_lines"
+    __mapper_args__ = {"eager_defaults": False}
     __table_args__ = (
         build_order_foreign_key(),
-        Index("ix_order_lines_category_customers", "store_id", "category_id", "customer_id", "order_id", "outlet_id"),
-        # Reports read this index alone. It includes the owners because the scoped view compares them.
+        # Segments and reports read these indexes alone. They include the owners because the scoped view compares them.
         Index(
-            "ix_order_lines_sales",
-            *("store_id", "sold_at", "order_id", "outlet_id", "customer_id", "item_id", "category_id"),
+            "ix_order_lines_category_sales",
+            *("store_id", "category_id", "sold_at", "order_id", "outlet_id", "customer_id"),
+        ),
+        Index(
+            "ix_order_lines_shard_sales",
+            *("store_id", "item_shard", "sold_at", "order_id", "outlet_id", "customer_id", "item_id", "category_id"),
             *("qty", "price_minor", "discount_minor", "refunded_minor"),
         ),
     )
@@ -83,6 +89,10 @@ class OrderLine(OrderEntity):
     refunded_minor: Mapped[int] = mapped_column(default=0)
     # The order's `created_at` while its status is one of `SALES_STATUSES`, so that reports total lines without a join.
     sold_at: Mapped[datetime | None]
+    # Divides the lines into sets that have no item in common, which a report totals concurrently.
+    item_shard: Mapped[int | None] = mapped_column(
+        SmallInteger, Computed(f"CRC32(item_id) MOD {ITEM_SHARD_COUNT}"), deferred=True
+    )
 
     @property
     def total_minor(self) -> int:
@@ -99,7 +109,7 @@ class Order(StoreEntity):
         Index(None, "store_id", "status", "id"),
         Index(None, "store_id", "outlet_id", "id"),
         Index(None, "store_id", "outlet_id", "status", "id"),
-        # The columns after `id` let segments total every customer's sales from the index alone.
+        # The columns after `id` let a customer's sales be totalled from the index alone.
         Index(
             "ix_orders_customer_sales",
             "store_id",

@@ -36,6 +36,7 @@ class GiftCard(StoreEntity):
     __tablename__ = "gift_cards"
     __table_args__ = (
         UniqueConstraint("store_id", "code"),
+        UniqueConstraint("store_id", "idempotency_key"),
         Index(None, "store_id", "id"),
         CheckConstraint("balance_minor >= 0", name="non_negative"),
     )
@@ -46,3 +47,4 @@ class GiftCard(StoreEntity):
     balance_minor: Mapped[int]
     # The last valid day, in the store's time zone.
     expires_at: Mapped[date | None]
+    idempotency_key: Mapped[str | None] = mapped_column(build_exact_string_type(128))

@@ -72,6 +72,7 @@ class Palette(StrEnum):
 
 class Store(Entity):
     __tablename__ = "stores"
+    __table_args__ = (UniqueConstraint("created_by", "idempotency_key"),)
 
     slug: Mapped[str] = mapped_column(build_exact_string_type(64), unique=True)
     name: Mapped[str] = mapped_column(index=True)
@@ -91,6 +92,7 @@ class Store(Entity):
     seo_title: Mapped[str] = mapped_column(default="")
     seo_desc: Mapped[str] = mapped_column(String(500), default="")
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    idempotency_key: Mapped[str | None] = mapped_column(build_exact_string_type(128))
 
     @property
     def currency_exponent(self) -> int:

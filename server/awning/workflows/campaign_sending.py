@@ -41,11 +41,11 @@ def publish_campaign_updated(services: Services, campaign: Campaign) -> None:
 
 
 def start_campaign(services: Services, caller: Caller, campaign_id: UUID) -> CampaignDetail:
-    """Queue a draft's messages. A repeated call returns the campaign unchanged."""
+    """Hand a draft to the sending job. A repeated call returns the campaign unchanged."""
     with services.database.begin_scoped_transaction(caller, Permission.MANAGE_STORE) as session:
         campaign = campaigns.get_campaign(session, campaign_id, for_update=True)
         if campaign.status is CampaignStatus.DRAFT:
-            recipient_queue.enqueue_recipients(session, campaign, get_current_time())
+            recipient_queue.start_sending(session, campaign, get_current_time())
     publish_campaign_updated(services, campaign)
     return CampaignDetail.model_validate(campaign)
 
@@ -55,7 +55,7 @@ def stop_campaign(services: Services, caller: Caller, campaign_id: UUID) -> Camp
     with services.database.begin_scoped_transaction(caller, Permission.MANAGE_STORE) as session:
         campaign = campaigns.get_campaign(session, campaign_id, for_update=True)
         if campaign.status is CampaignStatus.SENDING:
-            recipient_queue.stop_sending(session, campaign)
+            recipient_queue.stop_sending(campaign)
     publish_campaign_updated(services, campaign)
     return CampaignDetail.model_validate(campaign)
 
@@ -151,6 +151,9 @@ def send_batch(services: Services, campaign_id: UUID) -> None:
     with services.database.begin_system_transaction() as session:
         campaign = campaigns.get_campaign(session, campaign_id)
         store = stores.get_store(session, campaign.store_id)
+    if not campaign.queued:
+        with services.database.begin_system_transaction() as session:
+            recipient_queue.enqueue_recipients(session, campaign.id, get_current_time())
     if campaign.channel is CampaignChannel.PUSH:
         send_push_batch(services, store, campaign)
     else:
@@ -166,3 +169,8 @@ def send_queued_messages(services: Services) -> None:
     with services.database.begin_system_transaction() as session:
         campaign_ids = recipient_queue.list_sending_campaign_ids(session)
     process_each(services, send_batch, campaign_ids)
+
+
+def delete_stopped_queues(services: Services) -> None:
+    with services.database.begin_system_transaction() as session:
+        recipient_queue.delete_stopped_queues(session)

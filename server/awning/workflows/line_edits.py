@@ -8,6 +8,7 @@ from awning.core.ids import generate_id
 from awning.core.languages import localize_name
 from awning.core.translation import format_money, translate_text
 from awning.features.chat import service as chat
+from awning.features.customer_directory.totals import refresh_customer_total
 from awning.features.inventory.line_edits import exchange_line_stock
 from awning.features.orders import line_edits
 from awning.features.orders import service as orders
@@ -65,6 +66,7 @@ def edit_order_line(services: Services, caller: Caller, order_id: UUID, edit: Li
         line_edits.apply_edit(order, line, remaining_qty, replacement)
         resize_visit(session, order)
         refunds.refund_total_reduction(session, order, previous_total_minor, get_current_time())
+        refresh_customer_total(session, order)
         text = describe_edit(store, session.get_one(Customer, order.customer_id).lang, order, line, replacement)
         _, chat_event = chat.add_message(session, order, PrincipalType.STAFF, text, generate_id())
         order_detail = orders.build_order_detail(order)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from awning.core.access import Caller, Permission
 from awning.core.clock import get_current_time
+from awning.features.customer_directory.totals import refresh_customer_total
 from awning.features.delivery import service as delivery
 from awning.features.inventory import reservations
 from awning.features.order_emails import outbox
@@ -36,6 +37,7 @@ def end_order(session: Session, order: Order, status: OrderStatus, reason: str |
     if refund_minor > 0:
         refunds.refund_amount(session, order, refund_minor, RefundCause.ORDER_ENDED, now)
     delivery.fail_open_task(session, order, reason or "", now)
+    refresh_customer_total(session, order)
     if order.awaiting_payment:
         order.payment_state = PaymentState.FAILED
         # Submitting the same cart again must place a new order, but must not start a second subscription.

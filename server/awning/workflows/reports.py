@@ -1,6 +1,8 @@
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Iterable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from functools import partial
+from itertools import chain
 
 from sqlalchemy.orm import Session
 
@@ -10,7 +12,7 @@ from awning.core.csv_export import Cell
 from awning.features.reports import exports, vendor_statement
 from awning.features.reports import service as reports
 from awning.features.reports.rules import SalesFilter, build_sales_filter
-from awning.features.reports.schemas import Grouping, PeriodQuery, SalesExportQuery, SalesGroup, SalesQuery, SalesReport
+from awning.features.reports.schemas import Grouping, PeriodQuery, SalesExportQuery, SalesQuery, SalesReport
 from awning.features.stores import service as stores
 from awning.services import Services
 
@@ -21,19 +23,21 @@ def begin_report(services: Services, caller: Caller, query: PeriodQuery) -> Iter
         yield session, build_sales_filter(stores.get_store(session, caller.store_id), query, get_current_time())
 
 
+def read_shard(services: Services, caller: Caller, sales_filter: SalesFilter, item_shard: int) -> reports.Rows:
+    with services.database.begin_scoped_read(caller, Permission.VIEW_REPORTS) as session:
+        return reports.list_shard_rows(session, sales_filter, item_shard)
+
+
 def get_sales_report(services: Services, caller: Caller, query: SalesQuery) -> SalesReport:
-    """Run the report's three scans concurrently, since MySQL gives each query one core."""
-
-    def read_groups(list_groups: Callable[[Session, SalesFilter], list[SalesGroup]]) -> list[SalesGroup]:
-        with begin_report(services, caller, query) as (session, sales_filter):
-            return list_groups(session, sales_filter)
-
-    with ThreadPoolExecutor() as executor:
-        categories = executor.submit(read_groups, reports.list_category_totals)
-        top_items = executor.submit(read_groups, reports.list_top_items)
-        with begin_report(services, caller, query) as (session, sales_filter):
-            totals = reports.build_sales_totals(session, sales_filter, get_current_time())
-    return SalesReport.build_from_row(totals, categories=categories.result(), top_items=top_items.result())
+    """Total the orders and each shard of their lines concurrently, since MySQL gives each query one core."""
+    # The transaction ends before the executor waits, so no request holds one connection while it waits for another.
+    with ThreadPoolExecutor() as executor, begin_report(services, caller, query) as (session, sales_filter):
+        rows_by_shard = executor.map(partial(read_shard, services, caller, sales_filter), sales_filter.item_shards)
+        totals = reports.build_sales_totals(session, sales_filter, get_current_time())
+    shard_rows = list(chain.from_iterable(rows_by_shard))
+    return SalesReport.build_from_row(
+        totals, categories=reports.sum_by_category(shard_rows), top_items=reports.list_top_items(shard_rows)
+    )
 
 
 def stream_line_rows(services: Services, caller: Caller, sales_filter: SalesFilter) -> Iterator[list[Cell]]:

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from awning.core.clock import get_current_time
+from awning.features.customer_directory.totals import refresh_customer_total
 from awning.features.orders import service as orders
 from awning.features.orders.checkout_schemas import CartLine, QuoteRequest
 from awning.features.orders.line_edits import list_default_option_ids
@@ -108,6 +109,9 @@ def add_order_history(demo: DemoStore, order_count: int) -> None:
                 complete_order(demo, order)
                 past_orders.append(order)
         insert_orders(session, demo, past_orders)
+        last_orders = {(order.customer_id, order.outlet_id): order for order in past_orders}
+        for order in last_orders.values():
+            refresh_customer_total(session, order)
 
 
 def advance_order(demo: DemoStore, order: OrderDetail, status: OrderStatus) -> None:

@@ -12,6 +12,8 @@ from awning.features.catalog import categories, items
 from awning.features.catalog.schemas import ItemCreate
 from awning.features.customers import service as customers
 from awning.features.customers.schemas import AddressInput
+from awning.features.inventory import service as inventory
+from awning.features.inventory.schemas import StockKey
 from awning.features.outlets import service as outlets
 from awning.features.outlets.schemas import OutletCreate
 from awning.features.places import service as places
@@ -81,6 +83,7 @@ def add_category(
 ) -> None:
     with demo.services.database.begin_system_transaction() as session:
         category = categories.create_category(session, demo.store.id, names)
+        quantities: dict[StockKey, int] = {}
         for demo_item in demo_items:
             fields = {
                 "names": {"en": demo_item.name},
@@ -94,10 +97,8 @@ def add_category(
             item = items.create_item(session, demo.store, ItemCreate.model_validate(fields | (demo_item.fields or {})))
             demo.items.append(item)
             if item.track_stock:
-                session.add_all(
-                    Stock(store_id=demo.store.id, item_id=item.id, outlet_id=outlet.id, qty=demo.random.randint(20, 60))
-                    for outlet in demo.outlets
-                )
+                quantities |= {(item.id, outlet.id): demo.random.randint(20, 60) for outlet in demo.outlets}
+        inventory.upsert_stock_column(session, demo.store.id, Stock.qty, quantities)
 
 
 def add_customers(demo: DemoStore, customer_count: int) -> None:

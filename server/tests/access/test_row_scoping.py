@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 from awning.core.access import Caller, PrincipalType
 from awning.core.row_policies import POLICIES, SYSTEM_TABLES
 from awning.models.base import Base
+from tests.support.database import list_writable_columns
 
 
 class Visibility(NamedTuple):
@@ -52,6 +53,7 @@ ROLE_TABLE = {
     "chat_messages": Visibility(OWN_OUTLET, customer=OWN_CUSTOMER),
     "order_ratings": Visibility(OWN_OUTLET, customer=OWN_CUSTOMER),
     "customers": Visibility("id = :customer", customer="id = :customer"),
+    "customer_totals": Visibility(OWN_OUTLET),
     "addresses": Visibility(OWN_CUSTOMER, customer=OWN_CUSTOMER),
     "subscriptions": Visibility(OWN_CUSTOMER, customer=OWN_CUSTOMER),
     "inbox_messages": Visibility(customer=OWN_CUSTOMER),
@@ -160,10 +162,11 @@ def test_manager_cannot_insert_a_row_of_another_outlet(dataset, table_name, rest
     row = select_base_rows(dataset, table_name, "outlet_id = :other_outlet")[0]
     # Deleting the original frees its unique keys.
     delete_visible_rows(dataset, "other_manager", table_name)
-    placeholders = ", ".join(f":{name}" for name in row._fields)
+    columns = list_writable_columns(Base.metadata.tables[table_name])
+    assignments = ", ".join(f"`{column.name}` = :{column.name}" for column in columns)
 
     with pytest.raises(OperationalError) as error_info:
-        execute_as(dataset, "manager", f"INSERT INTO {table_name} VALUES ({placeholders})", row._asdict())
+        execute_as(dataset, "manager", f"INSERT INTO {table_name} SET {assignments}", row._asdict())
 
     assert get_error_code(error_info) == ER.VIEW_CHECK_FAILED
 

@@ -1,6 +1,7 @@
 import pytest
 
 from awning.core.access import Permission
+from awning.workflows import catalog_transfer
 from awning.workflows.catalog_transfer import hold_import_lock
 from tests.support.catalog import import_file, list_category_names, list_item_details, list_items, list_prices
 
@@ -91,6 +92,48 @@ def test_name_identifies_an_item_without_a_sku(factory, admin_client):
     import_file(admin_client, "Name,Price,SKU\nAvocados,3,A1")
 
     assert factory.reload_row(item).sku == "A1"
+
+
+@pytest.mark.parametrize("row", ["weisse  BOHNEN,3,", "Beans,3,ｗｂ 1"])
+def test_name_and_sku_match_in_any_case_spacing_or_unicode_form(factory, admin_client, row):
+    factory.create_item(names={"en": "Weiße Bohnen"}, sku="WB  1")
+
+    assert import_file(admin_client, f"Name,Price,SKU\n{row}").json()["updatedCount"] == 1
+
+
+@pytest.mark.parametrize("row", ["Mango,3,", "Papaya,3,M1"])
+def test_edited_name_and_sku_identify_the_item(factory, admin_client, row):
+    item = factory.create_item(sku="A1")
+    admin_client.patch(f"/items/{item.id}", json={"names": {"en": "Mango"}, "sku": "M1"})
+
+    assert import_file(admin_client, f"Name,Price,SKU\n{row}").json()["updatedCount"] == 1
+
+
+def test_imported_name_identifies_the_item(factory, admin_client):
+    factory.create_item(sku="A1")
+    import_file(admin_client, "Name,Price,SKU\nMango,3,A1")
+
+    assert import_file(admin_client, "Name,Price\nMango,4").json()["updatedCount"] == 1
+
+
+def test_name_in_a_new_default_language_identifies_the_item(factory, admin_client):
+    factory.create_item(names={"en": "Mango", "hi": "आम"})
+    factory.update_store(default_lang="hi")
+
+    assert import_file(admin_client, "Name,Price\nआम,3").json()["updatedCount"] == 1
+
+
+def test_translation_identifies_an_item_without_a_default_name(factory, admin_client):
+    factory.create_item(names={"hi": "आम"})
+
+    assert import_file(admin_client, "Name,Price\nआम,3").json()["updatedCount"] == 1
+
+
+def test_long_file_is_matched_against_the_whole_catalog(factory, admin_client, monkeypatch):
+    monkeypatch.setattr(catalog_transfer, "MAX_LOOKUP_ROW_COUNT", 1)
+    factory.create_item(names={"en": "Bread"})
+
+    assert import_file(admin_client, CLEAN_FILE).json()["updatedCount"] == 1
 
 
 def test_another_sku_makes_another_item(factory, admin_client):

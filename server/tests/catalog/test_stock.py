@@ -1,10 +1,6 @@
 import pytest
 
-from tests.support.catalog import list_items
-
-
-def put_stock(client, item, outlet, **fields):
-    return client.put("/stock", json={"itemId": str(item.id), "outletId": str(outlet.id)} | fields)
+from tests.support.catalog import put_stock
 
 
 def test_first_quantity_creates_the_stock_row(factory, admin_client):
@@ -66,28 +62,3 @@ def test_page_holds_every_outlet_of_its_items(factory, admin_client):
     page = admin_client.get("/stock", params={"limit": 1}).json()
 
     assert [stock["itemId"] for stock in page["items"]] == [str(item.id)] * 2
-
-
-@pytest.mark.parametrize(
-    ("item_fields", "expected_count"),
-    [
-        ({"stock_qty": 6}, 0),
-        ({"stock_qty": 5}, 1),
-        ({"stock_qty": None}, 1),
-        ({"stock_qty": None, "track_stock": False}, 0),
-    ],
-)
-def test_low_stock_filter_lists_items_that_run_out(factory, admin_client, item_fields, expected_count):
-    factory.create_item(**item_fields)
-
-    assert len(list_items(admin_client, lowStock=True)) == expected_count
-
-
-def test_low_stock_count_follows_the_selected_outlet(factory, admin_client):
-    factory.create_item(stock_qty=50)
-    factory.create_outlet()
-
-    all_outlets = admin_client.get("/catalog").json()
-    stocked_outlet = admin_client.get("/catalog", params={"outletId": factory.outlet.id}).json()
-
-    assert (all_outlets["lowStockCount"], stocked_outlet["lowStockCount"]) == (1, 0)

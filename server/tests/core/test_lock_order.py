@@ -24,6 +24,7 @@ LOCK_ORDER = [
     "refunds",
     "delivery_tasks",
     "members",
+    "customer_totals",
 ]
 LOCKING_STATEMENT_PATTERN = re.compile(
     r"UPDATE (\w+)|DELETE FROM (\w+)|SELECT .*?FROM (\w+).*(?:UPDATE|SHARE|MODE)$", re.DOTALL

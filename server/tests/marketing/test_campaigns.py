@@ -3,16 +3,17 @@ from unittest.mock import Mock
 from uuid import UUID
 
 import pytest
+from sqlalchemy import select
 
 from awning.core.clock import get_current_time
 from awning.features.marketing import recipient_queue
 from awning.integrations.mailer import MailUnavailableError
 from awning.models.campaigns import CampaignRecipient
-from awning.workflows.campaign_sending import send_queued_messages
+from awning.workflows.campaign_sending import delete_stopped_queues, send_queued_messages
 from tests.support.clock import travel_forward
 from tests.support.concurrency import run_concurrently
 from tests.support.mail import create_failing_mail_services
-from tests.support.marketing import create_campaign, reload_campaign, send_campaign, start_campaign
+from tests.support.marketing import create_campaign, reload_campaign, request_campaign, send_campaign, start_campaign
 
 
 @pytest.fixture
@@ -49,7 +50,7 @@ def test_simultaneous_send_requests_send_once(factory, services, customer):
 
 def test_simultaneous_jobs_email_each_recipient_once(factory, services):
     customers = [factory.create_customer(marketing_opt_in=True) for _ in range(20)]
-    campaign = start_campaign(factory)
+    campaign = request_campaign(factory)
 
     run_concurrently(send_queued_messages, [services] * 3)
 
@@ -108,8 +109,39 @@ def test_customer_who_opts_out_after_the_start_is_skipped(factory, services, cus
     assert reload_campaign(factory, campaign)["skippedCount"] == 1
 
 
-def test_stopped_campaign_sends_nothing_more(factory, services, customer):
-    campaign = factory.admin_client.post(f"/campaigns/{start_campaign(factory)['id']}/stop").json()
+def test_campaign_ends_if_its_segment_empties_before_it_is_queued(factory, services, customer):
+    campaign = request_campaign(factory)
+    customer.client.put("/profile", json={"marketingOptIn": False})
+
+    send_queued_messages(services)
+
+    campaign = reload_campaign(factory, campaign)
+    assert (campaign["status"], campaign["skippedCount"]) == ("sent", 1)
+
+
+def test_customer_who_opts_in_before_the_campaign_is_queued_is_counted(factory, services, customer):
+    campaign = request_campaign(factory)
+    factory.create_customer(marketing_opt_in=True)
+
+    send_queued_messages(services)
+
+    campaign = reload_campaign(factory, campaign)
+    assert (campaign["status"], campaign["recipientCount"], campaign["sentCount"]) == ("sent", 2, 2)
+
+
+def test_only_the_queue_of_a_stopped_campaign_is_deleted(factory, services, customer):
+    sending_campaign = start_campaign(factory)
+    factory.admin_client.post(f"/campaigns/{start_campaign(factory)['id']}/stop")
+
+    delete_stopped_queues(services)
+
+    with factory.begin_transaction() as session:
+        assert session.scalars(select(CampaignRecipient.campaign_id)).all() == [UUID(sending_campaign["id"])]
+
+
+@pytest.mark.parametrize("create_sending_campaign", [request_campaign, start_campaign])
+def test_stopped_campaign_sends_nothing_more(factory, services, customer, create_sending_campaign):
+    campaign = factory.admin_client.post(f"/campaigns/{create_sending_campaign(factory)['id']}/stop").json()
 
     send_queued_messages(services)
 

@@ -15,6 +15,7 @@ def count_members(factory, filters):
 @pytest.mark.parametrize(
     ("filters", "expected_count"),
     [
+        ({"minOrderCount": 0}, 3),
         ({"minOrderCount": 1}, 1),
         ({"minOrderCount": 2}, 0),
         ({"maxOrderCount": 0}, 2),
@@ -25,12 +26,15 @@ def count_members(factory, filters):
         ({"minDaysSinceOrder": 41}, 0),
         ({"maxDaysSinceOrder": 40}, 1),
         ({"maxDaysSinceOrder": 39}, 0),
+        ({"minOrderCount": 1, "maxSpendMinor": 500}, 1),
+        ({"maxOrderCount": 1, "maxSpendMinor": 499}, 2),
         ({"minOrderCount": 1, "lang": "fr"}, 0),
     ],
 )
 def test_filters_select_customers_by_their_sales(factory, filters, expected_count):
-    order = factory.create_order(item=factory.create_item(price_minor=500), status="accepted")
+    order = factory.create_order(item=factory.create_item(price_minor=500))
     factory.update_row(Order, order.id, created_at=get_current_time() - timedelta(days=40, hours=5))
+    factory.admin_client.post(f"/orders/{order.id}/accept")
     factory.create_order(status="placed")
     factory.create_customer(lang="fr")
 
@@ -43,6 +47,14 @@ def test_outlet_filter_selects_that_outlets_customers(factory):
     factory.create_order(outlet=factory.outlet, status="accepted")
 
     assert count_members(factory, {"outletId": str(outlet.id)}) == 1
+
+
+def test_outlet_filter_ignores_a_cancelled_order(factory, admin_client):
+    order = factory.create_order(status="accepted")
+
+    admin_client.post(f"/orders/{order.id}/cancel", json={"reason": "Too busy"})
+
+    assert count_members(factory, {"outletId": str(factory.outlet.id)}) == 0
 
 
 def test_category_filter_selects_customers_with_a_sale_in_it(factory):

@@ -15,7 +15,9 @@ from awning.models.catalog import Category
 from awning.models.orders import Order, OrderLine
 from awning.models.promotions import Promo
 from tests.support.delivery import create_agent, create_picked_order, deliver_order
-from tests.support.payments import connect_sandbox, create_paid_order
+from tests.support.gateway_simulators import StripeSimulator
+from tests.support.payments import connect_sandbox, connect_simulator, create_paid_order, list_refunds, run_payment_jobs
+from tests.support.promotions import create_gift_card
 
 
 def download_rows(client, path="/reports/sales.csv", **params):
@@ -200,6 +202,32 @@ def test_cash_refund_is_not_charged_to_the_vendor_twice(factory, admin_client):
     admin_client.post(f"/orders/{order.id}/refund", json={"amountMinor": 300})
 
     assert download_rows(admin_client, "/reports/vendors.csv")[0]["Payable"] == "0.00"
+
+
+def test_refund_to_a_gift_card_takes_no_cash_from_the_vendor(factory, admin_client):
+    order = create_sale(factory, 1000, status="delivered", giftCardCode=create_gift_card(factory, 800)["code"])
+
+    admin_client.post(f"/orders/{order.id}/refund", json={"amountMinor": 300})
+
+    assert download_rows(admin_client, "/reports/vendors.csv")[0]["Cash collected"] == "0.00"
+
+
+def test_card_refund_that_the_operator_settles_in_cash_takes_none_from_the_vendor(
+    services, factory, admin_client, customer
+):
+    simulator = StripeSimulator()
+    simulator.refund_outcome = "failed"
+    connect_simulator(factory, simulator)
+    order = create_sale(factory, 1000, status="placed", customer=customer, paymentMethod="card")
+    customer.client.post(f"/orders/{order.id}/pay")
+    customer.client.post(f"/orders/{order.id}/switch-to-cash")
+    factory.advance_order(order, "delivered")
+    simulator.pay_page()
+    run_payment_jobs(services, days=3)
+
+    admin_client.post(f"/refunds/{list_refunds(factory, order)[0].id}/settle-in-cash").raise_for_status()
+
+    assert download_rows(admin_client, "/reports/vendors.csv")[0]["Cash collected"] == "10.00"
 
 
 def test_moving_an_agent_to_a_vendor_does_not_charge_the_vendor_for_earlier_cash(factory, admin_client):

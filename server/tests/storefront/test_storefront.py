@@ -45,6 +45,29 @@ def test_search_ignores_case_accents_and_word_order(factory):
     assert list_item_names(factory.visitor_client, q="FRAICHE creme") == ["Crème fraîche"]
 
 
+def test_search_matches_inside_a_name_without_spaces(factory):
+    factory.create_item(names={"en": "Green tea", "ja": "静岡県産緑茶葉"})
+    factory.create_item(names={"en": "Black tea", "ja": "紅茶"})
+
+    assert list_item_names(factory.visitor_client, q="緑茶") == ["Green tea"]
+
+
+def test_search_matches_the_last_of_many_long_names(factory):
+    long_names = dict.fromkeys(["de", "es", "fr", "it", "nl"], "a" * 120)
+    factory.create_item(names=long_names | {"en": "Mango"})
+    factory.create_item(names=long_names | {"en": "Bread"})
+
+    assert list_item_names(factory.visitor_client, q="mango") == ["Mango"]
+
+
+def test_search_continues_on_the_next_page(factory):
+    first_item = factory.create_item(names={"en": "Green tea"})
+    factory.create_item(names={"en": "Bread"})
+    factory.create_item(names={"en": "Black tea"})
+
+    assert list_item_names(factory.visitor_client, q="tea", limit=1, cursor=first_item.id) == ["Black tea"]
+
+
 def test_cursor_continues_after_the_previous_page(factory):
     factory.create_item(names={"en": "First"})
     factory.create_item(names={"en": "Second"})

@@ -28,3 +28,7 @@ def create_category(client, name):
 
 def list_category_names(client):
     return [category["name"] for category in client.get("/categories").json()["items"]]
+
+
+def put_stock(client, item, outlet, **fields):
+    return client.put("/stock", json={"itemId": str(item.id), "outletId": str(outlet.id)} | fields)

@@ -18,6 +18,10 @@ def delete_all_rows(database):
             connection.execute(table.delete())
 
 
+def list_writable_columns(table):
+    return [column for column in table.columns if column.computed is None]
+
+
 def read_checksums(connection):
     return dict(zip(TABLES, connection.execute(SELECT_CHECKSUMS).scalars("Checksum"), strict=True))
 
@@ -26,7 +30,9 @@ class DatabaseSnapshot:
     def __init__(self, database):
         self.engine = database.owner_engine
         with self.engine.connect() as connection:
-            self.rows = {table: connection.execute(select(table)).mappings().all() for table in TABLES}
+            self.rows = {
+                table: connection.execute(select(*list_writable_columns(table))).mappings().all() for table in TABLES
+            }
             self.checksums = read_checksums(connection)
 
     def restore_rows(self):

@@ -14,6 +14,7 @@ from awning.features.accounts import service as accounts
 from awning.features.accounts import tokens
 from awning.features.catalog import items
 from awning.features.catalog.schemas import ItemCreate
+from awning.features.inventory import service as inventory
 from awning.features.orders import service as orders
 from awning.features.orders.schemas import CustomerOrder
 from awning.features.outlets import service as outlets
@@ -160,10 +161,8 @@ class Factory:
         with self.begin_transaction() as session:
             item = items.create_item(session, self.store, body)
             if stock_qty is not None:
-                session.add_all(
-                    Stock(store_id=self.store.id, item_id=item.id, outlet_id=outlet.id, qty=stock_qty)
-                    for outlet in outlets.list_outlets(session, self.store.id)
-                )
+                keys = [(item.id, outlet.id) for outlet in outlets.list_outlets(session, self.store.id)]
+                inventory.upsert_stock_column(session, self.store.id, Stock.qty, dict.fromkeys(keys, stock_qty))
         return item
 
     def create_order(self, item=None, qty=1, status="placed", customer=None, outlet=None, **fields):
@@ -171,10 +170,11 @@ class Factory:
         if outlet:
             fields["outletId"] = str(outlet.id)
         response = (customer or self.create_customer()).place_order(item or self.create_item(), qty, **fields)
-        order = self.get_order(CustomerOrder.model_validate(response.raise_for_status().json()))
-        while order.status != status:
+        return self.advance_order(CustomerOrder.model_validate(response.raise_for_status().json()), status)
+
+    def advance_order(self, order, status):
+        while (order := self.get_order(order)).status != status:
             self.admin_client.post(NEXT_ACTION_PATHS[order.status].format(order=order)).raise_for_status()
-            order = self.get_order(order)
         return order
 
     def get_order(self, order):

@@ -1,3 +1,7 @@
+from uuid import UUID
+
+from awning.core.clock import get_current_time
+from awning.features.marketing.recipient_queue import enqueue_recipients
 from awning.workflows.campaign_sending import send_queued_messages
 
 
@@ -6,10 +10,18 @@ def create_campaign(factory, **fields):
     return factory.admin_client.post("/campaigns", json=body).raise_for_status().json()
 
 
-def start_campaign(factory, **fields):
-    """Create a campaign and queue its messages without running the job."""
+def request_campaign(factory, **fields):
+    """Create a campaign and ask for it to be sent, without running the job."""
     campaign = create_campaign(factory, **fields)
     return factory.admin_client.post(f"/campaigns/{campaign['id']}/send").raise_for_status().json()
+
+
+def start_campaign(factory, **fields):
+    """Create a campaign and queue its messages without sending any."""
+    campaign = request_campaign(factory, **fields)
+    with factory.begin_transaction() as session:
+        enqueue_recipients(session, UUID(campaign["id"]), get_current_time())
+    return reload_campaign(factory, campaign)
 
 
 def reload_campaign(factory, campaign):
@@ -17,6 +29,6 @@ def reload_campaign(factory, campaign):
 
 
 def send_campaign(factory, **fields):
-    campaign = start_campaign(factory, **fields)
+    campaign = request_campaign(factory, **fields)
     send_queued_messages(factory.services)
     return reload_campaign(factory, campaign)

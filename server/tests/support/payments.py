@@ -3,7 +3,6 @@ from sqlalchemy import select
 from awning.models.payments import Refund
 from awning.workflows import order_deadlines, order_emails, payment_sync, refund_sending
 from tests.support.clock import travel_forward
-from tests.support.factory import NEXT_ACTION_PATHS
 
 PAYMENT_JOBS = (
     payment_sync.check_due_payments,
@@ -38,9 +37,7 @@ def create_paid_order(factory, item=None, status="placed", customer=None, simula
     if simulator:
         simulator.pay_page()
         customer.client.post(f"/orders/{order.id}/refresh-payment").raise_for_status()
-    while (order := factory.get_order(order)).status != status:
-        factory.admin_client.post(NEXT_ACTION_PATHS[order.status].format(order=order)).raise_for_status()
-    return order
+    return factory.advance_order(order, status)
 
 
 def run_payment_jobs(services, **delay):

@@ -2,16 +2,16 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, select, union
 from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy.orm import Session, load_only, undefer
 
 from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
 from awning.features.catalog.errors import SkuTakenError, VendorFixedError
-from awning.features.catalog.rules import build_search_text
-from awning.features.catalog.schemas import ItemCreate, ItemDetail, ItemUpdate
+from awning.features.catalog.rules import build_lookup_fields, hash_name
+from awning.features.catalog.schemas import ItemCreate, ItemDetail, ItemKeys, ItemUpdate
 from awning.models.catalog import Item, Stock
 from awning.models.stores import Store, StoreKind
 
@@ -24,7 +24,8 @@ SELECT_ACTIVE_ITEMS = (
 
 def derive_item_fields(store: Store, item: Item) -> None:
     item.track_stock = item.track_stock and store.kind is StoreKind.PRODUCT
-    item.search_text = build_search_text(item.names, item.sku)
+    for field_name, value in build_lookup_fields(item.names, item.sku, store.default_lang).items():
+        setattr(item, field_name, value)
 
 
 def create_item(session: Session, store: Store, body: ItemCreate) -> Item:
@@ -42,7 +43,8 @@ def create_or_replace_item(session: Session, store: Store, body: ItemCreate, ide
     # An upsert locks an existing row exclusively. Failed inserts would share its lock, then deadlock on the update.
     session.execute(
         insert(Item)
-        .values(**body.model_dump(), store_id=store.id, idempotency_key=idempotency_key, search_text="")
+        .values(**body.model_dump(), store_id=store.id, idempotency_key=idempotency_key)
+        .values(build_lookup_fields(body.names, body.sku, store.default_lang))
         .on_duplicate_key_update(idempotency_key=idempotency_key)
     )
     item = session.scalars(select(Item).where(Item.store_id == store.id, Item.idempotency_key == idempotency_key)).one()
@@ -84,21 +86,42 @@ def build_item_detail(session: Session, item: Item) -> ItemDetail:
     return ItemDetail.build_from_row(item, stock=stock_rows.all())
 
 
-def list_editable_items(session: ScopedSession, *, for_update: bool = False) -> Sequence[Item]:
+def list_candidate_ids(session: Session, store: Store, keys: ItemKeys) -> list[UUID]:
+    """Return the id of every item that has one of `keys`, and possibly of others."""
+    store_item_ids = select(Item.id).where(Item.store_id == store.id)
+    is_hash_current = Item.name_hash_lang == store.default_lang
+    statement = union(
+        store_item_ids.where(Item.sku_hash.in_([hash_name(sku) for sku in keys.skus])),
+        store_item_ids.where(is_hash_current, Item.name_hash.in_([hash_name(name) for name in keys.names])),
+        store_item_ids.where(~is_hash_current),
+    )
+    return [*keys.ids, *session.scalars(statement)]
+
+
+def list_editable_items(
+    session: ScopedSession, item_ids: Collection[UUID] | None = None, *, for_update: bool = False
+) -> Sequence[Item]:
+    """Return those of `item_ids`, or of the whole catalog if it is None, that the caller may edit."""
     statement = select(Item).where(Item.store_id == session.scope.store_id).order_by(Item.id)
+    statement = statement.options(load_only(*(getattr(Item, name) for name in ItemCreate.model_fields)))
+    if item_ids is not None:
+        statement = statement.where(Item.id.in_(item_ids))
     if session.scope.outlet_id:
         statement = statement.where(Item.outlet_id == session.scope.outlet_id)
     return session.scalars(statement.with_for_update() if for_update else statement).all()
 
 
-def upsert_items(session: Session, store_id: UUID, item_rows: list[dict[str, Any]]) -> None:
+def upsert_items(session: Session, store: Store, item_rows: list[dict[str, Any]]) -> None:
     """Write `item_rows` in batches. Each has the fields of `ItemCreate`, and a new id or that of a locked item."""
     if not item_rows:
         return
-    mark_catalog_changed(session, store_id)
+    mark_catalog_changed(session, store.id)
+    rows = [
+        row | {"store_id": store.id} | build_lookup_fields(row["names"], row["sku"], store.default_lang)
+        for row in item_rows
+    ]
     statement = insert(Item)
-    updated_names = ItemCreate.model_fields.keys() - {"outlet_id"} | {"search_text"}
+    updated_names = rows[0].keys() - {"id", "store_id", "outlet_id"}
     session.connection().execute(
-        statement.on_duplicate_key_update({name: statement.inserted[name] for name in updated_names}),
-        [row | {"store_id": store_id, "search_text": build_search_text(row["names"], row["sku"])} for row in item_rows],
+        statement.on_duplicate_key_update({name: statement.inserted[name] for name in updated_names}), rows
     )

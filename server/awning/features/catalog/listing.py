@@ -8,32 +8,13 @@ from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session
 
 from awning.core.languages import localize_name
-from awning.features.catalog.rules import list_item_conditions
+from awning.features.catalog.low_stock import build_low_stock_condition
+from awning.features.catalog.rules import list_item_conditions, list_search_conditions
 from awning.features.catalog.schemas import CatalogSummary, ItemPage, ItemQuery, ItemSummary, LanguageCoverage
-from awning.features.inventory.schemas import LOW_STOCK_QTY
 from awning.models.catalog import Category, Item, Stock
-from awning.models.stores import Outlet, Store
+from awning.models.stores import Store
 
 UNCATEGORIZED_SORT = 10**9
-
-
-def build_low_stock_condition(session: Session, store_id: UUID, outlet_id: UUID | None) -> ColumnElement[bool]:
-    """Match items that are low or sold out at `outlet_id`, or at any active outlet that sells them if it is None."""
-    outlet_ids = session.scalars(
-        select(Outlet.id).where(Outlet.store_id == store_id, Outlet.id == outlet_id if outlet_id else Outlet.active)
-    ).all()
-    stock_count = select(func.count()).where(
-        Stock.item_id == Item.id,
-        Stock.outlet_id.in_(outlet_ids),
-        Item.outlet_id.is_(None) | (Item.outlet_id == Stock.outlet_id),
-    )
-    # A tracked item with no stock row is low too, so this counts the outlets that have enough.
-    stocked_outlet_count = stock_count.where(Stock.qty > LOW_STOCK_QTY).scalar_subquery()
-    is_low = case(
-        (Item.track_stock, stocked_outlet_count < case((Item.outlet_id.is_(None), len(outlet_ids)), else_=1)),
-        else_=stock_count.where(Stock.marked_sold_out).scalar_subquery() > 0,
-    )
-    return (Item.outlet_id.is_(None) | Item.outlet_id.in_(outlet_ids)) & is_low
 
 
 def build_missing_name_condition(lang: str) -> ColumnElement[bool]:
@@ -68,7 +49,7 @@ def list_items(session: Session, store: Store, query: ItemQuery) -> ItemPage:
         select(Item.id, sort.label("sort"))
         .outerjoin(Category, Category.id == Item.category_id)
         .where(*list_item_conditions(store.id, query.outlet_id))
-        .where(*(Item.search_text.contains(word, autoescape=True) for word in query.q.split()))
+        .where(*list_search_conditions(query.q))
     )
     if query.category_id:
         statement = statement.where(Item.category_id == query.category_id)

@@ -1,22 +1,47 @@
 import unicodedata
 from collections.abc import Collection
 from uuid import UUID
+from zlib import crc32
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import aliased
 
 from awning.core.access import Scope
 from awning.core.errors import ForbiddenError
 from awning.features.catalog.schemas import Option, OptionGroup
-from awning.models.catalog import Item
+from awning.models.catalog import MAX_SHORT_SEARCH_TEXT_LENGTH, Item
 
-
-def build_search_text(names: dict[str, str], sku: str | None) -> str:
-    return " ".join([*names.values(), sku or ""])
+SAME_ITEM = aliased(Item)
+# The subquery runs only for an item whose text is long, so a scan of the others reads no TEXT column.
+SEARCH_TEXT = func.coalesce(
+    Item.short_search_text, select(SAME_ITEM.search_text).where(SAME_ITEM.id == Item.id).scalar_subquery()
+)
 
 
 def normalize_name(name: str) -> str:
     """Return a key that is equal for names that differ only in case, spacing or Unicode form."""
     return " ".join(unicodedata.normalize("NFKC", name).casefold().split())
+
+
+def hash_name(name: str) -> int:
+    return crc32(normalize_name(name).encode())
+
+
+def build_lookup_fields(names: dict[str, str], sku: str | None, default_lang: str) -> dict[str, str | int | None]:
+    """Return the values of the `Item` columns by which a search or an import finds an item."""
+    search_text = " ".join([*names.values(), sku or ""])
+    return {
+        "search_text": search_text,
+        "short_search_text": search_text if len(search_text) <= MAX_SHORT_SEARCH_TEXT_LENGTH else None,
+        "sku_hash": hash_name(sku or ""),
+        "name_hash": hash_name(names.get(default_lang, "")),
+        "name_hash_lang": default_lang if default_lang in names else "",
+    }
+
+
+def list_search_conditions(search_text: str) -> list[ColumnElement[bool]]:
+    """Match the items that have every word of `search_text` anywhere in a name or in the SKU."""
+    return [SEARCH_TEXT.contains(word, autoescape=True) for word in search_text.split()]
 
 
 def list_item_conditions(store_id: UUID, outlet_id: UUID | None) -> list[ColumnElement[bool]]:

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -112,6 +113,15 @@ class ItemSummary(IdentifiedSchema):
     track_stock: bool
     active: bool
     stock: list[OutletStock]
+
+
+@dataclass(frozen=True)
+class ItemKeys:
+    """The values by which the rows of an import can refer to existing items. Names are in the default language."""
+
+    ids: list[UUID]
+    skus: list[str]
+    names: list[str]
 
 
 class ItemQuery(Schema):

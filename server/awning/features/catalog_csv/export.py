@@ -1,8 +1,7 @@
 """Lays out a catalog in Awning's format, so that importing the file changes nothing."""
 
-from collections.abc import Callable, Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from functools import partial
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -17,8 +16,8 @@ from awning.models.stores import Outlet, Store, StoreKind
 
 OPTION_GROUPS = TypeAdapter(list[OptionGroup])
 
-# The function that gives each column's cell, by header.
-Columns = dict[str, Callable[[Item], Cell]]
+# The cells of each column, one per item, by header.
+Columns = dict[str, Sequence[Cell]]
 
 
 @dataclass(frozen=True)
@@ -30,16 +29,15 @@ class Catalog:
     stock: StoreStock
 
 
-def format_name(lang: str, item: Item) -> Cell:
-    return item.names.get(lang)
-
-
-def format_stock(catalog: Catalog, outlet_id: UUID, item: Item) -> Cell:
-    if item.outlet_id not in (None, outlet_id):
-        return None
+def list_stock_cells(stock: StoreStock, item: Item, outlet_keys: Sequence[str]) -> list[Cell]:
+    """Return the cell of `item` at each of `outlet_keys`. It is empty at an outlet that does not sell the item."""
+    cells_by_outlet: Mapping[str, Cell]
     if item.track_stock:
-        return catalog.stock.quantities.get(item.id, {}).get(outlet_id.hex, 0)
-    return SOLD_OUT if (item.id, outlet_id) in catalog.stock.sold_out_keys else None
+        cells_by_outlet, default_cell = stock.quantities.get(item.id, {}), 0
+    else:
+        cells_by_outlet, default_cell = dict.fromkeys(stock.sold_out_outlet_keys.get(item.id, ()), SOLD_OUT), None
+    owner_key = item.outlet_id.hex if item.outlet_id else None
+    return [cells_by_outlet.get(key, default_cell) if owner_key in (None, key) else None for key in outlet_keys]
 
 
 def format_option_groups(item: Item) -> Cell:
@@ -48,39 +46,50 @@ def format_option_groups(item: Item) -> Cell:
 
 
 def list_availability_columns(catalog: Catalog, outlet_labels: dict[UUID, str]) -> Columns:
+    items, stock = catalog.items, catalog.stock
     if catalog.store.kind is StoreKind.SERVICE:
-        return {"Duration (min)": lambda item: item.duration_min}
-    if len(catalog.outlets) == 1 or all(item.outlet_id for item in catalog.items):
-        return {"Stock": lambda item: format_stock(catalog, item.outlet_id or catalog.outlets[0].id, item)}
-    return {f"Stock ({label})": partial(format_stock, catalog, outlet_id) for outlet_id, label in outlet_labels.items()}
+        return {"Duration (min)": [item.duration_min for item in items]}
+    if len(catalog.outlets) == 1 or all(item.outlet_id for item in items):
+        first_outlet_id = catalog.outlets[0].id
+        return {
+            "Stock": [list_stock_cells(stock, item, [(item.outlet_id or first_outlet_id).hex])[0] for item in items]
+        }
+    outlet_keys = [outlet_id.hex for outlet_id in outlet_labels]
+    stock_rows = [list_stock_cells(stock, item, outlet_keys) for item in items]
+    return {
+        f"Stock ({label})": [row[index] for row in stock_rows] for index, label in enumerate(outlet_labels.values())
+    }
 
 
 def list_columns(catalog: Catalog) -> Columns:
-    store = catalog.store
+    store, items = catalog.store, catalog.items
     outlet_labels = label_outlets(catalog.outlets)
-    langs = dict.fromkeys([*store.langs, *(lang for item in catalog.items for lang in item.names)])
+    langs = dict.fromkeys([store.default_lang, *store.langs, *(lang for item in items for lang in item.names)])
+    names = {lang: [item.names.get(lang) for item in items] for lang in langs}
     columns: Columns = {
-        "Name": partial(format_name, store.default_lang),
-        "Price": lambda item: convert_to_decimal(item.price_minor, store.currency_exponent),
+        "Name": names[store.default_lang],
+        "Price": [convert_to_decimal(item.price_minor, store.currency_exponent) for item in items],
         **list_availability_columns(catalog, outlet_labels),
-        "Category": lambda item: catalog.category_names.get(item.category_id) if item.category_id else None,
-        "SKU": lambda item: item.sku,
-        "Pack size": lambda item: item.pack_size,
-        "Description": lambda item: item.description,
-        **{f"Name ({lang})": partial(format_name, lang) for lang in langs if lang != store.default_lang},
-        "Photos": lambda item: " ".join(item.photos),
-        "Visible": lambda item: "Yes" if item.active else "No",
-        "Tax rate (%)": lambda item: None if item.tax_rate_bps is None else convert_to_decimal(item.tax_rate_bps, 2),
-        "Option groups": format_option_groups,
-        "Sold by": lambda item: outlet_labels[item.outlet_id] if item.outlet_id else None,
-        "Awning ID": lambda item: str(item.id),
+        "Category": [catalog.category_names.get(item.category_id) if item.category_id else None for item in items],
+        "SKU": [item.sku for item in items],
+        "Pack size": [item.pack_size for item in items],
+        "Description": [item.description for item in items],
+        **{f"Name ({lang})": names[lang] for lang in langs if lang != store.default_lang},
+        "Photos": [" ".join(item.photos) for item in items],
+        "Visible": ["Yes" if item.active else "No" for item in items],
+        "Tax rate (%)": [
+            None if item.tax_rate_bps is None else convert_to_decimal(item.tax_rate_bps, 2) for item in items
+        ],
+        "Option groups": [format_option_groups(item) for item in items],
+        "Sold by": [outlet_labels[item.outlet_id] if item.outlet_id else None for item in items],
+        "Awning ID": [str(item.id) for item in items],
     }
-    if not any(item.outlet_id for item in catalog.items):
+    if not any(item.outlet_id for item in items):
         del columns["Sold by"]
     return columns
 
 
-def build_export(catalog: Catalog) -> tuple[list[str], Iterator[list[Cell]]]:
+def build_export(catalog: Catalog) -> tuple[list[str], Iterator[Sequence[Cell]]]:
     """Return the header and the rows."""
     columns = list_columns(catalog)
-    return list(columns), ([format_cell(item) for format_cell in columns.values()] for item in catalog.items)
+    return list(columns), zip(*columns.values(), strict=True)

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from awning.core.languages import localize_name
 from awning.features.catalog.rules import normalize_name
-from awning.features.catalog.schemas import ItemCreate
+from awning.features.catalog.schemas import ItemCreate, ItemKeys
 from awning.features.catalog_csv.parser import ParsedItem
 from awning.features.catalog_csv.schemas import ProblemCode
 from awning.models.catalog import Item
@@ -27,6 +27,14 @@ def build_sku_key(item: Item | ItemCreate) -> Key:
 
 def build_name_key(item: Item | ItemCreate, default_lang: str) -> Key:
     return item.outlet_id, normalize_name(localize_name(item.names, None, default_lang))
+
+
+def collect_item_keys(parsed_items: Sequence[ParsedItem], default_lang: str) -> ItemKeys:
+    return ItemKeys(
+        ids=[parsed.item_id for parsed in parsed_items if parsed.item_id],
+        skus=[parsed.body.sku for parsed in parsed_items if parsed.body.sku],
+        names=[localize_name(parsed.body.names, None, default_lang) for parsed in parsed_items],
+    )
 
 
 def report_duplicates(parsed_items: Sequence[ParsedItem], default_lang: str) -> None:
@@ -66,7 +74,7 @@ def match_by_identifier(parsed_items: Sequence[ParsedItem], existing_items: Sequ
     return {row_number: item for item, row_number in row_numbers.items()}
 
 
-def match_namesakes(parsed_items: list[ParsedItem], items: list[Item]) -> dict[int, Item]:
+def match_same_name_items(parsed_items: list[ParsedItem], items: list[Item]) -> dict[int, Item]:
     """Pair rows and items that all have one name. Where there are several, pack sizes must agree too."""
     is_sole_pair = len(parsed_items) == len(items) == 1
     items_by_pack_size = defaultdict(list)
@@ -105,7 +113,7 @@ def match_items(parsed_items: Sequence[ParsedItem], existing_items: Sequence[Ite
         if not parsed.row.errors and parsed.row.number not in items_by_row_number:
             unmatched_rows[build_name_key(parsed.body, default_lang)].append(parsed)
     for key in unmatched_rows.keys() & unmatched_items.keys():
-        items_by_row_number |= match_namesakes(unmatched_rows[key], unmatched_items[key])
+        items_by_row_number |= match_same_name_items(unmatched_rows[key], unmatched_items[key])
 
     return [
         Match(parsed, items_by_row_number.get(parsed.row.number)) for parsed in parsed_items if not parsed.row.errors

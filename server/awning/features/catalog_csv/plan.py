@@ -1,6 +1,6 @@
 """Works out what an import changes, without writing."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from typing import Any
@@ -12,7 +12,7 @@ from awning.features.catalog.rules import normalize_name
 from awning.features.catalog.schemas import ItemCreate
 from awning.features.catalog_csv.formats import list_item_rows
 from awning.features.catalog_csv.matching import Match, match_items
-from awning.features.catalog_csv.parser import ImportTarget, RowParser
+from awning.features.catalog_csv.parser import ImportTarget, ParsedItem, RowParser
 from awning.features.catalog_csv.schemas import FileFormat, ImportedItem, ImportResult
 from awning.features.catalog_csv.table import Table
 from awning.models.catalog import Item
@@ -65,11 +65,14 @@ def build_result(table: Table, matches: list[Match], default_lang: str) -> Impor
     )
 
 
-def build_plan(table: Table, target: ImportTarget, existing_items: Sequence[Item], today: date) -> ImportPlan:
+def build_plan(
+    table: Table, target: ImportTarget, load_existing_items: Callable[[list[ParsedItem]], Sequence[Item]], today: date
+) -> ImportPlan:
+    """`load_existing_items` returns at least the items that the parsed rows can match."""
     item_rows = list_item_rows(table, today)
     parser = RowParser(table, target)
     parsed_items = [parsed for row in item_rows if (parsed := parser.parse_row(row))]
-    matches = match_items(parsed_items, existing_items, target.store.default_lang)
+    matches = match_items(parsed_items, load_existing_items(parsed_items), target.store.default_lang)
     result = build_result(table, matches, target.store.default_lang)
     return ImportPlan(matches, list(parser.outlet_ids_by_field.values()), result)
 

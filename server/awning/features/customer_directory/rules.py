@@ -3,9 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select
 
-from awning.features.orders.rules import IS_SALE, ORDER_AMOUNT
-from awning.models.customers import Customer
-from awning.models.orders import Order
+from awning.models.customers import Customer, CustomerTotal
 
 
 def build_listed_customer_condition(store_id: UUID) -> ColumnElement[bool]:
@@ -13,15 +11,15 @@ def build_listed_customer_condition(store_id: UUID) -> ColumnElement[bool]:
     return (Customer.store_id == store_id) & Customer.user_id.is_not(None)
 
 
-def select_customer_sales(store_id: UUID) -> Select[UUID, int, int, datetime]:
-    """Select one row for each customer who has a sale. Spend is net of refunds, as in reports."""
+def select_customer_sales(store_id: UUID) -> Select[UUID, int, int, datetime | None]:
+    """Select each customer's sales at the outlets in scope. A customer who never had one may have no row."""
     return (
         select(
-            Order.customer_id,
-            func.count().label("order_count"),
-            func.sum(ORDER_AMOUNT).label("spend_minor"),
-            func.max(Order.created_at).label("last_order_at"),
+            CustomerTotal.customer_id,
+            func.sum(CustomerTotal.order_count).label("order_count"),
+            func.sum(CustomerTotal.spend_minor).label("spend_minor"),
+            func.max(CustomerTotal.last_order_at).label("last_order_at"),
         )
-        .where(Order.store_id == store_id, IS_SALE)
-        .group_by(Order.customer_id)
+        .where(CustomerTotal.store_id == store_id)
+        .group_by(CustomerTotal.customer_id)
     )

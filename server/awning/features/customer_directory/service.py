@@ -11,8 +11,7 @@ from awning.core.errors import NotFoundError
 from awning.core.pagination import Page, SearchRequest, build_page, limit_to_page
 from awning.features.customer_directory.rules import build_listed_customer_condition, select_customer_sales
 from awning.features.customer_directory.schemas import CustomerDetail, CustomerSales, CustomerSummary
-from awning.models.customers import Customer, CustomerNote
-from awning.models.orders import Order
+from awning.models.customers import Customer, CustomerNote, CustomerTotal
 
 PHONE_SEARCH_PATTERN = re.compile(r"[\d\s()+.-]+")
 
@@ -33,7 +32,8 @@ def build_search_condition(search_text: str) -> ColumnElement[bool]:
 
 
 def load_sales(session: ScopedSession, customer_ids: list[UUID]) -> defaultdict[UUID, CustomerSales]:
-    rows = session.execute(select_customer_sales(session.scope.store_id).where(Order.customer_id.in_(customer_ids)))
+    statement = select_customer_sales(session.scope.store_id)
+    rows = session.execute(statement.where(CustomerTotal.customer_id.in_(customer_ids)))
     return defaultdict(CustomerSales, {row.customer_id: CustomerSales.model_validate(row) for row in rows})
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from typing import Annotated, Self
 from uuid import UUID
@@ -12,6 +13,10 @@ MAX_STOCK_QTY = 9_999_999
 LOW_STOCK_QTY = 5
 
 StockQty = Annotated[int, Field(ge=0, le=MAX_STOCK_QTY)]
+# An item id and an outlet id.
+StockKey = tuple[UUID, UUID]
+# Keyed by item id, then by outlet key, which is the `hex` of the outlet id.
+Quantities = dict[UUID, dict[str, int]]
 
 
 class StockChange(Schema):
@@ -55,7 +60,6 @@ class StockQuery(PageRequest):
 
 @dataclass(frozen=True)
 class StoreStock:
-    # Keyed by item id, then by the `hex` of the outlet id.
-    quantities: dict[UUID, dict[str, int]]
-    # The item id and outlet id of each row that is marked as sold out.
-    sold_out_keys: set[tuple[UUID, UUID]]
+    quantities: Quantities
+    # By item id.
+    sold_out_outlet_keys: Mapping[UUID, Collection[str]]

@@ -1,15 +1,16 @@
-from collections.abc import Mapping
+from collections import Counter
+from collections.abc import Collection, Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, func, select
+from sqlalchemy import JSON, ColumnElement, func, select, update
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.pagination import Page, limit_to_page
 from awning.features.inventory.errors import StockChangedError
-from awning.features.inventory.schemas import StockChange, StockDetail, StockQuery, StoreStock
+from awning.features.inventory.schemas import Quantities, StockChange, StockDetail, StockKey, StockQuery, StoreStock
 from awning.models.catalog import Item, Stock
 
 
@@ -32,6 +33,24 @@ def list_stock(session: Session, store_id: UUID, query: StockQuery) -> Page[Stoc
     )
 
 
+def record_new_rows(session: Session, store_id: UUID, new_keys: Collection[StockKey]) -> None:
+    """Add to `Item.stock_row_count`. It is never recounted, because a manager sees only their outlet's rows."""
+    new_row_counts = Counter(item_id for item_id, _ in new_keys)
+    for increment in set(new_row_counts.values()):
+        item_ids = [item_id for item_id, row_count in new_row_counts.items() if row_count == increment]
+        session.connection().execute(
+            update(Item)
+            .where(Item.store_id == store_id, Item.id.in_(item_ids))
+            .values(stock_row_count=Item.stock_row_count + increment)
+        )
+
+
+def find_missing_keys(session: Session, keys: Collection[StockKey]) -> set[StockKey]:
+    item_ids, outlet_ids = {item_id for item_id, _ in keys}, {outlet_id for _, outlet_id in keys}
+    quantities = get_quantities(session, Stock.item_id.in_(item_ids) & Stock.outlet_id.in_(outlet_ids))
+    return {(item_id, outlet_id) for item_id, outlet_id in keys if outlet_id.hex not in quantities.get(item_id, ())}
+
+
 def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
     """Apply `change`. The caller holds the lock of `item`, which keeps a missing stock row missing."""
     stock = session.get(Stock, (item.id, change.outlet_id), with_for_update=True)
@@ -39,6 +58,7 @@ def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
         stock = Stock(store_id=item.store_id, item_id=item.id, outlet_id=change.outlet_id)
         session.add(stock)
         session.flush()
+        record_new_rows(session, item.store_id, [(item.id, change.outlet_id)])
     # A repeated request finds its own quantity, and succeeds.
     if change.qty is not None and change.qty != stock.qty:
         if change.expected_qty is not None and change.expected_qty != stock.qty:
@@ -49,29 +69,32 @@ def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
     return stock
 
 
-def get_store_stock(session: Session, store_id: UUID) -> StoreStock:
+def get_quantities(session: Session, condition: ColumnElement[bool]) -> Quantities:
     """Read one row per item, because a store can have a million stock rows."""
-    quantity_rows = session.execute(
+    rows = session.execute(
         select(Stock.item_id, func.json_objectagg(func.lower(func.hex(Stock.outlet_id)), Stock.qty, type_=JSON))
-        .where(Stock.store_id == store_id)
+        .where(condition)
         .group_by(Stock.item_id)
     )
-    sold_out_rows = session.execute(
-        select(Stock.item_id, Stock.outlet_id).where(Stock.store_id == store_id, Stock.marked_sold_out)
-    )
+    return {item_id: quantities for item_id, quantities in rows}  # noqa: C416
+
+
+def get_store_stock(session: Session, store_id: UUID) -> StoreStock:
+    is_in_store = Stock.store_id == store_id
     return StoreStock(
-        quantities={item_id: quantities for item_id, quantities in quantity_rows},  # noqa: C416
-        sold_out_keys={(item_id, outlet_id) for item_id, outlet_id in sold_out_rows},
+        quantities=get_quantities(session, is_in_store),
+        sold_out_outlet_keys=get_quantities(session, is_in_store & Stock.marked_sold_out),
     )
 
 
 def upsert_stock_column(
-    session: Session, store_id: UUID, column: InstrumentedAttribute[Any], values: Mapping[tuple[UUID, UUID], int]
+    session: Session, store_id: UUID, column: InstrumentedAttribute[Any], values: Mapping[StockKey, int]
 ) -> None:
     """Set `column` in batches. `values` is keyed by the ids of a locked item and of an outlet in the scope."""
     if not values:
         return
     mark_catalog_changed(session, store_id)
+    record_new_rows(session, store_id, find_missing_keys(session, values.keys()))
     statement = insert(Stock)
     session.connection().execute(
         statement.on_duplicate_key_update({column.key: statement.inserted[column.key]}),

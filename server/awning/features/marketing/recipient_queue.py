@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from enum import Enum, auto
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, insert, literal, select
+from sqlalchemy import ColumnElement, Select, delete, exists, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from awning.core.column_types import BinaryUuid, UtcDateTime
@@ -34,27 +34,59 @@ def build_reachable_condition(campaign: Campaign) -> ColumnElement[bool]:
     return is_listed & Customer.marketing_opt_in if campaign.channel is CampaignChannel.EMAIL else is_listed
 
 
-def enqueue_recipients(session: Session, campaign: Campaign, now: datetime) -> None:
-    """Start sending a locked draft to the current members of its segment."""
+def select_recipient_ids(campaign: Campaign, now: datetime) -> Select[UUID]:
     member_ids = select_member_ids(campaign.store_id, SegmentFilters.model_validate(campaign.segment), now)
-    rows = member_ids.where(build_reachable_condition(campaign)).add_columns(
-        Customer.store_id, literal(campaign.id, BinaryUuid), literal(now, UtcDateTime)
-    )
-    statement = insert(CampaignRecipient).from_select(
-        ["customer_id", "store_id", "campaign_id", "next_attempt_at"], rows
-    )
-    campaign.recipient_count = session.connection().execute(statement).rowcount
+    return member_ids.where(build_reachable_condition(campaign))
+
+
+def start_sending(session: Session, campaign: Campaign, now: datetime) -> None:
+    """Count the recipients of a locked draft. The sending job queues them."""
+    recipient_ids = select_recipient_ids(campaign, now).subquery()
+    campaign.recipient_count = session.scalars(select(func.count()).select_from(recipient_ids)).one()
     if campaign.recipient_count == 0:
         raise NoRecipientsError(campaign.id)
     campaign.status = CampaignStatus.SENDING
     campaign.sent_at = now
 
 
-def stop_sending(session: Session, campaign: Campaign) -> None:
-    """Drop the queue of a locked campaign. Its recipients count as skipped."""
-    session.execute(delete(CampaignRecipient).where(CampaignRecipient.campaign_id == campaign.id))
+def enqueue_recipients(session: Session, campaign_id: UUID, now: datetime) -> None:
+    """Queue a message for each current member of the segment, unless the campaign is already queued or stopped."""
+    campaign = get_campaign(session, campaign_id, for_update=True)
+    if campaign.queued or campaign.status is not CampaignStatus.SENDING:
+        return
+    rows = select_recipient_ids(campaign, now).add_columns(
+        Customer.store_id, literal(campaign.id, BinaryUuid), literal(now, UtcDateTime)
+    )
+    statement = insert(CampaignRecipient).from_select(
+        ["customer_id", "store_id", "campaign_id", "next_attempt_at"], rows
+    )
+    queued_count = session.connection().execute(statement).rowcount
+    campaign.queued = True
+    # Customers can join or leave the segment after `start_sending` has counted it.
+    campaign.recipient_count = max(campaign.recipient_count, queued_count)
+    campaign.skipped_count = campaign.recipient_count - queued_count
+    finish_if_complete(campaign)
+
+
+def finish_if_complete(campaign: Campaign) -> None:
+    if campaign.completed_count == campaign.recipient_count:
+        has_failed = campaign.sent_count == 0 and campaign.failed_count > 0
+        campaign.status = CampaignStatus.FAILED if has_failed else CampaignStatus.SENT
+
+
+def stop_sending(campaign: Campaign) -> None:
+    """Count the remaining recipients of a locked campaign as skipped. A job deletes their rows."""
     campaign.skipped_count += campaign.recipient_count - campaign.completed_count
     campaign.status = CampaignStatus.STOPPED
+
+
+def delete_stopped_queues(session: Session) -> None:
+    stopped_ids = session.scalars(
+        select(Campaign.id).where(
+            Campaign.status == CampaignStatus.STOPPED, exists().where(CampaignRecipient.campaign_id == Campaign.id)
+        )
+    ).all()
+    session.execute(delete(CampaignRecipient).where(CampaignRecipient.campaign_id.in_(stopped_ids)))
 
 
 def list_sending_campaign_ids(session: Session) -> Sequence[UUID]:
@@ -63,6 +95,8 @@ def list_sending_campaign_ids(session: Session) -> Sequence[UUID]:
 
 def claim_recipients(session: Session, campaign_id: UUID, limit: int, now: datetime) -> Sequence[CampaignRecipient]:
     """Claim due rows by scheduling their next attempt, which also recovers them if this process stops."""
+    if session.scalar(select(Campaign.status).where(Campaign.id == campaign_id)) is not CampaignStatus.SENDING:
+        return []
     recipients = session.scalars(
         select(CampaignRecipient)
         .where(CampaignRecipient.campaign_id == campaign_id, CampaignRecipient.next_attempt_at <= now)
@@ -105,6 +139,4 @@ def complete_recipients(
             campaign.failed_count += completed_count
         case SendOutcome.SKIPPED:
             campaign.skipped_count += completed_count
-    if campaign.completed_count == campaign.recipient_count:
-        has_failed = campaign.sent_count == 0 and campaign.failed_count > 0
-        campaign.status = CampaignStatus.FAILED if has_failed else CampaignStatus.SENT
+    finish_if_complete(campaign)

@@ -14,7 +14,6 @@ from awning.core.csv_export import Cell, convert_to_decimal
 from awning.features.reports import queries
 from awning.features.reports.rules import SalesFilter
 from awning.features.reports.schemas import Grouping
-from awning.features.reports.service import list_category_totals
 from awning.models.orders import Order, OrderLine
 
 ORDER_BATCH_SIZE = 1000
@@ -99,7 +98,7 @@ def list_catalog_rows(
         ]
         fee_row = build_row(sales_filter, DELIVERY_FEE_LABEL, None, None, amount_minor=fees_minor)
     else:
-        categories = list_category_totals(session, sales_filter)
-        rows = [build_row(sales_filter, category.name, amount_minor=category.amount_minor) for category in categories]
+        category_rows = session.execute(queries.select_line_totals(sales_filter, OrderLine.category_id))
+        rows = [build_row(sales_filter, row.category_name, amount_minor=row.amount_minor) for row in category_rows]
         fee_row = build_row(sales_filter, DELIVERY_FEE_LABEL, amount_minor=fees_minor)
     return [*rows, fee_row] if fees_minor else rows

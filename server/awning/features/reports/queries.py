@@ -7,11 +7,23 @@ are written. So a total is the same whether it is summed over orders or over lin
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Select, SQLColumnExpression, cast, func, literal, select
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    cast,
+    desc,
+    func,
+    literal,
+    select,
+)
 
 from awning.core.column_types import UtcDateTime
 from awning.features.orders.rules import IS_SALE, ORDER_AMOUNT
 from awning.features.reports.rules import SalesFilter
+from awning.features.reports.schemas import Grouping
 from awning.models.orders import Order, OrderLine
 
 AnySelect = Select[*tuple[Any, ...]]
@@ -46,6 +58,7 @@ def select_from_orders(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
 def select_from_lines(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
     statement = select(*columns).where(
         OrderLine.store_id == sales_filter.store.id,
+        OrderLine.item_shard.in_(sales_filter.item_shards),
         OrderLine.sold_at >= sales_filter.start,
         OrderLine.sold_at < sales_filter.end,
     )
@@ -69,8 +82,10 @@ def select_order_sales(sales_filter: SalesFilter) -> AnySelect:
     return select_from_orders(sales_filter, *columns, ORDER_AMOUNT.label("amount_minor"), FEE_AMOUNT.label("fee_minor"))
 
 
-def select_total(sales_filter: SalesFilter) -> Select[int]:
-    return select(build_sum(select_order_sales(sales_filter).subquery().c.amount_minor))
+def select_total(sales_filter: SalesFilter) -> AnySelect:
+    if sales_filter.category_id:
+        return select_from_lines(sales_filter, build_sum(LINE_AMOUNT))
+    return select_from_orders(sales_filter, build_sum(ORDER_AMOUNT))
 
 
 def select_bucket_totals(sales_filter: SalesFilter, bucket_starts: list[datetime]) -> AnySelect:
@@ -90,15 +105,42 @@ def select_bucket_totals(sales_filter: SalesFilter, bucket_starts: list[datetime
     ).group_by("bucket_index", sales.c.region)
 
 
-def select_line_totals(sales_filter: SalesFilter, *group_columns: Any, limit: int | None = None) -> AnySelect:
-    """Select one row per group, highest amount first, with the names that the group's newest line has."""
-    amount_minor = build_sum(LINE_AMOUNT).label("amount_minor")
-    statement = select_from_lines(
-        sales_filter, func.max(OrderLine.id).label("line_id"), build_sum(OrderLine.qty).label("qty"), amount_minor
-    )
-    totals = statement.group_by(*group_columns).order_by(amount_minor.desc()).limit(limit).subquery()
+def list_total_columns(
+    line_id: SQLColumnExpression[Any], qty: SQLColumnExpression[Any], amount_minor: SQLColumnExpression[Any]
+) -> list[ColumnElement[Any]]:
+    return [
+        func.max(line_id).label("line_id"),
+        build_sum(qty).label("qty"),
+        build_sum(amount_minor).label("amount_minor"),
+    ]
+
+
+def select_line_groups(sales_filter: SalesFilter, *group_columns: Any) -> AnySelect:
+    total_columns = list_total_columns(OrderLine.id, OrderLine.qty, LINE_AMOUNT)
+    return select_from_lines(sales_filter, *group_columns, *total_columns).group_by(*group_columns)
+
+
+def select_named_totals(totals: Subquery) -> AnySelect:
+    """Select each group of `totals`, highest amount first, with the names that the group's newest line has."""
     return (
-        select(OrderLine.name, OrderLine.category_name, totals.c.qty, totals.c.amount_minor)
+        select(OrderLine.name, OrderLine.category_id, OrderLine.category_name)
+        .add_columns(totals.c.line_id, totals.c.qty, totals.c.amount_minor)
         .join_from(totals, OrderLine, OrderLine.id == totals.c.line_id)
         .order_by(totals.c.amount_minor.desc())
     )
+
+
+def select_line_totals(sales_filter: SalesFilter, *group_columns: Any) -> AnySelect:
+    return select_named_totals(select_line_groups(sales_filter, *group_columns).subquery())
+
+
+def select_categories_and_top_items(sales_filter: SalesFilter, item_count: int) -> AnySelect:
+    """Select every category and the `item_count` highest items from one scan. `grouping` tells them apart."""
+    groups = select_line_groups(sales_filter, OrderLine.item_id, OrderLine.category_id).cte()
+    total_columns = list_total_columns(groups.c.line_id, groups.c.qty, groups.c.amount_minor)
+    categories = select(literal(Grouping.CATEGORY.value).label("grouping"), *total_columns).group_by(
+        groups.c.category_id
+    )
+    items = select(literal(Grouping.ITEM.value), *total_columns).group_by(groups.c.item_id)
+    totals = categories.union_all(items.order_by(desc("amount_minor")).limit(item_count)).subquery()
+    return select_named_totals(totals).add_columns(totals.c.grouping)

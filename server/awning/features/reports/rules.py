@@ -7,6 +7,7 @@ from uuid import UUID
 from awning.core.clock import convert_local_time, get_local_date
 from awning.features.reports.errors import InvalidDateRangeError
 from awning.features.reports.schemas import BucketUnit, PeriodQuery, SalesQuery
+from awning.models.orders import ITEM_SHARD_COUNT
 from awning.models.stores import Store
 
 DEFAULT_DAY_COUNT = 30
@@ -22,6 +23,7 @@ class SalesFilter:
     region: str | None = None
     outlet_id: UUID | None = None
     category_id: UUID | None = None
+    item_shards: tuple[int, ...] = tuple(range(ITEM_SHARD_COUNT))
 
     def list_dates(self) -> list[date]:
         first_date, end_date = (get_local_date(instant, self.store.time_zone) for instant in (self.start, self.end))

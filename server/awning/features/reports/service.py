@@ -1,7 +1,9 @@
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Row
 from sqlalchemy.orm import Session
@@ -9,8 +11,7 @@ from sqlalchemy.orm import Session
 from awning.core.money import divide_half_up
 from awning.features.reports import queries
 from awning.features.reports.rules import SalesFilter, build_previous_filter, list_bucket_starts
-from awning.features.reports.schemas import SalesBucket, SalesGroup, SalesTotals
-from awning.models.orders import OrderLine
+from awning.features.reports.schemas import Grouping, SalesBucket, SalesGroup, SalesTotals
 
 TOP_ITEM_COUNT = 5
 
@@ -18,17 +19,34 @@ Rows = Sequence[Row[*tuple[Any, ...]]]
 
 
 def calculate_total(session: Session, sales_filter: SalesFilter) -> int:
-    return session.scalars(queries.select_total(sales_filter)).one()
+    total_minor: int = session.scalars(queries.select_total(sales_filter)).one()
+    return total_minor
 
 
-def list_category_totals(session: Session, sales_filter: SalesFilter) -> list[SalesGroup]:
-    rows = session.execute(queries.select_line_totals(sales_filter, OrderLine.category_id))
-    return [SalesGroup(name=row.category_name, amount_minor=row.amount_minor) for row in rows]
+def list_shard_rows(session: Session, sales_filter: SalesFilter, item_shard: int) -> Rows:
+    """Return the totals of the categories and of the top items within `item_shard`."""
+    shard_filter = replace(sales_filter, item_shards=(item_shard,))
+    return session.execute(queries.select_categories_and_top_items(shard_filter, TOP_ITEM_COUNT)).all()
 
 
-def list_top_items(session: Session, sales_filter: SalesFilter) -> list[SalesGroup]:
-    rows = session.execute(queries.select_line_totals(sales_filter, OrderLine.item_id, limit=TOP_ITEM_COUNT))
-    return [SalesGroup.model_validate(row) for row in rows]
+def sum_by_category(shard_rows: Rows) -> list[SalesGroup]:
+    """Each category gets the name that its newest line has."""
+    category_rows = sorted(
+        (row for row in shard_rows if row.grouping == Grouping.CATEGORY), key=lambda row: row.line_id
+    )
+    names = {row.category_id: row.category_name for row in category_rows}
+    amounts_minor: Counter[UUID | None] = Counter()
+    for row in category_rows:
+        amounts_minor[row.category_id] += row.amount_minor
+    return [
+        SalesGroup(name=names[category_id], amount_minor=amount_minor)
+        for category_id, amount_minor in amounts_minor.most_common()
+    ]
+
+
+def list_top_items(shard_rows: Rows) -> list[SalesGroup]:
+    items = [SalesGroup.model_validate(row) for row in shard_rows if row.grouping == Grouping.ITEM]
+    return sorted(items, key=lambda item: item.amount_minor, reverse=True)[:TOP_ITEM_COUNT]
 
 
 def sum_by_region(bucket_rows: Rows) -> list[SalesGroup]:

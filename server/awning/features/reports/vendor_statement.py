@@ -1,6 +1,6 @@
 """What a marketplace's operator owes each vendor. The operator funds promos and gift cards."""
 
-from sqlalchemy import case, exists, func, select
+from sqlalchemy import case, exists, func
 from sqlalchemy.orm import Session
 
 from awning.core.csv_export import Cell, convert_to_decimal
@@ -9,7 +9,6 @@ from awning.features.reports.queries import build_sum, select_from_orders
 from awning.features.reports.rules import SalesFilter
 from awning.models.delivery import DeliveryTask, TaskKind, TaskStatus
 from awning.models.orders import Order, OrderStatus, PaymentMethod
-from awning.models.payments import Refund, RefundDestination
 
 HEADER = (
     "Vendor",
@@ -30,15 +29,10 @@ IS_DELIVERED_BY_OPERATOR = exists().where(
     DeliveryTask.status == TaskStatus.DELIVERED,
     DeliveryTask.agent_store_wide.is_(True),
 )
-CASH_HANDED_BACK = (
-    select(build_sum(Refund.amount_minor))
-    .where(Refund.order_id == Order.id, Refund.destination == RefundDestination.CASH)
-    .scalar_subquery()
-)
+# A refund is handed back in cash until that runs out, and then goes to the gift card.
+CASH_AFTER_REFUNDS = func.greatest(Order.total_minor - Order.gift_card_minor - Order.refunded_minor, 0)
 IS_PAID_IN_CASH = (Order.payment_method == PaymentMethod.CASH) & (Order.status == OrderStatus.DELIVERED)
-VENDOR_CASH = case(
-    (IS_PAID_IN_CASH & ~IS_DELIVERED_BY_OPERATOR, Order.total_minor - Order.gift_card_minor - CASH_HANDED_BACK), else_=0
-)
+VENDOR_CASH = case((IS_PAID_IN_CASH & ~IS_DELIVERED_BY_OPERATOR, CASH_AFTER_REFUNDS), else_=0)
 
 
 def list_statement_rows(session: Session, sales_filter: SalesFilter) -> list[list[Cell]]:

@@ -14,6 +14,7 @@ from awning.core.errors import NotFoundError
 from awning.core.json_rows import select_as_json
 from awning.core.languages import localize_name
 from awning.core.pagination import Page, build_page, build_page_parameters, limit_to_bound_page
+from awning.features.catalog.rules import list_search_conditions
 from awning.features.storefront.schemas import (
     CatalogQuery,
     StorefrontCategory,
@@ -54,9 +55,9 @@ SELECT_ITEMS = (
 SELECT_ITEM = SELECT_ITEMS.add_columns(Item.category_id, Item.description, Item.option_groups).where(
     Item.id == bindparam("item_id")
 )
-SELECT_PAGE = limit_to_bound_page(
-    select_as_json(SELECT_ITEMS).where(match_if_given(Item.category_id, "category_id")), Item.id, newest_first=False
-)
+IS_IN_CATEGORY = match_if_given(Item.category_id, "category_id")
+SELECT_PAGE = limit_to_bound_page(select_as_json(SELECT_ITEMS).where(IS_IN_CATEGORY), Item.id, newest_first=False)
+SELECT_PAGE_IDS = limit_to_bound_page(select(Item.id).where(IS_SOLD, IS_IN_CATEGORY), Item.id, newest_first=False)
 
 
 def build_parameters(store_id: UUID, query: CatalogQuery) -> dict[str, Any]:
@@ -70,8 +71,10 @@ def localize_fields(fields: Mapping[str, Any], lang: str | None) -> dict[str, An
 
 def list_items(session: Session, store_id: UUID, query: StorefrontItemQuery) -> Page[StorefrontItem]:
     statement = SELECT_PAGE
-    for word in query.q.split():
-        statement = statement.where(Item.search_text.contains(word, autoescape=True))
+    if search_conditions := list_search_conditions(query.q):
+        # A search can scan every item, which is faster in a subquery that reads none of their JSON columns.
+        page_ids = SELECT_PAGE_IDS.where(*search_conditions).subquery()
+        statement = statement.join(page_ids, page_ids.c.id == Item.id)
     parameters = build_parameters(store_id, query) | build_page_parameters(query) | {"category_id": query.category_id}
     rows = session.connection().scalars(statement, parameters).all()
     return build_page([StorefrontItem(**localize_fields(from_json(row), query.lang)) for row in rows], query)
