@@ -35,8 +35,23 @@ function serializeCache(persistedClient) {
   return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
 }
 
+/** The persister is called whenever any query starts or ends, so it skips a write that would change no saved data. */
 function createPersister() {
-  return createAsyncStoragePersister({ storage: AsyncStorage, key: "awning.cache", serialize: serializeCache });
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: "awning.cache",
+    serialize: serializeCache,
+  });
+  let savedVersions = null;
+
+  function persistClient(client) {
+    const versions = client.clientState.queries.map(({ queryHash, state }) => queryHash + state.dataUpdateCount).join();
+    if (versions === savedVersions) return;
+    savedVersions = versions;
+    return persister.persistClient(client);
+  }
+
+  return { ...persister, persistClient };
 }
 
 export const persistOptions = {
