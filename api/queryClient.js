@@ -22,8 +22,9 @@ export function showTimeoutToast(onRetry) {
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
-    onError: (error) => {
-      if (error.code === "timeout") showTimeoutToast(() => queryClient.refetchQueries({ type: "active" }));
+    onError: (error, query) => {
+      if (error.code !== "timeout" || !query.isActive()) return;
+      showTimeoutToast(() => queryClient.refetchQueries({ type: "active" }));
     },
   }),
   defaultOptions: {

@@ -8,21 +8,37 @@ import Skeleton from "./Skeleton";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { spacing } from "../theme";
 
+const DRAW_DISTANCE = 250;
+
 const getItemKey = (item) => item.id;
 const Separator = () => <View style={styles.separator} />;
 
 /**
  * A virtualised list of a `useApiPages` or `useApiList` query, with pull to refresh and every loading state.
- * Use it inside `<Screen scrollable={false}>`. Other props go to `FlashList`.
+ * Use it inside `<Screen scrollable={false}>`. `onItemVisible` gets each item that stays in view for a moment.
+ * `onRefresh` replaces the query's refetch. Other props go to `FlashList`.
  */
-export default function PagedList({ query, header, empty, skeleton, bottomPadding = spacing.xl, ...props }) {
+export default function PagedList({
+  query,
+  header,
+  empty,
+  skeleton,
+  bottomPadding = spacing.xl,
+  onItemVisible,
+  onRefresh = query.refetch,
+  ...props
+}) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isOnline = useIsOnline();
 
   async function refreshList() {
     setIsRefreshing(true);
-    await query.refetch();
+    await onRefresh();
     setIsRefreshing(false);
+  }
+
+  function reportVisibleItems({ changed }) {
+    changed.filter(({ isViewable, item }) => isViewable && item).forEach(({ item }) => onItemVisible(item));
   }
 
   return (
@@ -43,6 +59,8 @@ export default function PagedList({ query, header, empty, skeleton, bottomPaddin
       ListFooterComponentStyle={styles.footer}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={onItemVisible && reportVisibleItems}
+      drawDistance={DRAW_DISTANCE}
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshList}
       maintainVisibleContentPosition={{ disabled: true }}

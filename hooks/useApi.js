@@ -1,10 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { noop, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useRef } from "react";
 import { toast } from "sonner-native";
 
 import { useErrorMessage } from "./useErrorMessage";
 import { api } from "../api/client";
-import { invalidateOperations, showTimeoutToast } from "../api/queryClient";
+import { invalidateOperations, queryClient, showTimeoutToast } from "../api/queryClient";
 
 /** @typedef {import("../api/schema").OperationMethods} Operations */
 
@@ -15,6 +15,15 @@ function buildCacheOptions(persist) {
   return persist ? { meta: { persist } } : { meta: { persist }, gcTime: TRANSIENT_LIFETIME_MS };
 }
 
+function buildQueryOptions(operationId, params, { persist = false, ...options } = {}) {
+  return {
+    queryKey: [operationId, params],
+    queryFn: async () => (await api[operationId](params)).data,
+    ...buildCacheOptions(persist),
+    ...options,
+  };
+}
+
 /**
  * Reads one operation. Its query key is `[operationId, params]`. With `persist`, the result stays readable offline.
  *
@@ -23,13 +32,13 @@ function buildCacheOptions(persist) {
  * @param {Parameters<Operations[Id]>[0]} [params]
  * @returns {import("@tanstack/react-query").UseQueryResult<Awaited<ReturnType<Operations[Id]>>["data"]>}
  */
-export function useApiQuery(operationId, params = {}, { persist = false, ...options } = {}) {
-  return useQuery({
-    queryKey: [operationId, params],
-    queryFn: async () => (await api[operationId](params)).data,
-    ...buildCacheOptions(persist),
-    ...options,
-  });
+export function useApiQuery(operationId, params = {}, options) {
+  return useQuery(buildQueryOptions(operationId, params, options));
+}
+
+/** Caches the result for a later `useApiQuery`, unless one is cached. After a failure, that query requests it again. */
+export function prefetchApiQuery(operationId, params, options) {
+  return queryClient.query(buildQueryOptions(operationId, params, { staleTime: "static", ...options })).catch(noop);
 }
 
 const selectItems = (page) => page.items;

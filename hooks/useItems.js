@@ -2,7 +2,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
-import { useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { prefetchApiQuery, useApiMutation, useApiPages, useApiQuery } from "./useApi";
 import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
 import { invalidateOperations, queryClient } from "../api/queryClient";
@@ -23,6 +23,11 @@ export function useItems({ q, ...filters } = {}) {
 
 export function useItem(itemId) {
   return useApiQuery("getItem", { storeId: useStore().id, id: itemId }, { enabled: Boolean(itemId), persist: true });
+}
+
+export function usePrefetchItem() {
+  const storeId = useStore().id;
+  return ({ id }) => prefetchApiQuery("getItem", { storeId, id });
 }
 
 export function useCatalogSummary(outletId) {

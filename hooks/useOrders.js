@@ -1,6 +1,6 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
-import { useApiList, useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { prefetchApiQuery, useApiList, useApiMutation, useApiPages, useApiQuery } from "./useApi";
 import { api } from "../api/client";
 import { invalidateOperations, keepLaterRevision, queryClient } from "../api/queryClient";
 import { useSelectedOutletId } from "../state/outlet";
@@ -63,6 +63,11 @@ export function useOrder(orderId) {
     { storeId: store.id, id: orderId },
     { persist: true, select, structuralSharing: keepLaterRevision },
   );
+}
+
+export function usePrefetchOrder() {
+  const storeId = useStore().id;
+  return ({ id }) => prefetchApiQuery("getOrder", { storeId, id }, { structuralSharing: keepLaterRevision });
 }
 
 /** Caches an order from a response or a live event, unless a later revision is cached, and refreshes the lists. */

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import CountBadge from "../components/CountBadge";
@@ -10,49 +11,54 @@ import { colors, spacing } from "../theme";
 
 const Tab = createBottomTabNavigator();
 
+const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selected, onSelect }) {
+  const color = selected ? "primary" : "textMuted";
+
+  return (
+    <Touchable role="tab" aria-selected={selected} onPress={() => onSelect(name)} style={styles.tab}>
+      <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+      <Text
+        variant={selected ? "captionStrong" : "caption"}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+      <CountBadge count={badgeCount} style={styles.badge} />
+    </Touchable>
+  );
+});
+
 function TabBar({ tabs, state, navigation, insets }) {
   const { border } = usePalette();
+  const selectedName = state.routes[state.index].name;
 
   return (
     <View role="tablist" style={[styles.bar, { borderColor: border, paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, label, icon, badgeCount }) => {
-        const isSelected = state.routes[state.index].name === name;
-        const color = isSelected ? "primary" : "textMuted";
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <Text
-              variant={isSelected ? "captionStrong" : "caption"}
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
-            >
-              {label}
-            </Text>
-            <CountBadge count={badgeCount} style={styles.badge} />
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabButton key={tab.name} {...tab} selected={tab.name === selectedName} onSelect={navigation.navigate} />
+      ))}
     </View>
   );
 }
 
-/** Bottom tabs. Each of `tabs` is `{name, label, icon, component, badgeCount}`, or false to leave it out. */
+/**
+ * Bottom tabs. Each of `tabs` is `{name, label, icon, component, badgeCount, Prefetcher}`, or false to leave it out.
+ * A tab mounts on its first visit. Its `Prefetcher` mounts at once, to load the data that the tab opens with.
+ */
 export default function TabHost({ tabs }) {
   const shownTabs = tabs.filter(Boolean);
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar tabs={shownTabs} {...props} />}>
-      {shownTabs.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar tabs={shownTabs} {...props} />}>
+        {shownTabs.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+      {shownTabs.map(({ name, Prefetcher }) => Prefetcher && <Prefetcher key={name} />)}
+    </>
   );
 }
 

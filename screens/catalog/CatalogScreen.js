@@ -14,7 +14,7 @@ import SectionHeader from "../../components/SectionHeader";
 import Skeleton from "../../components/Skeleton";
 import StaffHeader from "../../components/StaffHeader";
 import { useCategories } from "../../hooks/useCategories";
-import { useCatalogSummary, useItems, useLiveStock } from "../../hooks/useItems";
+import { useCatalogSummary, useItems, useLiveStock, usePrefetchItem } from "../../hooks/useItems";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSearchText } from "../../hooks/useSearchText";
 import { useSelectedOutletId } from "../../state/outlet";
@@ -35,6 +35,7 @@ export default function CatalogScreen() {
   const filterParams = { categoryId: findCategory(filter)?.id, lowStock: filter === LOW_STOCK_FILTER || undefined };
   const query = useItems({ outletId, ...(searchText ? { q: searchText } : filterParams) });
   const shownOutlets = useMemo(() => outlets.filter(({ id }) => !outletId || id === outletId), [outlets, outletId]);
+  const prefetchItem = usePrefetchItem();
   useLiveStock();
 
   function renderCategoryHeader(categoryId) {
@@ -69,6 +70,7 @@ export default function CatalogScreen() {
             <ItemCard item={item} outlets={shownOutlets} onEditStock={stockSheet.openSheet} />
           </View>
         )}
+        onItemVisible={prefetchItem}
         skeleton={<Skeleton cardHeights={[86, 86, 86, 86, 86]} />}
         empty={searchText ? <NoResults /> : <EmptyCatalog {...filterParams} onShowAll={() => setFilter(null)} />}
       />

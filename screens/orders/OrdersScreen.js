@@ -14,7 +14,7 @@ import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
 import StaffHeader from "../../components/StaffHeader";
-import { useDashboard, useOrders } from "../../hooks/useOrders";
+import { useDashboard, useOrders, usePrefetchOrder } from "../../hooks/useOrders";
 import { useSearchText } from "../../hooks/useSearchText";
 
 export default function OrdersScreen() {
@@ -25,6 +25,7 @@ export default function OrdersScreen() {
   const dashboardQuery = useDashboard();
   const dashboard = dashboardQuery.data;
   const query = useOrders(searchText ? { q: searchText } : ORDER_FILTERS[filterName]);
+  const prefetchOrder = usePrefetchOrder();
 
   const header = <StaffHeader card={<DashboardMetrics query={dashboardQuery} />} />;
 
@@ -54,6 +55,7 @@ export default function OrdersScreen() {
           </>
         }
         renderItem={({ item }) => <OrderCard order={item} onReject={setOrderToReject} />}
+        onItemVisible={prefetchOrder}
         skeleton={<Skeleton cardHeights={[176, 176, 120]} />}
         empty={
           searchText ? (

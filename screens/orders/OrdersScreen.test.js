@@ -20,6 +20,14 @@ it("offers no Accept button for an unpaid card order", async () => {
   expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
 });
 
+it("prefetches the details of a visible order", async () => {
+  const getOrder = jest.fn(() => buildOrder());
+
+  renderScreen(OrdersScreen, { responses: { listOrders: buildPage([buildOrder()]), getOrder } });
+
+  await waitFor(() => expect(getOrder).toHaveBeenCalledTimes(1));
+});
+
 it("marks an accepted order ready from the list", async () => {
   const markOrderReady = jest.fn(() => buildOrder({ status: "ready" }));
   renderScreen(OrdersScreen, {

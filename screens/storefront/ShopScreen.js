@@ -27,7 +27,8 @@ export default function ShopScreen() {
   return (
     <Screen header={<ShopHeader />} scrollable={false}>
       <ItemGrid
-        query={{ ...query, refetch: refetchScreen }}
+        query={query}
+        onRefresh={refetchScreen}
         skeleton={areCategoriesLoading ? <ShopSkeleton /> : <ItemGridSkeleton />}
         header={
           <>
@@ -37,9 +38,7 @@ export default function ShopScreen() {
             <BannerCarousel />
             <CategoryRail />
             <OrderAgainRail />
-            {query.data?.length > 0 && (
-              <SectionHeader title={t("shop.allItems")} />
-            )}
+            {query.data?.length > 0 && <SectionHeader title={t("shop.allItems")} />}
           </>
         }
       />
