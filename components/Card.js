@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import Touchable from "./Touchable";
 import { usePalette } from "../state/store";
-import { radii, shadows, spacing } from "../theme";
+import { colors, radii, shadows, spacing } from "../theme";
 
 /** A white rounded surface. It is pressable when given `onPress`, and outlined in the brand colour when `selected`. */
 export default function Card({ selected, style, ...props }) {
@@ -14,11 +14,18 @@ export default function Card({ selected, style, ...props }) {
         borderColor: palette.primary,
         boxShadow: `inset 0 0 0 1px ${palette.primary}`,
       }
-    : { backgroundColor: palette.surface, borderColor: palette.border, ...shadows.card };
+    : { borderColor: palette.border };
 
   return <Container style={[styles.card, stateStyle, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.card, borderRadius: radii.card, borderWidth: 1 },
+  card: {
+    gap: spacing.md,
+    padding: spacing.card,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
 });

@@ -8,14 +8,17 @@ import { spacing } from "../theme";
 
 const CARD_OVERHANG = 36;
 
+function LightStatusBar() {
+  return useIsFocused() && <StatusBar style="light" />;
+}
+
 /** The header of a tab, for `Screen`'s `header`. `card` straddles the lower edge of the gradient. */
 export default function GradientHeader({ children, card }) {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md, paddingBottom: card ? 0 : spacing.lg }]}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <BrandGradient style={card && styles.shortenedGradient} />
       {children}
       {card}

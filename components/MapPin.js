@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Icon from "./Icon";
@@ -11,7 +12,7 @@ export const MAP_PIN_SIZE = 68;
  * A round marker with an `icon` or `initials`, and a short `caption` below it.
  * `label` names it for screen readers; `highlighted` adds a halo.
  */
-export default function MapPin({ icon, initials, caption, label, color = "primary", highlighted }) {
+function MapPin({ icon, initials, caption, label, color = "primary", highlighted }) {
   const fillColor = usePalette()[color];
   return (
     <View
@@ -38,6 +39,8 @@ export default function MapPin({ icon, initials, caption, label, color = "primar
     </View>
   );
 }
+
+export default memo(MapPin);
 
 const styles = StyleSheet.create({
   halo: { width: MAP_PIN_SIZE, height: MAP_PIN_SIZE, borderRadius: radii.full },

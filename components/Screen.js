@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,41 +12,46 @@ import { colors, layout, spacing } from "../theme";
 /**
  * The frame of every screen: a `ScreenHeader` (or `header`), padded scrolling content, and a pinned `footer` that
  * stays above the keyboard. With `scrollable={false}` the children fill the space with no padding.
+ * A screen with no text input outside its sheets mounts faster with `avoidsKeyboard={false}`.
  */
-export default function Screen({ header, footer, scrollable = true, children, ...headerProps }) {
+export default function Screen({ header, footer, scrollable = true, avoidsKeyboard = true, children, ...headerProps }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
+  const ScrollContainer = avoidsKeyboard ? KeyboardAwareScrollView : ScrollView;
+
+  function renderFooter() {
+    const style = [styles.footer, { borderColor: palette.border, paddingBottom: bottomInset + spacing.md }];
+    if (!avoidsKeyboard) return <View style={style}>{footer}</View>;
+    return (
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={style}>
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    );
+  }
 
   return (
     <View style={[layout.fill, { backgroundColor: palette.background }]}>
       <View style={styles.decoration}>{!header && <CornerCircle />}</View>
       {header ?? <ScreenHeader hasBackButton={!isTab} {...headerProps} />}
       {scrollable ? (
-        <KeyboardAwareScrollView
+        <ScrollContainer
           bottomOffset={footerHeight + spacing.xl}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[styles.content, { paddingBottom: contentInset + spacing.xl }]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </ScrollContainer>
       ) : (
         <View style={[layout.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { borderColor: palette.border, paddingBottom: bottomInset + spacing.md }]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? renderFooter() : null}
     </View>
   );
 }

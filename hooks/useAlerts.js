@@ -16,8 +16,8 @@ export function useAlerts() {
 }
 
 export function useUnreadAlertCount() {
-  const enabled = useReceivesAlerts();
-  return useApiQuery("getAlertUnreadCount", { storeId: useStore().id }, { enabled }).data?.unreadCount ?? 0;
+  const options = { enabled: useReceivesAlerts(), refetchOnMount: false };
+  return useApiQuery("getAlertUnreadCount", { storeId: useStore().id }, options).data?.unreadCount ?? 0;
 }
 
 /** Returns a function that marks alerts read up to an id. A failure shows no toast, since no tap caused the call. */

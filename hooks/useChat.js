@@ -38,8 +38,8 @@ export function useChatThreads(filters) {
 }
 
 export function useStaffUnreadMessageCount() {
-  const enabled = usePermission("reply_to_chat");
-  return useApiQuery("getChatUnreadCount", { storeId: useStore().id }, { enabled }).data?.unreadCount ?? 0;
+  const options = { enabled: usePermission("reply_to_chat"), refetchOnMount: false };
+  return useApiQuery("getChatUnreadCount", { storeId: useStore().id }, options).data?.unreadCount ?? 0;
 }
 
 /** Counts the customer's unread messages about `orderId`, or about every order if it is omitted. */

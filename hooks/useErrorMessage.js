@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useFormatters } from "./useFormatters";
 
@@ -7,13 +7,12 @@ import { useFormatters } from "./useFormatters";
  * A parameter such as `minOrderMinor` is passed to the string as the formatted amount `minOrder`.
  */
 export function useErrorMessage() {
-  const { t } = useTranslation("staff");
   const { formatMoney } = useFormatters();
 
   return ({ code, params = {} }) => {
     const values = Object.entries(params).map(([name, value]) =>
       name.endsWith("Minor") ? [name.replace(/Minor$/, ""), formatMoney(value)] : [name, value],
     );
-    return t([`errors.${code}`, "errors.unknown"], { replace: Object.fromEntries(values) });
+    return t([`errors.${code}`, "errors.unknown"], { ns: "staff", replace: Object.fromEntries(values) });
   };
 }

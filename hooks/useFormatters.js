@@ -1,17 +1,18 @@
+import { t } from "i18next";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useCurrentLanguage } from "../state/language";
 import { useStore } from "../state/store";
 import { createFormatters } from "../utils/formatters";
 
 /** Returns formatters for the current language, the store's currency, and `timeZone` or else the store's. */
 export function useFormatters(timeZone) {
-  const { t, i18n } = useTranslation();
+  // Nearly every row mounts this hook, and `useTranslation` copies the i18next instance on each mount.
+  const language = useCurrentLanguage();
   const store = useStore();
-  const { language } = i18n;
 
   return useMemo(
     () => createFormatters({ t, language, store, timeZone: timeZone ?? store?.timeZone }),
-    [t, language, store, timeZone],
+    [language, store, timeZone],
   );
 }

@@ -13,7 +13,7 @@ export function useOutlets(options) {
   return useApiList(
     "listOutlets",
     { storeId },
-    { persist: true, refetchInterval: OPENING_STATUS_REFRESH_MS, ...options },
+    { persist: true, staleTime: OPENING_STATUS_REFRESH_MS, refetchInterval: OPENING_STATUS_REFRESH_MS, ...options },
   );
 }
 

@@ -2,7 +2,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 
 import { useApiList, useApiPages, useApiQuery } from "./useApi";
 import { queryClient } from "../api/queryClient";
-import { useStoreLanguage } from "../state/language";
+import { useCurrentLanguage } from "../state/language";
 import { useIsSignedIn } from "../state/session";
 import { useStore } from "../state/store";
 
@@ -15,8 +15,7 @@ export function useCatalogOutlet(vendorId) {
 }
 
 function useCatalogParams(vendorId) {
-  const store = useStore();
-  return { slug: store.slug, outletId: useCatalogOutlet(vendorId)?.id, lang: useStoreLanguage(store) };
+  return { slug: useStore().slug, outletId: useCatalogOutlet(vendorId)?.id, lang: useCurrentLanguage() };
 }
 
 export function useShopCategories(vendorId) {
@@ -24,12 +23,12 @@ export function useShopCategories(vendorId) {
   return useApiList("listStorefrontCategories", params, { persist: true, placeholderData: keepPreviousData });
 }
 
-export function useShopItems({ vendorId, categoryId } = {}) {
+export function useShopItems({ vendorId, categoryId } = {}, options) {
   const params = { ...useCatalogParams(vendorId), categoryId, limit: ITEM_PAGE_SIZE };
   // Items stay on screen while another outlet's stock or another language loads, but not for another category.
   const placeholderData = (data, previousQuery) =>
     previousQuery?.queryKey[1].categoryId === categoryId ? data : undefined;
-  return useApiPages("listStorefrontItems", params, { persist: true, placeholderData });
+  return useApiPages("listStorefrontItems", params, { persist: true, placeholderData, ...options });
 }
 
 export function useShopSearch(searchText) {

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { fonts, typography } from "./typography";
 import { languages } from "../utils/languages";
 
@@ -17,7 +19,7 @@ function buildTypography(replacementFonts, minLineHeightRatio) {
     const lineHeight = Math.max(style.lineHeight, Math.round(fontSize * minLineHeightRatio));
     return [variant, { ...(replacementFonts[fontFamily] ?? { fontFamily }), fontSize, lineHeight }];
   });
-  return Object.fromEntries(variants);
+  return StyleSheet.create(Object.fromEntries(variants));
 }
 
 const systemTypography = buildTypography(SYSTEM_FONTS, 1.35);

@@ -2,6 +2,7 @@ import { LeagueSpartan_700Bold } from "@expo-google-fonts/league-spartan/700Bold
 import { Poppins_400Regular } from "@expo-google-fonts/poppins/400Regular";
 import { Poppins_500Medium } from "@expo-google-fonts/poppins/500Medium";
 import { Poppins_600SemiBold } from "@expo-google-fonts/poppins/600SemiBold";
+import { StyleSheet } from "react-native";
 
 export const fontFiles = { LeagueSpartan_700Bold, Poppins_400Regular, Poppins_500Medium, Poppins_600SemiBold };
 
@@ -15,7 +16,7 @@ export const fonts = {
 // League Spartan sits high in its line box; the top padding centres it.
 const headingFont = { fontFamily: fonts.heading, paddingTop: 3 };
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: { ...headingFont, fontSize: 34, lineHeight: 36 },
   metric: { ...headingFont, fontSize: 28, lineHeight: 30 },
   title: { ...headingFont, fontSize: 22, lineHeight: 24 },
@@ -28,4 +29,4 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
   captionMedium: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 17 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 17 },
-};
+});

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { useTypography } from "../../hooks/useTypography";
 import { usePalette } from "../../state/store";
@@ -19,12 +19,17 @@ const STEP_ICONS = {
 const STEPS = Object.keys(STEP_ICONS);
 const MARKER_SIZE = 30;
 
+/** Only a segment that fills while it is on screen is animated, because an animated view is slow to mount. */
 function RailSegment({ visible, filled }) {
   const palette = usePalette();
-  const fillStyle = useAnimatedStyle(() => ({ opacity: withTiming(filled ? 1 : 0) }));
+  const [wasFilled] = useState(filled);
+  const fillStyle = { backgroundColor: palette.primary };
+
+  if (!visible) return <View style={styles.segment} />;
+  if (filled && wasFilled) return <View style={[styles.segment, fillStyle]} />;
   return (
-    <View style={[styles.segment, visible && { backgroundColor: palette.border }]}>
-      {visible && <Animated.View style={[layout.fill, { backgroundColor: palette.primary }, fillStyle]} />}
+    <View style={[styles.segment, { backgroundColor: palette.border }]}>
+      {filled && <Animated.View entering={FadeIn} style={[layout.fill, fillStyle]} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import MapBackdrop from "./MapBackdrop";
 import { createProjection } from "./mapProjection";
@@ -83,14 +83,9 @@ export default function MapView({
           {markers.map(({ id, lat, lon, onPress, ...pin }) => {
             const { x, y } = projection.projectPosition({ lat, lon });
             return (
-              <Pressable
-                key={id}
-                disabled={!onPress}
-                onPress={onPress}
-                style={[styles.marker, !onPress && styles.inert, { left: x, top: y }]}
-              >
+              <View key={id} onClick={onPress} style={[styles.marker, !onPress && styles.inert, { left: x, top: y }]}>
                 <MapPin {...pin} />
-              </Pressable>
+              </View>
             );
           })}
         </>
@@ -104,6 +99,7 @@ const styles = StyleSheet.create({
   marker: {
     position: "absolute",
     margin: -MAP_PIN_SIZE / 2,
+    cursor: "pointer",
     transitionProperty: "left, top",
     transitionDuration: "400ms",
   },

@@ -39,6 +39,7 @@ export default function CartScreen({ navigation }) {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       title={t("shop.cart")}
       subtitle={outlets.length > 1 && outlet?.name}
       action={

@@ -11,7 +11,7 @@ export default function MarketingScreen() {
   const query = useMarketingSummary();
 
   return (
-    <Screen header={<StaffHeader />}>
+    <Screen avoidsKeyboard={false} header={<StaffHeader />}>
       <OfflineBanner query={query} />
       <ShareStoreCard />
       <MarketingTiles summary={query.data} loading={query.isLoading} />

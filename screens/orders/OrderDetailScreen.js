@@ -26,6 +26,7 @@ function OrderDetail({ order, query }) {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       title={t("orders.title", { number: order.number })}
       subtitle={[formatDayAndTime(order.createdAt), deadline].filter(Boolean).join(" · ")}
       action={<OrderMenu order={order} />}

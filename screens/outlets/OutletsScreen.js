@@ -20,7 +20,7 @@ export default function OutletsScreen({ navigation }) {
   const { t } = useTranslation("staff");
   const context = useStore().mode;
   const [tab, setTab] = useState("outlets");
-  const outletsQuery = useOutlets();
+  const outletsQuery = useOutlets({ refetchOnMount: "always" });
   const membersQuery = useMembers();
 
   const tabOptions = [

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import CategoryField from "./CategoryField";
@@ -12,7 +13,7 @@ import { getLanguage } from "../../../utils/languages";
 
 const MAX_DURATION_MIN = 24 * 60;
 
-export default function BasicsCard({ control, outlets, item }) {
+function BasicsCard({ control, outlets, item }) {
   const { t } = useTranslation("staff");
   const { store, role } = useMembership();
   // An item can lack this name after the store changes its default language.
@@ -59,3 +60,5 @@ export default function BasicsCard({ control, outlets, item }) {
     </Card>
   );
 }
+
+export default memo(BasicsCard);

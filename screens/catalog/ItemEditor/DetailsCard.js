@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +11,7 @@ import SectionHeader from "../../../components/SectionHeader";
 import SwitchRow from "../../../components/SwitchRow";
 import { layout } from "../../../theme";
 
-export default function DetailsCard({ control }) {
+function DetailsCard({ control }) {
   const { t } = useTranslation("staff");
   const { value: isActive, onChange: setIsActive } = useController({ control, name: "active" }).field;
 
@@ -66,3 +67,5 @@ export default function DetailsCard({ control }) {
     </>
   );
 }
+
+export default memo(DetailsCard);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +7,7 @@ import ImageTile from "../../../components/ImageTile";
 
 const MAX_PHOTO_COUNT = 8;
 
-export default function PhotoField({ control }) {
+function PhotoField({ control }) {
   const { t } = useTranslation("staff");
   const { value: urls, onChange } = useController({ control, name: "photos" }).field;
 
@@ -21,3 +22,5 @@ export default function PhotoField({ control }) {
     </HorizontalScroller>
   );
 }
+
+export default memo(PhotoField);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useSelectedOutletId } from "../../../state/outlet";
@@ -33,12 +33,13 @@ export function useItemForm(item, outlets, initialCategoryId) {
   const newItem = { categoryId: initialCategoryId, outletId: store.mode === "multi" ? vendorId : ownOutletId };
   const form = useForm({ defaultValues: buildFormValues(store, item ?? newItem) });
   const { isDirty, defaultValues } = form.formState;
+  const [initialItem] = useState(item);
 
   // The first render may show a cached item. Fresh data replaces it until the user edits a field.
   const showItem = useEffectEvent((fetchedItem) => !isDirty && form.reset(buildFormValues(store, fetchedItem)));
   useEffect(() => {
-    if (item) showItem(item);
-  }, [item]);
+    if (item && item !== initialItem) showItem(item);
+  }, [item, initialItem]);
 
   /** An update has only the edited fields, so that it keeps a colleague's changes to the others. */
   function buildBody(values) {

@@ -11,7 +11,8 @@ const MAX_SUGGESTION_COUNT = 8;
 export default function SuggestedItems({ lines }) {
   const { t } = useTranslation();
   const vendorId = findOwningOutletId(lines);
-  const { data: items = [] } = useShopItems({ vendorId });
+  // A refetch would request every page that the shop has loaded.
+  const { data: items = [] } = useShopItems({ vendorId }, { refetchOnMount: false });
   const suggestedItems = items.filter(({ id, soldOut }) => !soldOut && !lines.some(({ itemId }) => itemId === id));
 
   if (suggestedItems.length === 0) return null;

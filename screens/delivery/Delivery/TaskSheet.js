@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,6 +17,7 @@ import { layout, radii, shadows, spacing } from "../../../theme";
 const STATUS_ORDER = ["failed", "picked", "assigned", "unassigned"];
 const COLLAPSED_HEIGHT = 68;
 const TOOLBAR_HEIGHT = 68;
+const MIN_ROW_HEIGHT = 68;
 
 /** Tasks that need an agent come first, then the rest by status, each group by deadline. */
 function sortTasks(tasks, currentTime) {
@@ -32,6 +33,10 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, "100%"], [restingHeight]);
   const tasks = sortTasks(query.data ?? [], currentTime);
   const onDutyCount = agents.filter((agent) => agent.onDuty).length;
+  const renderSeparator = useCallback(
+    ({ leadingItem }) => !isAgentNeeded(leadingItem, currentTime) && <Divider />,
+    [currentTime],
+  );
 
   return (
     <BottomSheet
@@ -56,7 +61,10 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
             currentTime={currentTime}
           />
         )}
-        ItemSeparatorComponent={({ leadingItem }) => !isAgentNeeded(leadingItem, currentTime) && <Divider />}
+        ItemSeparatorComponent={renderSeparator}
+        initialNumToRender={Math.floor(restingHeight / MIN_ROW_HEIGHT)}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         ListHeaderComponent={
           <View style={layout.stack}>
             <SectionHeader
