@@ -7,6 +7,7 @@ from awning.core.access import Caller, Permission, PrincipalType
 from awning.core.clock import get_current_time
 from awning.core.database import ScopedSession
 from awning.core.pagination import Page, PageRequest
+from awning.features.accounts import personal_data
 from awning.features.chat import listing
 from awning.features.chat import service as chat
 from awning.features.chat.schemas import ChatMessageDetail, ChatMessageInput
@@ -39,6 +40,7 @@ def send_message(services: Services, caller: Caller, order_id: UUID, body: ChatM
     with services.database.begin_scoped_transaction(caller) as session:
         order = get_chat_order(session, caller, order_id)
         message, event = chat.add_message(session, order, caller.principal_type, body.text, body.client_message_id)
+        personal_data.require_unerased_customer(session)
     services.publisher.publish_event(event)
     return message
 

@@ -214,3 +214,19 @@ def test_change_to_the_account_during_the_deletion_is_refused(factory, customer,
         response = factory.build_client(customer.token).request(method, path, json=body)
 
     assert response.status_code == 401
+
+
+@pytest.mark.parametrize(
+    ("resource", "table_name", "body"),
+    [
+        ("messages", "orders", {"text": PERSONAL_TEXT, "clientMessageId": str(UUID(int=1))}),
+        ("rating", "order_ratings", {"starCount": 5, "comment": PERSONAL_TEXT}),
+    ],
+)
+def test_text_sent_during_the_deletion_is_refused(factory, customer, resource, table_name, body):
+    order = factory.create_order(status="delivered", customer=customer)
+
+    with run_before_first_write(lambda: delete_account(factory, customer), table_name):
+        response = customer.client.post(f"/orders/{order.id}/{resource}", json=body)
+
+    assert response.status_code == 401

@@ -21,12 +21,12 @@ def run_concurrently(function, arguments):
 
 
 @contextmanager
-def run_before_first_write(function):
-    """Call `function` after the block's first reads, just before it locks or changes a row."""
+def run_before_first_write(function, table_name=""):
+    """Call `function` after the block's first reads, just before it locks or changes a row of `table_name`."""
     pending_functions = [function]
 
     def run_pending_function(connection, cursor, statement, *args):
-        if pending_functions and WRITE_STATEMENT_PATTERN.search(statement):
+        if pending_functions and table_name in statement and WRITE_STATEMENT_PATTERN.search(statement):
             with ThreadPoolExecutor() as executor:
                 executor.submit(pending_functions.pop()).result()
 

@@ -6,6 +6,8 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
+from awning.core.database import ScopedSession
+from awning.core.errors import UnauthenticatedError
 from awning.features.accounts.schemas import UserUpdate
 from awning.models.accounts import SignInCode, User
 from awning.models.alerts import AlertKind, StaffAlert
@@ -98,6 +100,13 @@ def erase_customers(session: Session, customer_ids: Sequence[UUID]) -> None:
         .where(Customer.id.in_(customer_ids))
         .values(user_id=None, name=ERASED_NAME, email="", phone="", marketing_opt_in=False)
     )
+
+
+def require_unerased_customer(session: ScopedSession) -> None:
+    """Refuse a customer's write that followed the erasure. Call it after the write, which locks their order."""
+    customer_id = session.scope.customer_id
+    if customer_id and session.scalar(select(Customer.user_id).where(Customer.id == customer_id)) is None:
+        raise UnauthenticatedError
 
 
 def erase_members(session: Session, member_ids: Sequence[UUID]) -> None:

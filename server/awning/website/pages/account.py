@@ -49,7 +49,7 @@ def submit_profile_form(visitor: CurrentVisitor, values: FormValues) -> Response
         errors = describe_field_errors(visitor.formatter, error)
         return render_page(visitor, "profile", HTTPStatus.UNPROCESSABLE_ENTITY, values=values, errors=errors)
     with services.database.begin_system_transaction() as session:
-        personal_data.update_user(session, tokens.get_token_user(session, caller.token_hash), body)
+        personal_data.update_user(session, tokens.lock_token_user(session, caller.token_hash), body)
     profile_update = ProfileUpdate(**body.model_dump(), marketing_opt_in="marketing_opt_in" in values)
     customer_profile.update_profile(services, caller, profile_update)
     return redirect_to_page(visitor, "/account")
