@@ -34,21 +34,23 @@ export default function StaffHeader({ card }) {
           <Text variant="title" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {store.name}
           </Text>
-          <View style={styles.outlet}>
-            <Icon name="location-outline" size={14} color="onPrimary" />
-            <Text
-              variant="caption"
-              color="onPrimary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              style={styles.outletName}
-            >
-              {shownOutlet
-                ? `${shownOutlet.name} · ${describeOutletStatus(t, shownOutlet)}`
-                : t("header.allOutlets", { context: store.mode })}
-            </Text>
-            {canSelectOutlet && <Icon name="chevron-down" size={14} color="onPrimary" />}
-          </View>
+          {outlets.length > 0 && (
+            <View style={styles.outlet}>
+              <Icon name="location-outline" size={14} color="onPrimary" />
+              <Text
+                variant="caption"
+                color="onPrimary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.outletName}
+              >
+                {shownOutlet
+                  ? `${shownOutlet.name} · ${describeOutletStatus(t, shownOutlet)}`
+                  : t("header.allOutlets", { context: store.mode })}
+              </Text>
+              {canSelectOutlet && <Icon name="chevron-down" size={14} color="onPrimary" />}
+            </View>
+          )}
         </Touchable>
         <StaffInboxButtons />
       </View>

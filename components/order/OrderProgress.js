@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useTypography } from "../../hooks/useTypography";
 import { usePalette } from "../../state/store";
 import { layout, radii, spacing } from "../../theme";
@@ -34,45 +35,63 @@ function RailSegment({ visible, filled }) {
   );
 }
 
+function StepMarker({ index, currentIndex }) {
+  const palette = usePalette();
+  const isReached = index <= currentIndex;
+
+  return (
+    <View style={styles.track}>
+      <RailSegment visible={index > 0} filled={isReached} />
+      <View
+        style={[styles.marker, layout.center, { backgroundColor: isReached ? palette.primary : palette.neutralTint }]}
+      >
+        <Icon
+          name={index < currentIndex ? "checkmark" : STEP_ICONS[STEPS[index]]}
+          size={16}
+          color={isReached ? "onPrimary" : "textMuted"}
+        />
+      </View>
+      <RailSegment visible={index < STEPS.length - 1} filled={index < currentIndex} />
+    </View>
+  );
+}
+
+/** One label that may be wider than its step. The spacers move it under the step at `index`. */
+function CompactLabel({ index, label }) {
+  return (
+    <View style={styles.compactLabel}>
+      <View style={{ flex: index }} />
+      <Text variant="label" align="center" style={styles.compactText}>
+        {label}
+      </Text>
+      <View style={{ flex: STEPS.length - 1 - index }} />
+    </View>
+  );
+}
+
 /**
  * The five-step rail of an order that was not rejected or cancelled.
  * If the five labels do not fit on one line, only the current step has a label.
  */
 export default function OrderProgress({ status }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const currentIndex = STEPS.indexOf(status);
   const { lineHeight } = useTypography().caption;
-  const [isCompact, setIsCompact] = useState(false);
+  const { width } = useWindowDimensions();
+  const [overflowWidth, setOverflowWidth] = useState(0);
+  const isCompact = useHasLargeText() || width <= overflowWidth;
 
   function detectWrapping({ nativeEvent }) {
-    if (Math.round(nativeEvent.layout.height / lineHeight) > 1) setIsCompact(true);
+    if (Math.round(nativeEvent.layout.height / lineHeight) > 1) setOverflowWidth(width);
   }
 
   return (
-    <View accessible role="img" aria-label={t(`order.${status}`)} style={styles.rail}>
-      {STEPS.map((step, index) => {
-        const isReached = index <= currentIndex;
-        return (
+    <View accessible role="img" aria-label={t(`order.${status}`)}>
+      <View style={styles.rail}>
+        {STEPS.map((step, index) => (
           <View key={step} style={styles.step}>
-            <View style={styles.track}>
-              <RailSegment visible={index > 0} filled={isReached} />
-              <View
-                style={[
-                  styles.marker,
-                  layout.center,
-                  { backgroundColor: isReached ? palette.primary : palette.neutralTint },
-                ]}
-              >
-                <Icon
-                  name={index < currentIndex ? "checkmark" : STEP_ICONS[step]}
-                  size={16}
-                  color={isReached ? "onPrimary" : "textMuted"}
-                />
-              </View>
-              <RailSegment visible={index < STEPS.length - 1} filled={index < currentIndex} />
-            </View>
-            {(!isCompact || index === currentIndex) && (
+            <StepMarker index={index} currentIndex={currentIndex} />
+            {!isCompact && (
               <Text
                 onLayout={detectWrapping}
                 variant={index === currentIndex ? "captionStrong" : "caption"}
@@ -85,8 +104,9 @@ export default function OrderProgress({ status }) {
               </Text>
             )}
           </View>
-        );
-      })}
+        ))}
+      </View>
+      {isCompact && <CompactLabel index={currentIndex} label={t(`order.${status}`)} />}
     </View>
   );
 }
@@ -97,5 +117,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", alignItems: "center" },
   segment: { flex: 1, height: 3 },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.full },
-  label: { paddingHorizontal: 1, letterSpacing: -0.2 },
+  label: { paddingHorizontal: spacing.xs },
+  compactLabel: { flexDirection: "row", marginTop: 6 },
+  compactText: { flexShrink: 1 },
 });

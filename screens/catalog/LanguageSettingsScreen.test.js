@@ -12,7 +12,10 @@ function renderLanguageSettings() {
     { lang: "hi", missingItemCount: 3 },
   ]);
   const store = buildStore({ langs: ["en", "hi"] });
-  renderScreen(LanguageSettingsScreen, { store, responses: { listLanguageCoverage, updateStore } });
+  renderScreen(LanguageSettingsScreen, {
+    store,
+    responses: { getCatalogSummary: { itemCount: 43 }, listLanguageCoverage, updateStore },
+  });
   return updateStore;
 }
 
@@ -35,4 +38,10 @@ it("changes the default language after a confirmation", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Make default" }));
 
   expect(await waitForRequestBody(updateStore)).toEqual({ defaultLang: "hi" });
+});
+
+it("counts the items that have a name in a language", async () => {
+  renderLanguageSettings();
+
+  expect(await screen.findByText("40 of 43 names added")).toBeOnTheScreen();
 });

@@ -131,3 +131,12 @@ it("explains why an agent who carries goods cannot be removed", async () => {
 
   await waitFor(() => expect(toast.error.mock.calls[0][0]).toMatch(/^Order #1001 is still on the way/));
 });
+
+it("totals the agents' tasks and cash", async () => {
+  const agentFields = { activeTaskCount: 2, cashInHandMinor: 1050 };
+  renderDelivery({ agents: [buildAgent(agentFields), buildAgent({ ...agentFields, id: "agent-2" })] });
+
+  fireEvent.press(screen.getByText("Agents"));
+
+  expect(await screen.findByText("4 tasks · £21.00 cash in hand")).toBeOnTheScreen();
+});

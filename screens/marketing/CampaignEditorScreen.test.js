@@ -28,3 +28,11 @@ it("saves a sent campaign as a new draft with the same segment", async () => {
 
   expect((await waitForRequestBody(createCampaign)).segment).toEqual({ minOrderCount: 5 });
 });
+
+it("previews the typed subject", async () => {
+  renderScreen(CampaignEditorScreen);
+
+  fireEvent.changeText(screen.getByLabelText("Subject"), "Mango season");
+
+  expect(await screen.findByRole("img", { name: "What customers see" })).toHaveTextContent(/Mango season/);
+});

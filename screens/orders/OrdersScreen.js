@@ -6,13 +6,13 @@ import GettingStarted from "./Orders/GettingStarted";
 import LateOrderNotice from "./Orders/LateOrderNotice";
 import OrderCard from "./Orders/OrderCard";
 import OrderFilters, { ORDER_FILTERS } from "./Orders/OrderFilters";
+import OrderListSkeleton from "./Orders/OrderListSkeleton";
 import RejectOrderSheet from "./RejectOrderSheet";
 import EmptyState from "../../components/EmptyState";
 import NoResults from "../../components/NoResults";
 import OfflineBanner from "../../components/OfflineBanner";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
 import StaffHeader from "../../components/StaffHeader";
 import { useDashboard, useOrders, usePrefetchOrder } from "../../hooks/useOrders";
 import { useSearchText } from "../../hooks/useSearchText";
@@ -56,7 +56,7 @@ export default function OrdersScreen() {
         }
         renderItem={({ item }) => <OrderCard order={item} onReject={setOrderToReject} />}
         onItemVisible={prefetchOrder}
-        skeleton={<Skeleton cardHeights={[176, 176, 120]} />}
+        skeleton={<OrderListSkeleton />}
         empty={
           searchText ? (
             <NoResults />

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import WebsiteSettingsScreen from "./WebsiteSettingsScreen";
 import { buildStore } from "../../test/builders";
@@ -22,4 +23,13 @@ it("saves the search title", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Save changes" }));
 
   await waitFor(() => expect(updateStore.mock.lastCall[0].body.seoTitle).toBe("Groceries in Islington"));
+});
+
+it("says that changes cannot be saved while offline", async () => {
+  renderScreen(WebsiteSettingsScreen, { responses: { getStore } });
+  await screen.findByLabelText("Search title");
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByText("You can’t make changes while offline.")).toBeOnTheScreen();
 });

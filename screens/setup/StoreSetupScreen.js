@@ -86,6 +86,6 @@ export default function StoreSetupScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   progress: { flexDirection: "row", gap: 6 },
-  segment: { flex: 1, height: 5, borderRadius: radii.full, backgroundColor: colors.border },
+  segment: { flex: 1, height: 5, borderRadius: radii.full, backgroundColor: `${colors.primary}29` },
   reachedSegment: { backgroundColor: colors.primary },
 });

@@ -6,11 +6,19 @@ import CatalogMenu from "./CatalogMenu";
 import Button from "../../../components/Button";
 import Chip from "../../../components/Chip";
 import HorizontalScroller from "../../../components/HorizontalScroller";
+import IconButton from "../../../components/IconButton";
 import SearchField from "../../../components/SearchField";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { usePermission } from "../../../state/store";
 import { layout } from "../../../theme";
 
 export const LOW_STOCK_FILTER = "lowStock";
+
+function AddButton({ onPress }) {
+  const { t } = useTranslation("staff");
+  const buttonProps = { variant: "primary", icon: "add", label: t("catalog.add"), onPress };
+  return useHasLargeText() ? <IconButton {...buttonProps} /> : <Button small {...buttonProps} />;
+}
 
 export default function CatalogFilters({
   summary,
@@ -41,12 +49,7 @@ export default function CatalogFilters({
           style={layout.fill}
         />
         {canManageCatalog && (
-          <Button
-            small
-            icon="add"
-            label={t("catalog.add")}
-            onPress={() => navigation.navigate("ItemEditor", { categoryId: isLowStock ? null : filter })}
-          />
+          <AddButton onPress={() => navigation.navigate("ItemEditor", { categoryId: isLowStock ? null : filter })} />
         )}
       </View>
       {!searchText && (

@@ -9,7 +9,6 @@ import FormTextField from "../../../components/form/FormTextField";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
 import SwitchRow from "../../../components/SwitchRow";
-import { layout } from "../../../theme";
 
 function DetailsCard({ control }) {
   const { t } = useTranslation("staff");
@@ -32,7 +31,6 @@ function DetailsCard({ control }) {
             name="packSize"
             label={t("itemEditor.packSize")}
             placeholder={t("itemEditor.packSizeExample")}
-            style={layout.fill}
           />
           <FormTextField
             control={control}
@@ -42,7 +40,6 @@ function DetailsCard({ control }) {
             autoCapitalize="characters"
             autoCorrect={false}
             maxLength={64}
-            style={layout.fill}
           />
         </FieldRow>
         <FormNumberField

@@ -12,6 +12,8 @@ import OfflineBanner from "../../../components/OfflineBanner";
 import QueryFallback from "../../../components/QueryFallback";
 import SectionHeader from "../../../components/SectionHeader";
 import { SheetBackground, SheetHandle } from "../../../components/Sheet";
+import Skeleton from "../../../components/Skeleton";
+import { SkeletonRows } from "../../../components/SkeletonShapes";
 import { layout, radii, shadows, spacing } from "../../../theme";
 
 const STATUS_ORDER = ["failed", "picked", "assigned", "unassigned"];
@@ -70,10 +72,12 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
             <SectionHeader
               title={tasks.length > 0 ? t("delivery.activeCount", { count: tasks.length }) : t("delivery.title")}
               trailing={
-                <Badge
-                  tone={onDutyCount > 0 ? "success" : "neutral"}
-                  label={t("delivery.onDutyCount", { count: onDutyCount })}
-                />
+                agents.length > 0 && (
+                  <Badge
+                    tone={onDutyCount > 0 ? "success" : "neutral"}
+                    label={t("delivery.onDutyCount", { count: onDutyCount })}
+                  />
+                )
               }
             />
             <OfflineBanner query={query} />
@@ -88,7 +92,15 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
               style={styles.empty}
             />
           ) : (
-            <QueryFallback query={query} style={styles.empty} />
+            <QueryFallback
+              query={query}
+              skeleton={
+                <Skeleton>
+                  <SkeletonRows count={3} />
+                </Skeleton>
+              }
+              style={styles.empty}
+            />
           )
         }
         showsVerticalScrollIndicator={false}

@@ -24,7 +24,7 @@ function Metric({ label, value = "–", color, loading, style }) {
         {label}
       </Text>
       {loading ? (
-        <SkeletonBlock width={48} height={33} />
+        <SkeletonBlock width="80%" height={25} style={styles.skeleton} />
       ) : (
         <Text variant={getValueVariant(value)} color={color} maxFontSizeMultiplier={1.2}>
           {value}
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", paddingHorizontal: spacing.lg, borderWidth: 0 },
   metric: { flexGrow: 1 },
   shrinkable: { flexShrink: 1 },
+  skeleton: { marginVertical: spacing.xs },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import Avatar from "../../../components/Avatar";
 import Badge from "../../../components/Badge";
 import Icon from "../../../components/Icon";
 import IntroCard from "../../../components/IntroCard";
@@ -23,7 +22,8 @@ function GatewayRow({ gateway, isConnected }) {
 
   return (
     <ListRow
-      leading={<Avatar name={gateway.label} />}
+      icon="card-outline"
+      tone={isConnected ? "success" : "primary"}
       title={gateway.label}
       subtitle={isConnected ? null : gateway.description}
       trailing={isConnected ? connectedMark : null}
