@@ -15,7 +15,7 @@ export default function IntroCard({ illustration, title, message }) {
     <Card style={[layout.row, styles.card]}>
       <BrandGradient />
       <View style={styles.text}>
-        <Text variant="title" color="onPrimary">
+        <Text variant="title" numberOfLines={3} color="onPrimary">
           {title}
         </Text>
         <Text variant="caption" color="onPrimary">

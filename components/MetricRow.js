@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
   line: {
     flexDirection: "row-reverse",
-    flexWrap: "wrap",
+    flexWrap: "wrap-reverse",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.md,

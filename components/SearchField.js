@@ -21,6 +21,7 @@ export default function SearchField({ value, onChangeText, placeholder, style, .
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={120}
+        maxFontSizeMultiplier={1.4}
         {...props}
       />
       {value ? (

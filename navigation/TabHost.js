@@ -23,6 +23,7 @@ const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selec
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -66,4 +67,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1, backgroundColor: colors.surface },
   tab: { flex: 1, alignItems: "center", paddingVertical: spacing.sm },
   badge: { position: "absolute", top: 2, start: "54%" },
+  label: { letterSpacing: -0.2 },
 });

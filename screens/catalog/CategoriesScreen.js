@@ -17,6 +17,7 @@ import {
   usePublishedCategories,
   useReorderCategories,
 } from "../../hooks/useCategories";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { showAlertSheet } from "../../state/alertSheet";
 import { layout, sizes, spacing } from "../../theme";
 
@@ -27,6 +28,7 @@ export default function CategoriesScreen() {
   const reorderCategories = useReorderCategories();
   const deleteCategory = useDeleteCategory();
   const sheet = useSheetSubject();
+  const hasLargeText = useHasLargeText();
   const categories = reorderCategories.isPending ? reorderCategories.variables : query.data;
 
   function moveCategory(index, targetIndex) {
@@ -47,7 +49,7 @@ export default function CategoriesScreen() {
   }
 
   const renderCategory = ({ item: category, index }) => (
-    <Card style={styles.card}>
+    <Card style={[styles.card, hasLargeText && styles.stackedCard]}>
       <ListRow
         leading={
           <Photo url={publishedCategories?.find(({ id }) => id === category.id)?.photoUrl} size={sizes.touchTarget} />
@@ -56,7 +58,7 @@ export default function CategoriesScreen() {
         subtitle={t("catalog.itemCount", { count: category.itemCount })}
         trailing={false}
         onPress={() => sheet.openSheet(category)}
-        style={layout.fill}
+        style={hasLargeText ? styles.wideRow : layout.fill}
       />
       <IconButton
         variant="tint"
@@ -112,4 +114,6 @@ export default function CategoriesScreen() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: 0 },
+  stackedCard: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0, paddingBottom: spacing.md },
+  wideRow: { width: "100%" },
 });

@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { FieldMessage } from "../../components/form/FieldFrame";
+import SplitRow from "../../components/SplitRow";
 import Stepper from "../../components/Stepper";
 import SwitchRow from "../../components/SwitchRow";
 import Text from "../../components/Text";
 import TextInput from "../../components/TextInput";
-import { colors, fonts, layout, sizes, spacing } from "../../theme";
+import { colors, fonts, sizes, spacing } from "../../theme";
 import { normalizeDigits } from "../../utils/numbers";
 
 const MAX_STOCK_QTY = 9_999_999;
@@ -25,28 +26,29 @@ function QuantityRow({ outlet, stock, onChange }) {
     if (/^\d*$/.test(digits)) onChange(digits ? Number(digits) : null);
   }
 
+  const stepper = (
+    <Stepper label={label} value={stock.qty ?? 0} max={MAX_STOCK_QTY} onChange={onChange}>
+      <View style={[styles.quantity, { width: Math.max(text.length, MIN_DIGIT_COUNT) * DIGIT_WIDTH * fontScale }]}>
+        <TextInput
+          aria-label={label}
+          value={text}
+          placeholder="0"
+          onChangeText={changeText}
+          inputMode="numeric"
+          maxLength={String(MAX_STOCK_QTY).length}
+          selectTextOnFocus
+          style={styles.input}
+        />
+      </View>
+    </Stepper>
+  );
+
   return (
     <View>
-      <View style={[layout.row, styles.row]}>
-        <View style={layout.fill}>
-          <Text>{outlet.name}</Text>
-          <FieldMessage hint={stock.qty ? reservedHint : t("stock.soldOutHint")} />
-        </View>
-        <Stepper label={label} value={stock.qty ?? 0} max={MAX_STOCK_QTY} onChange={onChange}>
-          <View style={[styles.quantity, { width: Math.max(text.length, MIN_DIGIT_COUNT) * DIGIT_WIDTH * fontScale }]}>
-            <TextInput
-              aria-label={label}
-              value={text}
-              placeholder="0"
-              onChangeText={changeText}
-              inputMode="numeric"
-              maxLength={String(MAX_STOCK_QTY).length}
-              selectTextOnFocus
-              style={styles.input}
-            />
-          </View>
-        </Stepper>
-      </View>
+      <SplitRow trailing={stepper} style={styles.row}>
+        <Text numberOfLines={3}>{outlet.name}</Text>
+        <FieldMessage hint={stock.qty ? reservedHint : t("stock.soldOutHint")} />
+      </SplitRow>
       <FieldMessage error={stock.hasConflict && t("stock.conflict", { qty: stock.expectedQty })} />
     </View>
   );

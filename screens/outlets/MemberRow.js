@@ -25,7 +25,9 @@ export default function MemberRow({ member }) {
     <Touchable onPress={() => navigation.navigate("Member", { memberId: member.id })} style={[layout.row, styles.row]}>
       <Avatar name={name} />
       <View style={styles.details}>
-        <Text variant="label">{isCurrentUser ? t("team.you", { name }) : name}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {isCurrentUser ? t("team.you", { name }) : name}
+        </Text>
         <View style={styles.badges}>
           <Badge tone={tone} icon={icon} label={t(`team.roles.${member.role}`)} />
           {outlet && <Badge label={outlet.name} />}

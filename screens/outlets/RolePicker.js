@@ -34,10 +34,10 @@ export default function RolePicker({ roles, value, onChange }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: "28%",
+    minWidth: "30%",
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import PaletteGradient from "./PaletteGradient";
 import CornerCircle from "../../components/CornerCircle";
 import Illustration from "../../components/Illustration";
+import LargeAmount from "../../components/LargeAmount";
 import Text from "../../components/Text";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useStore } from "../../state/store";
@@ -35,14 +36,12 @@ export default function GiftCardFace({ giftCard }) {
         <Illustration name="gift_cards" size={60} />
       </View>
       <View style={styles.balance}>
-        <Text variant="display" color="onPrimary">
-          {formatMoney(balanceMinor)}
-        </Text>
+        <LargeAmount amountMinor={balanceMinor} color="onPrimary" />
         {balanceMinor < initialBalanceMinor && (
           <Text color="onPrimary">{t("giftCards.leftOf", { amount: formatMoney(initialBalanceMinor) })}</Text>
         )}
       </View>
-      <Text variant="button" color="onPrimary" selectable style={styles.code}>
+      <Text variant="button" color="onPrimary" selectable maxFontSizeMultiplier={1.3} style={styles.code}>
         {code}
       </Text>
     </View>

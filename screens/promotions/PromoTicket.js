@@ -12,11 +12,17 @@ import { colors, layout, radii, spacing } from "../../theme";
 
 const STATUS_TONES = { live: "success", scheduled: "info", exhausted: "warning", ended: "neutral" };
 const MAX_LARGE_DISCOUNT_LENGTH = 4;
+const MAX_MEDIUM_DISCOUNT_LENGTH = 8;
 const NOTCH_RADIUS = 10;
 const PERFORATION_COUNT = 7;
 
 export function isPromoUsable({ status }) {
   return status !== "ended" && status !== "exhausted";
+}
+
+function getDiscountVariant({ length }) {
+  if (length <= MAX_LARGE_DISCOUNT_LENGTH) return "display";
+  return length <= MAX_MEDIUM_DISCOUNT_LENGTH ? "title" : "label";
 }
 
 function Stub({ promo }) {
@@ -28,14 +34,15 @@ function Stub({ promo }) {
     <View style={[styles.stub, layout.center]}>
       <PaletteGradient name="purple" muted={!isPromoUsable(promo)} />
       <Text
-        variant={discount.length > MAX_LARGE_DISCOUNT_LENGTH ? "title" : "display"}
+        variant={getDiscountVariant(discount)}
         color="onPrimary"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
       >
         {discount}
       </Text>
-      <Text variant="label" color="onPrimary">
+      <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.3}>
         {t("promos.off")}
       </Text>
     </View>
@@ -103,7 +110,8 @@ export default function PromoTicket({ promo, onPress }) {
 const styles = StyleSheet.create({
   ticket: { flexDirection: "row", minHeight: 112 },
   stub: {
-    width: 96,
+    minWidth: 96,
+    maxWidth: "45%",
     paddingHorizontal: spacing.sm,
     overflow: "hidden",
     borderTopStartRadius: radii.card,

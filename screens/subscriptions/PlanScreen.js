@@ -60,7 +60,7 @@ export default function PlanScreen({ navigation, route }) {
         }
         empty={
           <EmptyState
-            illustration="customers"
+            illustration="subscriptions"
             title={t("plans.noSubscribersTitle")}
             message={t("plans.noSubscribersMessage")}
           />

@@ -3,14 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
 import Illustration from "../../../components/Illustration";
+import LargeAmount from "../../../components/LargeAmount";
 import Notice from "../../../components/Notice";
 import Text from "../../../components/Text";
-import { useFormatters } from "../../../hooks/useFormatters";
 import { colors, layout } from "../../../theme";
 
 export default function CashCard({ amountMinor, dueNow }) {
   const { t } = useTranslation("staff");
-  const { formatMoney } = useFormatters();
 
   if (amountMinor === 0) {
     return <Notice tone="success" icon="checkmark-circle-outline" message={t("agent.nothingToCollect")} />;
@@ -21,9 +20,7 @@ export default function CashCard({ amountMinor, dueNow }) {
       <Illustration name="cash" size={52} />
       <View style={layout.fill}>
         <Text color="warning">{t(dueNow ? "agent.collectInCash" : "agent.collectLater")}</Text>
-        <Text variant="display" color="warning">
-          {formatMoney(amountMinor)}
-        </Text>
+        <LargeAmount amountMinor={amountMinor} color="warning" />
       </View>
     </Card>
   );

@@ -39,7 +39,7 @@ export default function AgentHeader({ overview, card }) {
           >
             {firstName ? t("agent.greeting", { name: firstName }) : t("agent.anonymousGreeting")}
           </Text>
-          <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="caption" numberOfLines={2} color="onPrimary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {summaryParts.filter(Boolean).join(" · ")}
           </Text>
         </View>

@@ -81,11 +81,11 @@ function ItemCard({ item, outlets, onEditStock }) {
   ].filter(Boolean);
 
   return (
-    <Card style={[styles.card, hasLargeText && styles.stackedCard]}>
+    <Card style={styles.card}>
       <Touchable
         disabled={!canEditItem && !canEditStock}
         onPress={() => (canEditItem ? navigation.navigate("ItemEditor", { itemId: item.id }) : onEditStock(item))}
-        style={[layout.row, hasLargeText ? styles.wideSummary : layout.fill]}
+        style={[layout.row, styles.summary, hasLargeText && styles.wideSummary]}
       >
         <Photo url={item.photoUrl} size={PHOTO_SIZE} style={!item.active && styles.hiddenPhoto} />
         <View style={layout.fill}>
@@ -110,10 +110,17 @@ function ItemCard({ item, outlets, onEditStock }) {
 export default memo(ItemCard);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.xs, padding: 10 },
-  stackedCard: { flexWrap: "wrap", justifyContent: "flex-end" },
-  wideSummary: { width: "100%" },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    gap: spacing.xs,
+    padding: 10,
+  },
+  summary: { flexGrow: 1, flexBasis: 164 },
+  wideSummary: { flexBasis: "100%" },
   hiddenPhoto: { opacity: 0.4 },
-  stockButton: { justifyContent: "center", maxWidth: "60%", minHeight: sizes.touchTarget },
+  stockButton: { justifyContent: "center", minHeight: sizes.touchTarget },
   availability: { gap: 2, minWidth: PHOTO_SIZE },
 });

@@ -26,7 +26,7 @@ export default function ThreadCard({ thread }) {
           <Text variant="label" numberOfLines={1} style={layout.fill}>
             {thread.customerName}
           </Text>
-          <Text variant="caption" color={isUnread ? "primaryDark" : "textMuted"}>
+          <Text variant="caption" color={isUnread ? "primaryDark" : "textMuted"} maxFontSizeMultiplier={1.3}>
             {formatTimeAgo(t, createdAt, currentTime)}
           </Text>
         </View>

@@ -25,7 +25,7 @@ export default function DraftActions({ campaign, onEdit }) {
 
   return (
     <>
-      <Text variant="caption" color={count === 0 ? "warning" : "textMuted"} align="center">
+      <Text variant="caption" color={count === 0 ? "warning" : "textMuted"} align="center" maxFontSizeMultiplier={1.3}>
         {t(`campaigns.reach.${campaign.channel}`, { count })}
       </Text>
       <ButtonRow>

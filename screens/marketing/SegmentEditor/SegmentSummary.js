@@ -12,7 +12,7 @@ export default function SegmentSummary({ control }) {
 
   return (
     <IntroCard
-      illustration="customers"
+      illustration="mail"
       title={name.trim() || t("segments.introTitle")}
       message={listFilterLabels(filters).join(" · ") || t("segments.hint")}
     />

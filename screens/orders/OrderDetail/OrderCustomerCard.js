@@ -10,6 +10,7 @@ import Icon from "../../../components/Icon";
 import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import Notice from "../../../components/Notice";
+import SplitRow from "../../../components/SplitRow";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { usePermission } from "../../../state/store";
@@ -25,9 +26,23 @@ export default function OrderCustomerCard({ order }) {
   const canChat = usePermission("reply_to_chat");
   const openCustomer = () => navigation.navigate("Customer", { customerId: order.customerId });
 
+  const contactButtons = (
+    <View style={layout.tightRow}>
+      <CallButton phone={order.customerPhone} />
+      {canChat && (
+        <IconButton
+          variant="tint"
+          icon="chatbubble-ellipses-outline"
+          label={t("orders.chat")}
+          onPress={() => navigation.navigate("Chat", { orderId: order.id })}
+        />
+      )}
+    </View>
+  );
+
   return (
     <Card>
-      <View style={layout.tightRow}>
+      <SplitRow trailing={contactButtons}>
         <ListRow
           leading={<Avatar name={order.customerName} />}
           title={order.customerName}
@@ -35,18 +50,8 @@ export default function OrderCustomerCard({ order }) {
           trailing={false}
           onPress={canViewCustomer ? openCustomer : undefined}
           unpadded
-          style={layout.fill}
         />
-        <CallButton phone={order.customerPhone} />
-        {canChat && (
-          <IconButton
-            variant="tint"
-            icon="chatbubble-ellipses-outline"
-            label={t("orders.chat")}
-            onPress={() => navigation.navigate("Chat", { orderId: order.id })}
-          />
-        )}
-      </View>
+      </SplitRow>
       <Divider />
       <View style={layout.tightRow}>
         <Icon name="location-outline" size={18} color="textMuted" />

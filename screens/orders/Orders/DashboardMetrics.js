@@ -65,7 +65,7 @@ export default function DashboardMetrics({ query: { data: dashboard, isLoading }
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", paddingHorizontal: spacing.lg, borderWidth: 0 },
-  metric: { flexGrow: 1 },
+  metric: { flexGrow: 1, justifyContent: "space-between" },
   shrinkable: { flexShrink: 1 },
   skeleton: { marginVertical: spacing.xs },
 });

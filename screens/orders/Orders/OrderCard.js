@@ -43,8 +43,8 @@ function OrderCard({ order, onReject }) {
   return (
     <Card style={styles.card}>
       <Touchable onPress={openOrder} style={styles.summary}>
-        <View style={layout.spreadRow}>
-          <View style={[layout.wrappingRow, layout.fill]}>
+        <View style={layout.wrappingRow}>
+          <View style={[layout.wrappingRow, styles.heading]}>
             <Text variant="heading">{`#${order.number}`}</Text>
             <OrderStatusBadge status={order.status} />
             {isOrderLate(order, currentTime) && <Badge tone="danger" label={t("orders.late")} />}
@@ -76,6 +76,7 @@ export default memo(
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: spacing.xs, padding: spacing.card },
+  heading: { flexGrow: 1, flexShrink: 1 },
   contents: { paddingTop: spacing.xs },
   actions: { marginTop: -2, marginHorizontal: spacing.card, marginBottom: spacing.card },
 });

@@ -6,6 +6,7 @@ import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
 import IconTile from "../../../components/IconTile";
 import Photo from "../../../components/Photo";
+import SplitRow from "../../../components/SplitRow";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useOutletStatus } from "../../../hooks/useOutlets";
@@ -27,13 +28,14 @@ export default function OutletCard({ outlet }) {
         ) : (
           <IconTile icon="storefront-outline" />
         )}
-        <View style={layout.fill}>
-          <Text variant="heading">{outlet.name}</Text>
+        <SplitRow trailing={<Badge label={status.label} tone={status.tone} />} style={layout.fill}>
+          <Text variant="heading" numberOfLines={2}>
+            {outlet.name}
+          </Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
             {outlet.address}
           </Text>
-        </View>
-        <Badge label={status.label} tone={status.tone} />
+        </SplitRow>
       </View>
       <View style={layout.wrappingRow}>
         <Badge icon="time-outline" label={status.description} />

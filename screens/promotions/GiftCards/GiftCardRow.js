@@ -6,6 +6,7 @@ import Illustration from "../../../components/Illustration";
 import ProgressBar from "../../../components/ProgressBar";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useHasLargeText } from "../../../hooks/useHasLargeText";
 import { useStore } from "../../../state/store";
 import { layout, radii, spacing } from "../../../theme";
 import GiftCardStatusBadge from "../GiftCardStatusBadge";
@@ -14,18 +15,21 @@ import PaletteGradient from "../PaletteGradient";
 export default function GiftCardRow({ giftCard, onPress }) {
   const { t } = useTranslation("staff");
   const { palette } = useStore();
+  const hasLargeText = useHasLargeText();
   const { formatMoney } = useFormatters();
   const { code, status, recipientName, balanceMinor, initialBalanceMinor } = giftCard;
 
   return (
     <Card onPress={onPress} style={layout.row}>
-      <View style={styles.thumbnail}>
-        <PaletteGradient name={palette} muted={status !== "active"} />
-        <Illustration name="gift_cards" size={28} style={styles.illustration} />
-        <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1}>
-          {`•• ${code.slice(-4)}`}
-        </Text>
-      </View>
+      {!hasLargeText && (
+        <View style={styles.thumbnail}>
+          <PaletteGradient name={palette} muted={status !== "active"} />
+          <Illustration name="gift_cards" size={28} style={styles.illustration} />
+          <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1}>
+            {`•• ${code.slice(-4)}`}
+          </Text>
+        </View>
+      )}
       <View style={styles.details}>
         <View style={layout.tightRow}>
           <Text variant="label" numberOfLines={1} style={layout.fill}>

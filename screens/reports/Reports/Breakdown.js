@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import Card from "../../../components/Card";
 import ProgressBar from "../../../components/ProgressBar";
 import SectionHeader from "../../../components/SectionHeader";
+import SplitRow from "../../../components/SplitRow";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { layout } from "../../../theme";
 
 export default function Breakdown({ title, groups }) {
   const { formatMoney, formatNumber } = useFormatters();
@@ -16,10 +16,9 @@ export default function Breakdown({ title, groups }) {
       <SectionHeader title={title} />
       {groups.map(({ name, amountMinor, qty }, index) => (
         <View key={index} accessible style={styles.group}>
-          <View style={layout.spreadRow}>
-            <Text style={layout.fill}>{qty ? `${formatNumber(qty)} × ${name}` : name}</Text>
-            <Text variant="label">{formatMoney(amountMinor)}</Text>
-          </View>
+          <SplitRow trailing={<Text variant="label">{formatMoney(amountMinor)}</Text>}>
+            <Text>{qty ? `${formatNumber(qty)} × ${name}` : name}</Text>
+          </SplitRow>
           <ProgressBar fraction={amountMinor / largestMinor} />
         </View>
       ))}

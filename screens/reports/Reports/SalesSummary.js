@@ -5,6 +5,7 @@ import SalesChart from "./SalesChart";
 import Badge from "../../../components/Badge";
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
+import LargeAmount from "../../../components/LargeAmount";
 import Statistic from "../../../components/Statistic";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -32,9 +33,7 @@ export default function SalesSummary({ report, period }) {
           {t("reports.salesInPeriod", { dates })}
         </Text>
         <View style={layout.wrappingRow}>
-          <Text variant="display" role="heading">
-            {formatMoney(report.totalMinor)}
-          </Text>
+          <LargeAmount amountMinor={report.totalMinor} role="heading" />
           <TrendBadge report={report} />
         </View>
         <Text variant="caption" color="textMuted">
