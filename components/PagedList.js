@@ -9,6 +9,8 @@ import { useIsOnline } from "../hooks/useIsOnline";
 import { spacing } from "../theme";
 
 const DRAW_DISTANCE = 250;
+// FlashList throws on undefined `data` when it reports the rows that left the view.
+const NO_ITEMS = [];
 
 const getItemKey = (item) => item.id;
 const Separator = () => <View style={styles.separator} />;
@@ -43,7 +45,7 @@ export default function PagedList({
 
   return (
     <FlashList
-      data={query.data}
+      data={query.data ?? NO_ITEMS}
       keyExtractor={getItemKey}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={

@@ -58,7 +58,11 @@ test("marketplace vendors", async ({ openApp }) => {
 
 test("hours and an invite", async ({ openApp }) => {
   const admin = await createAdmin();
-  const hours = [4, 5].map((weekday) => ({ weekday, opensAt: "17:00", closesAt: "01:00" }));
+  const hours = [
+    ...[1, 2, 3].map((weekday) => ({ weekday, opensAt: "09:00", closesAt: "18:00" })),
+    { weekday: 4, opensAt: "09:00", closesAt: "14:00" },
+    ...[4, 5].map((weekday) => ({ weekday, opensAt: "17:00", closesAt: "02:00" })),
+  ];
   await admin.api.patch(`/outlets/${admin.outlet.id}`, { hours, closedDates: ["2099-12-25", "2099-12-26"] });
   const page = await openApp(admin);
   await page.getByRole("tab", { name: "More" }).click();
@@ -66,6 +70,8 @@ test("hours and an invite", async ({ openApp }) => {
   await getButton(page, /^Islington/).click();
   await getButton(page, /^Hours and slots/).click();
   await captureScreen(page, "accounts-16-hours");
+  await getButton(page, /^Tuesday/).click();
+  await captureScreen(page, "accounts-16-hours-day");
   await page.getByRole("textbox", { name: "Orders per slot" }).fill("6");
   await captureScreen(page, "accounts-17-slots");
 

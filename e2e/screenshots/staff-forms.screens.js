@@ -1,7 +1,7 @@
 // Merchant forms with errors, and the sheets that the scripts of each area do not open.
 import { signInDemoActor } from "../support/api";
 import { getButton, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { dismissNewOrders, pressButtons } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 import { openRoute } from "../support/screenStates";
 import { fetchRouteParams } from "../support/staffScreens";
@@ -27,6 +27,8 @@ const SHEETS = [
   { name: "category", route: "Categories", buttonNames: [/^Bakery/] },
   { name: "language", route: "LanguageSettings", buttonNames: [/^Hindi/] },
   { name: "add-language", route: "LanguageSettings", buttonNames: ["Add a language"] },
+  { name: "date", route: "Schedule", buttonNames: ["Choose a date"] },
+  { name: "customer-note", route: "Customer", buttonNames: [/^Private note/] },
   { name: "region", route: "Reports", buttonNames: ["All regions"] },
   { name: "deactivate-outlet", route: "Outlet", buttonNames: [/^Deactivate/] },
 ];
@@ -51,9 +53,15 @@ test("sheets", async ({ openApp }) => {
   await dismissNewOrders(page);
   for (const { name, route, buttonNames } of SHEETS) {
     await openRoute(page, route, params);
-    for (const buttonName of buttonNames) await getButton(page, buttonName).click();
+    await pressButtons(page, buttonNames);
     await captureScreen(page, `staff-sheet-${name}`);
     await getButton(page, "Close").click({ position: { x: 5, y: 5 } });
     if (route !== "Tabs") await getButton(page, "Back").click();
   }
+});
+
+test("an agent's reason for a failed task", async ({ openApp }) => {
+  const page = await openApp(await signInDemoActor("ravi.nair@example.com"));
+  await pressButtons(page, ["Details", /^I couldn’t/, "Tell the store"]);
+  await captureScreen(page, "staff-sheet-failed-task");
 });

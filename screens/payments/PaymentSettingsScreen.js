@@ -7,7 +7,6 @@ import Card from "../../components/Card";
 import FormNumberField from "../../components/form/FormNumberField";
 import FormScreen from "../../components/form/FormScreen";
 import Notice from "../../components/Notice";
-import OfflineBanner from "../../components/OfflineBanner";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
 import SectionHeader from "../../components/SectionHeader";
@@ -53,7 +52,6 @@ function PaymentSettings({ settingsQuery, store }) {
       mutation={updateStore}
       buildVariables={({ taxRateBps }) => ({ cashEnabled, taxRateBps: taxRateBps ?? 0 })}
     >
-      <OfflineBanner query={settingsQuery} />
       <FailedRefundsNotice />
       <GatewayList gateways={gateways} connection={connection} />
       <SectionHeader title={t("paymentSettings.cashAndTax")} />

@@ -1,24 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Badge from "../../../components/Badge";
-import Icon from "../../../components/Icon";
 import IntroCard from "../../../components/IntroCard";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
-import { layout } from "../../../theme";
 
 function GatewayRow({ gateway, isConnected }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
-  const connectedMark = (
-    <View style={layout.tightRow}>
-      <Badge tone="success" label={t("paymentSettings.connected")} />
-      <Icon name="chevron-forward" size={18} color="textMuted" />
-    </View>
-  );
 
   return (
     <ListRow
@@ -26,7 +17,7 @@ function GatewayRow({ gateway, isConnected }) {
       tone={isConnected ? "success" : "primary"}
       title={gateway.label}
       subtitle={isConnected ? null : gateway.description}
-      trailing={isConnected ? connectedMark : null}
+      trailing={isConnected ? <Badge tone="success" label={t("paymentSettings.connected")} /> : null}
       onPress={() => navigation.navigate("GatewaySetup", { gatewayName: gateway.name })}
     />
   );
