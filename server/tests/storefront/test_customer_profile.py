@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.concurrency import run_before_first_write
 
 ADDRESS_BODY = {"label": "Work", "line": "5 Pine Street", "lat": 51.54, "lon": -0.1}
@@ -18,6 +20,15 @@ def test_name_given_at_checkout_names_an_unnamed_account(factory):
     client.put(f"/storefronts/{factory.store.slug}/profile", json={"name": "Maya Lin"})
 
     assert client.get("/account").json()["user"]["name"] == "Maya Lin"
+
+
+@pytest.mark.parametrize(("profile_phone", "expected_phone"), [("", "07700 900456"), ("07700 900123", "07700 900123")])
+def test_address_phone_fills_only_an_empty_profile_phone(factory, profile_phone, expected_phone):
+    customer = factory.create_customer(phone=profile_phone)
+
+    customer.client.post("/addresses", json=ADDRESS_BODY | {"phone": "07700 900456"})
+
+    assert customer.client.get("/profile").json()["phone"] == expected_phone
 
 
 def test_saving_the_language_keeps_the_name(customer):

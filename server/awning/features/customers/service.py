@@ -63,6 +63,8 @@ def get_address(session: Session, customer_id: UUID | None, address_id: UUID) ->
 def create_address(session: Session, customer: Customer, body: AddressInput) -> Address:
     if len(list_addresses(session, customer.id)) >= MAX_ADDRESS_COUNT:
         raise AddressLimitError(MAX_ADDRESS_COUNT)
+    # Checkout asks for a phone number only with the address, and staff find and call a customer by the profile's.
+    customer.phone = customer.phone or body.phone
     address = Address(store_id=customer.store_id, customer_id=customer.id, **body.model_dump())
     session.add(address)
     session.flush()
