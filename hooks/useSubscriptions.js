@@ -45,12 +45,26 @@ export function useSubscriptionQuote(body, { enabled }) {
   );
 }
 
+/** A mutation that takes the request body, and the customer's `name` if the profile lacks one. */
 export function useCreateSubscription() {
   const { slug } = useStore();
   const idempotencyHeader = useIdempotencyHeader();
+
+  async function submitSubscription({ name, ...body }) {
+    if (name) await api.updateProfile({ slug }, { name });
+    return api.createSubscription({ slug, ...idempotencyHeader }, body);
+  }
+
   return useApiMutation({
-    request: (body) => api.createSubscription({ slug, ...idempotencyHeader }, body),
-    invalidates: ["listSubscriptions", "listCustomerOrders", "listSlots", "quoteSubscription"],
+    request: submitSubscription,
+    invalidates: [
+      "getProfile",
+      "getAccount",
+      "listSubscriptions",
+      "listCustomerOrders",
+      "listSlots",
+      "quoteSubscription",
+    ],
     onSuccess: (subscription) => {
       playSuccessHaptic();
       cacheSubscription(slug, subscription);

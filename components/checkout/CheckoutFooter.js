@@ -12,8 +12,7 @@ export default function CheckoutFooter({ query, label, paymentMethod, isComplete
   const { formatMoney } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const quote = query.isError ? undefined : query.data;
-  // To the customer, a store that offers no payment method is one that takes no orders.
-  const blocker = quote?.blocker ?? (!paymentMethod && { code: "outlet_paused" });
+  const blocker = quote?.blocker;
   const paysByCard = quote?.amountDueMinor > 0 && paymentMethod === "card";
   const amount = quote && formatMoney(quote.amountDueMinor);
   const placeLabel = [label ?? t("checkout.placeOrder"), amount].filter(Boolean).join(" · ");

@@ -7,6 +7,7 @@ import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
 import { SkeletonRows } from "../../components/SkeletonShapes";
 import { useAddresses } from "../../hooks/useAddresses";
+import { useProfile } from "../../hooks/useProfile";
 import { useShopItem } from "../../hooks/useShopCatalog";
 import { useSubscriptionOffers } from "../../hooks/useSubscriptions";
 import { useStore } from "../../state/store";
@@ -17,7 +18,8 @@ export default function SubscribeScreen({ route }) {
   const { outlets } = useStore();
   const itemQuery = useShopItem(itemId, vendorId);
   const offersQuery = useSubscriptionOffers(itemId);
-  const pendingQuery = [itemQuery, offersQuery, useAddresses()].find(({ data }) => !data);
+  const profileQuery = useProfile();
+  const pendingQuery = [itemQuery, offersQuery, profileQuery, useAddresses()].find(({ data }) => !data);
   const plan = offersQuery.data?.find(({ id }) => id === planId);
   const outlet = vendorId ? outlets.find(({ id }) => id === vendorId) : outlets[0];
 
@@ -37,6 +39,13 @@ export default function SubscribeScreen({ route }) {
     );
   }
   return (
-    <SubscribeForm plan={plan} item={itemQuery.data} outlet={outlet} initialQty={qty} initialOptionIds={optionIds} />
+    <SubscribeForm
+      profile={profileQuery.data}
+      plan={plan}
+      item={itemQuery.data}
+      outlet={outlet}
+      initialQty={qty}
+      initialOptionIds={optionIds}
+    />
   );
 }

@@ -9,6 +9,7 @@ import { setToken } from "../../state/session";
 import { buildOrder, buildPage, buildStore } from "../../test/builders";
 import { buildPlan, buildSubscription } from "../../test/promotionBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { buildProfile } from "../../test/storefrontBuilders";
 import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
 const STORE = buildStore({
@@ -37,6 +38,7 @@ function renderCustomerScreen(Screen, responses, params) {
 
 function renderSubscribeScreen(optionGroups, responses) {
   const defaultResponses = {
+    getProfile: buildProfile(),
     getStorefrontItem: { id: "item-1", priceMinor: 420, optionGroups },
     listSubscriptionOffers: buildPage([buildPlan()]),
     listSlots: buildPage([{ start: "2027-01-09T10:00:00Z", end: "2027-01-09T10:30:00Z" }]),
@@ -59,6 +61,21 @@ it("asks for a required option before subscribing", async () => {
   renderSubscribeScreen([SLICING_GROUP]);
 
   expect(await screen.findByRole("button", { name: "Make a choice to continue." })).toBeDisabled();
+});
+
+it("saves a new customer's name with their first subscription", async () => {
+  const updateProfile = jest.fn(() => buildProfile());
+  renderSubscribeScreen([], {
+    getProfile: buildProfile({ name: "" }),
+    updateProfile,
+    createSubscription: buildSubscription(),
+  });
+
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Maya Lin");
+  fireEvent.press(await screen.findByRole("button", { name: "Pay £3.80", disabled: false }));
+  await screen.findByText("Route: Subscription");
+
+  expect(await waitForRequestBody(updateProfile)).toEqual({ name: "Maya Lin" });
 });
 
 it("opens payment for the first order of a card subscription", async () => {

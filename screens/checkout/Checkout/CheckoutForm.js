@@ -8,11 +8,10 @@ import SlotSections from "./SlotSections";
 import { useSchedule } from "./useSchedule";
 import AddressCard from "../../../components/AddressCard";
 import Button from "../../../components/Button";
-import Card from "../../../components/Card";
 import CheckoutFooter from "../../../components/checkout/CheckoutFooter";
+import NameCard from "../../../components/checkout/NameCard";
 import QuoteTotals from "../../../components/checkout/QuoteTotals";
 import ChoiceRow from "../../../components/ChoiceRow";
-import FormTextField from "../../../components/form/FormTextField";
 import Icon from "../../../components/Icon";
 import NoteField from "../../../components/NoteField";
 import PaymentMethodPicker from "../../../components/PaymentMethodPicker";
@@ -80,11 +79,7 @@ export default function CheckoutForm({ profile, outlet, durationMin }) {
   return (
     <Screen title={t("checkout.title")} footer={footer}>
       <AddressCard />
-      {!profile.name && (
-        <Card>
-          <FormTextField control={control} name="name" label={t("common.name")} required autoComplete="name" />
-        </Card>
-      )}
+      {!profile.name && <NameCard control={control} />}
       <SlotSections schedule={schedule} />
       <SectionHeader title={t("checkout.payment")} />
       {query.data?.amountDueMinor !== 0 && <PaymentMethodPicker value={paymentMethod} onChange={setSelectedMethod} />}

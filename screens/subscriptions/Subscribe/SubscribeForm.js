@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
@@ -7,6 +8,7 @@ import AddressCard from "../../../components/AddressCard";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import CheckoutFooter from "../../../components/checkout/CheckoutFooter";
+import NameCard from "../../../components/checkout/NameCard";
 import QuoteTotals from "../../../components/checkout/QuoteTotals";
 import Divider from "../../../components/Divider";
 import OptionGroups from "../../../components/OptionGroups";
@@ -23,11 +25,12 @@ import PaymentSection from "../PaymentSection";
 import PlanHeading from "../PlanHeading";
 import QuantityRow from "../QuantityRow";
 
-export default function SubscribeForm({ plan, item, outlet, initialQty, initialOptionIds }) {
+export default function SubscribeForm({ profile, plan, item, outlet, initialQty, initialOptionIds }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { paymentMethods, fulfillmentType } = useStore();
   const address = useSelectedAddress();
+  const { control, handleSubmit } = useForm({ defaultValues: { name: "" } });
   const [qty, setQty] = useState(initialQty);
   const [optionIds, setOptionIds] = useState(initialOptionIds);
   const [slot, setSlot] = useState(null);
@@ -52,10 +55,10 @@ export default function SubscribeForm({ plan, item, outlet, initialQty, initialO
     navigation.reset({ index: routes.length - 1, routes });
   }
 
-  function submitSubscription() {
+  const submitSubscription = handleSubmit(({ name }) => {
     const body = { ...terms, slotStart: slot.start, paymentMethod, expectedTotalMinor: query.data.totalMinor };
-    createSubscription.mutate(body, { onSuccess: openSubscription });
-  }
+    createSubscription.mutate({ name, ...body }, { onSuccess: openSubscription });
+  });
 
   function renderFooter() {
     if (!hasOptions) return <Button disabled label={t("shop.choiceRequired")} />;
@@ -81,6 +84,7 @@ export default function SubscribeForm({ plan, item, outlet, initialQty, initialO
         <QuantityRow value={qty} onChange={setQty} />
       </Card>
       <AddressCard />
+      {!profile.name && <NameCard control={control} />}
       <SectionHeader title={t("subscription.firstOrder")} />
       <SlotPicker outlet={outlet} durationMin={durationMin} value={slot} onChange={setSlot} />
       <PaymentSection value={paymentMethod} onChange={setPaymentMethod} />
