@@ -9476,7 +9476,14 @@ declare namespace Paths {
         }
     }
     namespace CreateGiftCard {
+        export interface HeaderParameters {
+            "Idempotency-Key"?: /* Idempotency-Key */ Parameters.IdempotencyKey;
+        }
         namespace Parameters {
+            /**
+             * Idempotency-Key
+             */
+            export type IdempotencyKey = /* Idempotency-Key */ string | null;
             /**
              * Storeid
              */
@@ -9567,6 +9574,15 @@ declare namespace Paths {
         }
     }
     namespace CreateStore {
+        export interface HeaderParameters {
+            "Idempotency-Key"?: /* Idempotency-Key */ Parameters.IdempotencyKey;
+        }
+        namespace Parameters {
+            /**
+             * Idempotency-Key
+             */
+            export type IdempotencyKey = /* Idempotency-Key */ string | null;
+        }
         export type RequestBody = /* StoreCreate */ Components.Schemas.StoreCreate;
         namespace Responses {
             export type $201 = /* StoreDetail */ Components.Schemas.StoreDetail;
@@ -13850,7 +13866,7 @@ export interface OperationMethods {
    * createGiftCard - Create Gift Card
    */
   'createGiftCard'(
-    parameters: Parameters<Paths.CreateGiftCard.PathParameters>,
+    parameters: Parameters<Paths.CreateGiftCard.HeaderParameters & Paths.CreateGiftCard.PathParameters>,
     data?: Paths.CreateGiftCard.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.CreateGiftCard.Responses.$201>
@@ -14394,7 +14410,7 @@ export interface OperationMethods {
    * createStore - Create Store
    */
   'createStore'(
-    parameters?: Parameters<UnknownParamsObject> | null,
+    parameters?: Parameters<Paths.CreateStore.HeaderParameters> | null,
     data?: Paths.CreateStore.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.CreateStore.Responses.$201>
@@ -15444,7 +15460,7 @@ export interface PathsDictionary {
      * createGiftCard - Create Gift Card
      */
     'post'(
-      parameters: Parameters<Paths.CreateGiftCard.PathParameters>,
+      parameters: Parameters<Paths.CreateGiftCard.HeaderParameters & Paths.CreateGiftCard.PathParameters>,
       data?: Paths.CreateGiftCard.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CreateGiftCard.Responses.$201>
@@ -16096,7 +16112,7 @@ export interface PathsDictionary {
      * createStore - Create Store
      */
     'post'(
-      parameters?: Parameters<UnknownParamsObject> | null,
+      parameters?: Parameters<Paths.CreateStore.HeaderParameters> | null,
       data?: Paths.CreateStore.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CreateStore.Responses.$201>

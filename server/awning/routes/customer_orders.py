@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Query
+from fastapi import APIRouter, Query
 
 from awning.core.clock import get_current_time
 from awning.core.pagination import Page
@@ -13,12 +13,11 @@ from awning.routes.dependencies import (
     AppServices,
     ClientAddress,
     CustomerCaller,
+    IdempotencyKey,
     PathId,
     VisitorCaller,
 )
 from awning.workflows import checkout, order_ending, payment, quote, slots
-
-IdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", min_length=1, max_length=128)]
 
 router = APIRouter(prefix=STOREFRONT_PREFIX, tags=["customer orders"])
 

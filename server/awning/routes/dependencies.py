@@ -6,7 +6,7 @@ The token dependencies call one another directly, because FastAPI resolves each 
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path, Query
+from fastapi import Depends, Header, Path, Query
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
@@ -22,6 +22,7 @@ STAFF_PREFIX = "/stores/{storeId}"
 STOREFRONT_PREFIX = "/storefronts/{slug}"
 
 PathId = Annotated[UUID, Path(alias="id")]
+IdempotencyKey = Annotated[str | None, Header(alias="Idempotency-Key", min_length=1, max_length=128)]
 PageQuery = Annotated[PageRequest, Query()]
 OutletIdQuery = Annotated[UUID | None, Query(alias="outletId")]
 

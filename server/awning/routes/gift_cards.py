@@ -6,7 +6,7 @@ from awning.core.access import Permission
 from awning.core.pagination import Page, SearchRequest
 from awning.features.promotions import gift_cards
 from awning.features.promotions.schemas import GiftCardCreate, GiftCardDetail, GiftCardUpdate, Redemption
-from awning.routes.dependencies import STAFF_PREFIX, AppServices, PageQuery, PathId, StaffCaller
+from awning.routes.dependencies import STAFF_PREFIX, AppServices, IdempotencyKey, PageQuery, PathId, StaffCaller
 
 router = APIRouter(prefix=STAFF_PREFIX + "/gift-cards", tags=["gift cards"])
 
@@ -20,9 +20,12 @@ def list_gift_cards(
 
 
 @router.post("", status_code=201)
-def create_gift_card(services: AppServices, caller: StaffCaller, body: GiftCardCreate) -> GiftCardDetail:
+def create_gift_card(
+    services: AppServices, caller: StaffCaller, body: GiftCardCreate, idempotency_key: IdempotencyKey = None
+) -> GiftCardDetail:
     with services.database.begin_scoped_transaction(caller, Permission.MANAGE_STORE) as session:
-        return gift_cards.build_gift_card_detail(session, gift_cards.create_gift_card(session, caller.store_id, body))
+        gift_card = gift_cards.create_gift_card(session, caller.store_id, body, idempotency_key)
+        return gift_cards.build_gift_card_detail(session, gift_card)
 
 
 @router.get("/{id}")

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from awning.core.pagination import Page, SearchRequest
 from awning.features.stores import service as stores
 from awning.features.stores.schemas import Currency, StoreCreate, StoreDetail, StoreListing, StoreUpdate
-from awning.routes.dependencies import STAFF_PREFIX, AppServices, OutletIdQuery, StaffCaller, TokenHash
+from awning.routes.dependencies import STAFF_PREFIX, AppServices, IdempotencyKey, OutletIdQuery, StaffCaller, TokenHash
 from awning.workflows import dashboard, store_setup
 
 router = APIRouter(tags=["stores"])
@@ -23,8 +23,10 @@ def search_stores(services: AppServices, query: Annotated[SearchRequest, Query()
 
 
 @router.post("/stores", status_code=201)
-def create_store(services: AppServices, token_hash: TokenHash, body: StoreCreate) -> StoreDetail:
-    return store_setup.create_store(services, token_hash, body)
+def create_store(
+    services: AppServices, token_hash: TokenHash, body: StoreCreate, idempotency_key: IdempotencyKey = None
+) -> StoreDetail:
+    return store_setup.create_store(services, token_hash, body, idempotency_key)
 
 
 @router.get(STAFF_PREFIX)

@@ -13,8 +13,15 @@ from awning.features.subscriptions.schemas import (
     SubscriptionUpdate,
 )
 from awning.models.subscriptions import SubscriptionStatus
-from awning.routes.customer_orders import IdempotencyKey
-from awning.routes.dependencies import STOREFRONT_PREFIX, AppServices, CustomerCaller, PageQuery, PathId, VisitorCaller
+from awning.routes.dependencies import (
+    STOREFRONT_PREFIX,
+    AppServices,
+    CustomerCaller,
+    IdempotencyKey,
+    PageQuery,
+    PathId,
+    VisitorCaller,
+)
 from awning.workflows import subscriptions
 
 router = APIRouter(prefix=STOREFRONT_PREFIX, tags=["subscriptions"])

@@ -16,13 +16,18 @@ from awning.services import Services
 STORE_CREATION_LIMIT = RateLimit("stores_per_user", 20)
 
 
-def create_store(services: Services, token_hash: bytes, body: StoreCreate) -> StoreDetail:
+def create_store(
+    services: Services, token_hash: bytes, body: StoreCreate, idempotency_key: str | None = None
+) -> StoreDetail:
+    """A repeated `idempotency_key` returns the first store."""
     with services.database.begin_system_transaction() as session:
         user = tokens.lock_token_user(session, token_hash)
+        if idempotency_key and (store := stores.find_store_by_key(session, user.id, idempotency_key)):
+            return stores.build_store_detail(services.settings, store)
         record_hit(session, STORE_CREATION_LIMIT, str(user.id), get_current_time())
         nearest_place = places.find_nearest_place(session, body.outlet)
         time_zone = body.outlet.time_zone or (nearest_place.time_zone if nearest_place else "UTC")
-        store = stores.create_store(session, body, user.id, time_zone)
+        store = stores.create_store(session, body, user.id, time_zone, idempotency_key)
         outlets.create_outlet(session, store, body.outlet, nearest_place)
         members.create_admin(session, store.id, user)
         orders.create_order_counter(session, store.id)

@@ -11,6 +11,16 @@ def test_gift_card_gets_a_grouped_code_of_16_characters(factory):
     assert re.fullmatch(r"\w{4}(-\w{4}){3}", create_gift_card(factory)["code"])
 
 
+def test_repeated_idempotency_key_creates_one_gift_card(admin_client):
+    def create_gift_card_with_key(idempotency_key):
+        headers = {"Idempotency-Key": idempotency_key}
+        return admin_client.post("/gift-cards", json={"balanceMinor": 500}, headers=headers).json()["id"]
+
+    first_id, repeated_id, other_id = run_concurrently(create_gift_card_with_key, ["draft-1", "draft-1", "draft-2"])
+
+    assert first_id == repeated_id != other_id
+
+
 def test_gift_card_lowers_the_amount_due_and_not_the_total(factory, customer):
     code = create_gift_card(factory, balance_minor=1000)["code"]
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.factory import STORE_FIELDS
 
 
@@ -26,6 +27,18 @@ def test_stores_with_the_same_name_get_different_slugs(factory, user_client):
     store = user_client.post("/stores", json=STORE_FIELDS).json()
 
     assert store["slug"].startswith(f"{factory.store.slug}-")
+
+
+def create_store_with_key(client):
+    return client.post("/stores", json=STORE_FIELDS, headers={"Idempotency-Key": "draft-1"}).json()["id"]
+
+
+def test_repeated_idempotency_key_creates_one_store(user_client):
+    assert len(set(run_concurrently(create_store_with_key, [user_client] * 3))) == 1
+
+
+def test_idempotency_key_of_another_user_creates_another_store(factory, user_client):
+    assert create_store_with_key(user_client) != create_store_with_key(factory.build_client(factory.create_user()[1]))
 
 
 def test_business_type_must_match_the_kind(user_client):

@@ -2,6 +2,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from awning.core.clock import get_local_date
@@ -45,12 +46,21 @@ def get_gift_card(session: ScopedSession, gift_card_id: UUID) -> GiftCard:
     return gift_card
 
 
-def create_gift_card(session: Session, store_id: UUID, body: GiftCardCreate) -> GiftCard:
+def create_gift_card(
+    session: Session, store_id: UUID, body: GiftCardCreate, idempotency_key: str | None = None
+) -> GiftCard:
+    """A repeated `idempotency_key` returns the first gift card."""
+    unique_values = {"store_id": store_id, "idempotency_key": idempotency_key}
     gift_card = GiftCard(
-        store_id=store_id, code=generate_gift_card_code(), initial_balance_minor=body.balance_minor, **body.model_dump()
+        **unique_values, code=generate_gift_card_code(), initial_balance_minor=body.balance_minor, **body.model_dump()
     )
-    session.add(gift_card)
-    session.flush()
+    try:
+        with session.begin_nested():
+            session.add(gift_card)
+    except IntegrityError:
+        if idempotency_key is None:
+            raise
+        return session.scalars(select(GiftCard).filter_by(**unique_values)).one()
     return gift_card
 
 

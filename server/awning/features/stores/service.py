@@ -22,7 +22,9 @@ SELECT_STORE = select(Store).where(Store.id == bindparam("store_id"))
 SELECT_STORE_ID = select(Store.id).where(Store.slug == bindparam("slug"))
 
 
-def create_store(session: Session, body: StoreCreate, user_id: UUID, time_zone: str) -> Store:
+def create_store(
+    session: Session, body: StoreCreate, user_id: UUID, time_zone: str, idempotency_key: str | None
+) -> Store:
     store = Store(
         **body.model_dump(exclude={"outlet", "category_names"}),
         slug=slugify(body.name, max_length=MAX_SLUG_STEM_LENGTH, replacements=[["&", " and "], ["'", ""], ["’", ""]])
@@ -30,6 +32,7 @@ def create_store(session: Session, body: StoreCreate, user_id: UUID, time_zone: 
         langs=[body.default_lang],
         time_zone=time_zone,
         created_by=user_id,
+        idempotency_key=idempotency_key,
     )
     try:
         with session.begin_nested():
@@ -39,6 +42,10 @@ def create_store(session: Session, body: StoreCreate, user_id: UUID, time_zone: 
         session.add(store)
         session.flush()
     return store
+
+
+def find_store_by_key(session: Session, user_id: UUID, idempotency_key: str) -> Store | None:
+    return session.scalar(select(Store).filter_by(created_by=user_id, idempotency_key=idempotency_key))
 
 
 def get_store(session: Session, store_id: UUID) -> Store:
