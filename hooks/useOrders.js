@@ -20,6 +20,8 @@ const ACTION_PERMISSIONS = {
 };
 // An order becomes late through time alone, with no event.
 const DASHBOARD_REFRESH_MS = 60_000;
+// Live events keep a cached order current, so one that was just fetched is not requested again when it opens.
+const ORDER_STALE_TIME_MS = 30_000;
 
 export function useDashboard() {
   return useApiQuery(
@@ -61,7 +63,7 @@ export function useOrder(orderId) {
   return useApiQuery(
     "getOrder",
     { storeId: store.id, id: orderId },
-    { persist: true, select, structuralSharing: keepLaterRevision },
+    { persist: true, select, staleTime: ORDER_STALE_TIME_MS, structuralSharing: keepLaterRevision },
   );
 }
 

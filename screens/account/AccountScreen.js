@@ -28,7 +28,7 @@ export default function AccountScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t("account.title")}>
+    <Screen avoidsKeyboard={false} title={t("account.title")}>
       <OfflineBanner query={query} />
       {query.data ? (
         <>

@@ -36,6 +36,7 @@ function ActiveTask({ task, query }) {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       title={t(isPicked ? "agent.stop.dropoff" : "agent.stop.pickup", { number: task.orderNumber, context })}
       subtitle={`${progress} · ${deadline}`}
       footer={
@@ -89,7 +90,7 @@ export default function TaskDetailScreen({ route }) {
     );
   }
   return (
-    <Screen>
+    <Screen avoidsKeyboard={false}>
       <TaskOutcome taskState={query.data.taskStates.find(hasTaskId)} />
     </Screen>
   );

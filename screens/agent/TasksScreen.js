@@ -57,7 +57,7 @@ export default function TasksScreen() {
 
   if (!overview) {
     return (
-      <Screen header={<AgentHeader />}>
+      <Screen avoidsKeyboard={false} header={<AgentHeader />}>
         <QueryFallback
           query={query}
           skeleton={
@@ -75,7 +75,10 @@ export default function TasksScreen() {
   }
 
   return (
-    <Screen header={<AgentHeader overview={overview} card={<DutyCard overview={overview} {...dutySwitch} />} />}>
+    <Screen
+      avoidsKeyboard={false}
+      header={<AgentHeader overview={overview} card={<DutyCard overview={overview} {...dutySwitch} />} />}
+    >
       <OfflineBanner query={query} />
       <ReturnNotices taskStates={overview.taskStates} />
       <Route overview={overview} onStartDuty={() => dutySwitch.setDuty(true)} />

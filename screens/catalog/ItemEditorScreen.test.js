@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import ItemEditorScreen from "./ItemEditorScreen";
+import { queryClient } from "../../api/queryClient";
 import { buildPage, buildStore } from "../../test/builders";
-import { buildCatalogResponses } from "../../test/catalogBuilders";
+import { buildCatalogResponses, buildItem } from "../../test/catalogBuilders";
 import { renderScreen } from "../../test/renderScreen";
 import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
@@ -45,6 +46,16 @@ it("sends only the edited fields of an existing item", async () => {
   await pressButton("Save changes");
 
   expect(await waitForRequestBody(saveItem)).toEqual({ priceMinor: 300, stock: [] });
+});
+
+it("validates the fields after a fetched item replaces the cached one", async () => {
+  queryClient.setQueryData(["getItem", { storeId: "store-1", id: "item-1" }], buildItem({ priceMinor: 100 }));
+  renderEditor({ params: { itemId: "item-1" }, responses: { getItem: buildItem({ priceMinor: 250 }) } });
+  fireEvent.changeText(await screen.findByDisplayValue("2.50"), "");
+
+  await pressButton("Save changes");
+
+  expect(await screen.findByText("Fill this in to continue.")).toBeOnTheScreen();
 });
 
 it("saves a name in another language", async () => {

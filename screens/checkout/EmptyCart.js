@@ -7,7 +7,7 @@ export default function EmptyCart() {
   const { t } = useTranslation();
 
   return (
-    <Screen title={t("shop.cart")}>
+    <Screen avoidsKeyboard={false} title={t("shop.cart")}>
       <BrowsePrompt illustration="retail" title={t("shop.emptyCart")} />
     </Screen>
   );

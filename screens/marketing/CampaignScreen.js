@@ -44,6 +44,7 @@ export default function CampaignScreen({ navigation, route }) {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       title={t("campaigns.detailTitle")}
       action={
         isDraft && (

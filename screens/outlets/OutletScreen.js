@@ -46,7 +46,7 @@ export default function OutletScreen({ route }) {
   }
 
   return (
-    <Screen title={outlet.name} subtitle={outlet.region}>
+    <Screen avoidsKeyboard={false} title={outlet.name} subtitle={outlet.region}>
       <OfflineBanner query={query} />
       <AreaMap outlet={outlet} radiusKm={outlet.deliveryRadiusKm} />
       {outlet.active ? (

@@ -32,7 +32,7 @@ export default function PaymentScreen({ route, navigation }) {
 
   if (isRemoved) {
     return (
-      <Screen title={order && t("order.title", { number: order.number })}>
+      <Screen avoidsKeyboard={false} title={order && t("order.title", { number: order.number })}>
         <BrowsePrompt illustration="orders" title={t("payment.removedTitle")} message={t("tracking.notCharged")} />
       </Screen>
     );
@@ -48,6 +48,7 @@ export default function PaymentScreen({ route, navigation }) {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       title={t("order.title", { number: order.number })}
       action={<HelpButton orderId={orderId} compact />}
       footer={<PaymentActions order={order} {...payment} />}

@@ -56,6 +56,7 @@ export default function ReportsScreen() {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       title={t("reports.title")}
       action={
         report && (

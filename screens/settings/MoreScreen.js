@@ -19,7 +19,7 @@ export default function MoreScreen({ navigation }) {
   const accountQuery = useAccount();
 
   return (
-    <Screen header={<StaffHeader />}>
+    <Screen avoidsKeyboard={false} header={<StaffHeader />}>
       <OfflineBanner query={accountQuery} />
       {permissions.includes("manage_orders") && <TakingOrders />}
       <BusinessLinks />

@@ -31,7 +31,7 @@ export default function CustomerAccountScreen({ navigation }) {
   }
 
   return (
-    <Screen header={<AccountHeader />}>
+    <Screen avoidsKeyboard={false} header={<AccountHeader />}>
       {isSignedIn ? <CustomerSections /> : <SignInPrompt illustration={store.businessType} />}
       <RowGroup>
         {store.langs.length > 1 && (

@@ -62,6 +62,7 @@ export default function SubscriptionScreen({ navigation, route }) {
 
   return (
     <Screen
+      avoidsKeyboard={false}
       title={t("subscription.detailTitle")}
       action={isOngoing && <IconButton icon="create-outline" label={t("common.edit")} onPress={openEditor} />}
       footer={isOngoing && footer}

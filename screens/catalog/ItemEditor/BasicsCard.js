@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import CategoryField from "./CategoryField";
@@ -13,7 +12,7 @@ import { getLanguage } from "../../../utils/languages";
 
 const MAX_DURATION_MIN = 24 * 60;
 
-function BasicsCard({ control, outlets, item }) {
+export default function BasicsCard({ control, outlets, item }) {
   const { t } = useTranslation("staff");
   const { store, role } = useMembership();
   // An item can lack this name after the store changes its default language.
@@ -60,5 +59,3 @@ function BasicsCard({ control, outlets, item }) {
     </Card>
   );
 }
-
-export default memo(BasicsCard);

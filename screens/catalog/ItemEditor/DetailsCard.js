@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { useDeferredValue } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -10,9 +10,62 @@ import RowGroup from "../../../components/RowGroup";
 import SectionHeader from "../../../components/SectionHeader";
 import SwitchRow from "../../../components/SwitchRow";
 
-function DetailsCard({ control }) {
+function SaleFields({ control }) {
+  const { t } = useTranslation("staff");
+
+  return (
+    <>
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name="packSize"
+          label={t("itemEditor.packSize")}
+          placeholder={t("itemEditor.packSizeExample")}
+        />
+        <FormTextField
+          control={control}
+          name="sku"
+          label={t("itemEditor.sku")}
+          placeholder={t("itemEditor.optional")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={64}
+        />
+      </FieldRow>
+      <FormNumberField
+        control={control}
+        name="taxRateBps"
+        label={t("itemEditor.taxRate")}
+        hint={t("itemEditor.taxRateHint")}
+        suffix="%"
+        exponent={2}
+        max={10_000}
+      />
+    </>
+  );
+}
+
+function VisibilitySwitch({ control }) {
   const { t } = useTranslation("staff");
   const { value: isActive, onChange: setIsActive } = useController({ control, name: "active" }).field;
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={isActive ? "eye-outline" : "eye-off-outline"}
+        title={t("itemEditor.visible")}
+        subtitle={t(isActive ? "itemEditor.visibleHint" : "itemEditor.hiddenHint")}
+        value={isActive}
+        onChange={setIsActive}
+      />
+    </RowGroup>
+  );
+}
+
+export default function DetailsCard({ control }) {
+  const { t } = useTranslation("staff");
+  // What follows the description starts below the window's edge, so it mounts after the first frame.
+  const isFirstFrame = useDeferredValue(false, true);
 
   return (
     <>
@@ -25,44 +78,9 @@ function DetailsCard({ control }) {
           multiline
           maxLength={5000}
         />
-        <FieldRow>
-          <FormTextField
-            control={control}
-            name="packSize"
-            label={t("itemEditor.packSize")}
-            placeholder={t("itemEditor.packSizeExample")}
-          />
-          <FormTextField
-            control={control}
-            name="sku"
-            label={t("itemEditor.sku")}
-            placeholder={t("itemEditor.optional")}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={64}
-          />
-        </FieldRow>
-        <FormNumberField
-          control={control}
-          name="taxRateBps"
-          label={t("itemEditor.taxRate")}
-          hint={t("itemEditor.taxRateHint")}
-          suffix="%"
-          exponent={2}
-          max={10_000}
-        />
+        {!isFirstFrame && <SaleFields control={control} />}
       </Card>
-      <RowGroup>
-        <SwitchRow
-          icon={isActive ? "eye-outline" : "eye-off-outline"}
-          title={t("itemEditor.visible")}
-          subtitle={t(isActive ? "itemEditor.visibleHint" : "itemEditor.hiddenHint")}
-          value={isActive}
-          onChange={setIsActive}
-        />
-      </RowGroup>
+      {!isFirstFrame && <VisibilitySwitch control={control} />}
     </>
   );
 }
-
-export default memo(DetailsCard);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -8,7 +8,7 @@ import OptionGroupsEditor from "./OptionGroupsEditor";
 import PhotoField from "./PhotoField";
 import StockCard from "./StockCard";
 import TranslationsRow from "./TranslationsRow";
-import { useItemForm } from "./useItemForm";
+import { buildItemBody, useItemForm } from "./useItemForm";
 import DeleteButton from "../../../components/DeleteButton";
 import FormScreen from "../../../components/form/FormScreen";
 import ListRow from "../../../components/ListRow";
@@ -19,10 +19,9 @@ import { localizeName } from "../../../utils/languages";
 import { listSellingOutlets } from "../stock";
 import { useStockEdits } from "../useStockEdits";
 
-export default function ItemForm({ item, outlets, initialCategoryId }) {
+const ItemFormContent = memo(function ItemFormContent({ form, item, outlets }) {
   const { t } = useTranslation("staff");
   const store = useStore();
-  const { form, buildBody } = useItemForm(item, outlets, initialCategoryId);
   const { control } = form;
   const { field: optionGroups } = useController({ control, name: "optionGroups" });
   const sellingOutlets = listSellingOutlets(outlets, useWatch({ control, name: "outletId" }));
@@ -38,7 +37,8 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
   }
 
   function buildVariables(values) {
-    return { itemId: item?.id, ...buildBody(values), stock: stockEdits.listChanges(sellingOutlets, values.trackStock) };
+    const body = buildItemBody(item, values, form.formState.defaultValues);
+    return { itemId: item?.id, ...body, stock: stockEdits.listChanges(sellingOutlets, values.trackStock) };
   }
 
   if (isEditingOptions) {
@@ -90,4 +90,10 @@ export default function ItemForm({ item, outlets, initialCategoryId }) {
       <DetailsCard control={control} />
     </FormScreen>
   );
+});
+
+/** `useForm` renders its component twice on mount, so the fields are in a memoised child. */
+export default function ItemForm({ item, outlets, initialCategoryId }) {
+  const form = useItemForm(item, outlets, initialCategoryId);
+  return <ItemFormContent form={form} item={item} outlets={outlets} />;
 }

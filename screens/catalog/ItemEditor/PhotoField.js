@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +6,7 @@ import ImageTile from "../../../components/ImageTile";
 
 const MAX_PHOTO_COUNT = 8;
 
-function PhotoField({ control }) {
+export default function PhotoField({ control }) {
   const { t } = useTranslation("staff");
   const { value: urls, onChange } = useController({ control, name: "photos" }).field;
 
@@ -22,5 +21,3 @@ function PhotoField({ control }) {
     </HorizontalScroller>
   );
 }
-
-export default memo(PhotoField);

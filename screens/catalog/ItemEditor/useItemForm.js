@@ -26,13 +26,13 @@ function buildFormValues(store, item) {
   };
 }
 
-/** The form of `item`, or of a new item if it is undefined. `buildBody` turns its values into a request body. */
+/** The form of `item`, or of a new item if it is undefined. */
 export function useItemForm(item, outlets, initialCategoryId) {
   const { store, outletId: ownOutletId } = useMembership();
   const vendorId = useSelectedOutletId() ?? (outlets.length === 1 ? outlets[0].id : null);
   const newItem = { categoryId: initialCategoryId, outletId: store.mode === "multi" ? vendorId : ownOutletId };
   const form = useForm({ defaultValues: buildFormValues(store, item ?? newItem) });
-  const { isDirty, defaultValues } = form.formState;
+  const { isDirty } = form.formState;
   const [initialItem] = useState(item);
 
   // The first render may show a cached item. Fresh data replaces it until the user edits a field.
@@ -41,12 +41,12 @@ export function useItemForm(item, outlets, initialCategoryId) {
     if (item && item !== initialItem) showItem(item);
   }, [item, initialItem]);
 
-  /** An update has only the edited fields, so that it keeps a colleague's changes to the others. */
-  function buildBody(values) {
-    const isEdited = (name) => JSON.stringify(values[name]) !== JSON.stringify(defaultValues[name]);
-    const body = { ...values, sku: values.sku.trim() || null };
-    return item ? Object.fromEntries(Object.entries(body).filter(([name]) => isEdited(name))) : body;
-  }
+  return form;
+}
 
-  return { form, buildBody };
+/** An update of `item` has only the edited fields, so that it keeps a colleague's changes to the others. */
+export function buildItemBody(item, values, defaultValues) {
+  const isEdited = (name) => JSON.stringify(values[name]) !== JSON.stringify(defaultValues[name]);
+  const body = { ...values, sku: values.sku.trim() || null };
+  return item ? Object.fromEntries(Object.entries(body).filter(([name]) => isEdited(name))) : body;
 }

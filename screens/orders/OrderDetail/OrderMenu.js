@@ -11,15 +11,13 @@ import Sheet from "../../../components/Sheet";
 import { useOrderAction, useTaskAction } from "../../../hooks/useOrders";
 import { useReceipt } from "../../../hooks/useReceipt";
 
-/** The header button that opens the order's less frequent actions. */
-export default function OrderMenu({ order }) {
+function MenuSheets({ order, openSheetName, onChangeSheet }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const { printReceipt, shareReceipt } = useReceipt(order);
-  const [openSheetName, setOpenSheetName] = useState(null);
   const cancelOrder = useOrderAction("cancelOrder");
   const failTask = useTaskAction("failTask");
-  const closeSheet = () => setOpenSheetName(null);
+  const closeSheet = () => onChangeSheet(null);
 
   const isAllowed = (action) => order.staffActions.includes(action);
   const openLineEditor = () => navigation.navigate("EditOrderLines", { orderId: order.id });
@@ -34,13 +32,12 @@ export default function OrderMenu({ order }) {
   ].filter(Boolean);
 
   function selectItem({ name, onPress }) {
-    setOpenSheetName(onPress ? null : name);
+    onChangeSheet(onPress ? null : name);
     onPress?.();
   }
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t("orders.moreActions")} onPress={() => setOpenSheetName("menu")} />
       <Sheet
         visible={openSheetName === "menu"}
         title={t("orders.title", { number: order.number })}
@@ -73,6 +70,25 @@ export default function OrderMenu({ order }) {
         onSubmit={(reason) => failTask.mutate({ taskId: order.task.id, reason }, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />
+    </>
+  );
+}
+
+/** The header button that opens the order's less frequent actions. Their sheets mount on its first press. */
+export default function OrderMenu({ order }) {
+  const { t } = useTranslation("staff");
+  const [hasOpened, setHasOpened] = useState(false);
+  const [openSheetName, setOpenSheetName] = useState(null);
+
+  function openMenu() {
+    setHasOpened(true);
+    setOpenSheetName("menu");
+  }
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t("orders.moreActions")} onPress={openMenu} />
+      {hasOpened && <MenuSheets order={order} openSheetName={openSheetName} onChangeSheet={setOpenSheetName} />}
     </>
   );
 }
