@@ -1,6 +1,8 @@
 """Checks that each language has a file in `awning/locales` that matches `en.json`."""
 
 import re
+from collections import Counter
+from functools import cache
 
 import pytest
 
@@ -19,10 +21,16 @@ def get_english_text(key):
     return load_strings("en")[PLURAL_SUFFIX_PATTERN.sub("_other", key)]
 
 
+@cache
+def list_single_number_suffixes(lang):
+    """Return the suffix of each plural form that one number alone selects, such as the Arabic dual."""
+    number_counts = Counter(map(load_locale(lang).plural_form, range(200)))
+    return tuple(f"_{category}" for category, number_count in number_counts.items() if number_count == 1)
+
+
 def list_placeholders(lang, key, text):
-    """Leave out `count` for a plural form that one number alone selects, such as the Arabic dual."""
-    counts = [count for count in range(200) if key.endswith(f"_{load_locale(lang).plural_form(count)}")]
-    return sorted(name for name in PLACEHOLDER_PATTERN.findall(text) if name != "count" or len(counts) != 1)
+    is_count_optional = key.endswith(list_single_number_suffixes(lang))
+    return sorted(name for name in PLACEHOLDER_PATTERN.findall(text) if name != "count" or not is_count_optional)
 
 
 def calculate_shared_ratio(lang, other_lang):
