@@ -96,6 +96,12 @@ def test_forged_token_is_refused(client):
     assert client.get("/account", headers={"Authorization": "Bearer forged"}).status_code == 401
 
 
+@pytest.mark.parametrize(("day_count", "expected_status_code"), [(179, 200), (180, 401)])
+def test_token_expires_after_180_days(admin_client, day_count, expected_status_code):
+    with travel_forward(days=day_count):
+        assert admin_client.get("/orders").status_code == expected_status_code
+
+
 def test_sign_out_revokes_the_token(factory, admin_client):
     factory.build_client(factory.admin.token).post("/auth/sign-out")
 
