@@ -15,7 +15,16 @@ from awning.features.uploads.service import PUBLIC_URL_PREFIX
 
 STATIC_DIRECTORY = Path(__file__).with_name("static")
 STYLE_DIRECTORY = Path(__file__).with_name("styles")
-STYLE_FILE_NAMES = ("fonts.css", "base.css", "controls.css", "layout.css", "landing.css", "catalog.css", "ordering.css")
+STYLE_FILE_NAMES = (
+    "fonts.css",
+    "base.css",
+    "controls.css",
+    "layout.css",
+    "landing.css",
+    "catalog.css",
+    "ordering.css",
+    "account.css",
+)
 
 
 class ImmutableFiles(StaticFiles):

@@ -16,7 +16,7 @@ from awning.features.orders.checkout_schemas import MAX_LINE_QTY, Quote, QuoteRe
 from awning.features.storefront.schemas import StorefrontItemDetail
 from awning.website.cart_state import Cart, CartFullError, SavedCartLine, save_cart
 from awning.website.forms import FormValues, parse_form
-from awning.website.pages.catalog import get_item, render_item
+from awning.website.pages.catalog import get_item, list_related_items, render_item
 from awning.website.rendering import redirect_to_page, redirect_to_url, render_page
 from awning.website.visitor import CurrentVisitor, Visitor
 from awning.workflows.quote import quote_cart
@@ -144,6 +144,13 @@ def show_cart(visitor: CurrentVisitor) -> Response:
         quote = reprice_cart(visitor)
     except AppError as error:
         quote_error = error
+    outlet = visitor.find_outlet(visitor.cart.outlet_id) or visitor.outlet
     return render_page(
-        visitor, "cart", items_by_id=items_by_id, resolve_options=resolve_options, quote=quote, quote_error=quote_error
+        visitor,
+        "cart",
+        items_by_id=items_by_id,
+        resolve_options=resolve_options,
+        quote=quote,
+        quote_error=quote_error,
+        suggested_items=list_related_items(visitor, outlet, set(items_by_id)),
     )

@@ -12,6 +12,7 @@ from awning.features.marketing import banners
 from awning.features.marketing.schemas import StorefrontBanner
 from awning.features.storefront import service as storefront_catalog
 from awning.features.storefront.schemas import (
+    StorefrontItem,
     StorefrontItemDetail,
     StorefrontItemQuery,
     StorefrontOutlet,
@@ -53,6 +54,13 @@ def get_item(session: Session, visitor: Visitor, item_id: UUID) -> StorefrontIte
     if item.outlet_id is None and len(visitor.store.outlets) > 1:
         return storefront_catalog.get_item(session, visitor.store.id, item_id, build_query(visitor, visitor.outlet))
     return item
+
+
+def list_related_items(
+    visitor: Visitor, outlet: StorefrontOutlet | None, excluded_ids: set[UUID], category_id: UUID | None = None
+) -> list[StorefrontItem]:
+    page = visitor.catalog.list_items(build_query(visitor, outlet, category_id=category_id, limit=LANDING_ITEM_COUNT))
+    return [item for item in page.items if item.id not in excluded_ids and not item.sold_out][:RELATED_ITEM_COUNT]
 
 
 def list_banners(visitor: Visitor) -> list[StorefrontBanner]:
@@ -137,8 +145,6 @@ def render_item(visitor: Visitor, item_id: UUID, status_code: int = HTTPStatus.O
         category = session.get(Category, item.category_id) if item.category_id else None
         offers = plans.list_offers(session, item_id)
     outlet = visitor.find_outlet(item.outlet_id) or visitor.outlet
-    query = build_query(visitor, outlet, category_id=item.category_id, limit=RELATED_ITEM_COUNT + 1)
-    similar_items = visitor.catalog.list_items(query).items
     return render_page(
         visitor,
         "item",
@@ -148,7 +154,7 @@ def render_item(visitor: Visitor, item_id: UUID, status_code: int = HTTPStatus.O
         outlet=outlet,
         category=category,
         offers=offers,
-        related_items=[other for other in similar_items if other.id != item_id][:RELATED_ITEM_COUNT],
+        related_items=list_related_items(visitor, outlet, {item_id}, item.category_id),
         **form_state,
     )
 

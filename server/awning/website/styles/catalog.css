@@ -15,7 +15,7 @@
 }
 .item-grid {
   display: grid;
-  grid-template-columns: repeat(2, 1fr);
+  grid-template-columns: repeat(auto-fill, minmax(clamp(40%, 7rem, 100%), 1fr));
   gap: clamp(18px, 2.4vw, 30px) clamp(12px, 1.6vw, 20px);
 }
 .tile {

@@ -79,6 +79,7 @@ input:is([type="radio"], [type="checkbox"]) {
   font-weight: 600;
 }
 .button {
+  max-width: 100%;
   min-height: 52px;
   padding: 8px 24px;
   background: var(--primary);
@@ -257,8 +258,8 @@ button[aria-busy] {
 .count {
   display: grid;
   place-content: center;
-  min-width: 26px;
-  height: 26px;
+  min-width: 2em;
+  height: 2em;
   padding-inline: 6px;
   border-radius: 99px;
   background: var(--surface);

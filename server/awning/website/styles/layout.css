@@ -95,6 +95,12 @@ a.card:hover {
   padding-block: 48px;
   text-align: center;
 }
+.empty-state > .illustration {
+  width: 144px;
+  height: 144px;
+  padding: 24px;
+  background: radial-gradient(closest-side, var(--primary-tint) 99%, transparent);
+}
 .empty-state > .button {
   margin-block-start: 12px;
 }
@@ -125,7 +131,7 @@ a.card:hover {
   display: flex;
   align-items: center;
   gap: 10px;
-  font-size: clamp(1.125rem, 5.4vw, 1.5rem);
+  font-size: clamp(min(1.125rem, 7vw), 5.4vw, 1.5rem);
 }
 .brand .photo {
   width: 44px;
@@ -157,7 +163,7 @@ a.card:hover {
 }
 .header-link {
   position: relative;
-  height: 44px;
+  min-height: 44px;
   padding-inline: 12px;
   font-size: 0.875rem;
 }
@@ -173,7 +179,7 @@ a.card:hover {
   height: 22px;
   background: var(--text);
   color: #fff;
-  font-size: 0.75rem;
+  font-size: min(0.75rem, 15px);
 }
 .cart-bar {
   position: sticky;

@@ -21,6 +21,13 @@
 .amounts > .saving {
   color: var(--success);
 }
+.cart-line {
+  flex-wrap: wrap;
+  justify-content: end;
+}
+.cart-line > .fill {
+  flex-basis: 4.75rem;
+}
 .cart-line > .photo {
   width: clamp(48px, 15vw, 88px);
 }
@@ -57,7 +64,7 @@ progress::-moz-progress-bar {
 }
 .times > div {
   display: none;
-  grid-template-columns: repeat(auto-fill, minmax(112px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(7rem, 100%), 1fr));
   position: relative;
   max-height: 290px;
   margin: -4px;
@@ -102,7 +109,7 @@ progress::-moz-progress-bar {
   column-gap: 2px;
   margin-inline: -12px;
   color: var(--text-muted);
-  font-size: 0.75rem;
+  font-size: min(0.75rem, max(12px, 2vw));
   line-height: var(--script-line-height, 1.3);
   text-align: center;
   hyphens: auto;
