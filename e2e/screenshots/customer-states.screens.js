@@ -1,17 +1,28 @@
-import { buildCustomerActor, buildEmail, createClient, signInDemoActor } from "../support/api";
-import { getButton, getVisibleText, test } from "../support/fixtures";
+import {
+  buildCustomerActor,
+  buildEmail,
+  createAdmin,
+  createClient,
+  createCustomer,
+  createItem,
+  placeOrder,
+  signInDemoActor,
+} from "../support/api";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { connectSandbox } from "../support/payments";
 import { captureScreen } from "../support/screenshots";
 import { captureScreens, openRoute } from "../support/screenStates";
 import { addToCart } from "../support/storefront";
 
 const CUSTOMER_EMAIL = "maya.lin@example.com";
+const LONG_NAME = "Wolfeschlegelsteinhausen and Daughters, Purveyors of Exceptionally Fine Provisions";
 
 const buildScreen = (name, route, params) => ({ name: `customer-${name}`, route, params });
 const buildTab = (name, screen) => buildScreen(name, "Tabs", { screen });
 
 async function openShop(openApp, customer) {
   const page = await openApp(customer);
-  await page.getByRole("tab", { name: "Shop" }).waitFor();
+  await getTab(page, "Shop").waitFor();
   return page;
 }
 
@@ -113,4 +124,75 @@ test("a visitor's sheets and sign-in errors", async ({ openApp }) => {
   await page.getByRole("textbox", { name: "Sign-in code" }).fill("000000");
   await getVisibleText(page, "That code is wrong").waitFor();
   await captureScreen(page, "visitor-5-refused-code");
+});
+
+test("payment states", async ({ openApp, admin, customer, item }) => {
+  await connectSandbox(admin);
+  const order = await placeOrder(customer, item, { paymentMethod: "card" });
+  await captureScreens(await openShop(openApp, customer), [buildScreen("payment", "Payment", { orderId: order.id })]);
+});
+
+test("empty screens, form errors and a store that fails to open", async ({ openApp, customer }) => {
+  const page = await openShop(openApp, customer);
+  await getTab(page, "Orders").click();
+  await captureScreen(page, "customer-empty-orders");
+  await getTab(page, "Search").click();
+  await page.getByRole("searchbox").fill("mango");
+  await getVisibleText(page, "No results").waitFor();
+  await captureScreen(page, "customer-empty-search");
+  await openRoute(page, "Cart");
+  await captureScreen(page, "customer-empty-cart");
+
+  await openRoute(page, "AddressEditor", { addressId: customer.address.id });
+  await page.getByRole("textbox", { name: "Street and number" }).fill("");
+  await getButton(page, "Save").click();
+  await captureScreen(page, "customer-invalid-address");
+  await openRoute(page, "Profile");
+  await page.getByRole("textbox", { name: "Phone number" }).fill("12");
+  await getButton(page, "Save").click();
+  await captureScreen(page, "customer-invalid-profile");
+  await getButton(page, "Back").click();
+  await captureScreen(page, "customer-discard-changes");
+  await getButton(page, "Discard").click();
+
+  await page.route("**/storefronts/fresh-fold*", (route) => route.fulfill({ status: 500, json: { code: "unknown" } }));
+  await page.goto("/s/fresh-fold");
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "customer-store-error");
+});
+
+test("long names after the cart", async ({ openApp }) => {
+  const admin = await createAdmin({ name: LONG_NAME, currency: "IDR", palette: "blue" });
+  const item = await createItem(admin, { names: { en: LONG_NAME }, priceMinor: 125_000_000 });
+  const plan = await admin.api.post("/subscription-plans", {
+    itemId: item.id,
+    intervalDays: 14,
+    priceMinor: 120_000_000,
+  });
+  const customer = await createCustomer(admin.store);
+  await customer.api.put("/profile", { name: LONG_NAME });
+  const slot = await getFirstItem(customer, `/slots?outletId=${admin.outlet.id}`);
+  const { id: subscriptionId, currentOrder } = await customer.api.post("/subscriptions", {
+    planId: plan.id,
+    qty: 12,
+    addressId: customer.address.id,
+    slotStart: slot.start,
+    paymentMethod: "cash",
+  });
+  const page = await openShop(openApp, customer);
+  await addToCart(page, LONG_NAME);
+
+  for (const { name, route, params } of [
+    buildTab("long-account", "CustomerAccount"),
+    buildTab("long-orders", "Orders"),
+    buildScreen("long-checkout", "Checkout"),
+    buildScreen("long-subscription", "Subscription", { subscriptionId }),
+    buildScreen("long-chat", "Chat", { orderId: currentOrder.id }),
+    buildScreen("long-tracking", "OrderTracking", { orderId: currentOrder.id }),
+  ]) {
+    await openRoute(page, route, params);
+    await captureScreen(page, name);
+  }
+  await getButton(page, /^Order #/).click();
+  await captureScreen(page, "customer-long-summary");
 });

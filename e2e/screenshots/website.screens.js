@@ -1,4 +1,4 @@
-import { createClient, createCustomer, createItem, placeOrder, signInDemoActor } from "../support/api";
+import { buildEmail, createClient, createCustomer, createItem, placeOrder, signInDemoActor } from "../support/api";
 import { expect, getButton, test } from "../support/fixtures";
 import { connectSandbox } from "../support/payments";
 import { captureScreen } from "../support/screenshots";
@@ -46,6 +46,7 @@ test("browsing", async ({ openApp }) => {
   await addToWebsiteCart(page, "Ripe avocados");
   await capturePage(page, "02-category");
   await page.goto(buildWebsiteUrl(store, "/search?q=sourdough"));
+  await capturePage(page, "26-search");
   await getLink(page, "Sourdough loaf").click();
   await page.getByRole("radio", { name: "Sliced" }).check();
   await capturePage(page, "03-item");
@@ -54,6 +55,11 @@ test("browsing", async ({ openApp }) => {
   await capturePage(page, "04-cart");
   await getLink(page, "Checkout").click();
   await capturePage(page, "05-sign-in");
+  await page.getByLabel("Email").fill(buildEmail());
+  await getButton(page, "Send code").click();
+  await page.getByLabel("Sign-in code").fill("000000");
+  await getButton(page, "Sign in").click();
+  await capturePage(page, "27-refused-code");
 });
 
 test("ordering", async ({ openApp }) => {
@@ -85,11 +91,35 @@ test("ordering", async ({ openApp }) => {
   await capturePage(page, "22-languages");
 });
 
+test("account pages", async ({ openApp }) => {
+  const customer = await signInDemoActor(CUSTOMER_EMAIL);
+  const page = await openWebsite(openApp, customer, "/inbox");
+  await capturePage(page, "28-inbox");
+  await page.goto(buildWebsiteUrl(customer.store, "/account/profile"));
+  await page.getByLabel("Phone number").fill("abc");
+  await getButton(page, "Save").click();
+  await capturePage(page, "29-profile");
+  await page.goto(buildWebsiteUrl(customer.store, "/account/delete"));
+  await capturePage(page, "30-delete-account");
+  await page.goto(buildWebsiteUrl(customer.store, "/search?q=whole+milk"));
+  await getLink(page, "Whole milk").click();
+  await getButton(page, /^Get it every/).click();
+  await capturePage(page, "31-subscribe");
+});
+
 test("marketplace and services", async ({ openApp }) => {
   const page = await openWebsite(openApp, { store: await getStore("canal-street-eats") });
   await capturePage(page, "12-marketplace");
   await getLink(page, "Forno Rosso").click();
   await capturePage(page, "13-vendor");
+  await addToWebsiteCart(page, "Marinated olives");
+  await getLink(page, "Canal Street Eats").click();
+  await getLink(page, "Little Tokyo").click();
+  await getButton(page, /^Add: /)
+    .first()
+    .click();
+  await getButton(page, "Start a new cart").waitFor();
+  await capturePage(page, "32-replace-cart");
 
   const laundryPage = await openWebsite(openApp, await createCustomer(await getStore("fresh-fold")));
   await getButton(laundryPage, /^Add: /)
@@ -122,6 +152,10 @@ test("empty, declined and missing pages", async ({ openApp, admin, customer }) =
   await capturePage(page, "17-empty-and-closed");
   await page.goto(buildWebsiteUrl(admin.store, "/no-such-page"));
   await capturePage(page, "18-not-found");
+  await page.goto(buildWebsiteUrl(admin.store, "/cart"));
+  await capturePage(page, "33-empty-cart");
+  await page.goto(buildWebsiteUrl(admin.store, "/search?q=mango"));
+  await capturePage(page, "34-no-results");
 
   await admin.api.patch(`/outlets/${admin.outlet.id}`, { paused: false });
   await connectSandbox(admin, { payments: "decline" });
