@@ -3,10 +3,10 @@ import { render, screen } from "@testing-library/react-native";
 
 import OfflineBanner from "./OfflineBanner";
 
-it("names the day of data that was not fetched today", () => {
+it("names the day of data that was not fetched today", async () => {
   onlineManager.setOnline(false);
 
   render(<OfflineBanner query={{ dataUpdatedAt: Date.parse("2020-03-17T12:00:00Z") }} />);
 
-  expect(screen.getByText(/^Offline\..*Mar.*2020/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Offline\..*Mar.*2020/)).toBeOnTheScreen();
 });

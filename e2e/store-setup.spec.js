@@ -1,6 +1,6 @@
 import { buildEmail, createClient, signInUser } from "./support/api";
 import { expect, getButton, getVisibleText, test } from "./support/fixtures";
-import { choosePlace, signInByEmail } from "./support/flows";
+import { chooseFile, choosePlace, signInByEmail } from "./support/flows";
 
 test("check 1: a new grocery store has one outlet, no orders and a prompt to add items", async ({ openApp }) => {
   const page = await openApp();
@@ -24,10 +24,8 @@ test("check 1: a new grocery store has one outlet, no orders and a prompt to add
 
 test("the wizard uploads a logo", async ({ openApp }) => {
   const page = await openApp(await signInUser());
-  const fileChooserPromise = page.waitForEvent("filechooser");
 
-  await getButton(page, "Add logo").click();
-  await (await fileChooserPromise).setFiles("assets/icon.png");
+  await chooseFile(page, "Add logo", "assets/icon.png");
 
   await expect(page.locator('img[src*="/uploads/"]')).toBeVisible();
 });

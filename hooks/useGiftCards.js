@@ -1,6 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
 import { useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { useIdempotencyHeader } from "./useIdempotencyHeader";
 import { api } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { useStore } from "../state/store";
@@ -17,12 +18,25 @@ export function useGiftCardRedemptions(giftCardId) {
   return useApiPages("listGiftCardRedemptions", { storeId: useStore().id, id: giftCardId });
 }
 
-/** A mutation for an operation that returns the gift card, such as `createGiftCard` or `endGiftCard`. */
-export function useGiftCardAction(operationId, giftCardId) {
+function useGiftCardMutation(request) {
   const storeId = useStore().id;
   return useApiMutation({
-    request: (body) => api[operationId]({ storeId, id: giftCardId }, body),
+    request: (body) => request(storeId, body),
     invalidates: ["listGiftCards", "getMarketingSummary"],
     onSuccess: (giftCard) => queryClient.setQueryData(["getGiftCard", { storeId, id: giftCard.id }], giftCard),
   });
+}
+
+/** Updates the gift card `giftCardId`, or creates one if it is undefined. */
+export function useSaveGiftCard(giftCardId) {
+  const idempotencyHeader = useIdempotencyHeader();
+  return useGiftCardMutation((storeId, body) =>
+    giftCardId
+      ? api.updateGiftCard({ storeId, id: giftCardId }, body)
+      : api.createGiftCard({ storeId, ...idempotencyHeader }, body),
+  );
+}
+
+export function useEndGiftCard(giftCardId) {
+  return useGiftCardMutation((storeId) => api.endGiftCard({ storeId, id: giftCardId }));
 }

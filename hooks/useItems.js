@@ -1,8 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 
 import { prefetchApiQuery, useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { useIdempotencyHeader } from "./useIdempotencyHeader";
 import { useLiveEvent } from "./useLiveEvents";
 import { api } from "../api/client";
 import { invalidateOperations, queryClient } from "../api/queryClient";
@@ -44,9 +43,9 @@ export function useLiveStock() {
 /** Creates one item while the component is mounted: a repeated call saves over the first. */
 export function useCreateItem() {
   const storeId = useStore().id;
-  const [idempotencyKey] = useState(randomUUID);
+  const idempotencyHeader = useIdempotencyHeader();
   return useApiMutation({
-    request: (body) => api.createItem({ storeId, "Idempotency-Key": idempotencyKey }, body),
+    request: (body) => api.createItem({ storeId, ...idempotencyHeader }, body),
     invalidates: CATALOG_OPERATION_IDS,
   });
 }

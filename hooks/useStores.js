@@ -1,6 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
 import { useApiList, useApiMutation, useApiPages, useApiQuery } from "./useApi";
+import { useIdempotencyHeader } from "./useIdempotencyHeader";
 import { api } from "../api/client";
 import { invalidateOperations } from "../api/queryClient";
 import { useStore } from "../state/store";
@@ -19,8 +20,9 @@ export function useStoreDetail() {
 }
 
 export function useCreateStore() {
+  const idempotencyHeader = useIdempotencyHeader();
   return useApiMutation({
-    request: (body) => api.createStore(null, body),
+    request: (body) => api.createStore(idempotencyHeader, body),
     onSuccess: async (store) => {
       await invalidateOperations(["getAccount"]);
       openStaffWorkspace(store.id);

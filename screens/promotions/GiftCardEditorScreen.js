@@ -9,7 +9,7 @@ import FormScreen from "../../components/form/FormScreen";
 import FormTextField from "../../components/form/FormTextField";
 import QueryScreen from "../../components/QueryScreen";
 import { SkeletonFields, SkeletonPicture } from "../../components/SkeletonShapes";
-import { useGiftCard, useGiftCardAction } from "../../hooks/useGiftCards";
+import { useGiftCard, useSaveGiftCard } from "../../hooks/useGiftCards";
 import { useStore } from "../../state/store";
 import { getLocalDate } from "../../utils/formatters";
 
@@ -28,7 +28,7 @@ function GiftCardForm({ giftCard, ...screenProps }) {
   const { timeZone } = useStore();
   const form = useForm({ defaultValues: buildFormValues(giftCard) });
   const { control } = form;
-  const saveGiftCard = useGiftCardAction(giftCard ? "updateGiftCard" : "createGiftCard", giftCard?.id);
+  const saveGiftCard = useSaveGiftCard(giftCard?.id);
 
   // An unchanged expiry is left out, because a refund may have extended it since the form opened.
   const buildBody = ({ expiresAt, ...values }) =>

@@ -12,14 +12,14 @@ import RowGroup from "../../components/RowGroup";
 import Screen from "../../components/Screen";
 import { SkeletonHeading, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useGiftCard, useGiftCardAction, useGiftCardRedemptions } from "../../hooks/useGiftCards";
+import { useEndGiftCard, useGiftCard, useGiftCardRedemptions } from "../../hooks/useGiftCards";
 import { showAlertSheet } from "../../state/alertSheet";
 import { useStore } from "../../state/store";
 
 function EndButton({ giftCard }) {
   const { t } = useTranslation("staff");
   const { formatMoney } = useFormatters();
-  const endGiftCard = useGiftCardAction("endGiftCard", giftCard.id);
+  const endGiftCard = useEndGiftCard(giftCard.id);
 
   async function confirmEnd() {
     const isConfirmed = await showAlertSheet({

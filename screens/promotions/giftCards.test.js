@@ -1,13 +1,17 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { toast } from "sonner-native";
 
 import GiftCardEditorScreen from "./GiftCardEditorScreen";
 import GiftCardScreen from "./GiftCardScreen";
 import GiftCardsScreen from "./GiftCardsScreen";
+import { api } from "../../api/client";
 import { buildPage } from "../../test/builders";
 import { buildGiftCard } from "../../test/promotionBuilders";
 import { renderScreen } from "../../test/renderScreen";
+import { buildErrorResponse } from "../../test/stubApi";
 
+jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 function renderGiftCard(giftCard) {
@@ -49,4 +53,18 @@ it("refuses a gift card with no value", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Create gift card" }));
 
   expect(await screen.findByText("Enter 0.01 or more.")).toBeOnTheScreen();
+});
+
+it("repeats the idempotency key when a creation is retried", async () => {
+  const createGiftCardSpy = jest.spyOn(api, "createGiftCard");
+  renderScreen(GiftCardEditorScreen, { responses: { createGiftCard: buildErrorResponse(502, "unknown") } });
+  fireEvent.changeText(screen.getByLabelText("Amount"), "25");
+  fireEvent.press(screen.getByRole("button", { name: "Create gift card" }));
+  await waitFor(() => expect(toast.error).toHaveBeenCalledTimes(1));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Create gift card", disabled: false }));
+  await waitFor(() => expect(toast.error).toHaveBeenCalledTimes(2));
+
+  const keys = createGiftCardSpy.mock.calls.map(([params]) => params["Idempotency-Key"]);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });

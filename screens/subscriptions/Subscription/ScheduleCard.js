@@ -45,7 +45,7 @@ export default function ScheduleCard({ subscription }) {
         </Text>
         <View style={[layout.tightRow, styles.dates]}>
           {[upcomingSlotStart, ...laterSlotStarts].map((slotStart, index) => (
-            <DateTile key={slotStart} slotStart={slotStart} timeZone={timeZone} isNext={index === 0} />
+            <DateTile key={index} slotStart={slotStart} timeZone={timeZone} isNext={index === 0} />
           ))}
         </View>
       </View>
