@@ -78,3 +78,10 @@ it("tells the agent to bring back the goods of a cancelled order", async () => {
 
   expect(await screen.findByText("#1001 was cancelled. Bring it back to the store.")).toBeOnTheScreen();
 });
+
+it("asks once to bring back an order that was attempted twice", async () => {
+  const taskState = buildTaskState({ status: "failed", cancelled: true, returnRequired: true });
+  renderTasks(buildAgentOverview({ taskStates: [taskState, { ...taskState, id: "task-2" }] }));
+
+  expect(await screen.findAllByText(/Bring it back/)).toHaveLength(1);
+});

@@ -7,9 +7,12 @@ import { markTaskReturned, useDutyStore } from "../../../state/duty";
 export default function ReturnNotices({ taskStates }) {
   const { t } = useTranslation("staff");
   const returnedTaskIds = useDutyStore((state) => state.returnedTaskIds);
+  // Ids are time-ordered, and a retry's task takes over the goods of the earlier attempt.
+  const isRetried = (task) =>
+    taskStates.some(({ id, orderNumber }) => orderNumber === task.orderNumber && id > task.id);
 
   return taskStates
-    .filter(({ id, returnRequired }) => returnRequired && !returnedTaskIds.includes(id))
+    .filter((task) => task.returnRequired && !returnedTaskIds.includes(task.id) && !isRetried(task))
     .map(({ id, orderNumber, cancelled }) => (
       <Notice
         key={id}
