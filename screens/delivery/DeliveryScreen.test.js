@@ -121,6 +121,16 @@ it("offers a vendor no handover of a store-wide agent's cash", async () => {
   expect(screen.queryByText("Confirm cash handover")).not.toBeOnTheScreen();
 });
 
+it("opens an agent's details from their name", async () => {
+  const agent = buildAgent();
+  renderDelivery({ agents: [agent] });
+
+  fireEvent.press(screen.getByText("Agents"));
+  fireEvent.press(await screen.findByText(agent.name));
+
+  expect(await screen.findByText("Remove from the store")).toBeOnTheScreen();
+});
+
 it("explains why an agent who carries goods cannot be removed", async () => {
   renderDelivery({ removeMember: buildErrorResponse(409, "agent_carrying_goods", { orderNumber: 1001 }) });
 

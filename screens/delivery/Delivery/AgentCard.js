@@ -7,7 +7,7 @@ import Icon from "../../../components/Icon";
 import ListRow from "../../../components/ListRow";
 import RowGroup from "../../../components/RowGroup";
 import Statistic from "../../../components/Statistic";
-import SwitchRow from "../../../components/SwitchRow";
+import SwitchTrack from "../../../components/SwitchTrack";
 import Touchable from "../../../components/Touchable";
 import { useAgentAction } from "../../../hooks/useAgents";
 import { useAgentStatusText } from "../../../hooks/useAgentStatusText";
@@ -39,25 +39,32 @@ export default function AgentCard({ agent, onOpen }) {
     leading: <DutyAvatar name={name} onDuty={agent.onDuty} />,
     title: name,
     subtitle: getStatusText(agent),
+    onPress: onOpen,
   };
 
   if (agent.status === "invited") {
     return (
       <RowGroup>
-        <ListRow {...rowProps} onPress={onOpen} />
+        <ListRow {...rowProps} />
       </RowGroup>
     );
   }
 
   return (
     <Card>
-      <SwitchRow
-        unpadded
-        {...rowProps}
-        value={agent.onDuty}
-        disabled={dutyChange.isPending}
-        onChange={(onDuty) => dutyChange.mutate({ agentId: agent.id, onDuty })}
-      />
+      <View style={layout.row}>
+        <ListRow unpadded {...rowProps} trailing={false} style={layout.fill} />
+        <Touchable
+          role="switch"
+          aria-label={t("agents.dutySwitch", { name })}
+          aria-checked={agent.onDuty}
+          disabled={dutyChange.isPending}
+          hitSlop={spacing.sm}
+          onPress={() => dutyChange.mutate({ agentId: agent.id, onDuty: !agent.onDuty })}
+        >
+          <SwitchTrack value={agent.onDuty} />
+        </Touchable>
+      </View>
       <Touchable onPress={onOpen} style={layout.tightRow}>
         <View style={[layout.wrappingRow, layout.fill]}>
           <Metric
