@@ -17,11 +17,8 @@ export function describeStock(t, item, outlets) {
   const isSoldOut = (stock) => (item.trackStock ? stock.qty === 0 : stock.markedSoldOut);
   const soldOutCount = stocks.filter(isSoldOut).length;
   if (soldOutCount === stocks.length) return { tone: "danger", label: t("stock.soldOut") };
-  if (!item.trackStock) {
-    return soldOutCount > 0
-      ? { tone: "warning", label: t("stock.soldOutAt", { count: soldOutCount }) }
-      : { tone: "success", label: t("stock.available") };
-  }
+  if (soldOutCount > 0) return { tone: "warning", label: t("stock.soldOutAt", { count: soldOutCount }) };
+  if (!item.trackStock) return { tone: "success", label: t("stock.available") };
 
   const qty = stocks.reduce((total, stock) => total + stock.qty, 0);
   const lowCount = stocks.filter((stock) => stock.qty <= LOW_STOCK_QTY).length;

@@ -8,8 +8,8 @@ const OUTLETS = [{ id: "outlet-0" }, { id: "outlet-1" }];
 it.each([
   [[20, 30], "50 in stock"],
   [[20, 5], "Low at 1 outlet"],
-  [[20], "Low at 1 outlet"],
-  [[3, 0], "3 left"],
+  [[20], "Out at 1 outlet"],
+  [[2, 1], "3 left"],
   [[], "Sold out"],
 ])("describes quantities %j at two outlets as %s", (quantities, expectedLabel) => {
   const item = buildItem({ stock: quantities.map((qty, index) => buildStock({ outletId: `outlet-${index}`, qty })) });
