@@ -5,6 +5,7 @@ import { toast } from "sonner-native";
 import CheckoutScreen from "./CheckoutScreen";
 import { api } from "../../api/client";
 import { getCart } from "../../state/cart";
+import { useCheckoutDraftStore } from "../../state/checkoutDraft";
 import { buildOrder, buildPage } from "../../test/builders";
 import { renderStorefrontScreen } from "../../test/renderStorefrontScreen";
 import {
@@ -28,6 +29,8 @@ const RETURN_SLOT = { start: "2027-01-11T17:00:00Z", end: "2027-01-11T17:30:00Z"
 const placeOrderSpy = jest.spyOn(api, "placeOrder");
 const rejectWithTimeout = () => Promise.reject(new AxiosError("timeout", AxiosError.ETIMEDOUT));
 const findSubmitButton = (state) => screen.findByRole("button", { name: /^(Place order|Book|Pay)/, ...state });
+
+beforeEach(() => useCheckoutDraftStore.setState(useCheckoutDraftStore.getInitialState()));
 
 function renderCheckout(responses, storeFields) {
   renderStorefrontScreen(CheckoutScreen, {
@@ -160,4 +163,15 @@ it("books a round trip's return after its collection", async () => {
   renderCheckout({ listSlots }, { fulfillmentType: "round_trip" });
 
   expect(await submitOrder()).toMatchObject({ slotStart: SLOT.start, returnSlotStart: RETURN_SLOT.start });
+});
+
+it("keeps the customer's entries when they leave checkout and return", async () => {
+  const responses = { getProfile: buildProfile({ name: "" }) };
+  renderCheckout(responses);
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Maya Lin");
+
+  screen.unmount();
+  renderCheckout(responses);
+
+  expect(await screen.findByDisplayValue("Maya Lin")).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import CodeRow from "./CodeRow";
 import SlotSections from "./SlotSections";
+import { useCheckoutForm } from "./useCheckoutForm";
 import { useSchedule } from "./useSchedule";
 import AddressCard from "../../../components/AddressCard";
 import Button from "../../../components/Button";
@@ -21,7 +21,6 @@ import SectionHeader from "../../../components/SectionHeader";
 import { useSelectedAddress } from "../../../hooks/useAddresses";
 import { usePlaceOrder } from "../../../hooks/useCheckout";
 import { useQuote } from "../../../hooks/useQuote";
-import { useLastDeliveredOrder } from "../../../hooks/useReorder";
 import { updateCart, useCart } from "../../../state/cart";
 import { useStore } from "../../../state/store";
 import { buildRequestLines, findOwningOutletId } from "../../../utils/cartLines";
@@ -34,10 +33,11 @@ export default function CheckoutForm({ profile, outlet, durationMin }) {
   const cart = useCart();
   const address = useSelectedAddress();
   const schedule = useSchedule(outlet, durationMin);
-  const { control, handleSubmit } = useForm({ defaultValues: { name: "" } });
-  const [selectedMethod, setSelectedMethod] = useState(useLastDeliveredOrder()?.paymentMethod);
-  const [giftCardCode, setGiftCardCode] = useState(null);
-  const [marketingOptIn, setMarketingOptIn] = useState(false);
+  const { control, handleSubmit, setValue } = useCheckoutForm(cart.id);
+  const [selectedMethod, giftCardCode, marketingOptIn] = useWatch({
+    control,
+    name: ["paymentMethod", "giftCardCode", "marketingOptIn"],
+  });
   const paymentMethod = paymentMethods.includes(selectedMethod) ? selectedMethod : paymentMethods[0];
 
   const quoteBody = {
@@ -82,10 +82,12 @@ export default function CheckoutForm({ profile, outlet, durationMin }) {
       {!profile.name && <NameCard control={control} />}
       <SlotSections schedule={schedule} />
       <SectionHeader title={t("checkout.payment")} />
-      {query.data?.amountDueMinor !== 0 && <PaymentMethodPicker value={paymentMethod} onChange={setSelectedMethod} />}
+      {query.data?.amountDueMinor !== 0 && (
+        <PaymentMethodPicker value={paymentMethod} onChange={(method) => setValue("paymentMethod", method)} />
+      )}
       <RowGroup>
         <CodeRow fieldName="promoCode" onChange={(promoCode) => updateCart(slug, { promoCode })} {...codeRowProps} />
-        <CodeRow fieldName="giftCardCode" onChange={setGiftCardCode} {...codeRowProps} />
+        <CodeRow fieldName="giftCardCode" onChange={(code) => setValue("giftCardCode", code)} {...codeRowProps} />
       </RowGroup>
       <QuoteTotals query={query} />
       <NoteField value={cart.note} onChangeText={(note) => updateCart(slug, { note })} />
@@ -96,7 +98,7 @@ export default function CheckoutForm({ profile, outlet, durationMin }) {
             leading={<Icon name="mail-outline" />}
             title={t("checkout.marketingOptIn")}
             selected={marketingOptIn}
-            onPress={() => setMarketingOptIn(!marketingOptIn)}
+            onPress={() => setValue("marketingOptIn", !marketingOptIn)}
           />
         </RowGroup>
       )}
