@@ -1,15 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import SelectSheet from "./SelectSheet";
-import { useOutlets } from "../hooks/useOutlets";
+import { describeOutletStatus, useOutlets } from "../hooks/useOutlets";
 import { selectOutlet, useSelectedOutletId } from "../state/outlet";
 import { useStore } from "../state/store";
-
-export function describeOutletStatus(t, outlet) {
-  if (!outlet.active) return t("header.inactive");
-  if (outlet.paused) return t("header.paused");
-  return t(outlet.openingStatus.open ? "header.open" : "header.closed");
-}
 
 /** Changes the outlet that `useSelectedOutletId` returns. */
 export default function OutletSheet({ visible, onClose }) {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import GradientHeader from "./GradientHeader";
 import Icon from "./Icon";
-import OutletSheet, { describeOutletStatus } from "./OutletSheet";
+import OutletSheet from "./OutletSheet";
 import Photo from "./Photo";
 import { MAX_HEADER_FONT_SCALE } from "./ScreenHeader";
 import StaffInboxButtons from "./StaffInboxButtons";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { useOutlets } from "../hooks/useOutlets";
+import { describeOutletStatus, useOutlets } from "../hooks/useOutlets";
 import { useSelectedOutletId } from "../state/outlet";
 import { useStore } from "../state/store";
 import { layout, sizes, spacing } from "../theme";

@@ -1,5 +1,6 @@
 import { createItem } from "./support/api";
 import { expect, getButton, getTab, test } from "./support/fixtures";
+import { goBack } from "./support/flows";
 import { openInbox, openMarketingTab } from "./support/marketing";
 
 async function linkItem(page, itemName) {
@@ -32,7 +33,7 @@ test("a push campaign to a new mailing list reaches the customer's open inbox", 
   await getButton(staffPage, "Send now").click();
 
   await expect(staffPage.getByRole("group", { name: "Sent: 1" })).toBeVisible();
-  await getButton(customerPage, /^Avocados are back.*Open$/).click();
+  await getButton(customerPage, /Avocados are back.*Open$/).click();
   await expect(customerPage.getByRole("heading", { name: "Ripe avocados" })).toBeVisible();
 });
 
@@ -48,7 +49,7 @@ test("a new banner opens its item in the storefront", async ({ openApp, admin, c
   await linkItem(staffPage, "Ripe avocados");
   await getButton(staffPage, "Save banner").click();
   await getButton(staffPage, /^Avocado week.*Showing/).waitFor();
-  await getButton(staffPage, "Back").click();
+  await goBack(staffPage);
   await expect(getButton(staffPage, "Banners 2 showing")).toBeVisible();
 
   const customerPage = await openApp(customer);

@@ -1,6 +1,6 @@
 import { buildCustomerActor, buildEmail, buildPosition, createItem, signInUser } from "./support/api";
 import { expect, getButton, getVisibleText, test } from "./support/fixtures";
-import { choosePlace, pressButtons, restartWithoutServer, signInByEmail, viewNewOrder } from "./support/flows";
+import { choosePlace, goBack, pressButtons, restartWithoutServer, signInByEmail, viewNewOrder } from "./support/flows";
 import { addToCart, checkOut, getSubmitButton, openCheckout } from "./support/storefront";
 
 async function saveAddress(page) {
@@ -40,7 +40,7 @@ test("check 3: the last unit shows sold out once its order is accepted", async (
   await checkOut(page);
 
   await acceptNewOrder(await openApp(admin));
-  await getButton(page, "Back").click();
+  await goBack(page);
 
   await expect(getVisibleText(page, "Sold out")).toBeVisible();
 });

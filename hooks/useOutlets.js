@@ -46,20 +46,28 @@ export function useOutletAction(operationId) {
   });
 }
 
+export function describeOutletStatus(t, outlet) {
+  if (!outlet.active) return t("header.inactive");
+  if (outlet.paused) return t("header.paused");
+  return t(outlet.openingStatus.open ? "header.open" : "header.closed");
+}
+
 /** Returns the `label` and `tone` of an outlet's badge, and a `description` that says when it next opens or closes. */
-export function useOutletStatus({ active, paused, openingStatus, timeZone }) {
+export function useOutletStatus(outlet) {
+  const { active, paused, openingStatus, timeZone } = outlet;
   const { t } = useTranslation("staff");
   const { formatTime, formatDayAndTime } = useFormatters(timeZone);
   const { open, opensAt, closesAt } = openingStatus;
+  const label = describeOutletStatus(t, outlet);
 
-  if (!active) return { tone: "neutral", label: t("header.inactive"), description: t("outletStatus.inactive") };
-  if (paused) return { tone: "warning", label: t("header.paused"), description: t("outletStatus.paused") };
+  if (!active) return { tone: "neutral", label, description: t("outletStatus.inactive") };
+  if (paused) return { tone: "warning", label, description: t("outletStatus.paused") };
   if (open) {
     const description = closesAt ? t("outletStatus.openUntil", { time: formatTime(closesAt) }) : t("outletStatus.open");
-    return { tone: "success", label: t("header.open"), description };
+    return { tone: "success", label, description };
   }
   const description = opensAt
     ? t("outletStatus.opensAt", { time: formatDayAndTime(opensAt) })
     : t("outletStatus.noHours");
-  return { tone: "neutral", label: t("header.closed"), description };
+  return { tone: "neutral", label, description };
 }

@@ -1,21 +1,20 @@
 import { inviteManager } from "../support/accounts";
 import { SERVER_URL } from "../support/addresses";
 import { createAdmin, signInDemoActor } from "../support/api";
-import { getButton, getVisibleText, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { goBack, openDemoDashboard } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 
 async function openGrocerMoreTab(openApp) {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
-  await page.getByRole("tab", { name: "More" }).click();
+  const page = await openDemoDashboard(openApp);
+  await getTab(page, "More").click();
   return page;
 }
 
 async function captureLinkedScreen(page, buttonName, screenshotName) {
   await getButton(page, buttonName).click();
   await captureScreen(page, screenshotName);
-  await getButton(page, "Back").click();
+  await goBack(page);
 }
 
 test("outlets and team", async ({ openApp }) => {
@@ -27,8 +26,8 @@ test("outlets and team", async ({ openApp }) => {
   await captureScreen(page, "accounts-03-outlet");
   await captureLinkedScreen(page, /^Details/, "accounts-04-outlet-details");
   await captureLinkedScreen(page, /^Area and fees/, "accounts-05-outlet-area");
-  await getButton(page, "Back").click();
-  await page.getByRole("tab", { name: "Team" }).click();
+  await goBack(page);
+  await getTab(page, "Team").click();
   await captureScreen(page, "accounts-06-team");
   await captureLinkedScreen(page, /^Bisi Adeyemi/, "accounts-07-member");
   await captureLinkedScreen(page, "Invite someone", "accounts-08-invite-form");
@@ -45,14 +44,14 @@ test("brand and account", async ({ openApp }) => {
 
 test("marketplace vendors", async ({ openApp }) => {
   const page = await openApp(await signInDemoActor("marcus.bell@example.com"));
-  await page.getByRole("tab", { name: "More" }).click();
+  await getTab(page, "More").click();
   await getButton(page, /^Vendors and team/).click();
   await captureScreen(page, "accounts-13-vendors");
   await getButton(page, /^Forno Rosso/).click();
   await captureLinkedScreen(page, /^Details/, "accounts-14-vendor-details");
 
   const managerPage = await openApp(await signInDemoActor("giulia.conti@example.com"));
-  await managerPage.getByRole("tab", { name: "More" }).click();
+  await getTab(managerPage, "More").click();
   await captureScreen(managerPage, "accounts-15-manager-more");
 });
 
@@ -65,7 +64,7 @@ test("hours and an invite", async ({ openApp }) => {
   ];
   await admin.api.patch(`/outlets/${admin.outlet.id}`, { hours, closedDates: ["2099-12-25", "2099-12-26"] });
   const page = await openApp(admin);
-  await page.getByRole("tab", { name: "More" }).click();
+  await getTab(page, "More").click();
   await getButton(page, /^Outlets and team/).click();
   await getButton(page, /^Islington/).click();
   await getButton(page, /^Hours and slots/).click();
@@ -96,7 +95,7 @@ test("pause switches, time zones and a customer's account", async ({ openApp }) 
   await captureScreen(brandPage, "accounts-21-time-zones");
 
   const customerPage = await openApp(await signInDemoActor("maya.lin@example.com"));
-  await customerPage.getByRole("tab", { name: "Account" }).click();
+  await getTab(customerPage, "Account").click();
   await getButton(customerPage, "Manage account").click();
   await captureScreen(customerPage, "accounts-22-customer-account");
 });

@@ -1,12 +1,11 @@
 import { createAdmin, signInDemoActor } from "../support/api";
 import { chooseCsvFile, getField, openCatalog, openCatalogAction } from "../support/catalog";
-import { getButton, getVisibleText, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { goBack, openDemoDashboard } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 
 async function openDemoCatalog(openApp) {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
+  const page = await openDemoDashboard(openApp);
   await openCatalog(page);
   await getButton(page, /£\d/).first().waitFor();
   return page;
@@ -49,7 +48,7 @@ test("categories and import", async ({ openApp }) => {
   await openCatalogAction(page, "Categories");
   await getButton(page, "Move Bakery up").waitFor();
   await captureScreen(page, "catalog-08-categories");
-  await getButton(page, "Back").click();
+  await goBack(page);
   await openCatalogAction(page, "Import items");
   await captureScreen(page, "catalog-09-import");
   await chooseCsvFile(page, [
@@ -66,7 +65,7 @@ test("categories and import", async ({ openApp }) => {
 
 test("languages", async ({ openApp }) => {
   const page = await openDemoCatalog(openApp);
-  await page.getByRole("tab", { name: "More" }).click();
+  await getTab(page, "More").click();
   await getButton(page, /^Languages/).click();
   await getButton(page, /^Hindi/).waitFor();
   await captureScreen(page, "catalog-11-languages");
@@ -89,7 +88,7 @@ test("catalog states", async ({ openApp }) => {
   await getButton(page, "Manage catalog").click();
   await captureScreen(page, "catalog-17-menu");
   await getButton(page, /^Categories/).click();
-  await getButton(page, "Back").click();
+  await goBack(page);
   await getButton(page, "Add a service").click();
   await getButton(page, "Save service").click();
   await captureScreen(page, "catalog-15-editor-errors");

@@ -1,7 +1,7 @@
-import { createAdmin, createCustomer, createItem, placeOrder, signInDemoActor } from "../support/api";
+import { createAdmin, createCustomer, createItem, placeOrder } from "../support/api";
 import { createAgent } from "../support/delivery";
 import { getButton, getVisibleText, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { goBack, openDemoDashboard } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 import { advanceOrder, openTracking, sendChatMessage } from "../support/tracking";
 
@@ -25,8 +25,7 @@ test("customer chat", async ({ openApp }) => {
 });
 
 test("staff chat", async ({ openApp }) => {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
+  const page = await openDemoDashboard(openApp);
   await getButton(page, /^Messages/).click();
   await getButton(page, /Blue door/).waitFor();
   await captureScreen(page, "chat-3-inbox");
@@ -40,7 +39,7 @@ test("staff alerts", async ({ openApp, admin, customer }) => {
   const page = await openApp(admin);
   await getButton(page, "Messages").click();
   await captureScreen(page, "chat-5-inbox-empty");
-  await getButton(page, "Back").click();
+  await goBack(page);
   await getButton(page, "Alerts").click();
   await captureScreen(page, "chat-6-alerts-empty");
 
@@ -51,7 +50,7 @@ test("staff alerts", async ({ openApp, admin, customer }) => {
   await getButton(page, /wasn’t delivered/).waitFor();
   await captureScreen(page, "chat-7-alerts");
 
-  await getButton(page, "Back").click();
+  await goBack(page);
   await customer.api.post(`/orders/${order.id}/messages`, { text: "Sorry I missed you! I’m home now." });
   await getButton(page, "Messages, 1").waitFor();
   await captureScreen(page, "chat-8-new-message");

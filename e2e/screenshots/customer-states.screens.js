@@ -9,6 +9,7 @@ import {
   signInDemoActor,
 } from "../support/api";
 import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { goBack } from "../support/flows";
 import { connectSandbox } from "../support/payments";
 import { captureScreen } from "../support/screenshots";
 import { captureScreens, openRoute } from "../support/screenStates";
@@ -151,7 +152,7 @@ test("empty screens, form errors and a store that fails to open", async ({ openA
   await page.getByRole("textbox", { name: "Phone number" }).fill("12");
   await getButton(page, "Save").click();
   await captureScreen(page, "customer-invalid-profile");
-  await getButton(page, "Back").click();
+  await goBack(page);
   await captureScreen(page, "customer-discard-changes");
   await getButton(page, "Discard").click();
 

@@ -1,20 +1,19 @@
 import { createItem, placeOrder, signInDemoActor } from "../support/api";
 import { createAgent, createOnDutyAgent, openAgentApp, takeProofPhoto } from "../support/delivery";
-import { getButton, getVisibleText, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { goBack, openDemoDashboard } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 import { advanceOrder } from "../support/tracking";
 
 test("delivery tab", async ({ openApp }) => {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
-  await page.getByRole("tab", { name: "Delivery" }).click();
+  const page = await openDemoDashboard(openApp);
+  await getTab(page, "Delivery").click();
   await getVisibleText(page, /active deliveries/).waitFor();
   await captureScreen(page, "delivery-1-map");
   await getButton(page, /^#\d+ · Ravi Nair Heading/).click();
   await getButton(page, "Reassign").waitFor();
   await captureScreen(page, "delivery-2-order");
-  await getButton(page, "Back").click();
+  await goBack(page);
   await getButton(page, /^Agents/).click();
   await captureScreen(page, "delivery-3-agents");
   await getButton(page, /^Active tasks/)
@@ -25,7 +24,7 @@ test("delivery tab", async ({ openApp }) => {
 
 test("dispatch in a new store", async ({ openApp, admin, customer }) => {
   const page = await openApp(admin);
-  await page.getByRole("tab", { name: "Delivery" }).click();
+  await getTab(page, "Delivery").click();
   await getVisibleText(page, "Nothing on the road").waitFor();
   await captureScreen(page, "delivery-5-empty");
   await getButton(page, "Agents").click();
@@ -37,7 +36,7 @@ test("dispatch in a new store", async ({ openApp, admin, customer }) => {
   await createOnDutyAgent(admin, "Ravi Nair", -0.8);
   await createAgent(admin, "Ada Okafor");
   await advanceOrder(admin, await placeOrder(customer, await createItem(admin)), "ready");
-  await getButton(page, "Back").click();
+  await goBack(page);
   await getButton(page, "Map").click();
   await getButton(page, "Choose").waitFor();
   await captureScreen(page, "delivery-8-needs-agent");
@@ -52,8 +51,8 @@ test("agent's app", async ({ openApp }) => {
   await captureScreen(page, "agent-1-tasks");
   await getButton(page, "Details").click();
   await captureScreen(page, "agent-2-task");
-  await getButton(page, "Back").click();
-  await page.getByRole("tab", { name: "History" }).click();
+  await goBack(page);
+  await getTab(page, "History").click();
   await getVisibleText(page, /^Delivered ·/)
     .first()
     .waitFor();

@@ -9,7 +9,7 @@ import {
   signInDemoActor,
 } from "../support/api";
 import { createAgent } from "../support/delivery";
-import { expect, getButton, getVisibleText, test } from "../support/fixtures";
+import { expect, getButton, getTab, getVisibleText, test } from "../support/fixtures";
 import { loadStrings } from "../support/languages";
 import { captureScreen } from "../support/screenshots";
 import { advanceOrder } from "../support/tracking";
@@ -106,7 +106,7 @@ test("signing in and editing an address right to left", async ({ openApp }) => {
   const { account, auth, location, shop } = loadStrings("ar");
   const email = buildEmail();
   const page = await openApp({}, { path: "/s/fern-and-fig", locale: "ar" });
-  await page.getByRole("tab", { name: account.title }).click();
+  await getTab(page, account.title).click();
   await getButton(page, auth.signIn).click();
   await page.getByRole("textbox", { name: auth.email }).fill(email);
   await getButton(page, auth.sendCode).click();
@@ -130,7 +130,7 @@ test("order history and chat right to left", async ({ openApp }) => {
   const customer = await createCustomer(admin.store);
   await placeOrder(customer, await createItem(admin, { names: { ar: "تمر" } }), { qty: 2, promoCode: "SAVE10" });
   const page = await openApp(customer);
-  await page.getByRole("tab", { name: shop.orders }).click();
+  await getTab(page, shop.orders).click();
   await getButton(page, shop.track).last().waitFor();
   await captureScreen(page, "languages-ar-history");
   await getButton(page, shop.track).last().click();

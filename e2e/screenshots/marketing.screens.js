@@ -1,16 +1,13 @@
 import { listEmails, signInDemoActor } from "../support/api";
 import { expect, getButton, getVisibleText, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { goBack, openDemoDashboard } from "../support/flows";
 import { openInbox, openMarketingTab } from "../support/marketing";
 import { captureScreen } from "../support/screenshots";
 
 const A4_VIEWPORT = { width: 794, height: 1123 };
 
-const goBack = (page) => getButton(page, "Back").click();
-
 async function openDemoMarketingTab(openApp) {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
+  const page = await openDemoDashboard(openApp);
   await openMarketingTab(page);
   return page;
 }

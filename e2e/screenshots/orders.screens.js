@@ -1,6 +1,6 @@
 import { signInDemoActor } from "../support/api";
 import { getButton, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { dismissNewOrders, openDemoDashboard } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 
 test("orders", async ({ openApp }) => {
@@ -19,8 +19,7 @@ test("orders", async ({ openApp }) => {
 });
 
 test("line edits", async ({ openApp }) => {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
+  const page = await openDemoDashboard(openApp);
   await getButton(page, /^#\d+ Accepted/)
     .first()
     .click();

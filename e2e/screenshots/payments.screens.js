@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { createAdmin, createClient, createCustomer, createItem, listEmails, placeOrder } from "../support/api";
 import { test as baseTest, expect, getButton, getVisibleText } from "../support/fixtures";
+import { goBack } from "../support/flows";
 import { connectSandbox, createDeliveredCardOrder, openPaymentSettings, openRefundSheet } from "../support/payments";
 import { captureScreen } from "../support/screenshots";
 
@@ -42,7 +43,7 @@ test("settings", async ({ openApp, admin }) => {
   await captureScreen(page, "payments-04-settings");
   await getButton(page, /^Stripe/).click();
   await captureScreen(page, "payments-05-stripe");
-  await getButton(page, "Back").click();
+  await goBack(page);
   await getButton(page, /^Sandbox/).click();
   await captureScreen(page, "payments-06-sandbox");
 });

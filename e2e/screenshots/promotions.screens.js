@@ -1,21 +1,18 @@
 import { signInDemoActor } from "../support/api";
-import { getButton, getVisibleText, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { goBack, openDemoDashboard } from "../support/flows";
 import { openMarketingSection } from "../support/promotions";
 import { captureScreen } from "../support/screenshots";
 import { openItem } from "../support/storefront";
 
-const goBack = (page) => getButton(page, "Back").click();
-
 async function openDemoSection(openApp, sectionName) {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
+  const page = await openDemoDashboard(openApp);
   await openMarketingSection(page, sectionName);
   return page;
 }
 
 async function openSubscriptions(page) {
-  await page.getByRole("tab", { name: "Account" }).click();
+  await getTab(page, "Account").click();
   await getButton(page, /^Subscriptions/).click();
 }
 
@@ -69,7 +66,7 @@ test("subscription plans", async ({ openApp }) => {
 
 test("customer subscriptions", async ({ openApp }) => {
   const page = await openApp(await signInDemoActor("maya.lin@example.com"));
-  await page.getByRole("tab", { name: "Search" }).click();
+  await getTab(page, "Search").click();
   await page.getByRole("searchbox").fill("Sourdough");
   await openItem(page, "Sourdough loaf");
   await page.getByRole("radio", { name: "Sliced" }).click();

@@ -1,12 +1,10 @@
-import { signInDemoActor } from "../support/api";
-import { getButton, getVisibleText, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { openDemoDashboard } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 
 test("reports", async ({ openApp }) => {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
-  await page.getByRole("tab", { name: "More" }).click();
+  const page = await openDemoDashboard(openApp);
+  await getTab(page, "More").click();
   await getButton(page, /^Reports/).click();
   await getVisibleText(page, "Average order").waitFor();
   await captureScreen(page, "reports-1-week");

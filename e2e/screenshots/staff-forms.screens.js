@@ -1,7 +1,7 @@
 // Merchant forms with errors, and the sheets that the scripts of each area do not open.
 import { signInDemoActor } from "../support/api";
 import { getButton, test } from "../support/fixtures";
-import { dismissNewOrders, pressButtons } from "../support/flows";
+import { dismissNewOrders, goBack, pressButtons } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 import { openRoute } from "../support/screenStates";
 import { fetchRouteParams } from "../support/staffScreens";
@@ -42,7 +42,7 @@ test("forms with errors", async ({ openApp, admin }) => {
     await openRoute(page, route);
     await getButton(page, submitLabel).click();
     await captureScreen(page, `staff-${route}-invalid`);
-    await getButton(page, "Back").click();
+    await goBack(page);
   }
 });
 
@@ -56,7 +56,7 @@ test("sheets", async ({ openApp }) => {
     await pressButtons(page, buttonNames);
     await captureScreen(page, `staff-sheet-${name}`);
     await getButton(page, "Close").click({ position: { x: 5, y: 5 } });
-    if (route !== "Tabs") await getButton(page, "Back").click();
+    if (route !== "Tabs") await goBack(page);
   }
 });
 

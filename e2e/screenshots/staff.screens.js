@@ -1,15 +1,16 @@
 // Every merchant and agent screen: in each data state, with long names, and empty.
 import { signInDemoActor } from "../support/api";
 import { createAgent } from "../support/delivery";
-import { getButton, test } from "../support/fixtures";
-import { dismissNewOrders } from "../support/flows";
+import { test } from "../support/fixtures";
+import { dismissNewOrders, goBack, openDemoDashboard } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 import { captureScreens, openRoute } from "../support/screenStates";
 import { createLongNameStore, fetchRouteParams, ROUTE_NAMES, TAB_NAMES } from "../support/staffScreens";
 
 const EMPTY_ROUTE_NAMES = ["Schedule", "Categories", "Campaigns", "Ratings", "Reports", "FailedRefunds"];
 
-const listTabs = (tabNames) => tabNames.map((screen) => ({ name: `staff-${screen}`, route: "Tabs", params: { screen } }));
+const listTabs = (tabNames) =>
+  tabNames.map((screen) => ({ name: `staff-${screen}`, route: "Tabs", params: { screen } }));
 const listScreens = (routeNames, params) => routeNames.map((route) => ({ name: `staff-${route}`, route, params }));
 
 async function listAgentScreens(agent) {
@@ -27,15 +28,14 @@ async function captureLoadedScreens(page, screens, suffix) {
   for (const { name, route, params } of screens) {
     await openRoute(page, route, params);
     await captureScreen(page, `${name}-${suffix}`);
-    if (route !== "Tabs") await getButton(page, "Back").click();
+    if (route !== "Tabs") await goBack(page);
   }
 }
 
 test.slow();
 
 test("data states: tabs", async ({ openApp }) => {
-  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
-  await dismissNewOrders(page);
+  const page = await openDemoDashboard(openApp);
   await captureScreens(page, listTabs(TAB_NAMES));
 });
 

@@ -1,22 +1,18 @@
 import { SERVER_URL } from "../support/addresses";
 import { createAdmin, createCustomer, createItem, placeOrder } from "../support/api";
 import { createAgent } from "../support/delivery";
-import { getButton, getVisibleText, test } from "../support/fixtures";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { goBack } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
+import { ERROR_HANDLERS } from "../support/screenStates";
 import { openCart, openItem } from "../support/storefront";
 
 const LONG_NAME = "Wolfeschlegelsteinhausenbergerdorff and Daughters, Purveyors of Exceptionally Fine Provisions";
 const STAFF_DATA_PATTERN = /\/api\/v1\/stores\/[^/]+\/(dashboard|orders|items|tasks|marketing|campaigns)/;
 const SHOP_DATA_PATTERN = /\/api\/v1\/storefronts\/[^/]+\/(items|orders)/;
 const AGENT_DATA_PATTERN = /\/api\/v1\/stores\/[^/]+\/(agent|tasks)/;
-
-const buildErrorHandler = (status, code) => (route) => route.fulfill({ status, json: { code, message: code } });
-
-const ROUTE_HANDLERS = {
-  // A route that is never answered keeps its request pending.
-  loading: () => {},
-  error: buildErrorHandler(500, "unknown"),
-};
+// A route that is never answered keeps its request pending.
+const ROUTE_HANDLERS = { loading: () => {}, error: ERROR_HANDLERS.error };
 
 async function openInterceptedApp(openApp, actor, urlPattern, handler) {
   const page = await openApp(actor, { path: "about:blank" });
@@ -27,7 +23,7 @@ async function openInterceptedApp(openApp, actor, urlPattern, handler) {
 
 async function captureTabs(page, namePrefix, tabNames) {
   for (const tabName of tabNames) {
-    await page.getByRole("tab", { name: tabName }).click();
+    await getTab(page, tabName).click();
     await captureScreen(page, `${namePrefix}-${tabName.toLowerCase()}`);
   }
 }
@@ -51,11 +47,11 @@ for (const [stateName, handler] of Object.entries(ROUTE_HANDLERS)) {
 
 test("not-allowed and offline states", async ({ openApp, admin, customer }) => {
   const order = await placeOrder(customer, await createItem(admin));
-  const page = await openInterceptedApp(openApp, admin, `**/orders/${order.id}`, buildErrorHandler(403, "forbidden"));
+  const page = await openInterceptedApp(openApp, admin, `**/orders/${order.id}`, ERROR_HANDLERS.forbidden);
   await getButton(page, "View").click();
   await getVisibleText(page, "Not allowed").waitFor();
   await captureScreen(page, "states-forbidden-order");
-  await getButton(page, "Back").click();
+  await goBack(page);
   await page.route(`${SERVER_URL}/**`, (route) => route.abort());
   await page.reload();
   await getVisibleText(page, /^Offline\./).waitFor();
@@ -77,7 +73,7 @@ test("long names", async ({ openApp }) => {
   await getButton(staffPage, "View").click();
   await getButton(staffPage, "Accept order").click();
   await captureScreen(staffPage, "states-long-order");
-  await getButton(staffPage, "Back").click();
+  await goBack(staffPage);
   await captureTabs(staffPage, "states-long-staff", ["Orders", "Catalog"]);
 
   const customerPage = await openApp(customer);

@@ -1,11 +1,10 @@
 import { buildCustomerActor, createClient, createCustomer, createItem, signInDemoActor } from "../support/api";
-import { getButton, getVisibleText, test } from "../support/fixtures";
+import { getButton, getTab, getVisibleText, test } from "../support/fixtures";
+import { goBack } from "../support/flows";
 import { captureScreen } from "../support/screenshots";
 import { addToCart, applyPromoCode, getSubmitButton, openCart, openCheckout, openItem } from "../support/storefront";
 
 const CUSTOMER_EMAIL = "maya.lin@example.com";
-
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
 async function signInAtDemoStore(matchesStore) {
   const { token } = await signInDemoActor(CUSTOMER_EMAIL);
@@ -24,7 +23,7 @@ test("shopping", async ({ openApp }) => {
   await page.getByRole("radio", { name: "Sliced" }).click();
   await captureScreen(page, "storefront-03-item");
   await getButton(page, /^Add · /).click();
-  await getButton(page, "Back").click();
+  await goBack(page);
   await captureScreen(page, "storefront-01-shop");
   await openCart(page);
   await getVisibleText(page, "Subtotal").waitFor();
@@ -40,12 +39,12 @@ test("shopping", async ({ openApp }) => {
 
 test("search, history and account", async ({ openApp }) => {
   const page = await openApp(await signInDemoActor(CUSTOMER_EMAIL));
-  await openTab(page, "Search");
+  await getTab(page, "Search").click();
   await captureScreen(page, "storefront-07-search");
-  await openTab(page, "Orders");
+  await getTab(page, "Orders").click();
   await getButton(page, "Order again").first().waitFor();
   await captureScreen(page, "storefront-08-history");
-  await openTab(page, "Account");
+  await getTab(page, "Account").click();
   await captureScreen(page, "storefront-09-account");
   await getButton(page, /^Addresses/).click();
   await captureScreen(page, "storefront-10-addresses");
@@ -67,7 +66,7 @@ test("empty states", async ({ openApp, admin }) => {
   const page = await openApp({}, { path: `/s/${admin.store.slug}` });
   await getVisibleText(page, "Nothing here yet").waitFor();
   await captureScreen(page, "storefront-13-empty-shop");
-  await openTab(page, "Account");
+  await getTab(page, "Account").click();
   await captureScreen(page, "storefront-14-signed-out");
   await page.goto("/s/no-such-store");
   await getVisibleText(page, "Store not found").waitFor();

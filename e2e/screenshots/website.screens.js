@@ -1,5 +1,5 @@
 import { buildEmail, createClient, createCustomer, createItem, placeOrder, signInDemoActor } from "../support/api";
-import { expect, getButton, test } from "../support/fixtures";
+import { expect, getButton, getTab, test } from "../support/fixtures";
 import { connectSandbox } from "../support/payments";
 import { captureScreen } from "../support/screenshots";
 import { sendChatMessage } from "../support/tracking";
@@ -168,7 +168,7 @@ test("empty, declined and missing pages", async ({ openApp, admin, customer }) =
 test("website settings", async ({ openApp, admin }) => {
   await admin.api.patch("", { landingText: "Fruit, bread and everyday groceries, at your door in half an hour." });
   const page = await openApp(admin);
-  await page.getByRole("tab", { name: "More" }).click();
+  await getTab(page, "More").click();
   await getButton(page, /^Website/).click();
   await page.getByLabel("Search title").fill("Corner Shop: grocery delivery in Islington");
   await captureScreen(page, "website-20-settings");

@@ -1,5 +1,5 @@
 import { SERVER_URL } from "./addresses";
-import { fetchSignInCode } from "./api";
+import { fetchSignInCode, signInDemoActor } from "./api";
 import { getButton } from "./fixtures";
 
 /** Completes the two sign-in screens, starting on the first. */
@@ -38,4 +38,15 @@ export async function restartWithoutServer(page, cachedId) {
   await page.waitForFunction((id) => localStorage.getItem("awning.cache")?.includes(id), cachedId);
   await page.route(`${SERVER_URL}/**`, (route) => route.abort());
   await page.reload();
+}
+
+export async function goBack(page) {
+  await getButton(page, "Back").click();
+}
+
+/** Opens the demo grocer's dashboard as its owner, with the new-order overlay dismissed. */
+export async function openDemoDashboard(openApp) {
+  const page = await openApp(await signInDemoActor("fern.ashby@example.com"));
+  await dismissNewOrders(page);
+  return page;
 }

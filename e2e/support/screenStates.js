@@ -1,11 +1,11 @@
-import { getButton } from "./fixtures";
+import { goBack } from "./flows";
 import { captureScreen } from "./screenshots";
 
 const API_URL_PATTERN = "**/api/v1/**";
 
 const buildErrorHandler = (status, code) => (route) => route.fulfill({ status, json: { code, message: code } });
 
-const ERROR_HANDLERS = {
+export const ERROR_HANDLERS = {
   error: buildErrorHandler(500, "unknown"),
   forbidden: buildErrorHandler(403, "forbidden"),
 };
@@ -60,6 +60,6 @@ export async function captureScreens(page, screens) {
     await openRoute(page, route, params);
     await captureScreen(page, name);
     await captureDataStates(page, name);
-    if (route !== "Tabs") await getButton(page, "Back").click();
+    if (route !== "Tabs") await goBack(page);
   }
 }

@@ -1,9 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import WebsiteSettingsScreen from "./WebsiteSettingsScreen";
 import { buildStore } from "../../test/builders";
 import { renderScreen } from "../../test/renderScreen";
+import { waitForRequestBody } from "../../test/stubApi";
 
 const getStore = buildStore({ url: "https://shop.test/s/corner-shop", landingText: "", seoTitle: "", seoDesc: "" });
 
@@ -22,7 +23,7 @@ it("saves the search title", async () => {
   fireEvent.changeText(await screen.findByLabelText("Search title"), "Groceries in Islington");
   fireEvent.press(screen.getByRole("button", { name: "Save changes" }));
 
-  await waitFor(() => expect(updateStore.mock.lastCall[0].body.seoTitle).toBe("Groceries in Islington"));
+  expect((await waitForRequestBody(updateStore)).seoTitle).toBe("Groceries in Islington");
 });
 
 it("says that changes cannot be saved while offline", async () => {
