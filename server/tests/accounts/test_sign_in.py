@@ -97,9 +97,13 @@ def test_forged_token_is_refused(client):
 
 
 @pytest.mark.parametrize(("day_count", "expected_status_code"), [(179, 200), (180, 401)])
-def test_token_expires_after_180_days(admin_client, day_count, expected_status_code):
+def test_token_expires_after_180_days(client, request_code, day_count, expected_status_code):
+    token = verify_code(client, request_code()).json()["token"]
+
     with travel_forward(days=day_count):
-        assert admin_client.get("/orders").status_code == expected_status_code
+        response = client.get("/account", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == expected_status_code
 
 
 def test_sign_out_revokes_the_token(factory, admin_client):
