@@ -8,13 +8,12 @@ import Photo from "./Photo";
 import QueryFallback from "./QueryFallback";
 import SearchField from "./SearchField";
 import Sheet from "./Sheet";
-import Skeleton from "./Skeleton";
-import { SkeletonRows } from "./SkeletonShapes";
 import Text from "./Text";
 import { useFormatters } from "../hooks/useFormatters";
 import { useItems } from "../hooks/useItems";
 import { useSearchText } from "../hooks/useSearchText";
 import { layout, sizes } from "../theme";
+import RowsSkeleton from "./RowsSkeleton";
 
 const MAX_RESULT_COUNT = 30;
 
@@ -23,17 +22,7 @@ function ItemResults({ searchText, outletId, onSelect }) {
   const { formatMoney } = useFormatters();
   const query = useItems({ q: searchText, outletId, active: true, limit: MAX_RESULT_COUNT });
 
-  if (!query.data)
-    return (
-      <QueryFallback
-        query={query}
-        skeleton={
-          <Skeleton>
-            <SkeletonRows count={5} />
-          </Skeleton>
-        }
-      />
-    );
+  if (!query.data) return <QueryFallback query={query} skeleton={<RowsSkeleton count={5} />} />;
   if (query.data.length === 0 && searchText) return <NoResults />;
   if (query.data.length === 0) {
     return <EmptyState illustration="catalog" title={t("catalog.emptyTitle")} message={t("itemPicker.emptyMessage")} />;

@@ -8,27 +8,17 @@ import Notice from "./Notice";
 import { SectionFallback } from "./QueryFallback";
 import RowGroup from "./RowGroup";
 import SearchField from "./SearchField";
-import Skeleton from "./Skeleton";
-import { SkeletonRows } from "./SkeletonShapes";
 import Text from "./Text";
 import { MIN_PLACE_QUERY_LENGTH, useLocateDevice, usePlaceSearch } from "../hooks/usePlaces";
 import { useSearchText } from "../hooks/useSearchText";
 import { layout } from "../theme";
+import RowsSkeleton from "./RowsSkeleton";
 
 const DATA_ATTRIBUTION = "© GeoNames · CC BY 4.0";
 
 function PlaceResults({ query, onSelect }) {
   if (!query.data) {
-    return (
-      <SectionFallback
-        query={query}
-        skeleton={
-          <Skeleton>
-            <SkeletonRows count={3} />
-          </Skeleton>
-        }
-      />
-    );
+    return <SectionFallback query={query} skeleton={<RowsSkeleton count={3} />} />;
   }
   if (query.data.length === 0) return <NoResults />;
 

@@ -44,6 +44,21 @@ test("the order page shows a new status and a chat reply without a reload", asyn
   await expect(page.getByRole("log")).toContainText("Perfectly ripe");
 });
 
+test("the chat keeps text that is typed while a message is being sent", async ({ openApp, admin, customer }) => {
+  const order = await placeOrder(customer, await createItem(admin));
+  const page = await openWebsite(openApp, customer, `/orders/${order.id}`);
+  const messageField = page.getByRole("textbox", { name: "Message" });
+  await page.route("**/messages", async (route) => {
+    await messageField.fill("And are they large?");
+    await route.continue();
+  });
+
+  await sendChatMessage(page, "Are they ripe?");
+  await page.getByRole("log").getByText("Are they ripe?").waitFor();
+
+  await expect(messageField).toHaveValue("And are they large?");
+});
+
 test("a discounted card order that is declined offers a retry", async ({ openApp, admin, customer }) => {
   await createItem(admin);
   await connectSandbox(admin, { payments: "decline" });

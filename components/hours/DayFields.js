@@ -79,6 +79,5 @@ export default function DayFields({ dayName, periods, onChange, onCopyToAllDays 
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md, paddingBottom: spacing.xs },
-
   removeButton: { alignSelf: "flex-end", marginBottom: -spacing.md },
 });

@@ -12,9 +12,8 @@ import Badge from "../Badge";
 import EmptyState from "../EmptyState";
 import ListRow from "../ListRow";
 import QueryFallback from "../QueryFallback";
+import RowsSkeleton from "../RowsSkeleton";
 import Sheet from "../Sheet";
-import Skeleton from "../Skeleton";
-import { SkeletonRows } from "../SkeletonShapes";
 import Spinner from "../Spinner";
 
 /** Returns the active agents with their `distanceKm`, nearest first. Those without a position come last. */
@@ -51,17 +50,7 @@ function AgentChoices({ task, outletId, pickupPoint, onClose }) {
     return <Badge label={t("agents.taskCount", { count: agent.activeTaskCount })} />;
   }
 
-  if (!query.data)
-    return (
-      <QueryFallback
-        query={query}
-        skeleton={
-          <Skeleton>
-            <SkeletonRows count={2} />
-          </Skeleton>
-        }
-      />
-    );
+  if (!query.data) return <QueryFallback query={query} skeleton={<RowsSkeleton count={2} />} />;
 
   const agents = rankAgents(query.data, pickupPoint);
   if (agents.length === 0) {

@@ -14,7 +14,7 @@ const resetScreenData = (page) => page.evaluate(() => window.preview.resetScreen
 const setOnline = (page, isOnline) => page.evaluate((value) => window.preview.setOnline(value), isOnline);
 const captureState = (page, name) => captureScreen(page, name, { includesLargeText: false });
 
-export async function waitUntilLoaded(page) {
+async function waitUntilLoaded(page) {
   await page.waitForFunction(() => window.preview && !window.preview.isFetching());
 }
 
@@ -38,7 +38,7 @@ async function captureLoadingState(page, name) {
  * Captures the open screen as `name` with the suffixes `-offline-cached`, `-offline`, `-loading`, `-error` and
  * `-forbidden`, then loads its data again.
  */
-export async function captureDataStates(page, name) {
+async function captureDataStates(page, name) {
   await setOnline(page, false);
   await captureState(page, `${name}-offline-cached`);
   await resetScreenData(page);

@@ -43,7 +43,6 @@ export default function MemberInviteScreen({ route }) {
           name="email"
           type="email"
           label={t("auth.email")}
-
           autoComplete="off"
           required
         />

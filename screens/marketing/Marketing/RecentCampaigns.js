@@ -6,9 +6,8 @@ import Illustration from "../../../components/Illustration";
 import ListRow from "../../../components/ListRow";
 import { SectionFallback } from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
+import RowsSkeleton from "../../../components/RowsSkeleton";
 import SectionHeader from "../../../components/SectionHeader";
-import Skeleton from "../../../components/Skeleton";
-import { SkeletonRows } from "../../../components/SkeletonShapes";
 import { useCampaigns } from "../../../hooks/useCampaigns";
 import { sizes } from "../../../theme";
 import CampaignRow from "../CampaignRow";
@@ -43,14 +42,7 @@ export default function RecentCampaigns() {
           )}
         </RowGroup>
       ) : (
-        <SectionFallback
-          query={query}
-          skeleton={
-            <Skeleton>
-              <SkeletonRows count={2} />
-            </Skeleton>
-          }
-        />
+        <SectionFallback query={query} skeleton={<RowsSkeleton count={2} />} />
       )}
     </>
   );

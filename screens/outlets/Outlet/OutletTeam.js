@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import ListRow from "../../../components/ListRow";
 import { SectionFallback } from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
+import RowsSkeleton from "../../../components/RowsSkeleton";
 import SectionHeader from "../../../components/SectionHeader";
-import Skeleton from "../../../components/Skeleton";
-import { SkeletonRows } from "../../../components/SkeletonShapes";
 import { useMembers } from "../../../hooks/useMembers";
 import MemberRow from "../MemberRow";
 
@@ -35,14 +34,7 @@ export default function OutletTeam({ outlet }) {
           />
         </RowGroup>
       ) : (
-        <SectionFallback
-          query={query}
-          skeleton={
-            <Skeleton>
-              <SkeletonRows count={2} />
-            </Skeleton>
-          }
-        />
+        <SectionFallback query={query} skeleton={<RowsSkeleton count={2} />} />
       )}
     </>
   );

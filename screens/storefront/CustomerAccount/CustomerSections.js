@@ -8,20 +8,11 @@ import ListRow from "../../../components/ListRow";
 import OfflineBanner from "../../../components/OfflineBanner";
 import QueryFallback from "../../../components/QueryFallback";
 import RowGroup from "../../../components/RowGroup";
-import Skeleton from "../../../components/Skeleton";
-import { SkeletonRows } from "../../../components/SkeletonShapes";
+import RowsSkeleton from "../../../components/RowsSkeleton";
 import SwitchRow from "../../../components/SwitchRow";
 import { useSelectedAddress } from "../../../hooks/useAddresses";
 import { useUnreadInboxCount } from "../../../hooks/useInbox";
 import { useProfile, useUpdateProfile } from "../../../hooks/useProfile";
-
-function SectionsSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonRows count={4} />
-    </Skeleton>
-  );
-}
 
 export default function CustomerSections() {
   const { t } = useTranslation();
@@ -32,7 +23,7 @@ export default function CustomerSections() {
   const unreadCount = useUnreadInboxCount();
   const [isAddressSheetOpen, setIsAddressSheetOpen] = useState(false);
 
-  if (!query.data) return <QueryFallback query={query} skeleton={<SectionsSkeleton />} />;
+  if (!query.data) return <QueryFallback query={query} skeleton={<RowsSkeleton count={4} />} />;
 
   const { marketingOptIn } = query.data;
   return (

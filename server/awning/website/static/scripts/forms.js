@@ -68,10 +68,13 @@ function submitWithNavigation(action, body) {
 
 export async function submitInBackground(form, extraFields) {
   const body = new URLSearchParams([...new FormData(form), ...Object.entries(extraFields)]);
+  // A reset would erase what the visitor types while the request is pending.
+  let isEdited = false;
+  form.addEventListener("input", () => (isEdited = true), { once: true });
   try {
     const response = await enqueueRequest(form.action, { method: "POST", body }, location.href);
     if (!response.ok) submitWithNavigation(form.action, body);
-    else if ("reset" in form.dataset) form.reset();
+    else if ("reset" in form.dataset && !isEdited) form.reset();
   } catch {
     showNetworkError();
   }
