@@ -39,11 +39,12 @@ async def deliver_with_photo(services: Services, caller: Caller, task_id: UUID, 
 
 def get_photo_path(services: Services, caller: Caller, task_id: UUID, file_name: str) -> Path:
     """Return the photo if the token's user can see its task, either as staff or as a customer."""
+    path = services.private_files.directory / file_name
     for principal_type, permissions in PERMISSIONS_BY_PRINCIPAL_TYPE.items():
         principal = replace(caller, principal_type=principal_type)
         with suppress(ForbiddenError), services.database.begin_scoped_read(principal, *permissions) as session:
             task = session.get(DeliveryTask, task_id)
             # The comparison also proves that `file_name` is one that the server generated.
-            if task and task.proof_photo_url == build_photo_url(caller.store_id, task_id, file_name):
-                return services.private_files.directory / file_name
+            if task and task.proof_photo_url == build_photo_url(caller.store_id, task_id, file_name) and path.is_file():
+                return path
     raise NotFoundError("proof photo of task", task_id)

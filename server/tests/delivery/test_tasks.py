@@ -200,3 +200,9 @@ def test_customer_loses_the_agents_phone_after_delivery(factory, customer):
 
     assert order.task.agent_phone == "07700 900456"
     assert customer.client.get(f"/orders/{order.id}").json()["task"]["agentPhone"] is None
+
+
+def test_photo_whose_file_is_missing_is_not_found(services, customer, photo_url):
+    (services.private_files.directory / photo_url.rpartition("/")[2]).unlink()
+
+    assert customer.client.get(photo_url).status_code == 404
