@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select, text
+from sqlalchemy import ColumnElement, Select, delete, func, literal, select, text
 from sqlalchemy.orm import Session
 
 from awning.core.column_types import UtcDateTime
@@ -25,10 +25,7 @@ from awning.models.subscriptions import (
 
 IS_ONGOING = Subscription.status != SubscriptionStatus.CANCELLED
 # The store's longest, because the outlet that serves a cycle is chosen only when the cycle opens.
-PREPARATION_HOURS = select(func.max(Outlet.preparation_min) // 60).where(Outlet.store_id == Subscription.store_id)
-PREPARATION_START = func.timestampadd(
-    text("HOUR"), -PREPARATION_HOURS.scalar_subquery(), Subscription.next_slot_start, type_=UtcDateTime
-)
+PREPARATION_HOURS = func.max(Outlet.preparation_min) // 60
 
 
 def build_subscription_detail(subscription: Subscription, now: datetime) -> SubscriptionDetail:
@@ -72,20 +69,29 @@ def get_order_subscription(session: Session, order: Order) -> Subscription:
     return session.get_one(Subscription, order.subscription_id)
 
 
-def build_due_condition(now: datetime) -> ColumnElement[bool]:
-    is_active = Subscription.status == SubscriptionStatus.ACTIVE
-    return is_active & (now + rules.CYCLE_LEAD_TIME >= PREPARATION_START)
+def build_due_condition(preparation_hours: ColumnElement[int], now: datetime) -> ColumnElement[bool]:
+    last_due_start = func.timestampadd(
+        text("HOUR"), preparation_hours, literal(now + rules.CYCLE_LEAD_TIME, UtcDateTime)
+    )
+    return (Subscription.status == SubscriptionStatus.ACTIVE) & (Subscription.next_slot_start <= last_due_start)
 
 
 def list_due_subscription_ids(session: Session, now: datetime) -> Sequence[UUID]:
-    return session.scalars(select(Subscription.id).where(build_due_condition(now)).order_by(Subscription.id)).all()
+    stores = select(Outlet.store_id, PREPARATION_HOURS.label("preparation_hours")).group_by(Outlet.store_id).subquery()
+    return session.scalars(
+        select(Subscription.id)
+        .join(stores, stores.c.store_id == Subscription.store_id)
+        .where(build_due_condition(stores.c.preparation_hours, now))
+        .order_by(Subscription.id)
+    ).all()
 
 
 def claim_due_subscription(session: Session, subscription_id: UUID, now: datetime) -> Subscription | None:
     """Lock the subscription, or return None if another process is renewing it or has renewed it."""
+    preparation_hours = select(PREPARATION_HOURS).where(Outlet.store_id == Subscription.store_id).scalar_subquery()
     return session.scalar(
         select(Subscription)
-        .where(Subscription.id == subscription_id, build_due_condition(now))
+        .where(Subscription.id == subscription_id, build_due_condition(preparation_hours, now))
         .with_for_update(skip_locked=True)
     )
 
