@@ -35,7 +35,7 @@ def list_stock_cells(stock: StoreStock, item: Item, outlet_keys: Sequence[str]) 
     if item.track_stock:
         cells_by_outlet, default_cell = stock.quantities.get(item.id, {}), 0
     else:
-        cells_by_outlet, default_cell = dict.fromkeys(stock.sold_out_outlet_keys.get(item.id, ()), SOLD_OUT), None
+        cells_by_outlet, default_cell = dict.fromkeys(stock.sold_out_marks.get(item.id, ()), SOLD_OUT), None
     owner_key = item.outlet_id.hex if item.outlet_id else None
     return [cells_by_outlet.get(key, default_cell) if owner_key in (None, key) else None for key in outlet_keys]
 

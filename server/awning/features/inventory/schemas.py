@@ -1,4 +1,3 @@
-from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from typing import Annotated, Self
 from uuid import UUID
@@ -16,7 +15,7 @@ StockQty = Annotated[int, Field(ge=0, le=MAX_STOCK_QTY)]
 # An item id and an outlet id.
 StockKey = tuple[UUID, UUID]
 # Keyed by item id, then by outlet key, which is the `hex` of the outlet id.
-Quantities = dict[UUID, dict[str, int]]
+StockValues = dict[UUID, dict[str, int]]
 
 
 class StockChange(Schema):
@@ -60,6 +59,6 @@ class StockQuery(PageRequest):
 
 @dataclass(frozen=True)
 class StoreStock:
-    quantities: Quantities
-    # By item id.
-    sold_out_outlet_keys: Mapping[UUID, Collection[str]]
+    quantities: StockValues
+    # Has only the rows that are marked.
+    sold_out_marks: StockValues

@@ -10,7 +10,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.pagination import Page, limit_to_page
 from awning.features.inventory.errors import StockChangedError
-from awning.features.inventory.schemas import Quantities, StockChange, StockDetail, StockKey, StockQuery, StoreStock
+from awning.features.inventory.schemas import StockChange, StockDetail, StockKey, StockQuery, StockValues, StoreStock
 from awning.models.catalog import Item, Stock
 
 
@@ -45,12 +45,6 @@ def record_new_rows(session: Session, store_id: UUID, new_keys: Collection[Stock
         )
 
 
-def find_missing_keys(session: Session, keys: Collection[StockKey]) -> set[StockKey]:
-    item_ids, outlet_ids = {item_id for item_id, _ in keys}, {outlet_id for _, outlet_id in keys}
-    quantities = get_quantities(session, Stock.item_id.in_(item_ids) & Stock.outlet_id.in_(outlet_ids))
-    return {(item_id, outlet_id) for item_id, outlet_id in keys if outlet_id.hex not in quantities.get(item_id, ())}
-
-
 def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
     """Apply `change`. The caller holds the lock of `item`, which keeps a missing stock row missing."""
     stock = session.get(Stock, (item.id, change.outlet_id), with_for_update=True)
@@ -69,37 +63,50 @@ def change_stock(session: Session, item: Item, change: StockChange) -> Stock:
     return stock
 
 
-def get_quantities(session: Session, condition: ColumnElement[bool]) -> Quantities:
+def read_stock_column(
+    session: Session, column: InstrumentedAttribute[Any], condition: ColumnElement[bool]
+) -> StockValues:
     """Read one row per item, because a store can have a million stock rows."""
     rows = session.execute(
-        select(Stock.item_id, func.json_objectagg(func.lower(func.hex(Stock.outlet_id)), Stock.qty, type_=JSON))
+        select(Stock.item_id, func.json_objectagg(func.lower(func.hex(Stock.outlet_id)), column, type_=JSON))
         .where(condition)
         .group_by(Stock.item_id)
     )
-    return {item_id: quantities for item_id, quantities in rows}  # noqa: C416
+    return {item_id: values for item_id, values in rows}  # noqa: C416
 
 
 def get_store_stock(session: Session, store_id: UUID) -> StoreStock:
     is_in_store = Stock.store_id == store_id
     return StoreStock(
-        quantities=get_quantities(session, is_in_store),
-        sold_out_outlet_keys=get_quantities(session, is_in_store & Stock.marked_sold_out),
+        quantities=read_stock_column(session, Stock.qty, is_in_store),
+        sold_out_marks=read_stock_column(session, Stock.marked_sold_out, is_in_store & Stock.marked_sold_out),
     )
+
+
+def get_stored_values(
+    session: Session, column: InstrumentedAttribute[Any], keys: Collection[StockKey]
+) -> dict[StockKey, int | None]:
+    """Return the value of `column` for each of `keys`, or None for one that has no row."""
+    item_ids, outlet_ids = {item_id for item_id, _ in keys}, {outlet_id for _, outlet_id in keys}
+    values = read_stock_column(session, column, Stock.item_id.in_(item_ids) & Stock.outlet_id.in_(outlet_ids))
+    return {(item_id, outlet_id): values.get(item_id, {}).get(outlet_id.hex) for item_id, outlet_id in keys}
 
 
 def upsert_stock_column(
     session: Session, store_id: UUID, column: InstrumentedAttribute[Any], values: Mapping[StockKey, int]
 ) -> None:
     """Set `column` in batches. `values` is keyed by the ids of a locked item and of an outlet in the scope."""
-    if not values:
+    stored_values = get_stored_values(session, column, values.keys())
+    changes = sorted((key, value) for key, value in values.items() if value != stored_values[key])
+    if not changes:
         return
     mark_catalog_changed(session, store_id)
-    record_new_rows(session, store_id, find_missing_keys(session, values.keys()))
+    record_new_rows(session, store_id, [key for key, value in stored_values.items() if value is None])
     statement = insert(Stock)
     session.connection().execute(
         statement.on_duplicate_key_update({column.key: statement.inserted[column.key]}),
         [
             {"store_id": store_id, "item_id": item_id, "outlet_id": outlet_id, column.key: value}
-            for (item_id, outlet_id), value in sorted(values.items())
+            for (item_id, outlet_id), value in changes
         ],
     )
