@@ -6875,10 +6875,6 @@ declare namespace Components {
              */
             totalMinor: number;
             /**
-             * Previoustotalminor
-             */
-            previousTotalMinor: number;
-            /**
              * Ordercount
              */
             orderCount: number;
@@ -6903,6 +6899,10 @@ declare namespace Components {
              * Regions
              */
             regions: /* SalesGroup */ SalesGroup[];
+            /**
+             * Previoustotalminor
+             */
+            previousTotalMinor: number;
             /**
              * Categories
              */

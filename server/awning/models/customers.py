@@ -9,14 +9,11 @@ from awning.models.base import Base, OrderEntity, StoreEntity, build_order_forei
 
 class Customer(StoreEntity):
     __tablename__ = "customers"
-    __table_args__ = (
-        UniqueConstraint("store_id", "id"),
-        UniqueConstraint("user_id", "store_id"),
-        # A search and a count each read one of these indexes alone.
-        Index("ix_customers_search", "store_id", "id", "user_id", "marketing_opt_in", "name", "email", "phone"),
-        Index("ix_customers_segments", "store_id", "id", "user_id", "marketing_opt_in", "lang"),
-    )
+    __mapper_args__ = {"primary_key": ["id"]}
+    __table_args__ = (UniqueConstraint("id"), UniqueConstraint("user_id", "store_id"))
 
+    # It leads the table's primary key, so a search or a count reads a store's customers in sequence.
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True, sort_order=-4)
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     name: Mapped[str] = mapped_column(default="")
     email: Mapped[str] = mapped_column(String(254))

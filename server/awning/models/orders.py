@@ -58,7 +58,7 @@ class OrderLine(OrderEntity):
         # Segments and reports read these indexes alone. They include the owners because the scoped view compares them.
         Index(
             "ix_order_lines_category_sales",
-            *("store_id", "category_id", "sold_at", "order_id", "outlet_id", "customer_id"),
+            *("store_id", "category_id", "customer_id", "sold_at", "order_id", "outlet_id"),
         ),
         Index(
             "ix_order_lines_shard_sales",
@@ -196,6 +196,8 @@ class Order(StoreEntity):
     accepted_at: Mapped[datetime | None]
     ready_at: Mapped[datetime | None]
     delivered_at: Mapped[datetime | None]
+    # Whether a store-wide agent delivered it, in which case the store, and not the outlet, holds its cash.
+    delivered_by_operator: Mapped[bool] = mapped_column(default=False)
     reminder_sent_at: Mapped[datetime | None]
 
     lines: Mapped[list[OrderLine]] = relationship(order_by=OrderLine.position, cascade="all, delete-orphan")

@@ -1,8 +1,9 @@
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from functools import partial
 from itertools import chain
+from typing import TypeVar
 
 from sqlalchemy.orm import Session
 
@@ -11,10 +12,12 @@ from awning.core.clock import get_current_time
 from awning.core.csv_export import Cell
 from awning.features.reports import exports, vendor_statement
 from awning.features.reports import service as reports
-from awning.features.reports.rules import SalesFilter, build_sales_filter
+from awning.features.reports.rules import SalesFilter, build_previous_filter, build_sales_filter, list_shard_filters
 from awning.features.reports.schemas import Grouping, PeriodQuery, SalesExportQuery, SalesQuery, SalesReport
 from awning.features.stores import service as stores
 from awning.services import Services
+
+ResultT = TypeVar("ResultT")
 
 
 @contextmanager
@@ -23,20 +26,25 @@ def begin_report(services: Services, caller: Caller, query: PeriodQuery) -> Iter
         yield session, build_sales_filter(stores.get_store(session, caller.store_id), query, get_current_time())
 
 
-def read_shard(services: Services, caller: Caller, sales_filter: SalesFilter, item_shard: int) -> reports.Rows:
-    with services.database.begin_scoped_read(caller, Permission.VIEW_REPORTS) as session:
-        return reports.list_shard_rows(session, sales_filter, item_shard)
-
-
 def get_sales_report(services: Services, caller: Caller, query: SalesQuery) -> SalesReport:
-    """Total the orders and each shard of their lines concurrently, since MySQL gives each query one core."""
+    """Run the report's scans concurrently, since MySQL gives each query one core."""
+
+    def run_scan(scan: Callable[[Session, SalesFilter], ResultT], scan_filter: SalesFilter) -> ResultT:
+        with services.database.begin_scoped_read(caller, Permission.VIEW_REPORTS) as scan_session:
+            return scan(scan_session, scan_filter)
+
     # The transaction ends before the executor waits, so no request holds one connection while it waits for another.
     with ThreadPoolExecutor() as executor, begin_report(services, caller, query) as (session, sales_filter):
-        rows_by_shard = executor.map(partial(read_shard, services, caller, sales_filter), sales_filter.item_shards)
-        totals = reports.build_sales_totals(session, sales_filter, get_current_time())
+        rows_by_shard = executor.map(partial(run_scan, reports.list_shard_rows), list_shard_filters(sales_filter))
+        previous_filter = build_previous_filter(sales_filter, get_current_time())
+        previous_total = executor.submit(run_scan, reports.calculate_total, previous_filter)
+        totals = reports.build_sales_totals(session, sales_filter)
     shard_rows = list(chain.from_iterable(rows_by_shard))
     return SalesReport.build_from_row(
-        totals, categories=reports.sum_by_category(shard_rows), top_items=reports.list_top_items(shard_rows)
+        totals,
+        previous_total_minor=previous_total.result(),
+        categories=reports.sum_by_category(shard_rows),
+        top_items=reports.list_top_items(shard_rows),
     )
 
 

@@ -11,6 +11,7 @@ from awning.core.row_policies import POLICIES
 from awning.migrations import runner
 from awning.models.base import Base
 from dev.settings import get_database_url
+from tests.support.delivery import create_agent, create_picked_order, deliver_order
 from tests.support.marketing import create_campaign, send_campaign
 
 
@@ -23,6 +24,8 @@ def stored_rows(factory, admin_client, customer):
     factory.create_order(item, customer=customer, outlet=factory.outlet, status="placed")
     refunded_order = factory.create_order(item, customer=customer, outlet=factory.outlet, status="delivered")
     admin_client.post(f"/orders/{refunded_order.id}/refund", json={"amountMinor": 30}).raise_for_status()
+    agent = create_agent(factory)
+    deliver_order(agent, create_picked_order(factory, agent)).raise_for_status()
     create_campaign(factory)
     send_campaign(factory, channel="push")
 

@@ -112,6 +112,7 @@ def change_status(order: Order, status: OrderStatus, now: datetime, reason: str 
             order.ready_at = now
         case OrderStatus.DELIVERED:
             order.delivered_at = now
+            order.delivered_by_operator = bool(order.task and order.task.agent_store_wide)
             if order.payment_method is PaymentMethod.CASH:
                 order.payment_state = PaymentState.PAID
         case OrderStatus.REJECTED:

@@ -63,7 +63,9 @@ def select_from_lines(sales_filter: SalesFilter, *columns: Any) -> AnySelect:
         OrderLine.sold_at < sales_filter.end,
     )
     if sales_filter.region:
-        statement = statement.where(OrderLine.order_id.in_(select_from_orders(sales_filter, Order.id).correlate(None)))
+        is_in_region = OrderLine.order_id.in_(select_from_orders(sales_filter, Order.id).correlate(None))
+        # Without COALESCE, MySQL turns the subquery into a join that fetches the lines order by order.
+        statement = statement.where(func.coalesce(is_in_region, False))
     if sales_filter.outlet_id:
         statement = statement.where(OrderLine.outlet_id == sales_filter.outlet_id)
     if sales_filter.category_id:
@@ -75,10 +77,10 @@ def select_order_sales(sales_filter: SalesFilter) -> AnySelect:
     """Select one row per order. With a category filter, `amount_minor` covers only that category's lines."""
     columns = (Order.created_at, Order.region, (Order.delivered_at <= Order.promised_at).label("on_time"))
     if sales_filter.category_id:
-        statement = select_from_lines(
-            sales_filter, *columns, func.sum(LINE_AMOUNT).label("amount_minor"), literal(0).label("fee_minor")
-        )
-        return statement.join_from(OrderLine, Order, Order.id == OrderLine.order_id).group_by(Order.id, *columns)
+        line_totals = select_from_lines(sales_filter, OrderLine.order_id, func.sum(LINE_AMOUNT).label("amount_minor"))
+        totals = line_totals.group_by(OrderLine.order_id).subquery()
+        statement = select(*columns, totals.c.amount_minor, literal(0).label("fee_minor"))
+        return statement.join_from(totals, Order, Order.id == totals.c.order_id)
     return select_from_orders(sales_filter, *columns, ORDER_AMOUNT.label("amount_minor"), FEE_AMOUNT.label("fee_minor"))
 
 

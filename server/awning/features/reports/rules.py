@@ -56,6 +56,10 @@ def build_previous_filter(sales_filter: SalesFilter, now: datetime) -> SalesFilt
     return replace(sales_filter, start=start, end=min(end, sales_filter.start))
 
 
+def list_shard_filters(sales_filter: SalesFilter) -> list[SalesFilter]:
+    return [replace(sales_filter, item_shards=(item_shard,)) for item_shard in sales_filter.item_shards]
+
+
 def list_bucket_starts(sales_filter: SalesFilter) -> tuple[BucketUnit, list[datetime]]:
     day_starts = sales_filter.list_day_starts()
     if len(day_starts) == 1:

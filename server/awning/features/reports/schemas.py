@@ -52,8 +52,6 @@ class SalesGroup(Schema):
 
 class SalesTotals(Schema):
     total_minor: int
-    # The total of the preceding period, up to the same elapsed time.
-    previous_total_minor: int
     order_count: int
     average_order_minor: int
     on_time_percent: int | None
@@ -64,5 +62,7 @@ class SalesTotals(Schema):
 
 
 class SalesReport(SalesTotals):
+    # The total of the preceding period, up to the same elapsed time.
+    previous_total_minor: int
     categories: list[SalesGroup]
     top_items: list[SalesGroup]

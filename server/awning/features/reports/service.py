@@ -1,6 +1,5 @@
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -10,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from awning.core.money import divide_half_up
 from awning.features.reports import queries
-from awning.features.reports.rules import SalesFilter, build_previous_filter, list_bucket_starts
+from awning.features.reports.rules import SalesFilter, list_bucket_starts
 from awning.features.reports.schemas import Grouping, SalesBucket, SalesGroup, SalesTotals
 
 TOP_ITEM_COUNT = 5
@@ -23,9 +22,8 @@ def calculate_total(session: Session, sales_filter: SalesFilter) -> int:
     return total_minor
 
 
-def list_shard_rows(session: Session, sales_filter: SalesFilter, item_shard: int) -> Rows:
-    """Return the totals of the categories and of the top items within `item_shard`."""
-    shard_filter = replace(sales_filter, item_shards=(item_shard,))
+def list_shard_rows(session: Session, shard_filter: SalesFilter) -> Rows:
+    """Return the totals of the categories and of the top items within one shard."""
     return session.execute(queries.select_categories_and_top_items(shard_filter, TOP_ITEM_COUNT)).all()
 
 
@@ -63,7 +61,7 @@ def sum_by_bucket(bucket_rows: Rows, bucket_starts: list[datetime]) -> list[Sale
     return buckets
 
 
-def build_sales_totals(session: Session, sales_filter: SalesFilter, now: datetime) -> SalesTotals:
+def build_sales_totals(session: Session, sales_filter: SalesFilter) -> SalesTotals:
     bucket_unit, bucket_starts = list_bucket_starts(sales_filter)
     bucket_rows = session.execute(queries.select_bucket_totals(sales_filter, bucket_starts)).all()
     total_minor = sum(row.amount_minor for row in bucket_rows)
@@ -72,7 +70,6 @@ def build_sales_totals(session: Session, sales_filter: SalesFilter, now: datetim
     on_time_count = sum(row.on_time_count for row in bucket_rows)
     return SalesTotals(
         total_minor=total_minor,
-        previous_total_minor=calculate_total(session, build_previous_filter(sales_filter, now)),
         order_count=order_count,
         average_order_minor=divide_half_up(total_minor, order_count) if order_count else 0,
         on_time_percent=divide_half_up(100 * on_time_count, delivered_count) if delivered_count else None,

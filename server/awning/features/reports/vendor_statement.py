@@ -1,13 +1,12 @@
 """What a marketplace's operator owes each vendor. The operator funds promos and gift cards."""
 
-from sqlalchemy import case, exists, func
+from sqlalchemy import case, func
 from sqlalchemy.orm import Session
 
 from awning.core.csv_export import Cell, convert_to_decimal
 from awning.core.money import BASIS_POINTS_PER_UNIT
 from awning.features.reports.queries import build_sum, select_from_orders
 from awning.features.reports.rules import SalesFilter
-from awning.models.delivery import DeliveryTask, TaskKind, TaskStatus
 from awning.models.orders import Order, OrderStatus, PaymentMethod
 
 HEADER = (
@@ -23,16 +22,10 @@ HEADER = (
 )
 
 COMMISSION = (Order.subtotal_minor * Order.commission_rate_bps + BASIS_POINTS_PER_UNIT // 2) // BASIS_POINTS_PER_UNIT
-IS_DELIVERED_BY_OPERATOR = exists().where(
-    DeliveryTask.order_id == Order.id,
-    DeliveryTask.kind == TaskKind.DELIVERY,
-    DeliveryTask.status == TaskStatus.DELIVERED,
-    DeliveryTask.agent_store_wide.is_(True),
-)
 # A refund is handed back in cash until that runs out, and then goes to the gift card.
 CASH_AFTER_REFUNDS = func.greatest(Order.total_minor - Order.gift_card_minor - Order.refunded_minor, 0)
 IS_PAID_IN_CASH = (Order.payment_method == PaymentMethod.CASH) & (Order.status == OrderStatus.DELIVERED)
-VENDOR_CASH = case((IS_PAID_IN_CASH & ~IS_DELIVERED_BY_OPERATOR, CASH_AFTER_REFUNDS), else_=0)
+VENDOR_CASH = case((IS_PAID_IN_CASH & ~Order.delivered_by_operator, CASH_AFTER_REFUNDS), else_=0)
 
 
 def list_statement_rows(session: Session, sales_filter: SalesFilter) -> list[list[Cell]]:

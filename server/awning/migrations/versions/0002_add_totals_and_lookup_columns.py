@@ -17,6 +17,10 @@ FILL_CUSTOMER_TOTALS = """
     FROM orders WHERE status IN ('accepted', 'ready', 'out_for_delivery', 'delivered')
     GROUP BY store_id, customer_id, outlet_id
 """
+MARK_OPERATOR_DELIVERIES = """
+    UPDATE orders JOIN delivery_tasks AS tasks ON tasks.order_id = orders.id SET orders.delivered_by_operator = TRUE
+    WHERE tasks.kind = 'delivery' AND tasks.status = 'delivered' AND tasks.agent_store_wide
+"""
 FILL_ITEM_COLUMNS = """
     UPDATE items SET
         short_search_text = IF(CHAR_LENGTH(search_text) <= 500, search_text, NULL),
@@ -62,9 +66,9 @@ def upgrade_catalog() -> None:
 
 
 def upgrade_customers() -> None:
-    shared_columns = ["store_id", "id", "user_id", "marketing_opt_in"]
-    op.create_index("ix_customers_search", "customers", [*shared_columns, "name", "email", "phone"])
-    op.create_index("ix_customers_segments", "customers", [*shared_columns, "lang"])
+    op.create_unique_constraint("uq_customers_id", "customers", ["id"])
+    op.execute("ALTER TABLE customers DROP PRIMARY KEY, ADD PRIMARY KEY (store_id, id)")
+    op.drop_constraint("uq_customers_store_id_id", "customers", type_="unique")
     op.create_table(
         "customer_totals",
         sa.Column("store_id", sa.BINARY(16), nullable=False),
@@ -78,15 +82,22 @@ def upgrade_customers() -> None:
     op.execute(FILL_CUSTOMER_TOTALS)
 
 
-def upgrade_order_lines() -> None:
+def upgrade_orders() -> None:
+    op.add_column("orders", sa.Column("delivered_by_operator", sa.Boolean(), nullable=False))
+    op.execute(MARK_OPERATOR_DELIVERIES)
     op.add_column("order_lines", sa.Column("item_shard", sa.SmallInteger(), sa.Computed("CRC32(item_id) MOD 3")))
-    sale_columns = ["sold_at", "order_id", "outlet_id", "customer_id"]
-    amount_columns = ["qty", "price_minor", "discount_minor", "refunded_minor"]
-    op.create_index("ix_order_lines_category_sales", "order_lines", ["store_id", "category_id", *sale_columns])
+    op.create_index(
+        "ix_order_lines_category_sales",
+        "order_lines",
+        ["store_id", "category_id", "customer_id", "sold_at", "order_id", "outlet_id"],
+    )
     op.create_index(
         "ix_order_lines_shard_sales",
         "order_lines",
-        ["store_id", "item_shard", *sale_columns, "item_id", "category_id", *amount_columns],
+        [
+            *("store_id", "item_shard", "sold_at", "order_id", "outlet_id", "customer_id", "item_id", "category_id"),
+            *("qty", "price_minor", "discount_minor", "refunded_minor"),
+        ],
     )
     op.drop_index("ix_order_lines_category_customers", "order_lines")
     op.drop_index("ix_order_lines_sales", "order_lines")
@@ -108,6 +119,6 @@ def upgrade_idempotency_keys() -> None:
 def upgrade() -> None:
     upgrade_catalog()
     upgrade_customers()
-    upgrade_order_lines()
+    upgrade_orders()
     upgrade_campaigns()
     upgrade_idempotency_keys()
