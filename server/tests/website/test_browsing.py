@@ -133,3 +133,21 @@ def test_order_page_renders_in_every_language(factory, customer, customer_browse
     responses = [customer_browser.open_page(f"/orders/{order.id}?lang={lang}") for lang in LANGUAGES]
 
     assert [find_elements(response.raise_for_status(), "html")[0]["lang"] for response in responses] == list(LANGUAGES)
+
+
+def test_landing_page_links_to_the_customers_open_order(factory, customer, customer_browser):
+    order = factory.create_order(customer=customer)
+
+    assert f'/orders/{order.id}">Track' in customer_browser.open_page().text
+
+
+def test_landing_page_offers_to_repeat_the_last_delivered_order(factory, customer, customer_browser):
+    order = factory.create_order(customer=customer, status="delivered")
+
+    assert f"/orders/{order.id}/reorder" in customer_browser.open_page().text
+
+
+def test_landing_page_opens_with_a_revoked_session(factory, customer, customer_browser):
+    factory.build_client(customer.token).post("/auth/sign-out")
+
+    assert customer_browser.open_page(follow_redirects=False).status_code == 200

@@ -7,9 +7,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 from sqlalchemy.orm import Session
 
-from awning.core.errors import NotFoundError
+from awning.core.clock import get_current_time
+from awning.core.errors import NotFoundError, UnauthenticatedError
 from awning.features.marketing import banners
 from awning.features.marketing.schemas import StorefrontBanner
+from awning.features.orders import listing
+from awning.features.orders.schemas import OrderQuery, OrderSummary
 from awning.features.storefront import service as storefront_catalog
 from awning.features.storefront.schemas import (
     StorefrontItem,
@@ -20,6 +23,7 @@ from awning.features.storefront.schemas import (
 from awning.features.stores import service as stores
 from awning.features.subscriptions import plans
 from awning.models.catalog import Category
+from awning.models.orders import OPEN_STATUSES, OrderStatus
 from awning.models.stores import StoreMode
 from awning.website import seo
 from awning.website.cookies import CookieName
@@ -68,6 +72,16 @@ def list_banners(visitor: Visitor) -> list[StorefrontBanner]:
         return banners.list_storefront_banners(session, stores.get_store(session, visitor.store.id), visitor.lang)
 
 
+def find_latest_order(visitor: Visitor) -> OrderSummary | None:
+    """Return the latest open or delivered order of a signed-in visitor."""
+    query = OrderQuery(status=[*OPEN_STATUSES, OrderStatus.DELIVERED], limit=1)
+    try:
+        with visitor.services.database.begin_scoped_read(visitor.require_caller()) as session:
+            return next(iter(listing.list_orders(session, query, get_current_time()).items), None)
+    except UnauthenticatedError:
+        return None
+
+
 @router.get("")
 def show_landing_page(visitor: CurrentVisitor) -> Response:
     query = build_query(visitor, visitor.outlet, limit=LANDING_ITEM_COUNT)
@@ -80,6 +94,7 @@ def show_landing_page(visitor: CurrentVisitor) -> Response:
         visitor,
         "landing",
         metadata=metadata,
+        latest_order=find_latest_order(visitor) if visitor.has_session else None,
         banners=store_banners,
         categories=categories[:LANDING_CATEGORY_COUNT],
         has_more_categories=len(categories) > LANDING_CATEGORY_COUNT,
