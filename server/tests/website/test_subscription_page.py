@@ -2,6 +2,8 @@ import pytest
 
 from tests.support import subscriptions
 from tests.support.payments import connect_sandbox
+from tests.support.places import build_position
+from tests.support.website import read_form_fields
 
 
 @pytest.fixture(autouse=True)
@@ -39,3 +41,20 @@ def test_paused_subscription_offers_to_resume(customer_browser, page_path):
 
 def test_account_links_to_the_subscription(customer_browser, page_path):
     assert page_path in customer_browser.open_page("/account").text
+
+
+def test_editor_changes_the_quantity_and_keeps_the_payment_method(customer, customer_browser, page_path):
+    fields = read_form_fields(customer_browser.open_page(f"{page_path}/edit"))
+
+    customer_browser.submit_form(f"{page_path}/edit", **fields, qty=3)
+
+    subscription = customer.client.get(page_path).json()
+    assert (subscription["qty"], subscription["paymentMethod"]) == (3, "card")
+
+
+def test_editor_explains_an_address_outside_the_delivery_area(customer, customer_browser, page_path):
+    address = customer.client.post("/addresses", json={"label": "Work", "line": "9 Far Road", **build_position(8)})
+
+    response = customer_browser.submit_form(f"{page_path}/edit", address_id=address.json()["id"])
+
+    assert "Outside delivery area" in response.text

@@ -1,15 +1,17 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
 
-from awning.features.subscriptions.schemas import CycleSkip
+from awning.core.errors import AppError
+from awning.features.subscriptions.schemas import CycleSkip, SubscriptionUpdate
 from awning.models.subscriptions import SubscriptionStatus
 from awning.website.forms import FormValues, parse_form
 from awning.website.pages.payments import pay_order
 from awning.website.rendering import redirect_to_page, render_page
-from awning.website.visitor import CurrentVisitor
-from awning.workflows import subscriptions
+from awning.website.visitor import CurrentVisitor, Visitor
+from awning.workflows import customer_profile, subscriptions
 
 router = APIRouter(prefix="/subscriptions/{subscription_id}")
 
@@ -25,6 +27,38 @@ def show_subscription(visitor: CurrentVisitor, subscription_id: UUID) -> Respons
 def pay_cycle(visitor: CurrentVisitor, subscription_id: UUID) -> Response:
     order = subscriptions.place_cycle_order(visitor.services, visitor.require_caller(), subscription_id)
     return pay_order(visitor, order.id)
+
+
+def render_editor(
+    visitor: Visitor, subscription_id: UUID, values: dict[str, object], error: AppError | None = None
+) -> Response:
+    return render_page(
+        visitor,
+        "subscription_editor",
+        error.status_code if error else HTTPStatus.OK,
+        subscription_id=subscription_id,
+        addresses=customer_profile.list_addresses(visitor.services, visitor.require_caller()),
+        values=values,
+        error=error,
+    )
+
+
+@router.get("/edit")
+def show_editor(visitor: CurrentVisitor, subscription_id: UUID) -> Response:
+    subscription = subscriptions.get_subscription(visitor.services, visitor.require_caller(), subscription_id)
+    address_id = subscription.address and subscription.address.id
+    values = subscription.model_dump(include={"qty", "payment_method"}) | {"address_id": address_id}
+    return render_editor(visitor, subscription_id, values)
+
+
+@router.post("/edit")
+def submit_editor(visitor: CurrentVisitor, subscription_id: UUID, values: FormValues) -> Response:
+    body = parse_form(SubscriptionUpdate, values)
+    try:
+        subscriptions.update_subscription(visitor.services, visitor.require_caller(), subscription_id, body)
+    except AppError as error:
+        return render_editor(visitor, subscription_id, body.model_dump(exclude_unset=True), error)
+    return redirect_to_page(visitor, f"/subscriptions/{subscription_id}")
 
 
 @router.post("/skip")
