@@ -6,6 +6,7 @@ import OfflineBanner from "./OfflineBanner";
 import QueryFallback from "./QueryFallback";
 import Skeleton from "./Skeleton";
 import { useIsOnline } from "../hooks/useIsOnline";
+import { useViewabilityProps } from "../hooks/useViewabilityProps";
 import { spacing } from "../theme";
 
 const DRAW_DISTANCE = 250;
@@ -17,7 +18,7 @@ const Separator = () => <View style={styles.separator} />;
 
 /**
  * A virtualised list of a `useApiPages` or `useApiList` query, with pull to refresh and every loading state.
- * Use it inside `<Screen scrollable={false}>`. `onItemVisible` gets each item that stays in view for a moment.
+ * Use it inside `<Screen scrollable={false}>`. `onItemVisible` gets each item in view once scrolling has paused.
  * `onRefresh` replaces the query's refetch. Other props go to `FlashList`.
  */
 export default function PagedList({
@@ -32,15 +33,12 @@ export default function PagedList({
 }) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isOnline = useIsOnline();
+  const viewabilityProps = useViewabilityProps(onItemVisible);
 
   async function refreshList() {
     setIsRefreshing(true);
     await onRefresh();
     setIsRefreshing(false);
-  }
-
-  function reportVisibleItems({ changed }) {
-    changed.filter(({ isViewable, item }) => isViewable && item).forEach(({ item }) => onItemVisible(item));
   }
 
   return (
@@ -61,7 +59,6 @@ export default function PagedList({
       ListFooterComponentStyle={styles.footer}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
       onEndReachedThreshold={1}
-      onViewableItemsChanged={onItemVisible && reportVisibleItems}
       drawDistance={DRAW_DISTANCE}
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshList}
@@ -70,6 +67,7 @@ export default function PagedList({
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ ...styles.content, paddingBottom: bottomPadding }}
+      {...viewabilityProps}
       {...props}
     />
   );
