@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ROLE_APPEARANCES } from "./roles";
 import Card from "../../components/Card";
@@ -7,8 +7,11 @@ import Illustration from "../../components/Illustration";
 import Text from "../../components/Text";
 import { layout, sizes, spacing } from "../../theme";
 
+const MIN_TILE_WIDTH = 86;
+
 export default function RolePicker({ roles, value, onChange }) {
   const { t } = useTranslation("staff");
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View role="radiogroup" aria-label={t("team.role")} style={layout.wrappingRow}>
@@ -19,7 +22,7 @@ export default function RolePicker({ roles, value, onChange }) {
           aria-checked={role === value}
           selected={role === value}
           onPress={() => onChange(role)}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis }]}
         >
           <Illustration name={ROLE_APPEARANCES[role].illustration} size={sizes.touchTarget} />
           <Text variant="chip" color={role === value ? "primaryDark" : "text"}>
@@ -34,10 +37,10 @@ export default function RolePicker({ roles, value, onChange }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: "30%",
+
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
 import EmptyState from "../../../components/EmptyState";
@@ -8,7 +8,20 @@ import Text from "../../../components/Text";
 import { useStore } from "../../../state/store";
 import { colors, radii, spacing } from "../../../theme";
 
-const COLUMN_WEIGHTS = [7, 5, 6.5, 6.5];
+/** One column of the example, as wide as its longest cell. */
+function ExampleColumn({ cells }) {
+  return (
+    <View style={styles.column}>
+      {cells.map((cell, rowIndex) => (
+        <View key={rowIndex} style={[styles.cell, rowIndex === 0 ? styles.headerCell : styles.bodyCell]}>
+          <Text variant={rowIndex === 0 ? "captionStrong" : "caption"} color={rowIndex === 0 ? "primaryDark" : "text"}>
+            {cell}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export default function ImportGuide() {
   const { t } = useTranslation("staff");
@@ -24,23 +37,11 @@ export default function ImportGuide() {
       />
       <Card>
         <SectionHeader title={t("catalogImport.ownFileTitle")} />
-        <View style={styles.table}>
-          {exampleRows.map((cells, rowIndex) => (
-            <View key={rowIndex} style={[styles.row, rowIndex === 0 ? styles.headerRow : styles.bodyRow]}>
-              {cells.map((cell, columnIndex) => (
-                <Text
-                  key={columnIndex}
-                  variant={rowIndex === 0 ? "captionStrong" : "caption"}
-                  color={rowIndex === 0 ? "primaryDark" : "text"}
-                  maxFontSizeMultiplier={1.1}
-                  style={{ flex: COLUMN_WEIGHTS[columnIndex] }}
-                >
-                  {cell}
-                </Text>
-              ))}
-            </View>
+        <ScrollView horizontal style={styles.table} contentContainerStyle={styles.column}>
+          {exampleRows[0].map((heading, columnIndex) => (
+            <ExampleColumn key={heading} cells={exampleRows.map((cells) => cells[columnIndex])} />
           ))}
-        </View>
+        </ScrollView>
         <Text variant="caption" color="textMuted">
           {t("catalogImport.ownFileMessage")}
         </Text>
@@ -51,8 +52,9 @@ export default function ImportGuide() {
 
 const styles = StyleSheet.create({
   intro: { paddingVertical: spacing.sm, paddingHorizontal: spacing.sm },
-  table: { overflow: "hidden", borderRadius: radii.tile, borderWidth: 1, borderColor: colors.border },
-  row: { flexDirection: "row", paddingHorizontal: 10, paddingVertical: spacing.sm },
-  headerRow: { backgroundColor: colors.primaryTint },
-  bodyRow: { borderTopWidth: 1, borderColor: colors.border },
+  table: { borderRadius: radii.tile, borderWidth: 1, borderColor: colors.border },
+  column: { flexGrow: 1 },
+  cell: { padding: spacing.sm },
+  headerCell: { backgroundColor: colors.primaryTint },
+  bodyCell: { borderTopWidth: 1, borderColor: colors.border },
 });
