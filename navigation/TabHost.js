@@ -9,13 +9,20 @@ import Touchable from "../components/Touchable";
 import { usePalette } from "../state/store";
 import { colors, spacing } from "../theme";
 
+const SHARED_WIDTH_PERCENT = 94;
+
 const Tab = createBottomTabNavigator();
 
 const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selected, onSelect }) {
   const color = selected ? "primary" : "textMuted";
 
   return (
-    <Touchable role="tab" aria-selected={selected} onPress={() => onSelect(name)} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, { minWidth: `${SHARED_WIDTH_PERCENT / tabs.length}%` }]}
+    >
       <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
       <Text
         variant={selected ? "captionStrong" : "caption"}
@@ -23,7 +30,6 @@ const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selec
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        style={styles.label}
       >
         {label}
       </Text>
@@ -65,7 +71,7 @@ export default function TabHost({ tabs }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1, backgroundColor: colors.surface },
-  tab: { flex: 1, alignItems: "center", paddingVertical: spacing.sm },
+  // A label wider than an equal share of the bar takes its extra width from the other tabs.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: "center", paddingVertical: spacing.sm },
   badge: { position: "absolute", top: 2, start: "54%" },
-  label: { letterSpacing: -0.2 },
 });

@@ -16,7 +16,6 @@ export const illustrations = {
   chat: require("../assets/illustrations/chat.webp"),
   clothing: require("../assets/illustrations/clothing.webp"),
   croissant: require("../assets/illustrations/croissant.webp"),
-  customers: require("../assets/illustrations/customers.webp"),
   delivery: require("../assets/illustrations/delivery.webp"),
   discounts: require("../assets/illustrations/discounts.webp"),
   dry_cleaning: require("../assets/illustrations/dry_cleaning.webp"),

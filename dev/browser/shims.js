@@ -12,9 +12,9 @@ const PHONE_FRAME_CSS = `
 const COVERED_SCREEN_CSS = `
   [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; }`;
 
-// A phone breaks a word that is wider than its row. A browser widens the text to fit the word.
-const LONG_WORD_CSS = `
-  :where([dir="auto"]) { min-width: 0; }`;
+// On a phone, text in a row shrinks only with `flexShrink`, and then even below the width of its longest word.
+const TEXT_LAYOUT_CSS = `
+  :where([dir="auto"]) { flex-shrink: 0; min-width: 0; }`;
 
 /** Fills the gaps between react-native-web and a phone that the app's libraries run into. */
 export function installShims() {
@@ -40,6 +40,6 @@ export function installShims() {
   usePendingRouteStore.subscribe(() => window.history.replaceState(null, "", "/"));
 
   document.head.append(
-    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS + COVERED_SCREEN_CSS + LONG_WORD_CSS }),
+    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS + COVERED_SCREEN_CSS + TEXT_LAYOUT_CSS }),
   );
 }

@@ -15,7 +15,7 @@ export default function StaffChatScreen({ route, navigation }) {
       key={orderId}
       orderId={orderId}
       order={order}
-      title={order?.customerName}
+      title={order?.customerName ?? t("chatInbox.title")}
       action={
         <IconButton
           icon="receipt-outline"

@@ -7,6 +7,7 @@ import ButtonRow from "../../components/ButtonRow";
 import Card from "../../components/Card";
 import ItemPickerSheet from "../../components/ItemPickerSheet";
 import Notice from "../../components/Notice";
+import OfflineBanner from "../../components/OfflineBanner";
 import OrderLines from "../../components/order/OrderLines";
 import OrderTotals from "../../components/order/OrderTotals";
 import QueryFallback from "../../components/QueryFallback";
@@ -80,8 +81,9 @@ export default function EditOrderLinesScreen({ navigation, route }) {
   return (
     <Screen
       title={t("orders.actions.edit_lines")}
-      footer={<Button label={t("common.done")} onPress={() => navigation.goBack()} />}
+      footer={query.data && <Button label={t("common.done")} onPress={() => navigation.goBack()} />}
     >
+      <OfflineBanner query={query} />
       {query.data ? (
         <EditableLines order={query.data} />
       ) : (

@@ -5,6 +5,7 @@ import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
 import Skeleton from "../../components/Skeleton";
+import { SkeletonPicture } from "../../components/SkeletonShapes";
 
 /** The frame of a searchable list of promos or gift cards. `search` and `emptyState` are their components' props. */
 export default function CodeListScreen({
@@ -29,7 +30,14 @@ export default function CodeListScreen({
       <PagedList
         query={query}
         header={hasItems && <SearchField {...search} />}
-        skeleton={<Skeleton cardHeights={[112, 112, 112]} />}
+        skeleton={
+          <Skeleton>
+            <SkeletonPicture height={46} />
+            <SkeletonPicture height={112} />
+            <SkeletonPicture height={112} />
+            <SkeletonPicture height={112} />
+          </Skeleton>
+        }
         empty={
           isSearching ? (
             <NoResults />

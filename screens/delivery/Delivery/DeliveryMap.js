@@ -8,6 +8,7 @@ import TaskSheet from "./TaskSheet";
 import { useMapFrame } from "./useMapFrame";
 import { getInitials } from "../../../components/Avatar";
 import IconButton from "../../../components/IconButton";
+import Illustration from "../../../components/Illustration";
 import { useAgentTrails, useUnresolvedTasks } from "../../../hooks/useAgents";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useOutlets } from "../../../hooks/useOutlets";
@@ -99,6 +100,11 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
           accessibilityLabel={t("delivery.mapLabel")}
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {markers.length === 0 && (
+        <View style={[StyleSheet.absoluteFill, layout.center, { bottom: sheetHeight }]}>
+          <Illustration name="map" />
+        </View>
       )}
       <DeliveryToolbar
         chips={chips}

@@ -9,10 +9,11 @@ import Badge from "../../../components/Badge";
 import Divider from "../../../components/Divider";
 import EmptyState from "../../../components/EmptyState";
 import OfflineBanner from "../../../components/OfflineBanner";
-import QueryFallback from "../../../components/QueryFallback";
-import RowsSkeleton from "../../../components/RowsSkeleton";
+import { SectionFallback } from "../../../components/QueryFallback";
 import SectionHeader from "../../../components/SectionHeader";
 import { SheetBackground, SheetHandle } from "../../../components/Sheet";
+import Skeleton from "../../../components/Skeleton";
+import { SkeletonRows } from "../../../components/SkeletonShapes";
 import { layout, radii, shadows, spacing } from "../../../theme";
 
 const STATUS_ORDER = ["failed", "picked", "assigned", "unassigned"];
@@ -91,7 +92,16 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
               style={styles.empty}
             />
           ) : (
-            <QueryFallback query={query} skeleton={<RowsSkeleton count={3} />} style={styles.empty} />
+            <View style={styles.empty}>
+              <SectionFallback
+                query={query}
+                skeleton={
+                  <Skeleton>
+                    <SkeletonRows count={3} />
+                  </Skeleton>
+                }
+              />
+            </View>
           )
         }
         showsVerticalScrollIndicator={false}
