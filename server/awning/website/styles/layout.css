@@ -29,6 +29,10 @@
 .wrapping {
   flex-wrap: wrap;
 }
+.spread {
+  justify-content: space-between;
+  row-gap: 0;
+}
 .centered {
   justify-content: center;
 }
