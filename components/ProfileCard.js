@@ -22,7 +22,7 @@ export default function ProfileCard({ user: { name, email }, onPress }) {
         <Text variant="title" color="onPrimary" numberOfLines={2}>
           {name || t("account.profile")}
         </Text>
-        <Text variant="caption" color="onPrimary" numberOfLines={1}>
+        <Text variant="caption" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
           {email}
         </Text>
       </View>

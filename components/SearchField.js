@@ -10,7 +10,7 @@ import { colors, layout, radii, spacing } from "../theme";
 export default function SearchField({ value, onChangeText, placeholder, style, ...props }) {
   const { t } = useTranslation();
   return (
-    <View style={[layout.tightRow, styles.field, { borderColor: usePalette().border }, style]}>
+    <View style={[layout.tightRow, styles.field, !value && styles.emptyField, { borderColor: usePalette().border }, style]}>
       <Icon name="search-outline" size={19} color="textMuted" />
       <TextInput
         role="searchbox"
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.surface,
   },
+  emptyField: { paddingEnd: spacing.lg },
 });

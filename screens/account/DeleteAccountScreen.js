@@ -44,15 +44,15 @@ export default function DeleteAccountScreen() {
       }
     >
       <PageIntro illustration="wave" title={t("account.deleteTitle")} message={t("account.deleteMessage")} />
+      {!blockers && <SectionFallback query={query} />}
+      {blockers?.map((blocker, index) => (
+        <Notice key={index} message={describeBlocker(t, blocker)} />
+      ))}
       <RowGroup>
         <ListRow icon="person-remove-outline" title={t("account.deleteErases")} />
         <ListRow icon="repeat-outline" title={t("account.deleteEnds")} />
         <ListRow icon="receipt-outline" title={t("account.deleteKeeps")} />
       </RowGroup>
-      {!blockers && <SectionFallback query={query} />}
-      {blockers?.map((blocker, index) => (
-        <Notice key={index} message={describeBlocker(t, blocker)} />
-      ))}
     </Screen>
   );
 }

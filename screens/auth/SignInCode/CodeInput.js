@@ -53,8 +53,8 @@ const styles = StyleSheet.create({
   unmirrored: { flexDirection: "row-reverse" },
   box: {
     flex: 1,
-    minHeight: 60,
-    borderRadius: radii.input,
+    minHeight: 56,
+    borderRadius: radii.tile,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
