@@ -12,6 +12,7 @@ import { createAgent } from "../support/delivery";
 import { expect, getButton, getTab, getVisibleText, test } from "../support/fixtures";
 import { loadStrings } from "../support/languages";
 import { captureScreen } from "../support/screenshots";
+import { openRoute } from "../support/screenStates";
 import { advanceOrder } from "../support/tracking";
 import { buildWebsiteUrl, openWebsite } from "../support/website";
 
@@ -116,11 +117,25 @@ test("signing in and editing an address right to left", async ({ openApp }) => {
   await getVisibleText(page, shop.addresses).waitFor();
   await captureScreen(page, "languages-ar-account");
   await getVisibleText(page, shop.addresses).click();
+  await captureScreen(page, "languages-ar-delivery-area");
   await page.getByPlaceholder(location.search).last().fill("Highbury");
   await getButton(page, /^Highbury/)
     .first()
     .click();
   await captureScreen(page, "languages-ar-address");
+  await openRoute(page, "FindStore");
+  await captureScreen(page, "languages-ar-find-store");
+});
+
+test("the inbox and a subscription right to left", async ({ openApp }) => {
+  const customer = await signInDemoActor("maya.lin@example.com");
+  const [subscription] = (await customer.api.get("/subscriptions")).items;
+  const page = await openApp(customer, { locale: "ar" });
+  await page.locator('[dir="rtl"] [role="tablist"]').waitFor({ timeout: 60_000 });
+  await openRoute(page, "Inbox");
+  await captureScreen(page, "languages-ar-inbox");
+  await openRoute(page, "Subscription", { subscriptionId: subscription.id });
+  await captureScreen(page, "languages-ar-subscription");
 });
 
 test("order history and chat right to left", async ({ openApp }) => {
