@@ -87,6 +87,8 @@ test("ordering", async ({ openApp }) => {
   await capturePage(page, "11-account");
   await getLink(page, "Every week").click();
   await capturePage(page, "21-subscription");
+  await getLink(page, "Edit").click();
+  await capturePage(page, "35-subscription-editor");
   await getButton(page, "Language").click();
   await capturePage(page, "22-languages");
 });

@@ -16,9 +16,12 @@
   font-size: clamp(1.75rem, 4vw, 2.5rem);
 }
 .shortcuts {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(8rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 14px;
+}
+.shortcuts > * {
+  flex: 1 1 8rem;
 }
 .shortcuts .illustration {
   width: 52px;
