@@ -3,12 +3,14 @@ import { StyleSheet, View } from "react-native";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import { useHasLargeText } from "../hooks/useHasLargeText";
 import { usePalette } from "../state/store";
 import { layout, radii, sizes, spacing } from "../theme";
 
 /** A chip with `selected` is a toggle. Phones read its state from `accessibilityState`, browsers from `aria-pressed`. */
 export default function Chip({ label, icon, trailingIcon, count = 0, selected, ...props }) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const color = selected ? "onPrimary" : "text";
   const stateStyle = selected
     ? { backgroundColor: palette.primary, borderColor: palette.primary }
@@ -24,7 +26,7 @@ export default function Chip({ label, icon, trailingIcon, count = 0, selected, .
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       {label && (
-        <Text variant="chip" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="chip" color={color} numberOfLines={hasLargeText ? 2 : 1} style={styles.label}>
           {label}
         </Text>
       )}

@@ -46,15 +46,15 @@ export default function OrderTotals({ totals, badge }) {
         <AmountRow variant="caption" label={t("order.includesTax")} amount={formatMoney(totals.taxMinor)} />
       )}
       {totals.giftCardMinor > 0 && (
-        <>
-          <AmountRow color="success" label={t("order.giftCard")} amount={formatMoney(-totals.giftCardMinor)} />
-          <AmountRow
-            variant="label"
-            color="text"
-            label={t(isPaid ? `order.${totals.paymentMethod}` : "order.amountDue")}
-            amount={formatMoney(totals.amountDueMinor)}
-          />
-        </>
+        <AmountRow color="success" label={t("order.giftCard")} amount={formatMoney(-totals.giftCardMinor)} />
+      )}
+      {totals.giftCardMinor > 0 && (totals.amountDueMinor > 0 || !isPaid) && (
+        <AmountRow
+          variant="label"
+          color="text"
+          label={t(isPaid ? `order.${totals.paymentMethod}` : "order.amountDue")}
+          amount={formatMoney(totals.amountDueMinor)}
+        />
       )}
       {totals.refundedMinor > 0 && (
         <AmountRow color="danger" label={t("order.refunded")} amount={formatMoney(-totals.refundedMinor)} />

@@ -10,16 +10,18 @@ import QueryFallback from "../../../components/QueryFallback";
 import Screen from "../../../components/Screen";
 import Skeleton, { SkeletonBlock } from "../../../components/Skeleton";
 import { useChatMessages, useChatOutbox } from "../../../hooks/useChat";
-import { layout, spacing } from "../../../theme";
+import { layout, sizes, spacing } from "../../../theme";
 import { describeOrder } from "../describeOrder";
 
 function ConversationSkeleton() {
   return (
-    <Skeleton>
-      <SkeletonBlock width="62%" height={56} />
-      <SkeletonBlock width="48%" height={56} style={styles.ownBlock} />
-      <SkeletonBlock width="70%" height={76} />
-    </Skeleton>
+    <View style={styles.skeleton}>
+      <Skeleton>
+        <SkeletonBlock width="62%" height={56} />
+        <SkeletonBlock width="48%" height={56} style={styles.ownBlock} />
+        <SkeletonBlock width="70%" height={76} />
+      </Skeleton>
+    </View>
   );
 }
 
@@ -75,5 +77,6 @@ export default function Conversation({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  skeleton: { marginTop: "auto", paddingBottom: sizes.control },
   ownBlock: { alignSelf: "flex-end" },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
 import Icon from "../../../components/Icon";
@@ -8,7 +8,7 @@ import OrderProgress from "../../../components/order/OrderProgress";
 import OrderThumbnails from "../../../components/order/OrderThumbnails";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { layout } from "../../../theme";
+import { layout, sizes } from "../../../theme";
 import { isAwaitingPayment, OPEN_STATUSES } from "../../../utils/orders";
 
 /** The order that the conversation is about. */
@@ -24,8 +24,8 @@ export default function ChatOrderCard({ order }) {
       onPress={() => navigation.navigate(routeName, { orderId: order.id }, { pop: true })}
     >
       <View style={layout.tightRow}>
-        <OrderThumbnails photoUrls={order.photoUrls} />
-        <View>
+        <OrderThumbnails photoUrls={order.photoUrls} style={styles.thumbnails} />
+        <View style={styles.total}>
           <Text variant="heading" align="right">
             {formatMoney(order.totalMinor)}
           </Text>
@@ -39,3 +39,8 @@ export default function ChatOrderCard({ order }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnails: { minWidth: sizes.chip },
+  total: { flexShrink: 1 },
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
@@ -21,15 +21,19 @@ export default function PaymentSummary({ order }) {
       </View>
       <Divider />
       {hasGiftCard && (
-        <View style={layout.spreadRow}>
+        <View style={styles.amountRow}>
           <Text color="success">{t("order.giftCard")}</Text>
           <Text color="success">{formatMoney(-order.giftCardMinor)}</Text>
         </View>
       )}
-      <View style={layout.spreadRow}>
+      <View style={styles.amountRow}>
         <Text variant="heading">{t(hasGiftCard ? "order.amountDue" : "order.total")}</Text>
         <Text variant="title">{formatMoney(order.amountDueMinor)}</Text>
       </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  amountRow: { ...layout.spreadRow, flexWrap: "wrap", rowGap: 0 },
+});

@@ -25,7 +25,7 @@ export default function VendorCard({ vendor }) {
           {vendor.imageUrl && <Photo url={vendor.imageUrl} size={sizes.touchTarget} />}
           <View style={layout.fill}>
             <Text variant="heading">{vendor.name}</Text>
-            <Text variant="caption" color={closureMessage ? "warning" : "textMuted"} numberOfLines={1}>
+            <Text variant="caption" color={closureMessage ? "warning" : "textMuted"} numberOfLines={2}>
               {closureMessage || vendor.description || vendor.address}
             </Text>
           </View>
