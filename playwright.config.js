@@ -50,7 +50,8 @@ module.exports = defineConfig({
           timeout: 600_000,
         },
         {
-          command: `expo export dev --platform web ${exportOption} && sirv dev/dist --single --quiet`,
+          // Expo accepts the project directory only as the last argument, and not right after a boolean option.
+          command: `expo export --platform web ${exportOption} --output-dir dist dev && sirv dev/dist --single --quiet`,
           env: { PORT: APP_PORT, EXPO_OFFLINE: "1", EXPO_PUBLIC_SERVER_PORT: SERVER_PORT },
           url: APP_URL,
           timeout: 600_000,

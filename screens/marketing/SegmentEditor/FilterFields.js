@@ -25,7 +25,6 @@ function RangeFields({ control, quantity, icon, Field = FormNumberField, min = 0
       aria-label={`${title}: ${t(`segments.${bound}`)}`}
       placeholder={t("segments.any")}
       min={minValue}
-
       {...fieldProps}
     />
   );
