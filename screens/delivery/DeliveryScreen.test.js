@@ -6,6 +6,7 @@ import { dispatchLiveEvent } from "../../api/eventSocket";
 import { buildOutletDetail } from "../../test/accountBuilders";
 import { buildMembership, buildOrder, buildPage, buildStore } from "../../test/builders";
 import { buildAgent, buildPickedTask, buildPosition, buildTask } from "../../test/deliveryBuilders";
+import { freezeClock } from "../../test/freezeClock";
 import { renderScreen } from "../../test/renderScreen";
 import { buildErrorResponse, waitForRequestBody } from "../../test/stubApi";
 
@@ -29,8 +30,10 @@ function renderDelivery({ agents = [buildAgent()], tasks = [], trails = [], stor
   });
 }
 
+beforeAll(freezeClock);
+
 it("shows the age of a stale position on a grey pin", async () => {
-  const position = buildPosition({ at: new Date(Date.now() - 6.5 * 60_000).toISOString() });
+  const position = buildPosition({ at: new Date(Date.now() - 6 * 60_000).toISOString() });
 
   renderDelivery({ agents: [buildAgent({ position })] });
 
