@@ -13,16 +13,11 @@ const SHARED_WIDTH_PERCENT = 94;
 
 const Tab = createBottomTabNavigator();
 
-const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selected, onSelect }) {
+const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selected, minWidth, onSelect }) {
   const color = selected ? "primary" : "textMuted";
 
   return (
-    <Touchable
-      role="tab"
-      aria-selected={selected}
-      onPress={() => onSelect(name)}
-      style={[styles.tab, { minWidth: `${SHARED_WIDTH_PERCENT / tabs.length}%` }]}
-    >
+    <Touchable role="tab" aria-selected={selected} onPress={() => onSelect(name)} style={[styles.tab, { minWidth }]}>
       <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
       <Text
         variant={selected ? "captionStrong" : "caption"}
@@ -41,11 +36,18 @@ const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selec
 function TabBar({ tabs, state, navigation, insets }) {
   const { border } = usePalette();
   const selectedName = state.routes[state.index].name;
+  const minWidth = `${SHARED_WIDTH_PERCENT / tabs.length}%`;
 
   return (
     <View role="tablist" style={[styles.bar, { borderColor: border, paddingBottom: insets.bottom }]}>
       {tabs.map((tab) => (
-        <TabButton key={tab.name} {...tab} selected={tab.name === selectedName} onSelect={navigation.navigate} />
+        <TabButton
+          key={tab.name}
+          {...tab}
+          selected={tab.name === selectedName}
+          minWidth={minWidth}
+          onSelect={navigation.navigate}
+        />
       ))}
     </View>
   );
