@@ -92,6 +92,13 @@ def test_hash_of_a_code_depends_on_the_secret_key():
     assert hash_code(SecretStr("first"), EMAIL, "123456") != hash_code(SecretStr("second"), EMAIL, "123456")
 
 
+def test_code_request_does_not_reveal_whether_an_account_exists(factory, client):
+    known_response = client.post("/auth/code", json={"email": factory.admin.email})
+    unknown_response = client.post("/auth/code", json={"email": EMAIL})
+
+    assert (known_response.status_code, known_response.text) == (unknown_response.status_code, unknown_response.text)
+
+
 def test_forged_token_is_refused(client):
     assert client.get("/account", headers={"Authorization": "Bearer forged"}).status_code == 401
 
