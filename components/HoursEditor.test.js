@@ -12,19 +12,19 @@ function renderEditor() {
   return onChange;
 }
 
-it("opens a closed day with the default hours", () => {
+it("opens a closed day with the default hours", async () => {
   const onChange = renderEditor();
 
-  fireEvent.press(screen.getByRole("button", { name: /^Tuesday/ }));
+  fireEvent.press(await screen.findByRole("button", { name: /^Tuesday/ }));
   fireEvent.press(screen.getByRole("switch", { name: "Open on Tuesday" }));
 
   expect(onChange).toHaveBeenCalledWith([MONDAY_PERIOD, { weekday: 1, opensAt: "09:00", closesAt: "18:00" }]);
 });
 
-it("copies a day's hours to every weekday", () => {
+it("copies a day's hours to every weekday", async () => {
   const onChange = renderEditor();
 
-  fireEvent.press(screen.getByRole("button", { name: /^Monday/ }));
+  fireEvent.press(await screen.findByRole("button", { name: /^Monday/ }));
   fireEvent.press(screen.getByRole("button", { name: "Copy to all days" }));
 
   expect(onChange).toHaveBeenCalledWith([0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ ...MONDAY_PERIOD, weekday })));
