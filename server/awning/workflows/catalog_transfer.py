@@ -79,6 +79,7 @@ def import_table(session: ScopedSession, table: Table, target: ImportTarget, que
         category_names[categories.create_category(session, store.id, {store.default_lang: name}).id] = name
     changes = list_changes(plan, category_names, update_stock=query.update_stock)
     items.upsert_items(session, store, changes.item_rows)
+    inventory.insert_opening_stock(session, store.id, changes.opening_stock_rows)
     inventory.upsert_stock_column(session, store.id, Stock.qty, changes.quantities)
     inventory.upsert_stock_column(session, store.id, Stock.marked_sold_out, changes.sold_out_marks)
     return plan.result

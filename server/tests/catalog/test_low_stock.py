@@ -69,6 +69,21 @@ def test_imported_quantity_completes_the_items_stock(factory, admin_client):
     assert count_low_items(admin_client) == 0
 
 
+@pytest.mark.parametrize(("camden_cell", "expected_count"), [("50", 0), ("", 1)])
+def test_imported_item_needs_stock_at_every_outlet(admin_client, second_outlet, camden_cell, expected_count):
+    import_file(admin_client, f"Name,Price,Stock,Stock (Camden)\nLimes,3,50,{camden_cell}").raise_for_status()
+
+    assert count_low_items(admin_client) == expected_count
+
+
+def test_imported_price_leaves_a_stocked_item_stocked(factory, admin_client, second_outlet):
+    factory.create_item(stock_qty=50)
+
+    import_file(admin_client, "Name,Price\nAvocados,3").raise_for_status()
+
+    assert count_low_items(admin_client) == 0
+
+
 def test_changed_quantity_does_not_count_for_an_outlet_without_stock(factory, admin_client):
     item = factory.create_item(stock_qty=50)
     factory.create_outlet()

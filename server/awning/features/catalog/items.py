@@ -112,7 +112,10 @@ def list_editable_items(
 
 
 def upsert_items(session: Session, store: Store, item_rows: list[dict[str, Any]]) -> None:
-    """Write `item_rows` in batches. Each has the fields of `ItemCreate`, and a new id or that of a locked item."""
+    """Write `item_rows` in batches. Each has the fields of `ItemCreate`, and a new id or that of a locked item.
+
+    Its `stock_row_count` applies only to a new item.
+    """
     if not item_rows:
         return
     mark_catalog_changed(session, store.id)
@@ -121,7 +124,7 @@ def upsert_items(session: Session, store: Store, item_rows: list[dict[str, Any]]
         for row in item_rows
     ]
     statement = insert(Item)
-    updated_names = rows[0].keys() - {"id", "store_id", "outlet_id"}
+    updated_names = rows[0].keys() - {"id", "store_id", "outlet_id", "stock_row_count"}
     session.connection().execute(
         statement.on_duplicate_key_update({name: statement.inserted[name] for name in updated_names}), rows
     )

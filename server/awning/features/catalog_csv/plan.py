@@ -12,7 +12,7 @@ from awning.features.catalog.rules import normalize_name
 from awning.features.catalog.schemas import ItemCreate
 from awning.features.catalog_csv.formats import list_item_rows
 from awning.features.catalog_csv.matching import Match, match_items
-from awning.features.catalog_csv.parser import ImportTarget, ParsedItem, RowParser
+from awning.features.catalog_csv.parser import ImportTarget, ParsedItem, ParsedStock, RowParser
 from awning.features.catalog_csv.schemas import FileFormat, ImportedItem, ImportResult
 from awning.features.catalog_csv.table import Table
 from awning.models.catalog import Item
@@ -32,9 +32,10 @@ class ImportPlan:
 
 @dataclass
 class ImportChanges:
-    # The id and the `ItemCreate` fields of each new or changed item.
+    # The id, the initial `stock_row_count` and the `ItemCreate` fields of each new or changed item.
     item_rows: list[dict[str, Any]] = field(default_factory=list)
-    # Both are keyed by item id and outlet id.
+    opening_stock_rows: list[dict[str, Any]] = field(default_factory=list)
+    # The stock of existing items. Both are keyed by item id and outlet id.
     quantities: dict[tuple[UUID, UUID], int] = field(default_factory=dict)
     sold_out_marks: dict[tuple[UUID, UUID], bool] = field(default_factory=dict)
 
@@ -104,6 +105,26 @@ def build_item_row(match: Match) -> dict[str, Any]:
     )
 
 
+def list_opening_stock_rows(item_id: UUID, stock: ParsedStock) -> list[dict[str, Any]]:
+    return [
+        {
+            "item_id": item_id,
+            "outlet_id": outlet_id,
+            "qty": qty,
+            "marked_sold_out": outlet_id in stock.sold_out_outlet_ids,
+        }
+        for outlet_id, qty in (dict.fromkeys(stock.sold_out_outlet_ids, 0) | stock.quantities).items()
+    ]
+
+
+def add_stock_changes(changes: ImportChanges, item: Item, stock: ParsedStock, file_outlet_ids: list[UUID]) -> None:
+    if not stock.quantities:
+        outlet_ids = [item.outlet_id] if item.outlet_id else file_outlet_ids
+        changes.sold_out_marks |= {(item.id, outlet_id): False for outlet_id in outlet_ids}
+    changes.sold_out_marks |= {(item.id, outlet_id): True for outlet_id in stock.sold_out_outlet_ids}
+    changes.quantities |= {(item.id, outlet_id): qty for outlet_id, qty in stock.quantities.items()}
+
+
 def list_changes(plan: ImportPlan, category_names: Mapping[UUID, str], *, update_stock: bool) -> ImportChanges:
     category_ids = {normalize_name(name): category_id for category_id, name in category_names.items()}
     changes = ImportChanges()
@@ -113,13 +134,12 @@ def list_changes(plan: ImportPlan, category_names: Mapping[UUID, str], *, update
         if parsed.row["category"] not in ("", category_names.get(item_row["category_id"])):
             item_row["category_id"] = category_ids.get(normalize_name(parsed.row["category"]))
         if parsed.stock and (item is None or update_stock):
-            item_id = item_row["id"]
             item_row["track_stock"] = bool(parsed.stock.quantities)
-            if item and not parsed.stock.quantities:
-                outlet_ids = [item.outlet_id] if item.outlet_id else plan.stock_outlet_ids
-                changes.sold_out_marks |= {(item_id, outlet_id): False for outlet_id in outlet_ids}
-            changes.sold_out_marks |= {(item_id, outlet_id): True for outlet_id in parsed.stock.sold_out_outlet_ids}
-            changes.quantities |= {(item_id, outlet_id): qty for outlet_id, qty in parsed.stock.quantities.items()}
+        if parsed.stock and item and update_stock:
+            add_stock_changes(changes, item, parsed.stock, plan.stock_outlet_ids)
+        opening_rows = list_opening_stock_rows(item_row["id"], parsed.stock) if parsed.stock and item is None else []
+        item_row["stock_row_count"] = len(opening_rows)
+        changes.opening_stock_rows += opening_rows
         if item is None or any(item_row[name] != getattr(item, name) for name in ITEM_FIELD_NAMES):
             changes.item_rows.append(item_row)
     return changes

@@ -83,6 +83,12 @@ def get_store_stock(session: Session, store_id: UUID) -> StoreStock:
     )
 
 
+def insert_opening_stock(session: Session, store_id: UUID, stock_rows: list[dict[str, Any]]) -> None:
+    """Insert the rows of items that this transaction created, and whose `stock_row_count` already counts them."""
+    if stock_rows:
+        session.connection().execute(insert(Stock), [row | {"store_id": store_id} for row in stock_rows])
+
+
 def get_stored_values(
     session: Session, column: InstrumentedAttribute[Any], keys: Collection[StockKey]
 ) -> dict[StockKey, int | None]:
