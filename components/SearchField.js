@@ -10,7 +10,9 @@ import { colors, layout, radii, spacing } from "../theme";
 export default function SearchField({ value, onChangeText, placeholder, style, ...props }) {
   const { t } = useTranslation();
   return (
-    <View style={[layout.tightRow, styles.field, !value && styles.emptyField, { borderColor: usePalette().border }, style]}>
+    <View
+      style={[layout.tightRow, styles.field, !value && styles.emptyField, { borderColor: usePalette().border }, style]}
+    >
       <Icon name="search-outline" size={19} color="textMuted" />
       <TextInput
         role="searchbox"

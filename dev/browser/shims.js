@@ -40,6 +40,8 @@ export function installShims() {
   usePendingRouteStore.subscribe(() => window.history.replaceState(null, "", "/"));
 
   document.head.append(
-    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS + COVERED_SCREEN_CSS + TEXT_LAYOUT_CSS }),
+    Object.assign(document.createElement("style"), {
+      textContent: PHONE_FRAME_CSS + COVERED_SCREEN_CSS + TEXT_LAYOUT_CSS,
+    }),
   );
 }

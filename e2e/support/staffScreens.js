@@ -57,7 +57,12 @@ export async function createLongNameStore() {
   const admin = await createAdmin({ name: LONG_NAME, currency: "IDR", outlet });
   const names = { en: LONG_NAME };
   const category = await admin.api.post("/categories", { names });
-  const item = await createItem(admin, { names, categoryId: category.id, priceMinor: LARGE_AMOUNT_MINOR, stockQty: 125_000 });
+  const item = await createItem(admin, {
+    names,
+    categoryId: category.id,
+    priceMinor: LARGE_AMOUNT_MINOR,
+    stockQty: 125_000,
+  });
   await createLongMarketingRecords(admin, item);
   const email = "wolfeschlegelsteinhausen.and.daughters@example.com";
   await admin.api.post("/members/invite", { email, role: "manager", outletId: admin.outlet.id });
