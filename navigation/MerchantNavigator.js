@@ -6,14 +6,12 @@ import { useLiveEvent } from "../hooks/useLiveEvents";
 import { applyOrderUpdate, useNewOrders } from "../hooks/useOrders";
 import { accountScreens } from "../screens/account/routes";
 import { findStoreScreens } from "../screens/auth/routes";
-import CatalogPrefetcher from "../screens/catalog/CatalogPrefetcher";
 import CatalogScreen from "../screens/catalog/CatalogScreen";
 import { catalogScreens } from "../screens/catalog/routes";
 import AlertNotifier from "../screens/chat/AlertNotifier";
 import ChatNotifier from "../screens/chat/ChatNotifier";
 import { staffChatScreens } from "../screens/chat/routes";
 import { customerScreens } from "../screens/customers/routes";
-import DeliveryPrefetcher from "../screens/delivery/DeliveryPrefetcher";
 import DeliveryScreen from "../screens/delivery/DeliveryScreen";
 import { deliveryScreens } from "../screens/delivery/routes";
 import MarketingScreen from "../screens/marketing/MarketingScreen";
@@ -51,20 +49,21 @@ function MerchantTabs() {
           label: t("tabs.catalog"),
           icon: "grid",
           component: CatalogScreen,
-          Prefetcher: CatalogPrefetcher,
+          isPreloaded: true,
         },
         hasPermission("manage_delivery") && {
           name: "Delivery",
           label: t("tabs.delivery"),
           icon: store.fulfillmentType === "visit" ? "map" : "bicycle",
           component: DeliveryScreen,
-          Prefetcher: DeliveryPrefetcher,
+          isPreloaded: true,
         },
         hasPermission("manage_store") && {
           name: "Marketing",
           label: t("tabs.marketing"),
           icon: "megaphone",
           component: MarketingScreen,
+          isPreloaded: true,
         },
         { name: "More", label: t("tabs.more"), icon: "ellipsis-horizontal-circle", component: MoreScreen },
       ]}

@@ -6,7 +6,6 @@ import { useCustomerUnreadMessageCount } from "../hooks/useChat";
 import { useUnreadInboxCount } from "../hooks/useInbox";
 import CustomerAccountScreen from "../screens/storefront/CustomerAccountScreen";
 import MarketplaceScreen from "../screens/storefront/MarketplaceScreen";
-import OrderHistoryPrefetcher from "../screens/storefront/OrderHistoryPrefetcher";
 import OrderHistoryScreen from "../screens/storefront/OrderHistoryScreen";
 import SearchScreen from "../screens/storefront/SearchScreen";
 import ShopScreen from "../screens/storefront/ShopScreen";
@@ -33,7 +32,7 @@ export default function StorefrontTabs({ navigation }) {
           label: t("shop.orders"),
           icon: "receipt",
           component: OrderHistoryScreen,
-          Prefetcher: OrderHistoryPrefetcher,
+          isPreloaded: true,
           badgeCount: unreadMessageCount,
         },
         {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import TabPreloader from "./TabPreloader";
 import CountBadge from "../components/CountBadge";
 import Icon from "../components/Icon";
 import Text from "../components/Text";
@@ -36,6 +37,7 @@ const TabButton = memo(function TabButton({ name, label, icon, badgeCount, selec
 function TabBar({ tabs, state, navigation, insets }) {
   const { border } = usePalette();
   const selectedName = state.routes[state.index].name;
+  const preloadedNames = tabs.filter((tab) => tab.isPreloaded).map((tab) => tab.name);
   const minWidth = `${SHARED_WIDTH_PERCENT / tabs.length}%`;
 
   return (
@@ -49,25 +51,23 @@ function TabBar({ tabs, state, navigation, insets }) {
           onSelect={navigation.navigate}
         />
       ))}
+      <TabPreloader names={preloadedNames} onPreload={navigation.preload} />
     </View>
   );
 }
 
 /**
- * Bottom tabs. Each of `tabs` is `{name, label, icon, component, badgeCount, Prefetcher}`, or false to leave it out.
- * A tab mounts on its first visit. Its `Prefetcher` mounts at once, to load the data that the tab opens with.
+ * Bottom tabs. Each of `tabs` is `{name, label, icon, component, badgeCount, isPreloaded}`, or false to leave it out.
+ * A preloaded tab mounts before its first visit, so it opens at once and is readable offline.
  */
 export default function TabHost({ tabs }) {
   const shownTabs = tabs.filter(Boolean);
   return (
-    <>
-      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar tabs={shownTabs} {...props} />}>
-        {shownTabs.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
-      </Tab.Navigator>
-      {shownTabs.map(({ name, Prefetcher }) => Prefetcher && <Prefetcher key={name} />)}
-    </>
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar tabs={shownTabs} {...props} />}>
+      {shownTabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
   );
 }
 

@@ -35,6 +35,9 @@ function listBareStrings(node) {
 }
 
 setUpTests();
+// React Native provides these, but its Jest preset does not.
+global.requestIdleCallback = jest.fn();
+global.cancelIdleCallback = jest.fn();
 // A first render transforms modules on demand, which can outlast the default of one second.
 configure({ asyncUtilTimeout: 20_000 });
 setServerUrl("http://server.test");

@@ -45,7 +45,8 @@ export function getTab(scope, name) {
   return scope.getByRole("tab", { name });
 }
 
-/** Locates `text` on the current screen. Screens further down the stack stay in the page, hidden. */
+/** Locates `text` on the current screen. Other tabs and screens further down the stack stay in the page. */
 export function getVisibleText(scope, text) {
-  return scope.getByText(text).filter({ visible: true });
+  const matches = scope.getByText(text).filter({ visible: true });
+  return matches.and(matches.page().locator(':not([aria-hidden="true"] *)'));
 }

@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -49,6 +50,10 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
   const { data: trails = [] } = useAgentTrails(outletId);
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
 
+  // The tab is preloaded off screen, where a native map has no size to frame its markers in.
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  useFocusEffect(useCallback(() => setHasBeenFocused(true), []));
+
   const tasks = (tasksQuery.data ?? []).filter((task) => task.status !== "failed");
   const { data: agents = [] } = agentsQuery;
   const locatedAgents = agents.filter((agent) => agent.position);
@@ -90,7 +95,7 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
 
   return (
     <View style={[layout.fill, styles.container]}>
-      {markers.length > 0 && (
+      {hasBeenFocused && markers.length > 0 && (
         <MapView
           markers={markers}
           lines={listLines(locatedAgents, trails, tasks)}
