@@ -178,6 +178,7 @@ class Order(StoreEntity):
     time_zone: Mapped[str] = mapped_column(String(64))
     customer_name: Mapped[str]
     customer_phone: Mapped[str] = mapped_column(String(32))
+    # Counts only the orders at this outlet, because its manager sees the value.
     customer_order_count: Mapped[int]
     address_id: Mapped[UUID | None]
     address_line: Mapped[str] = mapped_column(String(255))

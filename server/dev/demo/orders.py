@@ -87,11 +87,12 @@ def complete_order(demo: DemoStore, order: Order) -> None:
 def insert_orders(session: Session, demo: DemoStore, past_orders: list[Order]) -> None:
     """Number the store's first orders, and leave them to one flush, which inserts each table's rows in batches."""
     order_counter = session.get_one(OrderCounter, demo.store.id)
-    order_counts: Counter[UUID] = Counter()
+    order_counts: Counter[tuple[UUID, UUID]] = Counter()
     for order in past_orders:
         order_counter.last_number += 1
-        order_counts[order.customer_id] += 1
-        order.number, order.customer_order_count = order_counter.last_number, order_counts[order.customer_id]
+        order_counts[order.customer_id, order.outlet_id] += 1
+        order.number = order_counter.last_number
+        order.customer_order_count = order_counts[order.customer_id, order.outlet_id]
     session.add_all(past_orders)
 
 

@@ -218,3 +218,21 @@ def test_idempotency_key_of_a_removed_order_places_a_new_one(factory, customer):
     customer.client.post(f"/orders/{customer.place_order(item, **fields).json()['id']}/cancel").raise_for_status()
 
     assert customer.place_order(item, **fields).json()["status"] == "placed"
+
+
+def test_customer_order_count_excludes_other_outlets(factory, customer):
+    factory.create_order(customer=customer)
+    factory.create_order(factory.create_item(track_stock=False), customer=customer, outlet=factory.create_outlet())
+
+    order = factory.create_order(customer=customer, outlet=factory.outlet)
+
+    assert order.customer_order_count == 2
+
+
+def test_checkout_reserves_the_quantity_of_each_line(factory, customer):
+    items = [factory.create_item(stock_qty=5) for _ in range(3)]
+    lines = [{"itemId": str(item.id), "qty": qty} for item, qty in zip(items, [2, 3, 2], strict=True)]
+
+    customer.place_order(items[0], lines=lines).raise_for_status()
+
+    assert [factory.get_stock(item).reserved_qty for item in items] == [2, 3, 2]

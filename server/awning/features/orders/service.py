@@ -21,7 +21,7 @@ SELECT_REPEATED_ORDER_ID = select(Order.id).filter_by(
 )
 IS_PLACED = Order.status == OrderStatus.PLACED
 COUNT_CUSTOMER_ORDERS = select(
-    func.count(),
+    func.count(func.nullif(Order.outlet_id == bindparam("outlet_id"), False)),
     func.count(func.nullif(IS_PLACED, False)),
     func.count(func.nullif(IS_PLACED & Order.awaiting_payment, False)),
 ).where(
@@ -88,12 +88,14 @@ def create_order_counter(session: Session, store_id: UUID) -> None:
 def insert_order(session: Session, order: Order) -> None:
     """Number and save a draft. The caller holds the customer's lock, which serialises the limit check."""
     owner_ids = order.get_owner_ids()
-    order_count, placed_count, unpaid_count = session.connection().execute(COUNT_CUSTOMER_ORDERS, owner_ids).one()
+    outlet_order_count, placed_count, unpaid_count = (
+        session.connection().execute(COUNT_CUSTOMER_ORDERS, owner_ids).one()
+    )
     if placed_count >= MAX_PLACED_ORDER_COUNT or unpaid_count >= MAX_UNPAID_ORDER_COUNT:
         raise OpenOrderLimitError(placed_count, unpaid_count)
 
     order.number = session.connection().execute(TAKE_ORDER_NUMBER, {"counter_id": order.store_id}).lastrowid
-    order.customer_order_count = order_count + 1
+    order.customer_order_count = outlet_order_count + 1
     order.payment_state = PaymentState.PAID if order.amount_due_minor == 0 else PaymentState.PENDING
     session.add(order)
     session.flush()
