@@ -4,7 +4,7 @@ import pytest
 
 from awning.models.catalog import Item
 from tests.support.catalog import SIZE_GROUP
-from tests.support.website import Browser
+from tests.support.website import Browser, find_elements
 
 
 @pytest.fixture
@@ -24,6 +24,22 @@ def test_cart_prices_the_chosen_option(factory, browser):
     response = browser.add_to_cart(item, qty=2, **{f"group-{group['id']}": group["options"][0]["id"]})
 
     assert "£7.00" in response.text
+
+
+def test_cart_suggests_only_items_that_it_lacks(factory, browser):
+    factory.create_item(names={"en": "Butter"})
+    browser.add_to_cart(factory.create_item(names={"en": "Bread"}))
+
+    response = browser.open_page("/cart")
+
+    assert len(find_elements(response, "li", **{"class": "tile"})) == 1
+    assert "Add: Butter" in response.text
+
+
+def test_cart_suggests_no_item_of_another_vendor(marketplace):
+    browser, _ = marketplace
+
+    assert "Curry" not in browser.open_page("/cart").text
 
 
 def test_missing_required_option_keeps_the_typed_note(factory, browser):

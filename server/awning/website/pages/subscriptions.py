@@ -30,25 +30,25 @@ def pay_cycle(visitor: CurrentVisitor, subscription_id: UUID) -> Response:
 
 
 def render_editor(
-    visitor: Visitor, subscription_id: UUID, values: dict[str, object], error: AppError | None = None
+    visitor: Visitor, subscription_id: UUID, submitted_values: dict[str, object], error: AppError | None = None
 ) -> Response:
+    subscription = subscriptions.get_subscription(visitor.services, visitor.require_caller(), subscription_id)
+    address_id = subscription.address and subscription.address.id
+    saved_values = subscription.model_dump(include={"qty", "payment_method"}) | {"address_id": address_id}
     return render_page(
         visitor,
         "subscription_editor",
         error.status_code if error else HTTPStatus.OK,
-        subscription_id=subscription_id,
+        subscription=subscription,
         addresses=customer_profile.list_addresses(visitor.services, visitor.require_caller()),
-        values=values,
+        values=saved_values | submitted_values,
         error=error,
     )
 
 
 @router.get("/edit")
 def show_editor(visitor: CurrentVisitor, subscription_id: UUID) -> Response:
-    subscription = subscriptions.get_subscription(visitor.services, visitor.require_caller(), subscription_id)
-    address_id = subscription.address and subscription.address.id
-    values = subscription.model_dump(include={"qty", "payment_method"}) | {"address_id": address_id}
-    return render_editor(visitor, subscription_id, values)
+    return render_editor(visitor, subscription_id, {})
 
 
 @router.post("/edit")

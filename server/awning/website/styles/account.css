@@ -12,6 +12,9 @@
   gap: 16px;
   padding: clamp(18px, 3vw, 32px);
 }
+.hero.compact::before {
+  width: 44%;
+}
 .hero.compact h1 {
   font-size: clamp(1.75rem, 4vw, 2.5rem);
 }
