@@ -68,7 +68,7 @@ export default function MessageList({ query, messages, intro, onResend }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  listStart: { flexGrow: 1, justifyContent: "flex-end" },
+  listStart: { flexGrow: 1 },
   sameSender: { paddingTop: spacing.xs },
   newSender: { paddingTop: spacing.md },
   day: { alignSelf: "center", marginVertical: spacing.md },

@@ -26,10 +26,8 @@ export default function ChatOrderCard({ order }) {
       <View style={layout.tightRow}>
         <OrderThumbnails photoUrls={order.photoUrls} style={styles.thumbnails} />
         <View style={styles.total}>
-          <Text variant="heading" align="right">
-            {formatMoney(order.totalMinor)}
-          </Text>
-          <Text variant="caption" color="textMuted" align="right">
+          <Text variant="heading">{formatMoney(order.totalMinor)}</Text>
+          <Text variant="caption" color="textMuted">
             {t("common.itemCount", { count: order.itemCount })}
           </Text>
         </View>
@@ -42,5 +40,5 @@ export default function ChatOrderCard({ order }) {
 
 const styles = StyleSheet.create({
   thumbnails: { minWidth: sizes.chip },
-  total: { flexShrink: 1 },
+  total: { flexShrink: 1, alignItems: "flex-end" },
 });
