@@ -9,7 +9,11 @@ const LARGE_FONT_SCALE = 2;
 
 async function saveScreenshot(page, path) {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
-  await page.screenshot({ path, style: '[data-testid="demo-account-tab"] { display: none !important; }' });
+  await page.screenshot({
+    path,
+    animations: "disabled",
+    style: '[data-testid="demo-account-tab"] { display: none !important; }',
+  });
 }
 
 /** Scales the text of the app as a phone does, or that of a website page as a browser does. */
