@@ -28,7 +28,13 @@ export default function AddressStep() {
       {hasPlace && (
         <Card>
           {getValues("mode") === "multi" && (
-            <FormTextField control={control} name="vendorName" label={t("setup.vendorName")} required autoCapitalize="words" />
+            <FormTextField
+              control={control}
+              name="vendorName"
+              label={t("setup.vendorName")}
+              required
+              autoCapitalize="words"
+            />
           )}
           <FormTextField
             control={control}

@@ -25,5 +25,8 @@ export function buildStoreBody(values) {
   const address = appendLocality(addressLine, place);
   // `vendorName` is empty if the mode changed after the address step. The server names an outlet after its locality.
   const name = values.mode === "multi" ? vendorName || values.name : undefined;
-  return { ...storeFields, outlet: { name, address, lat, lon, approximate, instructions, phone, deliveryRadiusKm, hours } };
+  return {
+    ...storeFields,
+    outlet: { name, address, lat, lon, approximate, instructions, phone, deliveryRadiusKm, hours },
+  };
 }
