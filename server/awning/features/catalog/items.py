@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select, union
 from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import Session, load_only, undefer
+from sqlalchemy.orm import Session, load_only
 
 from awning.core.catalog_revisions import mark_catalog_changed
 from awning.core.database import ScopedSession
@@ -17,7 +17,12 @@ from awning.models.stores import Store, StoreKind
 
 SELECT_ACTIVE_ITEMS = (
     select(Item)
-    .options(undefer(Item.category_names))
+    .options(
+        load_only(
+            *(Item.outlet_id, Item.category_id, Item.category_names, Item.names, Item.pack_size, Item.photos),
+            *(Item.price_minor, Item.tax_rate_bps, Item.option_groups, Item.duration_min, Item.track_stock),
+        )
+    )
     .where(Item.store_id == bindparam("store_id"), Item.id.in_(bindparam("item_ids")), Item.active)
 )
 
@@ -77,6 +82,7 @@ def get_item(session: Session, store_id: UUID, item_id: UUID, *, for_update: boo
 
 
 def get_active_items(session: Session, store_id: UUID, item_ids: Collection[UUID]) -> dict[UUID, Item]:
+    """Return the items with only the columns that a cart or order line needs."""
     items = session.scalars(SELECT_ACTIVE_ITEMS, {"store_id": store_id, "item_ids": list(item_ids)})
     return {item.id: item for item in items}
 
