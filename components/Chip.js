@@ -47,6 +47,7 @@ export default function Chip({ label, icon, trailingIcon, count = 0, selected, .
 const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
+    alignSelf: "center",
     alignItems: "center",
     gap: 2,
     minHeight: sizes.chip,

@@ -5,7 +5,7 @@ import Card from "../../components/Card";
 import FormScreen from "../../components/form/FormScreen";
 import FormSelectField from "../../components/form/FormSelectField";
 import FormTextField from "../../components/form/FormTextField";
-import PageIntro from "../../components/PageIntro";
+import IntroCard from "../../components/IntroCard";
 import { useMemberAction } from "../../hooks/useMembers";
 import { useOutlets } from "../../hooks/useOutlets";
 import { useSelectedOutletId } from "../../state/outlet";
@@ -28,7 +28,7 @@ export default function AddAgentScreen() {
       submitLabel={t("agents.sendInvite")}
       successMessage={t("agents.inviteSent")}
     >
-      <PageIntro
+      <IntroCard
         illustration={fulfillmentType === "visit" ? "team" : "delivery"}
         title={t("agents.inviteTitle")}
         message={t("agents.inviteHint")}

@@ -10,7 +10,7 @@ import PageIntro from "../../../components/PageIntro";
 import SegmentedControl from "../../../components/SegmentedControl";
 import Text from "../../../components/Text";
 import { useHasLargeText } from "../../../hooks/useHasLargeText";
-import { layout, spacing } from "../../../theme";
+import { spacing } from "../../../theme";
 
 const BUSINESS_TYPES_BY_KIND = {
   product: [
@@ -69,7 +69,7 @@ export default function BusinessTypeStep({ onSubmit }) {
               aria-checked={isSelected}
               selected={isSelected}
               onPress={() => selectBusinessType(businessType)}
-              style={[styles.tile, layout.center, hasLargeText && styles.wideTile]}
+              style={[styles.tile, hasLargeText && styles.wideTile]}
             >
               <Illustration name={businessType} size={48} />
               <Text variant="chip" align="center" color={isSelected ? "primaryDark" : "text"}>
@@ -85,6 +85,13 @@ export default function BusinessTypeStep({ onSubmit }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  tile: { flexBasis: "30%", flexGrow: 1, gap: 6, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  tile: {
+    alignItems: "center",
+    flexBasis: "30%",
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   wideTile: { flexBasis: "45%" },
 });
