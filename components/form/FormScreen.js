@@ -2,11 +2,9 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
+import SubmitButton from "./SubmitButton";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsUploadingImage } from "../../hooks/useImageUpload";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import Button from "../Button";
-import Notice from "../Notice";
 import Screen from "../Screen";
 
 /**
@@ -30,7 +28,6 @@ export default function FormScreen({
 }) {
   const { t } = useTranslation("staff");
   const isUploadingImage = useIsUploadingImage();
-  const isOnline = useIsOnline();
   const closeScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty || hasOtherEdits);
 
   function finishEditing(result) {
@@ -47,15 +44,12 @@ export default function FormScreen({
     <Screen
       action={renderAction?.(closeScreen)}
       footer={
-        <>
-          {isOnline ? footerNotice : <Notice icon="cloud-offline-outline" message={t("errors.offline")} />}
-          <Button
-            label={submitLabel ?? t("forms.saveChanges")}
-            dimmed={!isOnline}
-            loading={mutation.isPending || isUploadingImage}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          notice={footerNotice}
+          label={submitLabel ?? t("forms.saveChanges")}
+          loading={mutation.isPending || isUploadingImage}
+          onPress={submitForm}
+        />
       }
       {...screenProps}
     />

@@ -1,3 +1,4 @@
+import { inviteManager } from "../support/accounts";
 import { SERVER_URL } from "../support/addresses";
 import { createAdmin, createCustomer, createItem, placeOrder } from "../support/api";
 import { createAgent } from "../support/delivery";
@@ -14,10 +15,10 @@ const AGENT_DATA_PATTERN = /\/api\/v1\/stores\/[^/]+\/(agent|tasks)/;
 // A route that is never answered keeps its request pending.
 const ROUTE_HANDLERS = { loading: () => {}, error: ERROR_HANDLERS.error };
 
-async function openInterceptedApp(openApp, actor, urlPattern, handler) {
+async function openInterceptedApp(openApp, actor, urlPattern, handler, path = "/") {
   const page = await openApp(actor, { path: "about:blank" });
   await page.route(urlPattern, handler);
-  await page.goto("/");
+  await page.goto(path);
   return page;
 }
 
@@ -42,6 +43,18 @@ for (const [stateName, handler] of Object.entries(ROUTE_HANDLERS)) {
   test(`agent ${stateName} states`, async ({ openApp, admin }) => {
     const page = await openInterceptedApp(openApp, await createAgent(admin, "Ravi Nair"), AGENT_DATA_PATTERN, handler);
     await captureTabs(page, `states-${stateName}-agent`, ["Tasks"]);
+  });
+
+  test(`start-up ${stateName} states`, async ({ openApp, admin, customer }) => {
+    const starts = [
+      { name: "account", actor: admin },
+      { name: "store", actor: customer },
+      { name: "invite", path: (await inviteManager(admin)).path },
+    ];
+    for (const { name, actor, path } of starts) {
+      const page = await openInterceptedApp(openApp, actor, `${SERVER_URL}/api/**`, handler, path);
+      await captureScreen(page, `states-${stateName}-start-${name}`);
+    }
   });
 }
 

@@ -167,6 +167,16 @@ test("empty, declined and missing pages", async ({ openApp, admin, customer }) =
   await capturePage(page, "19-declined");
 });
 
+test("account deletion and an unknown store", async ({ openApp, customer }) => {
+  const page = await openWebsite(openApp, customer, "/account/delete");
+  await getButton(page, "Delete account").click();
+  await capturePage(page, "36-confirmation");
+  await getButton(page.getByRole("dialog"), "Delete account").click();
+  await capturePage(page, "37-account-deleted");
+  await page.goto(buildWebsiteUrl({ slug: "no-such-store" }));
+  await capturePage(page, "38-unknown-store");
+});
+
 test("website settings", async ({ openApp, admin }) => {
   await admin.api.patch("", { landingText: "Fruit, bread and everyday groceries, at your door in half an hour." });
   const page = await openApp(admin);

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import AddressFields from "./AddressEditor/AddressFields";
 import DeliveryAreaCard from "./AddressEditor/DeliveryAreaCard";
-import Button from "../../components/Button";
 import DeleteButton from "../../components/DeleteButton";
 import FormPlaceField from "../../components/form/FormPlaceField";
+import SubmitButton from "../../components/form/SubmitButton";
 import Notice from "../../components/Notice";
 import QueryScreen from "../../components/QueryScreen";
 import Screen from "../../components/Screen";
@@ -64,7 +64,7 @@ function AddressForm({ addressId, title }) {
           />
         )
       }
-      footer={<Button label={t("common.save")} loading={saveAddress.isPending} onPress={submitForm} />}
+      footer={<SubmitButton label={t("common.save")} loading={saveAddress.isPending} onPress={submitForm} />}
     >
       <FormPlaceField
         control={control}

@@ -6,9 +6,9 @@ import PaymentSection from "./PaymentSection";
 import PlanHeading from "./PlanHeading";
 import QuantityRow from "./QuantityRow";
 import AddressSheet from "../../components/AddressSheet";
-import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Divider from "../../components/Divider";
+import SubmitButton from "../../components/form/SubmitButton";
 import ListRow from "../../components/ListRow";
 import QueryScreen from "../../components/QueryScreen";
 import RowGroup from "../../components/RowGroup";
@@ -59,7 +59,7 @@ function SubscriptionForm({ subscription }) {
   return (
     <Screen
       title={t("subscription.detailTitle")}
-      footer={<Button label={t("common.save")} loading={updateSubscription.isPending} onPress={submitChanges} />}
+      footer={<SubmitButton label={t("common.save")} loading={updateSubscription.isPending} onPress={submitChanges} />}
     >
       <Card>
         <PlanHeading plan={plan} options={options} />
