@@ -80,6 +80,4 @@ def create_production_app() -> FastAPI:
     app = create_app(create_services(settings, Database(settings)))
     # Excludes the objects of startup from garbage collection, whose full scans would otherwise pause requests.
     gc.freeze()
-    # Makes full scans a fifth as frequent, since an import or export holds all its rows until it ends.
-    gc.set_threshold(700, 10, 50)
     return app

@@ -2,11 +2,13 @@
 
 import base64
 import hmac
+from functools import cache
 
 from cryptography.fernet import Fernet
 from pydantic import SecretStr
 
 
+@cache
 def derive_key(secret_key: SecretStr, purpose: str) -> bytes:
     return hmac.digest(secret_key.get_secret_value().encode(), purpose.encode(), "sha256")
 

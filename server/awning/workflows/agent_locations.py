@@ -16,7 +16,7 @@ from awning.features.delivery.location_schemas import (
 from awning.features.delivery.routing import ActiveTask
 from awning.integrations import events
 from awning.integrations.publisher import Publisher
-from awning.models.delivery import ACTIVE_TASK_STATUSES, AgentLocation, TaskKind, TaskStatus
+from awning.models.delivery import ACTIVE_TASK_STATUSES, TaskKind, TaskStatus
 from awning.services import Services
 from awning.workflows.agent_routes import refresh_route
 
@@ -48,8 +48,8 @@ def upload_locations(services: Services, caller: Caller, batch: LocationBatch) -
     position = None
     with services.database.begin_scoped_transaction(caller, Permission.PERFORM_DELIVERY) as session:
         scope = session.scope
-        agent_id = agents.lock_agent(session, agents.get_member_id(scope)).id
-        location = session.get(AgentLocation, agent_id)
+        agent_id = agents.get_member_id(scope)
+        location = locations.lock_location(session, agent_id)
         if location and location.on_duty and points:
             locations.record_points(session, location, points)
             position = locations.build_position(location)

@@ -9,7 +9,7 @@ from awning.core.access import Role, Scope
 from awning.core.errors import ForbiddenError, NotFoundError
 from awning.features.delivery.agent_schemas import AgentDetail
 from awning.features.delivery.errors import HandoverExceedsBalanceError, LocationPermissionRequiredError
-from awning.features.delivery.locations import build_position
+from awning.features.delivery.locations import build_position, find_location
 from awning.models.delivery import AgentLocation, CashHandover
 from awning.models.members import Member, MemberStatus
 
@@ -42,7 +42,7 @@ def build_agent_detail(agent: Member, location: AgentLocation | None) -> AgentDe
 
 
 def get_agent_detail(session: Session, agent_id: UUID) -> AgentDetail:
-    return build_agent_detail(session.get_one(Member, agent_id), session.get(AgentLocation, agent_id))
+    return build_agent_detail(session.get_one(Member, agent_id), find_location(session, agent_id))
 
 
 def list_agents(session: Session, store_id: UUID, outlet_id: UUID | None) -> list[AgentDetail]:
@@ -60,7 +60,7 @@ def list_agents(session: Session, store_id: UUID, outlet_id: UUID | None) -> lis
 
 def get_or_create_location(session: Session, agent: Member) -> AgentLocation:
     """The caller holds the lock of `agent`, which serialises the creation."""
-    location = session.get(AgentLocation, agent.id)
+    location = find_location(session, agent.id)
     if location is None:
         location = AgentLocation(agent_id=agent.id, store_id=agent.store_id)
         session.add(location)

@@ -8,13 +8,13 @@ from awning.core.access import Role
 from awning.core.clock import convert_local_time, get_local_date
 from awning.core.database import ScopedSession
 from awning.core.pagination import Page, build_page, limit_to_page
-from awning.features.delivery import agents, routing, rules
+from awning.features.delivery import agents, locations, routing, rules
 from awning.features.delivery.agent_schemas import AgentOverview
 from awning.features.delivery.listing_schemas import TaskContact, TaskDetail, TaskListItem, TaskQuery, TaskState
 from awning.features.delivery.route_rules import estimate_arrivals
 from awning.features.orders.rules import list_task_actions
 from awning.features.orders.schemas import OrderAction
-from awning.models.delivery import AgentLocation, DeliveryTask, TaskStatus
+from awning.models.delivery import DeliveryTask, TaskStatus
 from awning.models.orders import OPEN_STATUSES, Order, OrderStatus
 from awning.models.stores import FulfillmentType, Outlet, Store
 
@@ -108,7 +108,7 @@ def list_tasks(session: ScopedSession, query: TaskQuery) -> Page[TaskListItem]:
 
 
 def list_task_states(session: Session, agent_id: UUID, now: datetime) -> list[TaskState]:
-    rows = session.execute(SELECT_TASK_STATES, {"agent_id": agent_id, "since": now - RECENT_TASK_DURATION})
+    rows = session.connection().execute(SELECT_TASK_STATES, {"agent_id": agent_id, "since": now - RECENT_TASK_DURATION})
     return [TaskState.model_validate(row) for row in rows]
 
 
@@ -126,7 +126,7 @@ def count_delivered_today(session: ScopedSession, agent_id: UUID, now: datetime)
 
 def build_agent_overview(session: ScopedSession, now: datetime) -> AgentOverview:
     agent_id = agents.get_member_id(session.scope)
-    location = session.get(AgentLocation, agent_id)
+    location = locations.find_location(session, agent_id)
     active_tasks = routing.list_active_tasks(session, agent_id)
     return AgentOverview.build_from_row(
         agents.get_agent_detail(session, agent_id),

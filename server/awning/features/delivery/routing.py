@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, load_only
 
 from awning.core.distance import Point
 from awning.features.delivery import route_rules
-from awning.features.delivery.locations import build_position
+from awning.features.delivery.locations import build_position, find_location
 from awning.features.delivery.route_rules import Stop
 from awning.models.delivery import AgentLocation, DeliveryTask, TaskStatus
 from awning.models.orders import Order
@@ -62,7 +62,7 @@ def plan_route(location: AgentLocation | None, active_tasks: list[ActiveTask]) -
 
 def save_route(session: Session, agent_id: UUID, active_tasks: list[ActiveTask], now: datetime) -> list[DeliveryTask]:
     """Save the route through `active_tasks` and their ETAs, and return the tasks whose ETA changed."""
-    location = session.get(AgentLocation, agent_id)
+    location = find_location(session, agent_id)
     origin = get_origin(location)
     route = plan_route(location, active_tasks)
     route_stops = route_rules.estimate_arrivals(origin, route, now)

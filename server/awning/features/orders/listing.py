@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from awning.core.access import Scope
@@ -14,6 +15,7 @@ from awning.features.orders.schemas import OrderQuery, OrderSummary
 from awning.models.customers import Customer
 from awning.models.orders import OPEN_STATUSES, Order, PaymentState
 
+SUMMARY_LIST = TypeAdapter(list[OrderSummary])
 MAX_ORDER_NUMBER_LENGTH = 9
 MAX_LISTED_CUSTOMER_COUNT = 100
 # The view applies the scope too. Repeating it with literal ids lets MySQL choose an index.
@@ -68,4 +70,4 @@ def list_orders(session: ScopedSession, query: OrderQuery, now: datetime) -> Pag
     parameters = build_scope_parameters(session.scope, query.outlet_id) | build_page_parameters(query)
     parameters |= {"customer_id": query.customer_id, "statuses": query.status, "now": now}
     rows = session.connection().scalars(statement, parameters).all()
-    return build_page([OrderSummary.model_validate_json(row) for row in rows], query)
+    return build_page(SUMMARY_LIST.validate_json(f"[{','.join(rows)}]"), query)
