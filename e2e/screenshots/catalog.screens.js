@@ -85,7 +85,7 @@ test("catalog states", async ({ openApp }) => {
   await getButton(page, "Retry").click();
   await getVisibleText(page, "No services yet").waitFor();
   await captureScreen(page, "catalog-14-empty");
-  await getButton(page, "Manage catalog").click();
+  await getButton(page, "Manage services").click();
   await captureScreen(page, "catalog-17-menu");
   await getButton(page, /^Categories/).click();
   await goBack(page);
