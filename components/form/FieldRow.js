@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../theme";
 
-const MIN_FIELD_WIDTH = 112;
+const MIN_FIELD_WIDTH = 128;
 
 /** Lays out fields side by side, or stacked if the screen or the text size leaves them too narrow. */
 export default function FieldRow({ style, children }) {
