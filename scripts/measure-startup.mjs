@@ -3,6 +3,7 @@
 import { chromium } from "@playwright/test";
 
 import playwrightConfig from "../playwright.config.js";
+import { calculateMedian } from "./statistics.js";
 
 const RUN_COUNT = 15;
 
@@ -21,11 +22,6 @@ async function measureStartup(browser, url) {
   };
   await page.close();
   return sample;
-}
-
-function calculateMedian(samples, name) {
-  const values = samples.map((sample) => sample[name]).sort((first, second) => first - second);
-  return Math.round(values[Math.floor(values.length / 2)]);
 }
 
 const builds = process.argv.slice(2).map((url) => ({ url, samples: [] }));

@@ -5,11 +5,9 @@ import QueryScreen from "../../components/QueryScreen";
 import { SkeletonFields, SkeletonPicture, SkeletonRows } from "../../components/SkeletonShapes";
 import { useItem } from "../../hooks/useItems";
 import { useOutlets } from "../../hooks/useOutlets";
-import { useStore } from "../../state/store";
 
 export default function ItemEditorScreen({ route }) {
   const { t } = useTranslation("staff");
-  const context = useStore().kind;
   const { itemId, categoryId } = route.params ?? {};
   const itemQuery = useItem(itemId);
   const outletsQuery = useOutlets();
@@ -18,7 +16,7 @@ export default function ItemEditorScreen({ route }) {
 
   if (pendingQuery) {
     return (
-      <QueryScreen query={pendingQuery} title={t(itemId ? "itemEditor.editTitle" : "itemEditor.newTitle", { context })}>
+      <QueryScreen query={pendingQuery} title={t(itemId ? "itemEditor.editTitle" : "itemEditor.newTitle")}>
         <SkeletonPicture width={96} height={96} />
         <SkeletonFields count={2} />
         <SkeletonRows count={3} />

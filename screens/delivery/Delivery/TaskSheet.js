@@ -10,10 +10,9 @@ import Divider from "../../../components/Divider";
 import EmptyState from "../../../components/EmptyState";
 import OfflineBanner from "../../../components/OfflineBanner";
 import { SectionFallback } from "../../../components/QueryFallback";
+import RowsSkeleton from "../../../components/RowsSkeleton";
 import SectionHeader from "../../../components/SectionHeader";
 import { SheetBackground, SheetHandle } from "../../../components/Sheet";
-import Skeleton from "../../../components/Skeleton";
-import { SkeletonRows } from "../../../components/SkeletonShapes";
 import { layout, radii, shadows, spacing } from "../../../theme";
 
 const STATUS_ORDER = ["failed", "picked", "assigned", "unassigned"];
@@ -93,14 +92,7 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
             />
           ) : (
             <View style={styles.empty}>
-              <SectionFallback
-                query={query}
-                skeleton={
-                  <Skeleton>
-                    <SkeletonRows count={3} />
-                  </Skeleton>
-                }
-              />
+              <SectionFallback query={query} skeleton={<RowsSkeleton count={3} />} />
             </View>
           )
         }

@@ -66,7 +66,7 @@ export default function LineEditSheet({ visible, ...formProps }) {
   return (
     <Sheet
       visible={visible}
-      title={t(formProps.replacement ? "lineEdits.replacementTitle" : "lineEdits.reductionTitle", {})}
+      title={t(formProps.replacement ? "lineEdits.replacementTitle" : "lineEdits.reductionTitle")}
       onClose={formProps.onClose}
     >
       <LineEditForm {...formProps} />
