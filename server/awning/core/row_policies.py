@@ -113,6 +113,7 @@ SYSTEM_TABLES = frozenset(
         "apple_sign_in_attempts",
         "auth_sessions",
         "connection_scopes",
+        "customer_suffixes",
         "order_counters",
         "places",
         "rate_limit_counters",

@@ -39,11 +39,14 @@ DELETE FROM {schema}.connection_scopes WHERE connection_id = CONNECTION_ID()
 """
 PROCEDURES = {"begin_scope": BEGIN_SCOPE_PROCEDURE, "end_scope": END_SCOPE_PROCEDURE}
 
-# Lists every order id of the store, so that a hidden order (403) can be told from a missing one (404).
-ORDER_IDS_VIEW = """
-CREATE OR REPLACE ALGORITHM=MERGE SQL SECURITY DEFINER VIEW {scoped_schema}.store_order_ids AS
-SELECT id FROM {schema}.orders WHERE store_id = {store_id} AND payment_state <> 'failed'
-"""
+# These views list ids of the whole store to every role.
+ID_VIEWS = {
+    # Tells a hidden order (403) from a missing one (404).
+    "store_order_ids": "SELECT id FROM {schema}.orders WHERE store_id = {store_id} AND payment_state <> 'failed'",
+    # Gives the number of stock rows that an item can have.
+    "store_outlet_ids": "SELECT id FROM {schema}.outlets WHERE store_id = {store_id}",
+}
+CREATE_VIEW = "CREATE OR REPLACE ALGORITHM=MERGE SQL SECURITY DEFINER VIEW {scoped_schema}"
 
 
 def build_view_statement(table: Table, policy: Policy) -> str:
@@ -53,8 +56,7 @@ def build_view_statement(table: Table, policy: Policy) -> str:
         roles = ", ".join(f"'{role}'" for role in policy if policy[role] == condition)
         role_conditions.append(f"({{role}} IN ({roles}) AND {condition})")
     return (
-        f"CREATE OR REPLACE ALGORITHM=MERGE SQL SECURITY DEFINER VIEW {{scoped_schema}}.{table.name} AS"
-        f" SELECT target.* FROM {{schema}}.{table.name} AS target"
+        f"{CREATE_VIEW}.{table.name} AS SELECT target.* FROM {{schema}}.{table.name} AS target"
         f" WHERE target.{store_column} = {{store_id}} AND ({' OR '.join(role_conditions)})"
         " WITH CHECK OPTION"
     )
@@ -104,7 +106,8 @@ def install_row_scoping(connection: Connection, metadata: MetaData, owner_url: U
     for table_name, policy in POLICIES.items():
         table = metadata.tables[table_name]
         statements += [build_view_statement(table, policy), build_grant_statement(table, is_mariadb=is_mariadb)]
-    statements += [ORDER_IDS_VIEW, "GRANT SELECT ON {scoped_schema}.store_order_ids TO {accounts}"]
+    for name, query in ID_VIEWS.items():
+        statements += [f"{CREATE_VIEW}.{name} AS {query}", f"GRANT SELECT ON {{scoped_schema}}.{name} TO {{accounts}}"]
 
     placeholders = build_placeholders(owner_url, scoped_url, accounts)
     for statement in statements:

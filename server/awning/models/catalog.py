@@ -27,6 +27,7 @@ class Item(StoreEntity):
         Index(None, "store_id", "sku_hash"),
         Index(None, "store_id", "name_hash_lang", "name_hash"),
         Index(None, "store_id", "category_id", "id", "outlet_id", "active"),
+        Index(None, "store_id", "track_stock", "stock_row_count", "outlet_id", "active"),
         build_store_foreign_key("category_id", "categories"),
         build_store_foreign_key("outlet_id", "outlets"),
     )
@@ -74,7 +75,7 @@ class Stock(Base):
         build_store_foreign_key("outlet_id", "outlets"),
         # The catalog export reads this index alone.
         Index(None, "store_id", "item_id", "outlet_id", "qty", "marked_sold_out"),
-        Index(None, "store_id", "marked_sold_out", "qty"),
+        Index(None, "store_id", "outlet_id", "marked_sold_out", "qty"),
         CheckConstraint("qty >= 0 AND reserved_qty >= 0", name="non_negative"),
     )
 

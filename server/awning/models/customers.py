@@ -1,10 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, SmallInteger, String, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.models.base import Base, OrderEntity, StoreEntity, build_order_foreign_key, build_store_foreign_key
+
+MAX_SUFFIX_LENGTH = 12
 
 
 class Customer(StoreEntity):
@@ -22,10 +24,23 @@ class Customer(StoreEntity):
     lang: Mapped[str] = mapped_column(String(16))
 
 
+class CustomerSuffix(Base):
+    """The start of one suffix of a customer's name, email or phone digits, which makes a substring an index range."""
+
+    __tablename__ = "customer_suffixes"
+    __table_args__ = (Index(None, "store_id", "text"),)
+
+    customer_id: Mapped[UUID] = mapped_column(ForeignKey("customers.id"), primary_key=True)
+    position: Mapped[int] = mapped_column(SmallInteger, primary_key=True, autoincrement=False)
+    store_id: Mapped[UUID]
+    text: Mapped[str] = mapped_column(String(MAX_SUFFIX_LENGTH))
+
+
 class CustomerTotal(Base):
     """A customer's sales at one outlet, so that segments read no orders. Only `refresh_customer_total` writes it."""
 
     __tablename__ = "customer_totals"
+    __table_args__ = (Index(None, "store_id", "outlet_id", "order_count"),)
 
     # No foreign keys: an insert would lock the customer and the outlet, against the lock order.
     store_id: Mapped[UUID] = mapped_column(primary_key=True)

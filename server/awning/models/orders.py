@@ -130,7 +130,18 @@ class Order(StoreEntity):
         ),
         Index(None, "store_id", "outlet_id", "customer_id", "status"),
         Index(None, "store_id", "outlet_id", "created_at"),
-        Index(None, "store_id", "promo_id", "id"),
+        # A vendor statement and a promo's totals each read one of these indexes alone.
+        Index(
+            "ix_orders_vendor_sales",
+            *("store_id", "created_at", "id", "status", "outlet_id", "customer_id", "region"),
+            *("total_minor", "refunded_minor", "delivery_fee_minor", "subtotal_minor", "gift_card_minor"),
+            *("commission_rate_bps", "payment_method", "delivered_by_operator"),
+        ),
+        Index(
+            "ix_orders_promo_sales",
+            *("store_id", "promo_id", "id", "status", "outlet_id", "customer_id"),
+            *("total_minor", "refunded_minor", "discount_minor"),
+        ),
         Index(None, "status", "created_at"),
         build_store_foreign_key("outlet_id", "outlets"),
         build_store_foreign_key("customer_id", "customers"),

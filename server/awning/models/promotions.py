@@ -38,6 +38,7 @@ class GiftCard(StoreEntity):
         UniqueConstraint("store_id", "code"),
         UniqueConstraint("store_id", "idempotency_key"),
         Index(None, "store_id", "id"),
+        Index(None, "store_id", "balance_minor", "expires_at"),
         CheckConstraint("balance_minor >= 0", name="non_negative"),
     )
 

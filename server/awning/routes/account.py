@@ -1,12 +1,12 @@
 from fastapi import APIRouter
 
 from awning.core.pagination import Page
-from awning.features.accounts import personal_data, tokens
 from awning.features.accounts import service as accounts
+from awning.features.accounts import tokens
 from awning.features.accounts.deletion_blockers import list_blockers
 from awning.features.accounts.schemas import Account, DeletionBlocker, UserUpdate
 from awning.routes.dependencies import AppServices, TokenHash
-from awning.workflows import account_deletion
+from awning.workflows import account_deletion, customer_profile
 
 router = APIRouter(prefix="/account", tags=["accounts"])
 
@@ -19,10 +19,7 @@ def get_account(services: AppServices, token_hash: TokenHash) -> Account:
 
 @router.patch("")
 def update_account(services: AppServices, token_hash: TokenHash, body: UserUpdate) -> Account:
-    with services.database.begin_system_transaction() as session:
-        user = tokens.lock_token_user(session, token_hash)
-        personal_data.update_user(session, user, body)
-        return accounts.build_account(session, user)
+    return customer_profile.update_account(services, token_hash, body)
 
 
 @router.get("/deletion-blockers")

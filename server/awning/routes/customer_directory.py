@@ -7,6 +7,7 @@ from awning.core.clock import get_current_time
 from awning.core.pagination import Page, SearchRequest
 from awning.features.customer_directory import service as customer_directory
 from awning.features.customer_directory.schemas import CustomerDetail, CustomerNoteInput, CustomerSummary
+from awning.features.customers.search_index import find_candidate_ids
 from awning.features.marketing import segments
 from awning.features.marketing.schemas import CustomerCounts, SegmentFilters
 from awning.routes.dependencies import STAFF_PREFIX, AppServices, PathId, StaffCaller
@@ -19,7 +20,8 @@ def list_customers(
     services: AppServices, caller: StaffCaller, query: Annotated[SearchRequest, Query()]
 ) -> Page[CustomerSummary]:
     with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
-        return customer_directory.list_customers(session, query)
+        candidate_ids = find_candidate_ids(services.database, caller.store_id, query.q)
+        return customer_directory.list_customers(session, query, candidate_ids)
 
 
 @router.get("/summary")

@@ -6,6 +6,7 @@ from pydantic_core import to_json
 from awning.core.access import Permission
 from awning.core.clock import get_current_time
 from awning.core.pagination import Page
+from awning.features.customers.search_index import find_candidate_ids
 from awning.features.orders import listing
 from awning.features.orders import service as orders
 from awning.features.orders.schemas import LineEdit, OrderAction, OrderDetail, OrderQuery, OrderSummary, ReasonInput
@@ -20,7 +21,9 @@ router = APIRouter(prefix=STAFF_PREFIX + "/orders", tags=["orders"])
 @router.get("", response_model=Page[OrderSummary])
 def list_orders(services: AppServices, caller: StaffCaller, query: Annotated[OrderQuery, Query()]) -> Response:
     with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
-        return EncodedJsonResponse(to_json(listing.list_orders(session, query, get_current_time()), by_alias=True))
+        candidate_ids = find_candidate_ids(services.database, caller.store_id, query.q)
+        page = listing.list_orders(session, query, get_current_time(), candidate_ids)
+    return EncodedJsonResponse(to_json(page, by_alias=True))
 
 
 @router.get("/{id}")

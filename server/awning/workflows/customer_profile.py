@@ -1,11 +1,22 @@
 from uuid import UUID
 
 from awning.core.access import Caller
-from awning.features.accounts import tokens
+from awning.features.accounts import personal_data, tokens
+from awning.features.accounts import service as accounts
+from awning.features.accounts.schemas import Account, UserUpdate
 from awning.features.customers import service as customers
 from awning.features.customers.schemas import AddressDetail, AddressInput, Profile, ProfileUpdate
+from awning.features.customers.search_index import index_customer
 from awning.features.stores import service as stores
 from awning.services import Services
+
+
+def update_account(services: Services, token_hash: bytes | None, body: UserUpdate) -> Account:
+    with services.database.begin_system_transaction() as session:
+        user = tokens.lock_token_user(session, token_hash)
+        for customer in personal_data.update_user(session, user, body):
+            index_customer(session, customer)
+        return accounts.build_account(session, user)
 
 
 def get_profile(services: Services, caller: Caller) -> Profile:
@@ -20,7 +31,7 @@ def update_profile(services: Services, caller: Caller, body: ProfileUpdate) -> P
     with services.database.begin_system_transaction() as session:
         user = tokens.lock_token_user(session, caller.token_hash)
         customer = customers.lock_or_create_customer(session, stores.get_store(session, caller.store_id), user)
-        body.apply_changes(customer)
+        customers.update_profile(session, customer, body)
         # The account keeps the first name given at any checkout, so that no other screen or store asks for it again.
         user.name = user.name or customer.name
         return Profile.model_validate(customer)

@@ -117,3 +117,16 @@ def test_vendors_item_needs_stock_only_at_that_vendor(factory, admin_client, sec
     put_stock(admin_client, item, second_outlet, qty=qty)
 
     assert count_low_items(admin_client) == expected_count
+
+
+def test_vendors_item_without_a_quantity_is_low(factory, admin_client, second_outlet):
+    factory.create_item(stock_qty=None, outlet_id=second_outlet.id)
+
+    assert count_low_items(admin_client) == 1
+
+
+def test_item_that_only_a_hidden_outlet_stocks_is_low_for_a_manager(factory):
+    factory.create_item(stock_qty=50)
+    manager = factory.create_manager(factory.create_outlet())
+
+    assert count_low_items(manager.client) == 1

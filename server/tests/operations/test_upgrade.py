@@ -10,6 +10,7 @@ from awning.core.database import Database, build_owner_url
 from awning.core.row_policies import POLICIES
 from awning.migrations import runner
 from awning.models.base import Base
+from awning.models.customers import CustomerSuffix
 from dev.settings import get_database_url
 from tests.support.delivery import create_agent, create_picked_order, deliver_order
 from tests.support.marketing import create_campaign, send_campaign
@@ -18,6 +19,7 @@ from tests.support.marketing import create_campaign, send_campaign
 @pytest.fixture
 def stored_rows(factory, admin_client, customer):
     second_outlet = factory.create_outlet()
+    factory.create_customer(name="Zoë 小明", phone="+٤٤ 7700-900456")
     item = factory.create_item(names={"en": "Crème  Fraîche", "hi": "मलाई"}, sku="ＣＦ-1")
     factory.create_item(stock_qty=None, names=dict.fromkeys(["de", "es", "fr", "hi", "it"], "a" * 120))
     factory.create_order(item, customer=customer, outlet=second_outlet, status="accepted")
@@ -62,8 +64,20 @@ def read_rows(database, caller):
         return {table.name: session.execute(select(table).order_by(*table.primary_key)).all() for table in tables}
 
 
+def read_suffixes(database):
+    with database.begin_system_transaction() as session:
+        return set(session.execute(select(CustomerSuffix.__table__)))
+
+
 def test_upgraded_rows_equal_the_rows_that_this_release_writes(database, factory, first_revision_settings):
     runner.migrate_database(first_revision_settings)
 
     with closing(Database(first_revision_settings)) as upgraded_database:
         assert read_rows(upgraded_database, factory.admin.caller) == read_rows(database, factory.admin.caller)
+
+
+def test_upgrade_indexes_customers_as_this_release_does(database, first_revision_settings):
+    runner.migrate_database(first_revision_settings)
+
+    with closing(Database(first_revision_settings)) as upgraded_database:
+        assert read_suffixes(upgraded_database) == read_suffixes(database)

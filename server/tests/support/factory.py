@@ -14,6 +14,7 @@ from awning.features.accounts import service as accounts
 from awning.features.accounts import tokens
 from awning.features.catalog import items
 from awning.features.catalog.schemas import ItemCreate
+from awning.features.customers.search_index import index_customer
 from awning.features.inventory import service as inventory
 from awning.features.orders import service as orders
 from awning.features.orders.schemas import CustomerOrder
@@ -149,6 +150,8 @@ class Factory:
         user, token = self.create_user()
         defaults = {"user_id": user.id, "email": user.email, "name": "Maya Lin", "phone": "07700 900123", "lang": "en"}
         customer = self.insert_row(Customer, **defaults | fields)
+        with self.begin_transaction() as session:
+            index_customer(session, customer)
         actor = self.build_actor(customer.id, user, token, PrincipalType.CUSTOMER)
         actor.address = self.insert_row(
             Address, customer_id=customer.id, label="Home", line="22 Cedar Lane", **build_position(distance_km)

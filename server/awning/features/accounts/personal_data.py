@@ -13,7 +13,7 @@ from awning.models.accounts import SignInCode, User
 from awning.models.alerts import AlertKind, StaffAlert
 from awning.models.campaigns import InboxMessage
 from awning.models.chat import ChatMessage, ChatThread
-from awning.models.customers import Address, Customer, CustomerNote, OrderRating
+from awning.models.customers import Address, Customer, CustomerNote, CustomerSuffix, OrderRating
 from awning.models.delivery import AgentLocation, DeliveryTask, LocationPoint
 from awning.models.members import Member
 from awning.models.orders import Order, OrderEmail, OrderLine
@@ -23,15 +23,17 @@ from awning.models.subscriptions import Subscription
 ERASED_NAME = "Deleted account"
 
 
-def update_user(session: Session, user: User, body: UserUpdate) -> None:
-    """Apply `body`, and copy each changed field to the user's profile at every store."""
+def update_user(session: Session, user: User, body: UserUpdate) -> Sequence[Customer]:
+    """Apply `body`, copy each changed field to the user's profile at every store, and return the changed customers."""
     changes = {
         name: value for name, value in body.model_dump(exclude_unset=True).items() if value != getattr(user, name)
     }
-    if changes:
-        body.apply_changes(user)
-        for model in (Customer, Member):
-            session.execute(update(model).where(model.user_id == user.id).values(changes))
+    if not changes:
+        return []
+    body.apply_changes(user)
+    for model in (Customer, Member):
+        session.execute(update(model).where(model.user_id == user.id).values(changes))
+    return session.scalars(select(Customer).where(Customer.user_id == user.id)).all()
 
 
 def lock_customers(session: Session, user: User) -> Sequence[Customer]:
@@ -93,7 +95,7 @@ def erase_orders(session: Session, customer_ids: Sequence[UUID]) -> None:
 
 def erase_customers(session: Session, customer_ids: Sequence[UUID]) -> None:
     erase_orders(session, customer_ids)
-    for model in (Address, CustomerNote, InboxMessage):
+    for model in (Address, CustomerNote, CustomerSuffix, InboxMessage):
         session.execute(delete(model).where(model.customer_id.in_(customer_ids)))
     session.execute(
         update(Customer)

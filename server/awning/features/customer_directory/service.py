@@ -1,7 +1,7 @@
 """Customers as staff see them. For a manager, the views leave only their outlet's customers and orders."""
 
-import re
 from collections import defaultdict
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_, select
@@ -11,9 +11,8 @@ from awning.core.errors import NotFoundError
 from awning.core.pagination import Page, SearchRequest, build_page, limit_to_page
 from awning.features.customer_directory.rules import build_listed_customer_condition, select_customer_sales
 from awning.features.customer_directory.schemas import CustomerDetail, CustomerSales, CustomerSummary
+from awning.features.customers.rules import parse_phone_search
 from awning.models.customers import Customer, CustomerNote, CustomerTotal
-
-PHONE_SEARCH_PATTERN = re.compile(r"[\d\s()+.-]+")
 
 
 def build_search_condition(search_text: str) -> ColumnElement[bool]:
@@ -24,9 +23,7 @@ def build_search_condition(search_text: str) -> ColumnElement[bool]:
             for word in search_text.split()
         )
     )
-    # A leading zero is a dialling prefix, which the international form of the same number omits.
-    digits = "".join(str(int(character)) for character in search_text if character.isdecimal()).lstrip("0")
-    if digits and PHONE_SEARCH_PATTERN.fullmatch(search_text):
+    if digits := parse_phone_search(search_text):
         return or_(text_condition, Customer.phone.regexp_match("[^0-9]*".join(digits)))
     return text_condition
 
@@ -37,12 +34,16 @@ def load_sales(session: ScopedSession, customer_ids: list[UUID]) -> defaultdict[
     return defaultdict(CustomerSales, {row.customer_id: CustomerSales.model_validate(row) for row in rows})
 
 
-def list_customers(session: ScopedSession, query: SearchRequest) -> Page[CustomerSummary]:
+def list_customers(
+    session: ScopedSession, query: SearchRequest, candidate_ids: Sequence[UUID] | None
+) -> Page[CustomerSummary]:
     statement = select(Customer.id, Customer.name, Customer.email, Customer.phone, Customer.marketing_opt_in).where(
         build_listed_customer_condition(session.scope.store_id)
     )
     if query.q.split():
         statement = statement.where(build_search_condition(query.q))
+    if candidate_ids is not None:
+        statement = statement.where(Customer.id.in_(candidate_ids))
     rows = session.execute(limit_to_page(statement, Customer.id, query)).all()
     sales = load_sales(session, [row.id for row in rows])
     return build_page([CustomerSummary.build_from_row(row, **sales[row.id].model_dump()) for row in rows], query)

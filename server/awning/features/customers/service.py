@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 
 from awning.core.errors import NotFoundError, UnauthenticatedError
 from awning.features.customers.errors import AddressLimitError
-from awning.features.customers.schemas import AddressInput, Profile
+from awning.features.customers.schemas import AddressInput, Profile, ProfileUpdate
+from awning.features.customers.search_index import index_customer
 from awning.models.accounts import AuthSession, User
 from awning.models.customers import Address, Customer
 from awning.models.stores import Store
@@ -46,7 +47,14 @@ def lock_or_create_customer(session: Session, store: Store, user: User) -> Custo
     except IntegrityError as error:
         # The account was deleted after its token was checked.
         raise UnauthenticatedError from error
-    return session.scalars(LOCK_CUSTOMER, owner_ids).one()
+    customer = session.scalars(LOCK_CUSTOMER, owner_ids).one()
+    index_customer(session, customer)
+    return customer
+
+
+def update_profile(session: Session, customer: Customer, body: ProfileUpdate) -> None:
+    body.apply_changes(customer)
+    index_customer(session, customer)
 
 
 def list_addresses(session: Session, customer_id: UUID | None) -> Sequence[Address]:
@@ -64,7 +72,8 @@ def create_address(session: Session, customer: Customer, body: AddressInput) -> 
     if len(list_addresses(session, customer.id)) >= MAX_ADDRESS_COUNT:
         raise AddressLimitError(MAX_ADDRESS_COUNT)
     # Checkout asks for a phone number only with the address, and staff find and call a customer by the profile's.
-    customer.phone = customer.phone or body.phone
+    if not customer.phone:
+        update_profile(session, customer, ProfileUpdate(phone=body.phone))
     address = Address(store_id=customer.store_id, customer_id=customer.id, **body.model_dump())
     session.add(address)
     session.flush()

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from awning.core.catalog_revisions import mark_catalog_changed
+from awning.core.json_rows import load_json_rows, select_as_json
 from awning.core.pagination import Page, limit_to_page
 from awning.features.inventory.errors import StockChangedError
 from awning.features.inventory.schemas import StockChange, StockDetail, StockKey, StockQuery, StockValues, StoreStock
@@ -24,11 +25,9 @@ def list_stock(session: Session, store_id: UUID, query: StockQuery) -> Page[Stoc
         limit_to_page(select(Stock.item_id).distinct().where(*conditions), Stock.item_id, query, newest_first=False)
     ).all()
     page_item_ids = item_ids[: query.limit]
-    stock_rows = session.scalars(
-        select(Stock).where(*conditions, Stock.item_id.in_(page_item_ids)).order_by(Stock.item_id, Stock.outlet_id)
-    )
+    stock_rows = select(Stock.__table__).where(*conditions, Stock.item_id.in_(page_item_ids))
     return Page(
-        items=[StockDetail.model_validate(stock) for stock in stock_rows],
+        items=load_json_rows(session, select_as_json(stock_rows).order_by(Stock.item_id, Stock.outlet_id), StockDetail),
         next_cursor=page_item_ids[-1] if len(item_ids) > query.limit else None,
     )
 

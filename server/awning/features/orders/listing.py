@@ -1,21 +1,20 @@
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from awning.core.access import Scope
 from awning.core.bound_conditions import match_if_given
 from awning.core.column_types import BinaryUuid
 from awning.core.database import ScopedSession
-from awning.core.json_rows import select_as_json
+from awning.core.json_rows import load_json_rows, select_as_json
 from awning.core.pagination import Page, build_page, build_page_parameters, limit_to_bound_page
 from awning.features.orders.schemas import OrderQuery, OrderSummary
 from awning.models.customers import Customer
 from awning.models.orders import OPEN_STATUSES, Order, PaymentState
 
-SUMMARY_LIST = TypeAdapter(list[OrderSummary])
 MAX_ORDER_NUMBER_LENGTH = 9
 MAX_LISTED_CUSTOMER_COUNT = 100
 # The view applies the scope too. Repeating it with literal ids lets MySQL choose an index.
@@ -45,7 +44,9 @@ def build_scope_parameters(scope: Scope, outlet_id: UUID | None) -> dict[str, An
     }
 
 
-def build_search_condition(session: ScopedSession, search_text: str) -> ColumnElement[bool]:
+def build_search_condition(
+    session: ScopedSession, search_text: str, candidate_ids: Sequence[UUID] | None
+) -> ColumnElement[bool]:
     """Match an order number, or else the customer's current name or the start of their email."""
     digits = search_text.removeprefix("#")
     if digits.isdecimal() and len(digits) <= MAX_ORDER_NUMBER_LENGTH:
@@ -54,6 +55,8 @@ def build_search_condition(session: ScopedSession, search_text: str) -> ColumnEl
         Customer.store_id == session.scope.store_id,
         Customer.name.contains(search_text, autoescape=True) | Customer.email.startswith(search_text, autoescape=True),
     )
+    if candidate_ids is not None:
+        matching_ids = matching_ids.where(Customer.id.in_(candidate_ids))
     customer_ids = session.scalars(matching_ids.limit(MAX_LISTED_CUSTOMER_COUNT + 1)).all()
     if len(customer_ids) <= MAX_LISTED_CUSTOMER_COUNT:
         return Order.customer_id.in_(customer_ids)
@@ -61,13 +64,15 @@ def build_search_condition(session: ScopedSession, search_text: str) -> ColumnEl
     return matching_ids.where(Customer.id == Order.customer_id).scalar_subquery().is_not(None)
 
 
-def list_orders(session: ScopedSession, query: OrderQuery, now: datetime) -> Page[OrderSummary]:
+def list_orders(
+    session: ScopedSession, query: OrderQuery, now: datetime, candidate_ids: Sequence[UUID] | None = None
+) -> Page[OrderSummary]:
+    """`candidate_ids`, if known, include every customer who matches `query.q`."""
     statement = SELECT_PAGE_BY_STATUS if query.status else SELECT_PAGE
     if query.late:
         statement = statement.where(IS_LATE)
     if query.q:
-        statement = statement.where(build_search_condition(session, query.q))
+        statement = statement.where(build_search_condition(session, query.q, candidate_ids))
     parameters = build_scope_parameters(session.scope, query.outlet_id) | build_page_parameters(query)
     parameters |= {"customer_id": query.customer_id, "statuses": query.status, "now": now}
-    rows = session.connection().scalars(statement, parameters).all()
-    return build_page(SUMMARY_LIST.validate_json(f"[{','.join(rows)}]"), query)
+    return build_page(load_json_rows(session, statement, OrderSummary, parameters), query)

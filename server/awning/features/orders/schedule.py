@@ -4,13 +4,13 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, load_only, selectinload
 
 from awning.core.clock import convert_local_time
 from awning.core.pagination import IdentifiedSchema
 from awning.core.schemas import CalendarDate, Schema
-from awning.models.delivery import TaskKind
-from awning.models.orders import Order, OrderStatus, SlotBooking
+from awning.models.delivery import DeliveryTask, TaskKind
+from awning.models.orders import Order, OrderLine, OrderStatus, SlotBooking
 from awning.models.stores import Outlet, Store
 
 
@@ -59,6 +59,18 @@ def list_entries(session: Session, store: Store, local_date: date, outlet_id: UU
             SlotBooking.starts_at < convert_local_time(local_date + timedelta(days=1), store.time_zone),
         )
         .order_by(SlotBooking.starts_at, SlotBooking.id)
-        .options(selectinload(Order.lines), selectinload(Order.tasks))
+        .options(
+            load_only(
+                Order.number,
+                Order.status,
+                Order.time_zone,
+                Order.customer_name,
+                Order.address_line,
+                Order.slot_start,
+                Order.return_slot_start,
+            ),
+            selectinload(Order.lines).load_only(OrderLine.name),
+            selectinload(Order.tasks).load_only(DeliveryTask.kind, DeliveryTask.agent_name),
+        )
     )
     return [build_entry(booking, order) for booking, order in rows]

@@ -48,7 +48,7 @@ def save_promo(session: Session, promo: Promo, body: PromoInput) -> Promo:
 def build_promo_detail(session: ScopedSession, promo: Promo) -> PromoDetail:
     order_total_minor, discount_total_minor = session.execute(
         select(func.sum(ORDER_AMOUNT), func.sum(Order.discount_minor)).where(
-            Order.promo_id == promo.id, ORDER_HOLDS_REDEMPTION
+            Order.store_id == promo.store_id, Order.promo_id == promo.id, ORDER_HOLDS_REDEMPTION
         )
     ).one()
     return PromoDetail.build_from_row(

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Response
 from pydantic import ValidationError
 
 from awning.core.pagination import MAX_PAGE_SIZE, PageRequest
-from awning.features.accounts import personal_data, tokens
+from awning.features.accounts import tokens
 from awning.features.accounts.deletion_blockers import list_blockers
 from awning.features.accounts.errors import DeletionBlockedError
 from awning.features.accounts.schemas import UserUpdate
@@ -48,8 +48,7 @@ def submit_profile_form(visitor: CurrentVisitor, values: FormValues) -> Response
     except ValidationError as error:
         errors = describe_field_errors(visitor.formatter, error)
         return render_page(visitor, "profile", HTTPStatus.UNPROCESSABLE_ENTITY, values=values, errors=errors)
-    with services.database.begin_system_transaction() as session:
-        personal_data.update_user(session, tokens.lock_token_user(session, caller.token_hash), body)
+    customer_profile.update_account(services, caller.token_hash, body)
     profile_update = ProfileUpdate(**body.model_dump(), marketing_opt_in="marketing_opt_in" in values)
     customer_profile.update_profile(services, caller, profile_update)
     return redirect_to_page(visitor, "/account")
