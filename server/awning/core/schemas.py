@@ -30,6 +30,9 @@ class Schema(BaseModel):
         row_fields = {name: getattr(row, name) for name in cls.model_fields if name not in computed_fields}
         return cls.model_validate(row_fields | computed_fields)
 
+    def is_saved_in(self, row: object) -> bool:
+        return all(getattr(row, field_name) == value for field_name, value in self.model_dump().items())
+
     def copy_to_row(self, row: object, field_names: set[str] | None = None) -> None:
         for field_name, value in self.model_dump(include=field_names).items():
             setattr(row, field_name, value)

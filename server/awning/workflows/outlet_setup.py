@@ -12,5 +12,5 @@ def create_outlet(services: Services, caller: Caller, body: OutletCreate) -> Out
     with services.database.begin_system_transaction() as system_session:
         nearest_place = places.find_nearest_place(system_session, body)
     with services.database.begin_scoped_transaction(caller, Permission.MANAGE_STORE) as session:
-        outlet = outlets.create_outlet(session, stores.get_store(session, caller.store_id), body, nearest_place)
+        outlet = outlets.create_outlet(session, stores.lock_store(session, caller.store_id), body, nearest_place)
         return outlets.build_outlet_detail(outlet, get_current_time())

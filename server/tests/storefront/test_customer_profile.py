@@ -37,6 +37,15 @@ def test_saving_the_language_keeps_the_name(customer):
     assert (profile["lang"], profile["name"]) == ("hi", "Maya Lin")
 
 
+@pytest.mark.parametrize(("changes", "expected_count"), [({}, 2), ({"instructions": "Side door"}, 3)])
+def test_only_an_identical_address_is_saved_once(customer, changes, expected_count):
+    customer.client.post("/addresses", json=ADDRESS_BODY)
+
+    customer.client.post("/addresses", json=ADDRESS_BODY | changes).raise_for_status()
+
+    assert len(customer.client.get("/addresses").json()["items"]) == expected_count
+
+
 def test_customer_edits_their_address(customer):
     customer.client.put(f"/addresses/{customer.address.id}", json=ADDRESS_BODY)
 

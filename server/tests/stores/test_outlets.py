@@ -6,6 +6,7 @@ from awning.features.scheduling.errors import OutletPausedError
 from awning.models.customers import Customer
 from awning.workflows.checkout import save_draft
 from awning.workflows.quote import build_draft
+from tests.support.concurrency import run_concurrently
 from tests.support.places import OUTLET_POSITION
 
 OUTLET_BODY = {"name": "Highbury", "address": "3 Highbury Park", "region": "North", **OUTLET_POSITION}
@@ -114,3 +115,17 @@ def test_time_zones_name_their_country_and_offset(client):
     expected_zone = {"name": "Asia/Kolkata", "countryName": "India", "offset": "GMT+05:30"}
 
     assert expected_zone in client.get("/time-zones").json()["items"]
+
+
+def test_simultaneous_retries_create_one_outlet(admin_client):
+    body = {"address": "3 Highbury Park", **OUTLET_POSITION}
+
+    responses = run_concurrently(lambda body: admin_client.post("/outlets", json=body), [body] * 4)
+
+    assert len({response.json()["id"] for response in responses}) == 1
+
+
+def test_vendors_can_share_an_address(admin_client):
+    responses = [admin_client.post("/outlets", json=OUTLET_BODY | {"name": name}) for name in ("Tacos", "Noodles")]
+
+    assert [response.json()["name"] for response in responses] == ["Tacos", "Noodles"]

@@ -69,7 +69,11 @@ def get_address(session: Session, customer_id: UUID | None, address_id: UUID) ->
 
 
 def create_address(session: Session, customer: Customer, body: AddressInput) -> Address:
-    if len(list_addresses(session, customer.id)) >= MAX_ADDRESS_COUNT:
+    """A repeated `body` returns the first address."""
+    addresses = list_addresses(session, customer.id)
+    if existing_address := next(filter(body.is_saved_in, addresses), None):
+        return existing_address
+    if len(addresses) >= MAX_ADDRESS_COUNT:
         raise AddressLimitError(MAX_ADDRESS_COUNT)
     # Checkout asks for a phone number only with the address, and staff find and call a customer by the profile's.
     if not customer.phone:

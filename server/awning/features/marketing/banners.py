@@ -30,7 +30,11 @@ def get_banner(session: ScopedSession, banner_id: UUID) -> Banner:
 
 
 def create_banner(session: ScopedSession, body: BannerInput) -> BannerDetail:
-    if len(list_banners(session)) >= MAX_BANNER_COUNT:
+    """A repeated `body` returns the first banner."""
+    banners = list_banners(session)
+    if existing_banner := next(filter(body.is_saved_in, banners), None):
+        return existing_banner
+    if len(banners) >= MAX_BANNER_COUNT:
         raise BannerLimitError(MAX_BANNER_COUNT)
     require_linked_item(session, body.link_item_id)
     banner = Banner(store_id=session.scope.store_id, **body.model_dump())

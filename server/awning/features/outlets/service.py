@@ -28,13 +28,18 @@ SELECT_NEARBY_CANDIDATES = SELECT_CANDIDATES.where(
 
 
 def create_outlet(session: Session, store: Store, body: OutletCreate, nearest_place: PlaceDetail | None) -> Outlet:
-    if session.scalars(select(func.count()).where(Outlet.store_id == store.id)).one() >= MAX_OUTLET_COUNT:
-        raise OutletLimitError(MAX_OUTLET_COUNT)
+    """A repeated `body` returns the first outlet. The caller holds the lock of `store`."""
     defaults = {"name": store.name, "region": store.name, "time_zone": store.time_zone}
     if nearest_place:
         locality_name = nearest_place.label.partition(",")[0]
         defaults = {"name": locality_name, "region": nearest_place.region, "time_zone": nearest_place.time_zone}
-    outlet = Outlet(store_id=store.id, **defaults | body.model_dump(exclude_none=True))
+    values = defaults | body.model_dump(exclude_none=True)
+    outlets = list_active_outlets(session, store.id)
+    if existing_outlet := next(filter(body.model_copy(update=values).is_saved_in, outlets), None):
+        return existing_outlet
+    if session.scalars(select(func.count()).where(Outlet.store_id == store.id)).one() >= MAX_OUTLET_COUNT:
+        raise OutletLimitError(MAX_OUTLET_COUNT)
+    outlet = Outlet(store_id=store.id, **values)
     if store.fulfillment_type is FulfillmentType.VISIT:
         outlet.slot_capacity = 1
     session.add(outlet)
