@@ -15,7 +15,6 @@ from awning.core.errors import UnauthenticatedError
 from awning.core.pagination import PageRequest
 from awning.features.accounts import tokens
 from awning.features.rate_limits.rules import normalize_client_address
-from awning.features.stores import service as stores
 from awning.services import Services
 
 STAFF_PREFIX = "/stores/{storeId}"
@@ -50,9 +49,6 @@ async def find_token_hash(connection: HTTPConnection, credentials: Credentials) 
     return tokens.verify_token(services.settings.secret_key, credentials.credentials) if credentials else None
 
 
-OptionalTokenHash = Annotated[bytes | None, Depends(find_token_hash)]
-
-
 async def require_token_hash(connection: HTTPConnection, credentials: Credentials) -> bytes:
     token_hash = await find_token_hash(connection, credentials)
     if token_hash is None:
@@ -69,13 +65,16 @@ async def get_staff_caller(
     return Caller(await require_token_hash(connection, credentials), store_id, PrincipalType.STAFF)
 
 
-def get_visitor_caller(services: AppServices, token_hash: OptionalTokenHash, slug: str) -> Caller:
-    with services.database.autocommit_engine.connect() as connection:
-        return Caller(token_hash, stores.get_store_id(connection, slug), PrincipalType.CUSTOMER)
+async def get_visitor_caller(connection: HTTPConnection, credentials: Credentials, slug: str) -> Caller:
+    token_hash = await find_token_hash(connection, credentials)
+    revision = await (await get_services(connection)).database.catalog_cache.read_revision(slug)
+    return Caller(token_hash, revision.store_id, PrincipalType.CUSTOMER)
 
 
-def get_customer_caller(services: AppServices, token_hash: TokenHash, slug: str) -> Caller:
-    return get_visitor_caller(services, token_hash, slug)
+async def get_customer_caller(connection: HTTPConnection, credentials: Credentials, slug: str) -> Caller:
+    if credentials is None:
+        raise UnauthenticatedError
+    return await get_visitor_caller(connection, credentials, slug)
 
 
 StaffCaller = Annotated[Caller, Depends(get_staff_caller)]

@@ -149,3 +149,12 @@ def test_coverage_counts_missing_names_for_each_enabled_language(factory, admin_
         {"lang": "en", "missingItemCount": 0},
         {"lang": "hi", "missingItemCount": 1},
     ]
+
+
+@pytest.mark.parametrize("client_name", ["admin_client", "visitor_client"])
+@pytest.mark.parametrize("search_text", ["%", "_", "1/2", "\\", "cocoa 70%"])
+def test_search_treats_wildcards_as_text(factory, client_name, search_text):
+    factory.create_item(names={"en": "70% cocoa_bar 1/2 \\"})
+    factory.create_item(names={"en": "701 cocoa bar 12"})
+
+    assert len(list_item_names(getattr(factory, client_name), q=search_text)) == 1

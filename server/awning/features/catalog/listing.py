@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from awning.core.json_rows import load_json_rows, select_as_json
 from awning.core.languages import localize_name
 from awning.features.catalog.low_stock import select_low_stock_ids
-from awning.features.catalog.rules import list_item_conditions, list_search_conditions
+from awning.features.catalog.rules import build_search_parameters, list_item_conditions, list_search_conditions
 from awning.features.catalog.schemas import CatalogSummary, ItemPage, ItemQuery, ItemSummary, LanguageCoverage
 from awning.features.inventory.schemas import StockDetail
 from awning.models.catalog import Category, Item, Stock
@@ -58,7 +58,8 @@ def list_item_summaries(session: Session, store: Store, item_ids: Sequence[UUID]
 
 def select_matching_ids(session: Session, store_id: UUID, query: ItemQuery) -> Select[UUID]:
     statement = select(Item.id).where(*list_item_conditions(store_id, query.outlet_id))
-    statement = statement.where(*list_search_conditions(query.q))
+    if search_parameters := build_search_parameters(query.q):
+        statement = statement.where(*list_search_conditions(search_parameters)).params(search_parameters)
     if query.category_id:
         statement = statement.where(Item.category_id == query.category_id)
     if query.active is not None:

@@ -1,9 +1,10 @@
+import re
 import unicodedata
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from uuid import UUID
 from zlib import crc32
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from awning.core.access import Scope
@@ -39,9 +40,14 @@ def build_lookup_fields(names: dict[str, str], sku: str | None, default_lang: st
     }
 
 
-def list_search_conditions(search_text: str) -> list[ColumnElement[bool]]:
-    """Match the items that have every word of `search_text` anywhere in a name or in the SKU."""
-    return [SEARCH_TEXT.contains(word, autoescape=True) for word in search_text.split()]
+def build_search_parameters(search_text: str) -> dict[str, str]:
+    """Return one parameter for each word, with its LIKE wildcards escaped."""
+    return {f"word_{index}": re.sub("[/%_]", r"/\g<0>", word) for index, word in enumerate(search_text.split())}
+
+
+def list_search_conditions(parameter_names: Iterable[str]) -> list[ColumnElement[bool]]:
+    """Match the items that have every word of `build_search_parameters` anywhere in a name or in the SKU."""
+    return [SEARCH_TEXT.contains(bindparam(name), escape="/") for name in parameter_names]
 
 
 def list_item_conditions(store_id: UUID, outlet_id: UUID | None) -> list[ColumnElement[bool]]:

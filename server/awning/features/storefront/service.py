@@ -1,11 +1,12 @@
 """The catalog as a customer sees it. The scoped views already hide inactive items and outlets."""
 
 from collections.abc import Mapping, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import bindparam, case, func, select
+from sqlalchemy import Select, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from awning.core.bound_conditions import match_if_given
@@ -14,7 +15,7 @@ from awning.core.errors import NotFoundError
 from awning.core.json_rows import select_as_json
 from awning.core.languages import localize_name
 from awning.core.pagination import Page, build_page, build_page_parameters, limit_to_bound_page
-from awning.features.catalog.rules import list_search_conditions
+from awning.features.catalog.rules import build_search_parameters, list_search_conditions
 from awning.features.storefront.schemas import (
     CatalogQuery,
     StorefrontCategory,
@@ -69,14 +70,19 @@ def localize_fields(fields: Mapping[str, Any], lang: str | None) -> dict[str, An
     return {**fields, "name": name, "photo_url": next(iter(fields["photos"]), None)}
 
 
+@cache
+def select_search_page(*parameter_names: str) -> Select[str]:
+    """Build one statement for each word count."""
+    # A search can scan every item, which is faster in a subquery that reads none of their JSON columns.
+    page_ids = SELECT_PAGE_IDS.where(*list_search_conditions(parameter_names)).subquery()
+    return SELECT_PAGE.join(page_ids, page_ids.c.id == Item.id)
+
+
 def list_items(session: Session, store_id: UUID, query: StorefrontItemQuery) -> Page[StorefrontItem]:
-    statement = SELECT_PAGE
-    if search_conditions := list_search_conditions(query.q):
-        # A search can scan every item, which is faster in a subquery that reads none of their JSON columns.
-        page_ids = SELECT_PAGE_IDS.where(*search_conditions).subquery()
-        statement = statement.join(page_ids, page_ids.c.id == Item.id)
+    search_parameters = build_search_parameters(query.q)
+    statement = select_search_page(*search_parameters) if search_parameters else SELECT_PAGE
     parameters = build_parameters(store_id, query) | build_page_parameters(query) | {"category_id": query.category_id}
-    rows = session.connection().scalars(statement, parameters).all()
+    rows = session.connection().scalars(statement, parameters | search_parameters).all()
     return build_page([StorefrontItem(**localize_fields(from_json(row), query.lang)) for row in rows], query)
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from babel.numbers import get_currency_name
 from slugify import slugify
-from sqlalchemy import Connection, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -19,7 +19,6 @@ from awning.models.stores import Outlet, Store
 
 MAX_SLUG_STEM_LENGTH = 48
 SELECT_STORE = select(Store).where(Store.id == bindparam("store_id"))
-SELECT_STORE_ID = select(Store.id).where(Store.slug == bindparam("slug"))
 
 
 def create_store(
@@ -56,8 +55,8 @@ def lock_store(session: Session, store_id: UUID) -> Store:
     return session.get_one(Store, store_id, with_for_update=True)
 
 
-def get_store_id(session: Session | Connection, slug: str) -> UUID:
-    store_id = session.scalar(SELECT_STORE_ID, {"slug": slug.lower()})
+def get_store_id(session: Session, slug: str) -> UUID:
+    store_id = session.scalar(select(Store.id).where(Store.slug == slug.lower()))
     if store_id is None:
         raise NotFoundError("store", slug)
     return store_id

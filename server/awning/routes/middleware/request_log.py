@@ -1,7 +1,7 @@
 """Gives each request an id, and logs its outcome."""
 
 import logging
-import secrets
+import random
 from time import perf_counter
 
 from starlette.routing import Route
@@ -28,7 +28,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
 
-        request_id = secrets.token_hex(8)
+        request_id = random.randbytes(8).hex()
         # The id is not reset afterwards, because uvicorn logs an unhandled error after this call returns.
         current_request_id.set(request_id)
         start_time = perf_counter()
