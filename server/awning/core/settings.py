@@ -35,7 +35,7 @@ class Settings(BaseSettings):
 
     database_url: str = Field(pattern=r"^mysql(\+pymysql)?://.+/\w+(\?.*)?$", repr=False)
     # One per request thread. A new connection costs as much CPU time as several requests, for its TLS context.
-    database_pool_size: int = Field(default=40, ge=4)
+    database_pool_size: int = Field(default=20, ge=4)
     scoped_database_password: RandomSecret = Field(min_length=16)
     secret_key: RandomSecret = Field(min_length=32)
     public_base_url: BaseUrl
