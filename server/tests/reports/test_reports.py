@@ -196,6 +196,17 @@ def test_vendor_is_owed_undiscounted_sales_less_commission_and_cash(factory, adm
     assert (row["Commission"], row["Cash collected"], row["Payable"]) == ("1.26", "7.04", "3.74")
 
 
+def test_renamed_vendor_has_one_row_under_its_current_name(factory, admin_client):
+    factory.update_outlet(name="Taco Van")
+    create_sale(factory, 1000)
+    factory.update_outlet(name="Casa Taco")
+    create_sale(factory, 1000)
+
+    rows = download_rows(admin_client, "/reports/vendors.csv")
+
+    assert [(row["Vendor"], row["Orders"]) for row in rows] == [("Casa Taco", "2")]
+
+
 def test_cash_refund_is_not_charged_to_the_vendor_twice(factory, admin_client):
     order = create_sale(factory, 1000, status="delivered")
 
