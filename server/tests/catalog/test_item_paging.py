@@ -3,7 +3,7 @@ import pytest
 from awning.models.catalog import Category
 from tests.support.catalog import create_category, list_item_names
 
-# The first reads category by category, and the second sorts every match.
+# The first sorts only the categories that a page needs, and the second sorts every match.
 FILTERS = [{}, {"q": "e"}]
 
 

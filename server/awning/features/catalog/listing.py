@@ -14,7 +14,7 @@ from awning.features.catalog.low_stock import select_low_stock_ids
 from awning.features.catalog.rules import build_search_parameters, list_item_conditions, list_search_conditions
 from awning.features.catalog.schemas import CatalogSummary, ItemPage, ItemQuery, ItemSummary, LanguageCoverage
 from awning.features.inventory.schemas import StockDetail
-from awning.models.catalog import Category, Item, Stock
+from awning.models.catalog import Item, Stock
 from awning.models.stores import Store
 
 
@@ -64,11 +64,11 @@ def list_items(session: Session, store: Store, query: ItemQuery) -> ItemPage:
     """Return items in the order of their categories, and oldest first within a category."""
     matching_ids = select_matching_ids(session, store.id, query)
     cursor = paging.parse_cursor(query.cursor)
-    if query.q or query.low_stock or query.missing_lang:
-        keys = paging.list_sorted_keys(session, matching_ids, cursor, query.limit + 1)
-    else:
-        is_listed_category = Category.id == query.category_id if query.category_id else Category.store_id == store.id
-        keys = paging.list_keys_by_category(session, matching_ids, is_listed_category, cursor, query.limit + 1)
+    key_count = query.limit + 1
+    # The category index does not cover these filters, so counting would repeat their work.
+    if not (query.q or query.low_stock or query.missing_lang):
+        matching_ids = matching_ids.where(paging.build_category_condition(session, matching_ids, cursor, key_count))
+    keys = paging.list_sorted_keys(session, matching_ids, cursor, key_count)
     page_keys = keys[: query.limit]
     return ItemPage(
         items=list_item_summaries(session, store, [key.item_id for key in page_keys]),

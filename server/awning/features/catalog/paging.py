@@ -1,6 +1,5 @@
 """Keyset pagination of items by their category's sort and their id, which no single index covers."""
 
-from itertools import groupby
 from typing import NamedTuple
 from uuid import UUID
 
@@ -20,7 +19,6 @@ class ItemKey(NamedTuple):
 
 
 def list_sorted_keys(session: Session, matching_ids: Select[UUID], cursor: ItemKey, key_count: int) -> list[ItemKey]:
-    """Sort all the matches. It suits a filter that leaves few."""
     sort = func.coalesce(Category.sort, UNCATEGORIZED_SORT)
     statement = (
         matching_ids.with_only_columns(sort, Item.id)
@@ -30,35 +28,28 @@ def list_sorted_keys(session: Session, matching_ids: Select[UUID], cursor: ItemK
     return [ItemKey(*row) for row in session.execute(statement.order_by(sort, Item.id).limit(key_count))]
 
 
-def list_keys_by_category(
-    session: Session,
-    matching_ids: Select[UUID],
-    is_listed_category: ColumnElement[bool],
-    cursor: ItemKey,
-    key_count: int,
-) -> list[ItemKey]:
-    """Read one category after another in index order, and stop at `key_count`. It suits a filter that leaves many."""
-    has_match = matching_ids.where(Item.category_id == Category.id).limit(1).scalar_subquery().is_not(None)
-    categories = session.execute(
-        select(Category.id, Category.sort)
-        .where(is_listed_category, Category.sort >= cursor.sort, has_match)
-        .order_by(Category.sort)
+def build_category_condition(
+    session: Session, matching_ids: Select[UUID], cursor: ItemKey, key_count: int
+) -> ColumnElement[bool]:
+    """Match the categories that hold the next `key_count` items. Counting items costs far less than sorting them."""
+    counts = (
+        matching_ids.with_only_columns(Item.category_id, func.count().label("item_count"))
+        .group_by(Item.category_id)
+        .subquery()
     )
-    conditions: dict[int, ColumnElement[bool]] = {
-        sort: Item.category_id.in_([category.id for category in tied_categories])
-        for sort, tied_categories in groupby(categories, key=lambda category: category.sort)
-    }
-    conditions[UNCATEGORIZED_SORT] = Item.category_id.is_(None)
-
-    keys: list[ItemKey] = []
-    for sort, condition in conditions.items():
-        statement = matching_ids.where(condition).order_by(Item.id).limit(key_count - len(keys))
-        if sort == cursor.sort:
-            statement = statement.where(Item.id > cursor.item_id)
-        keys += [ItemKey(sort, item_id) for item_id in session.scalars(statement)]
-        if len(keys) == key_count:
-            break
-    return keys
+    categories = session.execute(
+        select(Category.id, Category.sort, counts.c.item_count)
+        .join(counts, counts.c.category_id == Category.id)
+        .where(Category.sort >= cursor.sort)
+        .order_by(Category.sort)
+    ).all()
+    item_count = 0
+    for category in categories:
+        # The items of the cursor's own category may all precede it.
+        item_count += category.item_count if category.sort > cursor.sort else 0
+        if item_count >= key_count:
+            return Item.category_id.in_([row.id for row in categories if row.sort <= category.sort])
+    return Item.category_id.in_([row.id for row in categories]) | Item.category_id.is_(None)
 
 
 def parse_cursor(cursor: str | None) -> ItemKey:
