@@ -1,9 +1,9 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import DeferredMap from "./DeferredMap";
 import DeliveryToolbar from "./DeliveryToolbar";
 import TaskSheet from "./TaskSheet";
 import { useMapFrame } from "./useMapFrame";
@@ -13,7 +13,6 @@ import Illustration from "../../../components/Illustration";
 import { useAgentTrails, useUnresolvedTasks } from "../../../hooks/useAgents";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useOutlets } from "../../../hooks/useOutlets";
-import { useAdapters } from "../../../state/adapters";
 import { useSelectedOutletId } from "../../../state/outlet";
 import { colors, layout } from "../../../theme";
 import { getDisplayName } from "../../../utils/displayName";
@@ -42,17 +41,12 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
   const { t } = useTranslation("staff");
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { MapView } = useAdapters();
   const currentTime = useCurrentTime();
   const outletId = useSelectedOutletId();
   const tasksQuery = useUnresolvedTasks(outletId);
   const { data: outlets = [] } = useOutlets();
   const { data: trails = [] } = useAgentTrails(outletId);
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
-
-  // The tab is preloaded off screen, where a native map has no size to frame its markers in.
-  const [hasBeenFocused, setHasBeenFocused] = useState(false);
-  useFocusEffect(useCallback(() => setHasBeenFocused(true), []));
 
   const tasks = (tasksQuery.data ?? []).filter((task) => task.status !== "failed");
   const { data: agents = [] } = agentsQuery;
@@ -95,8 +89,8 @@ export default function DeliveryMap({ agentsQuery, chips, onOpenAgent }) {
 
   return (
     <View style={[layout.fill, styles.container]}>
-      {hasBeenFocused && markers.length > 0 && (
-        <MapView
+      {markers.length > 0 && (
+        <DeferredMap
           markers={markers}
           lines={listLines(locatedAgents, trails, tasks)}
           {...frame.mapProps}

@@ -34,6 +34,16 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, "100%"], [restingHeight]);
   const tasks = sortTasks(query.data ?? [], currentTime);
   const onDutyCount = agents.filter((agent) => agent.onDuty).length;
+  const renderTask = useCallback(
+    ({ item }) => (
+      <TaskRow
+        task={item}
+        agentPosition={agents.find((agent) => agent.id === item.agentId)?.position}
+        currentTime={currentTime}
+      />
+    ),
+    [agents, currentTime],
+  );
   const renderSeparator = useCallback(
     ({ leadingItem }) => !isAgentNeeded(leadingItem, currentTime) && <Divider />,
     [currentTime],
@@ -55,17 +65,13 @@ export default function TaskSheet({ query, agents, restingHeight, currentTime })
     >
       <BottomSheetFlatList
         data={tasks}
-        renderItem={({ item }) => (
-          <TaskRow
-            task={item}
-            agentPosition={agents.find((agent) => agent.id === item.agentId)?.position}
-            currentTime={currentTime}
-          />
-        )}
+        renderItem={renderTask}
+        // Without this, the list wraps `renderItem` anew on each render, and every cell re-renders.
+        strictMode
         ItemSeparatorComponent={renderSeparator}
         initialNumToRender={Math.floor(restingHeight / MIN_ROW_HEIGHT)}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         ListHeaderComponent={
           <View style={layout.stack}>
             <SectionHeader
