@@ -17,6 +17,9 @@ import StaffHeader from "../../components/StaffHeader";
 import { useDashboard, useOrders, usePrefetchOrder } from "../../hooks/useOrders";
 import { useSearchText } from "../../hooks/useSearchText";
 
+// The same element on every render, so that a change to the list does not re-render the header.
+const HEADER = <StaffHeader card={<DashboardMetrics />} />;
+
 export default function OrdersScreen() {
   const { t } = useTranslation("staff");
   const [filterName, setFilterName] = useState("open");
@@ -27,11 +30,9 @@ export default function OrdersScreen() {
   const query = useOrders(searchText ? { q: searchText } : ORDER_FILTERS[filterName]);
   const prefetchOrder = usePrefetchOrder();
 
-  const header = <StaffHeader card={<DashboardMetrics query={dashboardQuery} />} />;
-
   if (dashboard && !dashboard.hasOrders) {
     return (
-      <Screen header={header}>
+      <Screen header={HEADER}>
         <OfflineBanner query={dashboardQuery} />
         <GettingStarted dashboard={dashboard} />
       </Screen>
@@ -39,7 +40,7 @@ export default function OrdersScreen() {
   }
 
   return (
-    <Screen header={header} scrollable={false}>
+    <Screen header={HEADER} scrollable={false}>
       <PagedList
         query={query}
         header={

@@ -6,6 +6,7 @@ import Divider from "../../../components/Divider";
 import { SkeletonBlock } from "../../../components/Skeleton";
 import Text from "../../../components/Text";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useDashboard } from "../../../hooks/useOrders";
 import { shadows, spacing } from "../../../theme";
 
 const MAX_LARGE_VALUE_LENGTH = 9;
@@ -34,8 +35,9 @@ function Metric({ label, value = "–", color, loading, style }) {
   );
 }
 
-export default function DashboardMetrics({ query: { data: dashboard, isLoading } }) {
+export default function DashboardMetrics() {
   const { t } = useTranslation("staff");
+  const { data: dashboard, isLoading } = useDashboard();
   const { formatMoney } = useFormatters();
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -24,6 +24,10 @@ export const ORDER_FILTERS = {
   all: {},
 };
 const LABEL_KEYS = { open: "orders.open", placed: "orders.new", late: "orders.late", all: "orders.all" };
+
+const FilterChip = memo(function FilterChip({ name, onSelect, ...chipProps }) {
+  return <Chip onPress={() => onSelect(name)} {...chipProps} />;
+});
 
 export default function OrderFilters({ dashboard, filterName, onFilterChange, searchText, onSearchTextChange }) {
   const { t } = useTranslation("staff");
@@ -66,12 +70,13 @@ export default function OrderFilters({ dashboard, filterName, onFilterChange, se
         onPress={() => navigation.navigate("Schedule")}
       />
       {Object.keys(ORDER_FILTERS).map((name) => (
-        <Chip
+        <FilterChip
           key={name}
+          name={name}
           label={t(LABEL_KEYS[name] ?? `order.${name}`)}
           count={counts[name]}
           selected={name === filterName}
-          onPress={() => onFilterChange(name)}
+          onSelect={onFilterChange}
         />
       ))}
     </HorizontalScroller>
