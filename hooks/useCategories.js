@@ -4,10 +4,17 @@ import { api } from "../api/client";
 import { invalidateOperations } from "../api/queryClient";
 import { useStore } from "../state/store";
 
+// The item editor opens from the catalog, which has just read the same categories.
+const CATEGORIES_STALE_TIME_MS = 60_000;
+
 const refetchCategories = () => invalidateOperations(["listCategories"]);
 
 export function useCategories(outletId) {
-  return useApiList("listCategories", { storeId: useStore().id, outletId }, { persist: true });
+  return useApiList(
+    "listCategories",
+    { storeId: useStore().id, outletId },
+    { persist: true, staleTime: CATEGORIES_STALE_TIME_MS },
+  );
 }
 
 /** Reads the categories as customers see them, each with its photo. */

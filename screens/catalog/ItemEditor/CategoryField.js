@@ -16,6 +16,9 @@ export default function CategoryField({ control, style }) {
   const { data: categories = [] } = useCategories(useSelectedOutletId());
   const [isSelecting, setIsSelecting] = useState(false);
   const [isCreating, setIsCreating] = useState(false);
+  // The sheet has its own form and mutation, so it mounts on its first use.
+  const [hasStartedCreating, setHasStartedCreating] = useState(false);
+  if (isCreating && !hasStartedCreating) setHasStartedCreating(true);
 
   return (
     <>
@@ -38,11 +41,13 @@ export default function CategoryField({ control, style }) {
         onSelect={(value) => (value === NEW_CATEGORY ? setIsCreating(true) : field.onChange(value))}
         onClose={() => setIsSelecting(false)}
       />
-      <CategorySheet
-        visible={isCreating}
-        onSaved={(category) => field.onChange(category.id)}
-        onClose={() => setIsCreating(false)}
-      />
+      {hasStartedCreating && (
+        <CategorySheet
+          visible={isCreating}
+          onSaved={(category) => field.onChange(category.id)}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </>
   );
 }
