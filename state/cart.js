@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 
 import { createPersistedStore } from "./persistence";
@@ -36,8 +37,14 @@ export function clearCart(slug) {
 
 /** Merges the result of `getChanges(line, index)` into each line, and removes lines whose `qty` becomes 0. */
 export function updateCartLines(slug, getChanges) {
-  const lines = getCart(slug).lines.map((line, index) => ({ ...line, ...getChanges(line, index) }));
-  updateCart(slug, { lines: lines.filter(({ qty }) => qty > 0) });
+  const { lines } = getCart(slug);
+  const mergedLines = lines.map((line, index) => ({ ...line, ...getChanges(line, index) }));
+  // Every quote calls this, and most change nothing.
+  const nextLines = replaceEqualDeep(
+    lines,
+    mergedLines.filter(({ qty }) => qty > 0),
+  );
+  if (nextLines !== lines) updateCart(slug, { lines: nextLines });
 }
 
 export function setCartLineQty(slug, lineKey, qty) {

@@ -1,4 +1,4 @@
-import { addCartLine, clearCart, getCart, removeCartUnit, replaceCartLine, updateCart } from "./cart";
+import { addCartLine, clearCart, getCart, removeCartUnit, replaceCartLine, updateCart, updateCartLines } from "./cart";
 import { expireSession, setToken } from "./session";
 import { buildLine } from "../test/storefrontBuilders";
 
@@ -38,6 +38,15 @@ it("drops the order note with the last unit", () => {
   removeCartUnit(SLUG, "item-1");
 
   expect(getCart(SLUG)).toMatchObject({ lines: [], note: "" });
+});
+
+it("keeps the same cart object when no line changes", () => {
+  addCartLine(SLUG, buildLine({ priceMinor: 250 }));
+  const cart = getCart(SLUG);
+
+  updateCartLines(SLUG, () => ({ priceMinor: 250 }));
+
+  expect(getCart(SLUG)).toBe(cart);
 });
 
 it("keeps the cart at sign-in", () => {
