@@ -7,7 +7,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import CornerCircle from "./CornerCircle";
 import ScreenHeader from "./ScreenHeader";
 import { usePalette } from "../state/store";
-import { colors, layout, spacing } from "../theme";
+import { colors, layout, sizes, spacing } from "../theme";
+
+const FOOTER_BORDER_WIDTH = 1;
+const ONE_BUTTON_FOOTER_HEIGHT = FOOTER_BORDER_WIDTH + sizes.control + 2 * spacing.md;
 
 /**
  * The frame of every screen: a `ScreenHeader` (or `header`), padded scrolling content, and a pinned `footer` that
@@ -17,9 +20,10 @@ import { colors, layout, spacing } from "../theme";
 export default function Screen({ header, footer, scrollable = true, avoidsKeyboard = true, children, ...headerProps }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
+  // Most footers hold one button, so their measured height causes no second render.
+  const [footerHeight, setFooterHeight] = useState(footer ? ONE_BUTTON_FOOTER_HEIGHT + bottomInset : 0);
   const contentInset = footer ? 0 : bottomInset;
   const ScrollContainer = avoidsKeyboard ? KeyboardAwareScrollView : ScrollView;
 
@@ -37,7 +41,11 @@ export default function Screen({ header, footer, scrollable = true, avoidsKeyboa
 
   return (
     <View style={[layout.fill, { backgroundColor: palette.background }]}>
-      <View style={styles.decoration}>{!header && <CornerCircle />}</View>
+      {!header && (
+        <View style={styles.decoration}>
+          <CornerCircle />
+        </View>
+      )}
       {header ?? <ScreenHeader hasBackButton={!isTab} {...headerProps} />}
       {scrollable ? (
         <ScrollContainer
@@ -63,7 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    borderTopWidth: 1,
+    borderTopWidth: FOOTER_BORDER_WIDTH,
     backgroundColor: colors.surface,
   },
 });
