@@ -118,7 +118,7 @@ test("signing in and editing an address right to left", async ({ openApp }) => {
   await captureScreen(page, "languages-ar-account");
   await getVisibleText(page, shop.addresses).click();
   await captureScreen(page, "languages-ar-delivery-area");
-  await page.getByPlaceholder(location.search).last().fill("Highbury");
+  await page.getByRole("searchbox", { name: location.search }).last().fill("Highbury");
   await getButton(page, /^Highbury/)
     .first()
     .click();
