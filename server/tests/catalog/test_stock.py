@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.catalog import put_stock
+from tests.support.concurrency import run_concurrently
 
 
 def test_first_quantity_creates_the_stock_row(factory, admin_client):
@@ -62,3 +63,13 @@ def test_page_holds_every_outlet_of_its_items(factory, admin_client):
     page = admin_client.get("/stock", params={"limit": 1}).json()
 
     assert [stock["itemId"] for stock in page["items"]] == [str(item.id)] * 2
+
+
+def test_simultaneous_acceptances_each_deduct_their_stock(factory, admin_client, customer):
+    items = [factory.create_item(stock_qty=100) for _ in range(3)]
+    lines = [{"itemId": str(item.id), "qty": 1} for item in items]
+    order_ids = [customer.place_order(items[0], lines=lines).json()["id"] for _ in range(8)]
+
+    run_concurrently(lambda order_id: admin_client.post(f"/orders/{order_id}/accept").raise_for_status(), order_ids)
+
+    assert [(stock.qty, stock.reserved_qty) for stock in map(factory.get_stock, items)] == [(92, 0)] * 3

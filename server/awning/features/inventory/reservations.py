@@ -1,7 +1,7 @@
 """Moves stock for an order: reserved at placement, deducted at acceptance, returned when the order ends."""
 
 from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
@@ -14,7 +14,6 @@ from awning.models.orders import Order, OrderStatus
 IS_REQUESTED = (Stock.outlet_id == bindparam("stock_outlet_id")) & Stock.item_id.in_(bindparam("item_ids"))
 SELECT_AVAILABILITY = select(Stock.item_id, Stock.qty - Stock.reserved_qty, Stock.marked_sold_out).where(IS_REQUESTED)
 LOCK_AVAILABILITY = SELECT_AVAILABILITY.order_by(Stock.item_id).with_for_update()
-LOCK_STOCK = select(Stock).where(IS_REQUESTED).order_by(Stock.item_id).with_for_update()
 RESERVE_UNITS = update(Stock).where(IS_REQUESTED).values(reserved_qty=Stock.reserved_qty + bindparam("ordered_qty"))
 
 
@@ -43,13 +42,20 @@ def count_stock_units(order: Order) -> Counter[UUID]:
     return quantities
 
 
+def lock_stock_rows(session: Session, outlet_id: UUID, item_ids: Iterable[UUID]) -> list[Stock]:
+    """Lock each row by its primary key. A deleted item has no row.
+
+    For a list of ids, a scoped view can make MySQL scan an index that contains `qty`. While that scan waits for a
+    row's lock, the holder can move the row's entry behind it, and the scan then omits the row.
+    """
+    rows = [session.get(Stock, (item_id, outlet_id), with_for_update=True) for item_id in sorted(set(item_ids))]
+    return [stock for stock in rows if stock]
+
+
 def lock_order_stock(session: Session, order: Order) -> Sequence[tuple[Stock, int]]:
-    """Return each locked stock row with the units that `order` holds of it. A deleted item has no row."""
+    """Return each locked stock row with the units that `order` holds of it."""
     quantities = count_stock_units(order)
-    if not quantities:
-        return []
-    stock_rows = session.scalars(LOCK_STOCK, {"stock_outlet_id": order.outlet_id, "item_ids": list(quantities)})
-    return [(stock, quantities[stock.item_id]) for stock in stock_rows]
+    return [(stock, quantities[stock.item_id]) for stock in lock_stock_rows(session, order.outlet_id, quantities)]
 
 
 def build_shortage_error(order: Order, item_id: UUID, available_qty: int) -> InsufficientStockError:

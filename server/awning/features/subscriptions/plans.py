@@ -21,7 +21,6 @@ from awning.models.subscriptions import Subscription, SubscriptionNoticeKind, Su
 def build_plan_details(session: Session, plans: Sequence[SubscriptionPlan]) -> list[PlanDetail]:
     rows = session.execute(
         select(Subscription.plan_id, func.count().label("subscriber_count"))
-        .where(Subscription.store_id.in_({plan.store_id for plan in plans}))
         .where(Subscription.plan_id.in_([plan.id for plan in plans]), Subscription.status == SubscriptionStatus.ACTIVE)
         .group_by(Subscription.plan_id)
     )

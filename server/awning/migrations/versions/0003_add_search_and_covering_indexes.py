@@ -76,7 +76,6 @@ def upgrade_orders() -> None:
 
 def upgrade_marketing() -> None:
     create_index("gift_cards", "store_id", "balance_minor", "expires_at")
-    create_index("subscriptions", "store_id", "status", "plan_id", "customer_id")
 
 
 def upgrade() -> None:
