@@ -1,4 +1,4 @@
-def list_names(client, **params):
+def list_customer_names(client, **params):
     return [customer["name"] for customer in client.get("/customers", params=params).json()["items"]]
 
 
@@ -15,7 +15,7 @@ def test_manager_lists_only_customers_of_own_outlet(factory):
     factory.create_order(customer=factory.create_customer(name="Maya Lin"), outlet=factory.outlet)
     factory.create_order(customer=factory.create_customer(name="Tom Reed"), outlet=other_outlet)
 
-    assert list_names(factory.create_manager().client) == ["Maya Lin"]
+    assert list_customer_names(factory.create_manager().client) == ["Maya Lin"]
 
 
 def test_manager_sees_only_spend_at_own_outlet(factory, customer):

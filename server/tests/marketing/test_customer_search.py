@@ -1,11 +1,8 @@
 import pytest
 
 from awning.features.customers import search_index
+from tests.support.marketing import list_customer_names
 from tests.support.places import build_position
-
-
-def list_names(client, search_text):
-    return [customer["name"] for customer in client.get("/customers", params={"q": search_text}).json()["items"]]
 
 
 @pytest.fixture(params=[0, 500], ids=["scan", "index"])
@@ -22,7 +19,7 @@ def test_search_matches_name_email_or_phone(factory, admin_client, search_text):
     factory.create_customer(name="Zoë Reed", email="zr@fern-and-fig.example", phone="+44 7700 900456")
     factory.create_customer(name="Maya Lin")
 
-    assert list_names(admin_client, search_text) == ["Zoë Reed"]
+    assert list_customer_names(admin_client, q=search_text) == ["Zoë Reed"]
 
 
 @pytest.mark.usefixtures("search_strategy")
@@ -30,26 +27,26 @@ def test_search_matches_name_email_or_phone(factory, admin_client, search_text):
 def test_search_matches_part_of_a_name(factory, admin_client, name, search_text):
     factory.create_customer(name=name)
 
-    assert list_names(admin_client, search_text) == [name]
+    assert list_customer_names(admin_client, q=search_text) == [name]
 
 
 @pytest.mark.parametrize("search_text", ["%", "_", "maya okafor", "maya@example.org"])
 def test_search_needs_all_of_its_text(factory, admin_client, search_text):
     factory.create_customer(name="Maya Lin", email="maya@example.com")
 
-    assert list_names(admin_client, search_text) == []
+    assert list_customer_names(admin_client, q=search_text) == []
 
 
 def test_customer_is_found_by_a_changed_name(admin_client, customer):
     customer.client.put("/profile", json={"name": "Amara Okafor"}).raise_for_status()
 
-    assert list_names(admin_client, "okafor") == ["Amara Okafor"]
+    assert list_customer_names(admin_client, q="okafor") == ["Amara Okafor"]
 
 
 def test_customer_is_found_by_a_changed_account_name(factory, admin_client, customer):
     factory.build_client(customer.token).patch("/account", json={"name": "Amara Okafor"}).raise_for_status()
 
-    assert list_names(admin_client, "okafor") == ["Amara Okafor"]
+    assert list_customer_names(admin_client, q="okafor") == ["Amara Okafor"]
 
 
 def test_customer_is_found_by_the_phone_of_their_first_address(factory, admin_client):
@@ -58,7 +55,7 @@ def test_customer_is_found_by_the_phone_of_their_first_address(factory, admin_cl
 
     customer.client.post("/addresses", json=body).raise_for_status()
 
-    assert list_names(admin_client, "900456") == ["Maya Lin"]
+    assert list_customer_names(admin_client, q="900456") == ["Maya Lin"]
 
 
 def test_new_customer_is_found_by_email(factory, admin_client):
@@ -67,10 +64,10 @@ def test_new_customer_is_found_by_email(factory, admin_client):
 
     client.post("/addresses", json={"label": "Home", "line": "5 Pine Street", **build_position(1)}).raise_for_status()
 
-    assert len(list_names(admin_client, user.email)) == 1
+    assert len(list_customer_names(admin_client, q=user.email)) == 1
 
 
 def test_manager_does_not_find_another_outlets_customer(factory):
     factory.create_order(customer=factory.create_customer(name="Omar Haddad"), outlet=factory.outlet)
 
-    assert list_names(factory.create_manager(factory.create_outlet()).client, "haddad") == []
+    assert list_customer_names(factory.create_manager(factory.create_outlet()).client, q="haddad") == []

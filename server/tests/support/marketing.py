@@ -32,3 +32,7 @@ def send_campaign(factory, **fields):
     campaign = request_campaign(factory, **fields)
     send_queued_messages(factory.services)
     return reload_campaign(factory, campaign)
+
+
+def list_customer_names(client, **params):
+    return [customer["name"] for customer in client.get("/customers", params=params).json()["items"]]
