@@ -3,7 +3,7 @@ import pytest
 from awning.models.catalog import Category
 from tests.support.catalog import create_category, list_item_names
 
-# The first sorts only the categories that a page needs, and the second sorts every match.
+# The first reads only the next few categories, and the second sorts every match.
 FILTERS = [{}, {"q": "e"}]
 
 
@@ -46,3 +46,12 @@ def test_category_filter_leaves_out_uncategorized_items(factory, admin_client, p
     factory.create_item(names={"en": "Apple"}, category_id=fruit_id)
 
     assert list_item_names(admin_client, categoryId=fruit_id, **params) == ["Apple"]
+
+
+def test_page_continues_past_many_empty_categories(factory, admin_client):
+    categories = [factory.insert_row(Category, names={"en": f"Aisle {sort}"}, sort=sort) for sort in range(1, 13)]
+    factory.create_item(names={"en": "Apple"}, category_id=categories[0].id)
+    factory.create_item(names={"en": "Bread"}, category_id=categories[5].id)
+    factory.create_item(names={"en": "Cheese"}, category_id=categories[11].id)
+
+    assert list_pages(admin_client, limit=1) == [["Apple"], ["Bread"], ["Cheese"]]

@@ -3,12 +3,13 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, tuple_
+from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from awning.models.catalog import Category, Item
 
 UNCATEGORIZED_SORT = 10**9
+CATEGORY_COUNTS_TO_TRY = (2, 10, 50)
 
 
 class ItemKey(NamedTuple):
@@ -28,28 +29,24 @@ def list_sorted_keys(session: Session, matching_ids: Select[UUID], cursor: ItemK
     return [ItemKey(*row) for row in session.execute(statement.order_by(sort, Item.id).limit(key_count))]
 
 
-def build_category_condition(
-    session: Session, matching_ids: Select[UUID], cursor: ItemKey, key_count: int
-) -> ColumnElement[bool]:
-    """Match the categories that hold the next `key_count` items. Counting items costs far less than sorting them."""
-    counts = (
-        matching_ids.with_only_columns(Item.category_id, func.count().label("item_count"))
-        .group_by(Item.category_id)
-        .subquery()
-    )
+def list_keys_by_category(
+    session: Session, store_id: UUID, matching_ids: Select[UUID], cursor: ItemKey, key_count: int
+) -> list[ItemKey]:
+    """Like `list_sorted_keys`, but read only the next few categories if they hold `key_count` items."""
     categories = session.execute(
-        select(Category.id, Category.sort, counts.c.item_count)
-        .join(counts, counts.c.category_id == Category.id)
-        .where(Category.sort >= cursor.sort)
+        select(Category.id, Category.sort)
+        .where(Category.store_id == store_id, Category.sort >= cursor.sort)
         .order_by(Category.sort)
     ).all()
-    item_count = 0
-    for category in categories:
-        # The items of the cursor's own category may all precede it.
-        item_count += category.item_count if category.sort > cursor.sort else 0
-        if item_count >= key_count:
-            return Item.category_id.in_([row.id for row in categories if row.sort <= category.sort])
-    return Item.category_id.in_([row.id for row in categories]) | Item.category_id.is_(None)
+    for category_count in CATEGORY_COUNTS_TO_TRY:
+        if category_count > len(categories):
+            break
+        category_ids = [category.id for category in categories if category.sort <= categories[category_count - 1].sort]
+        keys = list_sorted_keys(session, matching_ids.where(Item.category_id.in_(category_ids)), cursor, key_count)
+        if len(keys) == key_count:
+            return keys
+    is_remaining = Item.category_id.in_([category.id for category in categories]) | Item.category_id.is_(None)
+    return list_sorted_keys(session, matching_ids.where(is_remaining), cursor, key_count)
 
 
 def parse_cursor(cursor: str | None) -> ItemKey:
