@@ -71,3 +71,19 @@ def test_manager_does_not_find_another_outlets_customer(factory):
     factory.create_order(customer=factory.create_customer(name="Omar Haddad"), outlet=factory.outlet)
 
     assert list_customer_names(factory.create_manager(factory.create_outlet()).client, q="haddad") == []
+
+
+def create_outlet_customer(factory, name):
+    customer = factory.create_customer(name=name)
+    factory.create_order(customer=customer, outlet=factory.outlet, status="delivered")
+    return customer
+
+
+def test_managers_page_is_full_despite_a_deleted_account(factory):
+    *_, newest_customer = (create_outlet_customer(factory, name) for name in ("Ana", "Ben", "Cleo", "Dev"))
+    factory.build_client(newest_customer.token).delete("/account").raise_for_status()
+
+    page = factory.create_manager(factory.outlet).client.get("/customers", params={"limit": 2}).json()
+
+    assert [customer["name"] for customer in page["items"]] == ["Cleo", "Ben"]
+    assert page["nextCursor"] == page["items"][-1]["id"]

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, or_, select
 
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
@@ -13,6 +13,10 @@ from awning.features.customer_directory.rules import build_listed_customer_condi
 from awning.features.customer_directory.schemas import CustomerDetail, CustomerSales, CustomerSummary
 from awning.features.customers.rules import parse_phone_search
 from awning.models.customers import Customer, CustomerNote, CustomerTotal
+from awning.models.orders import Order
+
+CustomerSelect = Select[UUID, str, str, str, bool]
+CustomerRow = Row[UUID, str, str, str, bool]
 
 
 def build_search_condition(search_text: str) -> ColumnElement[bool]:
@@ -34,6 +38,21 @@ def load_sales(session: ScopedSession, customer_ids: list[UUID]) -> defaultdict[
     return defaultdict(CustomerSales, {row.customer_id: CustomerSales.model_validate(row) for row in rows})
 
 
+def list_outlet_rows(session: ScopedSession, statement: CustomerSelect, query: SearchRequest) -> list[CustomerRow]:
+    """Page through the outlet's orders, because the view would test the customers of other outlets one by one."""
+    scope = session.scope
+    customer_ids = select(Order.customer_id).distinct().filter_by(store_id=scope.store_id, outlet_id=scope.outlet_id)
+    rows: list[CustomerRow] = []
+    # A deleted account has orders but no row, so one batch may not fill the page.
+    while len(rows) <= query.limit:
+        batch_ids = session.scalars(limit_to_page(customer_ids, Order.customer_id, query)).all()
+        if not batch_ids:
+            break
+        rows += session.execute(statement.where(Customer.id.in_(batch_ids)).order_by(Customer.id.desc()))
+        query = query.model_copy(update={"cursor": batch_ids[-1]})
+    return rows
+
+
 def list_customers(
     session: ScopedSession, query: SearchRequest, candidate_ids: Sequence[UUID] | None
 ) -> Page[CustomerSummary]:
@@ -44,7 +63,10 @@ def list_customers(
         statement = statement.where(build_search_condition(query.q))
     if candidate_ids is not None:
         statement = statement.where(Customer.id.in_(candidate_ids))
-    rows = session.execute(limit_to_page(statement, Customer.id, query)).all()
+    if session.scope.outlet_id and not query.q:
+        rows = list_outlet_rows(session, statement, query)
+    else:
+        rows = list(session.execute(limit_to_page(statement, Customer.id, query)))
     sales = load_sales(session, [row.id for row in rows])
     return build_page([CustomerSummary.build_from_row(row, **sales[row.id].model_dump()) for row in rows], query)
 
