@@ -1,23 +1,40 @@
-"""Has MySQL encode a row as one JSON value, which Pydantic parses several times faster than PyMySQL parses columns."""
+"""Has MySQL encode a row as one JSON value, which costs far less CPU time here than PyMySQL's parsing of columns."""
 
 from collections.abc import Mapping
 from typing import Any, TypeVar
 
+from pydantic_core import from_json, to_json
 from sqlalchemy import JSON, ColumnElement, Select, Text, func, literal_column
 from sqlalchemy.orm import Session
 
 from awning.core.column_types import BinaryUuid, UtcDateTime
+from awning.core.pagination import PageRequest, build_page_parameters
 from awning.core.schemas import Schema
 
 SchemaT = TypeVar("SchemaT", bound=Schema)
+UUID_HYPHEN_POSITIONS = (9, 14, 19, 24)
+
+
+def encode_uuid(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """MariaDB has no BIN_TO_UUID."""
+    text: ColumnElement[Any] = func.lower(func.hex(column))
+    for position in UUID_HYPHEN_POSITIONS:
+        text = func.insert(text, literal_column(f"{position}, 0, '-'"))
+    return text
+
+
+def encode_datetime(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    text = func.replace(column, literal_column("' ', 'T'"))
+    return func.concat(func.replace(text, literal_column("'.000000', ''")), literal_column("'Z'"))
 
 
 def encode_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Give an id or a time the format that Pydantic gives it."""
     match column.type:
         case BinaryUuid():
-            return func.hex(column)
+            return encode_uuid(column)
         case UtcDateTime():
-            return func.concat(column, literal_column("'Z'"))
+            return encode_datetime(column)
         case JSON():
             # MariaDB stores JSON as text, which it would otherwise encode as a string.
             return func.json_extract(column, literal_column("'$'"))
@@ -38,3 +55,13 @@ def load_json_rows(
 ) -> list[SchemaT]:
     """Execute a statement from `select_as_json`. It does not flush `session`."""
     return list(map(schema.model_validate_json, session.connection().scalars(statement, parameters).all()))
+
+
+def load_json_page(
+    session: Session, statement: Select[str], parameters: Mapping[str, Any], page_request: PageRequest
+) -> str:
+    """Return the JSON of a `Page` without parsing its rows. `statement` takes `build_page_parameters` too."""
+    rows = session.connection().scalars(statement, {**parameters, **build_page_parameters(page_request)}).all()
+    page_rows = rows[: page_request.limit]
+    next_cursor = from_json(page_rows[-1])["id"] if len(rows) > page_request.limit else None
+    return f'{{"items":[{",".join(page_rows)}],"nextCursor":{to_json(next_cursor).decode()}}}'

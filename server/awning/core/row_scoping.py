@@ -49,6 +49,12 @@ ID_VIEWS = {
 CREATE_VIEW = "CREATE OR REPLACE ALGORITHM=MERGE SQL SECURITY DEFINER VIEW {scoped_schema}"
 
 
+def build_index_hint(table: Table) -> str:
+    """Left to choose, MySQL pages by the primary key, and reads all newer rows of other stores before a page's own."""
+    has_page_index = any(index.columns.keys() == ["store_id", "id"] for index in table.indexes)
+    return " IGNORE INDEX FOR ORDER BY (PRIMARY)" if has_page_index else ""
+
+
 def build_view_statement(table: Table, policy: Policy) -> str:
     store_column = "id" if table.name == "stores" else "store_id"
     role_conditions = ["{role} = 'admin'"]
@@ -57,6 +63,7 @@ def build_view_statement(table: Table, policy: Policy) -> str:
         role_conditions.append(f"({{role}} IN ({roles}) AND {condition})")
     return (
         f"{CREATE_VIEW}.{table.name} AS SELECT target.* FROM {{schema}}.{table.name} AS target"
+        f"{build_index_hint(table)}"
         f" WHERE target.{store_column} = {{store_id}} AND ({' OR '.join(role_conditions)})"
         " WITH CHECK OPTION"
     )

@@ -17,7 +17,11 @@ class AlertKind(StrEnum):
 
 class StaffAlert(OrderEntity):
     __tablename__ = "staff_alerts"
-    __table_args__ = (build_order_foreign_key(), Index(None, "store_id", "id"))
+    __table_args__ = (
+        build_order_foreign_key(),
+        Index(None, "store_id", "id"),
+        Index(None, "store_id", "outlet_id", "id"),
+    )
 
     task_id: Mapped[UUID | None]
     kind: Mapped[AlertKind]

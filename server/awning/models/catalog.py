@@ -75,7 +75,8 @@ class Stock(Base):
         build_store_foreign_key("outlet_id", "outlets"),
         # The catalog export reads this index alone.
         Index(None, "store_id", "item_id", "outlet_id", "qty", "marked_sold_out"),
-        Index(None, "store_id", "outlet_id", "marked_sold_out", "qty"),
+        Index(None, "store_id", "outlet_id", "item_id"),
+        Index(None, "store_id", "marked_sold_out", "outlet_id", "qty"),
         CheckConstraint("qty >= 0 AND reserved_qty >= 0", name="non_negative"),
     )
 

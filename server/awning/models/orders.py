@@ -105,9 +105,10 @@ class Order(StoreEntity):
         UniqueConstraint("id", "store_id", "outlet_id", "customer_id"),
         UniqueConstraint("store_id", "number"),
         UniqueConstraint("customer_id", "idempotency_key"),
-        Index(None, "store_id", "id"),
+        # A list finds the ids of its page in one of these two indexes alone.
+        Index("ix_orders_store_list", "store_id", "id", "outlet_id", "customer_id", "status", "payment_state"),
+        Index("ix_orders_outlet_list", "store_id", "outlet_id", "id", "customer_id", "status", "payment_state"),
         Index(None, "store_id", "status", "id"),
-        Index(None, "store_id", "outlet_id", "id"),
         Index(None, "store_id", "outlet_id", "status", "id"),
         # The columns after `id` let a customer's sales be totalled from the index alone.
         Index(

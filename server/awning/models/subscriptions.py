@@ -51,7 +51,11 @@ class SubscriptionPlan(StoreEntity):
 
 class Subscription(StoreEntity):
     __tablename__ = "subscriptions"
-    __table_args__ = (build_store_foreign_key("customer_id", "customers"), Index(None, "status", "next_slot_start"))
+    __table_args__ = (
+        build_store_foreign_key("customer_id", "customers"),
+        Index(None, "status", "next_slot_start"),
+        Index(None, "store_id", "status", "plan_id", "customer_id"),
+    )
 
     customer_id: Mapped[UUID] = mapped_column(index=True)
     plan_id: Mapped[UUID] = mapped_column(ForeignKey("subscription_plans.id"))

@@ -1,7 +1,6 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
-from pydantic_core import to_json
 
 from awning.core.access import Permission
 from awning.core.clock import get_current_time
@@ -22,8 +21,7 @@ router = APIRouter(prefix=STAFF_PREFIX + "/orders", tags=["orders"])
 def list_orders(services: AppServices, caller: StaffCaller, query: Annotated[OrderQuery, Query()]) -> Response:
     with services.database.begin_scoped_read(caller, Permission.MANAGE_ORDERS) as session:
         candidate_ids = find_candidate_ids(services.database, caller.store_id, query.q)
-        page = listing.list_orders(session, query, get_current_time(), candidate_ids)
-    return EncodedJsonResponse(to_json(page, by_alias=True))
+        return EncodedJsonResponse(listing.load_page_json(session, query, get_current_time(), candidate_ids))
 
 
 @router.get("/{id}")

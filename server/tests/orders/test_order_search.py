@@ -1,6 +1,9 @@
+from datetime import UTC, datetime
+
 import pytest
 
 from awning.features.orders import listing
+from awning.models.orders import Order
 
 
 @pytest.mark.parametrize("max_listed_customer_count", [0, 100])
@@ -29,3 +32,21 @@ def test_list_row_has_the_same_values_as_the_order_detail(factory, admin_client)
     [row] = admin_client.get("/orders").json()["items"]
 
     assert row.items() <= admin_client.get(f"/orders/{order.id}").json().items()
+
+
+def test_list_row_formats_a_time_without_microseconds_as_the_order_detail_does(factory, admin_client):
+    order = factory.create_order()
+    factory.update_row(Order, order.id, promised_at=datetime(2030, 5, 6, 7, 8, tzinfo=UTC))
+
+    [row] = admin_client.get("/orders").json()["items"]
+
+    assert row["promisedAt"] == admin_client.get(f"/orders/{order.id}").json()["promisedAt"] == "2030-05-06T07:08:00Z"
+
+
+def test_cursor_leads_to_the_next_page_and_the_last_page_has_none(factory, admin_client):
+    oldest_order, *_ = (factory.create_order() for _ in range(3))
+    cursor = admin_client.get("/orders", params={"limit": 2}).json()["nextCursor"]
+
+    page = admin_client.get("/orders", params={"limit": 2, "cursor": cursor}).json()
+
+    assert ([row["number"] for row in page["items"]], page["nextCursor"]) == ([oldest_order.number], None)

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
-from awning.core.access import Permission, Scope
+from awning.core.access import Permission, Role, Scope
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
 from awning.core.pagination import Page, PageRequest, build_page, limit_to_page
@@ -39,7 +39,8 @@ def create_alert(
 
 def build_scope_condition(scope: Scope) -> ColumnElement[bool]:
     kinds = [kind for kind, permissions in ALERT_PERMISSIONS.items() if permissions & scope.permissions]
-    return (StaffAlert.store_id == scope.store_id) & StaffAlert.kind.in_(kinds)
+    condition = (StaffAlert.store_id == scope.store_id) & StaffAlert.kind.in_(kinds)
+    return condition & (StaffAlert.outlet_id == scope.outlet_id) if scope.role is Role.MANAGER else condition
 
 
 def get_last_read_alert_id(session: ScopedSession) -> UUID:

@@ -3,14 +3,14 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select, true
 
 from awning.core.access import Scope
 from awning.core.bound_conditions import match_if_given
 from awning.core.column_types import BinaryUuid
 from awning.core.database import ScopedSession
-from awning.core.json_rows import load_json_rows, select_as_json
-from awning.core.pagination import Page, build_page, build_page_parameters, limit_to_bound_page
+from awning.core.json_rows import load_json_page, select_as_json
+from awning.core.pagination import Page, limit_to_bound_page
 from awning.features.orders.schemas import OrderQuery, OrderSummary
 from awning.models.customers import Customer
 from awning.models.orders import OPEN_STATUSES, Order, PaymentState
@@ -26,11 +26,23 @@ IS_LISTED = and_(
     Order.payment_state != PaymentState.FAILED,
 )
 IS_LATE = Order.status.in_(OPEN_STATUSES) & (Order.promised_at < bindparam("now")) & ~Order.awaiting_payment
-SELECT_SUMMARIES = select(*(getattr(Order, field_name) for field_name in OrderSummary.model_fields)).where(IS_LISTED)
-SELECT_PAGE = limit_to_bound_page(
-    select_as_json(SELECT_SUMMARIES).where(match_if_given(Order.customer_id, "customer_id")), Order.id
+SUMMARY_COLUMNS = [getattr(Order, name).label(field.alias) for name, field in OrderSummary.model_fields.items()]
+SELECT_SUMMARIES = select(*SUMMARY_COLUMNS).where(IS_LISTED)
+SELECT_PAGE_IDS = limit_to_bound_page(
+    select(Order.id).where(IS_LISTED, match_if_given(Order.customer_id, "customer_id")), Order.id
 )
-SELECT_PAGE_BY_STATUS = SELECT_PAGE.where(Order.status.in_(bindparam("statuses")))
+HAS_STATUS = Order.status.in_(bindparam("statuses"))
+
+
+def select_page(*conditions: ColumnElement[bool]) -> Select[str]:
+    # Without the subquery, MySQL pages by the primary key, and reads all newer orders of other outlets and stores.
+    page_ids = SELECT_PAGE_IDS.where(*conditions).subquery()
+    summaries = select(*SUMMARY_COLUMNS).join_from(page_ids, Order, Order.id == page_ids.c.id)
+    return select_as_json(summaries).order_by(page_ids.c.id.desc())
+
+
+SELECT_PAGE = select_page()
+SELECT_PAGE_BY_STATUS = select_page(HAS_STATUS)
 
 
 def build_scope_parameters(scope: Scope, outlet_id: UUID | None) -> dict[str, Any]:
@@ -64,15 +76,21 @@ def build_search_condition(
     return matching_ids.where(Customer.id == Order.customer_id).scalar_subquery().is_not(None)
 
 
-def list_orders(
+def load_page_json(
     session: ScopedSession, query: OrderQuery, now: datetime, candidate_ids: Sequence[UUID] | None = None
-) -> Page[OrderSummary]:
-    """`candidate_ids`, if known, include every customer who matches `query.q`."""
+) -> str:
+    """Return a `Page[OrderSummary]`. `candidate_ids`, if known, include every customer who matches `query.q`."""
     statement = SELECT_PAGE_BY_STATUS if query.status else SELECT_PAGE
-    if query.late:
-        statement = statement.where(IS_LATE)
-    if query.q:
-        statement = statement.where(build_search_condition(session, query.q, candidate_ids))
-    parameters = build_scope_parameters(session.scope, query.outlet_id) | build_page_parameters(query)
+    if query.late or query.q:
+        statement = select_page(
+            HAS_STATUS if query.status else true(),
+            IS_LATE if query.late else true(),
+            build_search_condition(session, query.q, candidate_ids) if query.q else true(),
+        )
+    parameters = build_scope_parameters(session.scope, query.outlet_id)
     parameters |= {"customer_id": query.customer_id, "statuses": query.status, "now": now}
-    return build_page(load_json_rows(session, statement, OrderSummary, parameters), query)
+    return load_json_page(session, statement, parameters, query)
+
+
+def list_orders(session: ScopedSession, query: OrderQuery, now: datetime) -> Page[OrderSummary]:
+    return Page[OrderSummary].model_validate_json(load_page_json(session, query, now))
