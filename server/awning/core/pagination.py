@@ -5,7 +5,7 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select, bindparam
+from sqlalchemy import Select, SQLColumnExpression, bindparam
 from sqlalchemy.orm import InstrumentedAttribute
 
 from awning.core.schemas import Schema
@@ -40,7 +40,7 @@ class SearchRequest(PageRequest):
 
 
 def limit_to_page(
-    statement: SelectT, id_column: InstrumentedAttribute[UUID], page_request: PageRequest, *, newest_first: bool = True
+    statement: SelectT, id_column: SQLColumnExpression[UUID], page_request: PageRequest, *, newest_first: bool = True
 ) -> SelectT:
     """Restrict `statement` to one page plus one row, which tells `build_page` whether another page follows."""
     if page_request.cursor:

@@ -39,12 +39,22 @@ DELETE FROM {schema}.connection_scopes WHERE connection_id = CONNECTION_ID()
 """
 PROCEDURES = {"begin_scope": BEGIN_SCOPE_PROCEDURE, "end_scope": END_SCOPE_PROCEDURE}
 
-# These views list ids of the whole store to every role.
+# These views list ids. A query cannot name an index of a view's table, so two of them exist to force one.
 ID_VIEWS = {
     # Tells a hidden order (403) from a missing one (404).
     "store_order_ids": "SELECT id FROM {schema}.orders WHERE store_id = {store_id} AND payment_state <> 'failed'",
     # Gives the number of stock rows that an item can have.
     "store_outlet_ids": "SELECT id FROM {schema}.outlets WHERE store_id = {store_id}",
+    # Has the customer of each order that a manager sees.
+    "outlet_customer_ids": (
+        "SELECT customer_id AS id FROM {schema}.orders FORCE INDEX (ix_orders_store_id_outlet_id_customer_id_status)"
+        " WHERE store_id = {store_id} AND outlet_id = {outlet_id} AND {role} = 'manager'"
+    ),
+    # Has each vendor's published items, in the order of its preview.
+    "vendor_item_ids": (
+        "SELECT id, outlet_id, lacks_photo FROM {schema}.items FORCE INDEX (ix_items_vendor_preview)"
+        " WHERE store_id = {store_id} AND active"
+    ),
 }
 CREATE_VIEW = "CREATE OR REPLACE ALGORITHM=MERGE SQL SECURITY DEFINER VIEW {scoped_schema}"
 

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, String, Text, UniqueConstraint, select
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, String, Text, UniqueConstraint, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from awning.models.base import Base, StoreEntity, build_exact_string_type, build_store_foreign_key
@@ -19,7 +19,7 @@ class Category(StoreEntity):
 
 class Item(StoreEntity):
     __tablename__ = "items"
-    __mapper_args__ = {"primary_key": ["id"]}
+    __mapper_args__ = {"primary_key": ["id"], "eager_defaults": False}
     __table_args__ = (
         UniqueConstraint("id"),
         UniqueConstraint("store_id", "idempotency_key"),
@@ -28,6 +28,7 @@ class Item(StoreEntity):
         Index(None, "store_id", "name_hash_lang", "name_hash"),
         Index(None, "store_id", "category_id", "id", "outlet_id", "active"),
         Index(None, "store_id", "track_stock", "stock_row_count", "outlet_id", "active"),
+        Index("ix_items_vendor_preview", "store_id", "outlet_id", "lacks_photo", "id", "active"),
         build_store_foreign_key("category_id", "categories"),
         build_store_foreign_key("outlet_id", "outlets"),
     )
@@ -48,6 +49,7 @@ class Item(StoreEntity):
     price_minor: Mapped[int]
     tax_rate_bps: Mapped[int | None]
     photos: Mapped[list[str]] = mapped_column(default=list)
+    lacks_photo: Mapped[bool | None] = mapped_column(Computed("JSON_LENGTH(photos) = 0"), deferred=True)
     # A list of `OptionGroup`.
     option_groups: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     duration_min: Mapped[int | None]

@@ -11,6 +11,7 @@ from awning.core.access import Caller, PrincipalType
 from awning.core.pagination import Page
 from awning.features.storefront import service as storefront_catalog
 from awning.features.storefront.schemas import CatalogQuery, StorefrontItemQuery, StorefrontQuery
+from awning.features.storefront.vendor_previews import list_vendor_previews
 from awning.services import Services
 from awning.workflows.storefront import get_storefront
 
@@ -35,4 +36,4 @@ def load_categories(services: Services, store_id: UUID, query: CatalogQuery) -> 
 
 def load_vendor_previews(services: Services, store_id: UUID) -> bytes:
     with begin_public_read(services, store_id) as session:
-        return to_json(Page(items=storefront_catalog.list_vendor_previews(session, store_id)), by_alias=True)
+        return to_json(Page(items=list_vendor_previews(session, store_id)), by_alias=True)

@@ -10,6 +10,7 @@ from sqlalchemy.exc import OperationalError
 
 from awning.core.access import Caller, PrincipalType
 from awning.core.row_policies import POLICIES, SYSTEM_TABLES
+from awning.core.row_scoping import ID_VIEWS
 from awning.models.base import Base
 from tests.support.database import list_writable_columns
 
@@ -188,7 +189,22 @@ def test_another_stores_admin_reads_none_of_the_rows(dataset, table_name):
     assert set(rows).isdisjoint(select_expected_rows(dataset, table_name, "admin"))
 
 
-@pytest.mark.parametrize("table_name", ROLE_TABLE)
+@pytest.mark.parametrize("role", Visibility._fields)
+def test_only_a_manager_reads_the_outlets_customer_ids(dataset, role):
+    expected_rows = select_expected_rows(dataset, "customers", role) if role == "manager" else []
+
+    customer_ids = execute_as(dataset, role, "SELECT id FROM outlet_customer_ids").scalars()
+
+    assert set(customer_ids) == {row.id for row in expected_rows}
+
+
+def test_vendor_item_ids_are_those_of_the_stores_published_items(dataset):
+    item_ids = execute_as(dataset, "public", "SELECT id FROM vendor_item_ids").scalars()
+
+    assert set(item_ids) == {row.id for row in select_expected_rows(dataset, "items", "public")}
+
+
+@pytest.mark.parametrize("table_name", [*ROLE_TABLE, *ID_VIEWS])
 def test_view_is_empty_without_a_scope(dataset, table_name):
     with dataset.services.database.scoped_engine.connect() as connection:
         assert connection.execute(text(f"SELECT * FROM {table_name}")).all() == []

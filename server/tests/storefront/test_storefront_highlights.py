@@ -1,3 +1,5 @@
+from functools import partial
+
 from awning.models.catalog import Item
 
 PHOTO_URL = "https://example.com/photo.webp"
@@ -52,5 +54,17 @@ def test_only_outlets_with_items_are_vendors(create_factory):
 
 def test_outlet_without_items_of_its_own_previews_shared_items(factory):
     factory.create_item(photos=[PHOTO_URL])
+
+    assert list_vendor_previews(factory) == [{"id": str(factory.outlet.id), "photoUrls": [PHOTO_URL]}]
+
+
+def test_preview_passes_over_hidden_items_and_those_without_a_photo(create_factory):
+    factory = create_factory(mode="multi")
+    create_item = partial(factory.create_item, outlet_id=factory.outlet.id)
+    create_item(photos=["https://example.com/hidden.jpg"], active=False)
+    create_item()
+    create_item()
+    create_item()
+    create_item(photos=[PHOTO_URL])
 
     assert list_vendor_previews(factory) == [{"id": str(factory.outlet.id), "photoUrls": [PHOTO_URL]}]

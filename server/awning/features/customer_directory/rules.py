@@ -1,9 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, column, func, select, table
 
+from awning.core.column_types import BinaryUuid
 from awning.models.customers import Customer, CustomerTotal
+
+# The view of `customers` tests the store's customers one by one. Starting from this one reads only the outlet's.
+OUTLET_CUSTOMERS = table("outlet_customer_ids", column("id", BinaryUuid))
 
 
 def build_listed_customer_condition(store_id: UUID) -> ColumnElement[bool]:

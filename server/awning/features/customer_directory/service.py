@@ -4,19 +4,19 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 
 from awning.core.database import ScopedSession
 from awning.core.errors import NotFoundError
 from awning.core.pagination import Page, SearchRequest, build_page, limit_to_page
-from awning.features.customer_directory.rules import build_listed_customer_condition, select_customer_sales
+from awning.features.customer_directory.rules import (
+    OUTLET_CUSTOMERS,
+    build_listed_customer_condition,
+    select_customer_sales,
+)
 from awning.features.customer_directory.schemas import CustomerDetail, CustomerSales, CustomerSummary
 from awning.features.customers.rules import parse_phone_search
 from awning.models.customers import Customer, CustomerNote, CustomerTotal
-from awning.models.orders import Order
-
-CustomerSelect = Select[UUID, str, str, str, bool]
-CustomerRow = Row[UUID, str, str, str, bool]
 
 
 def build_search_condition(search_text: str) -> ColumnElement[bool]:
@@ -38,35 +38,23 @@ def load_sales(session: ScopedSession, customer_ids: list[UUID]) -> defaultdict[
     return defaultdict(CustomerSales, {row.customer_id: CustomerSales.model_validate(row) for row in rows})
 
 
-def list_outlet_rows(session: ScopedSession, statement: CustomerSelect, query: SearchRequest) -> list[CustomerRow]:
-    """Page through the outlet's orders, because the view would test the customers of other outlets one by one."""
-    scope = session.scope
-    customer_ids = select(Order.customer_id).distinct().filter_by(store_id=scope.store_id, outlet_id=scope.outlet_id)
-    rows: list[CustomerRow] = []
-    # A deleted account has orders but no row, so one batch may not fill the page.
-    while len(rows) <= query.limit:
-        batch_ids = session.scalars(limit_to_page(customer_ids, Order.customer_id, query)).all()
-        if not batch_ids:
-            break
-        rows += session.execute(statement.where(Customer.id.in_(batch_ids)).order_by(Customer.id.desc()))
-        query = query.model_copy(update={"cursor": batch_ids[-1]})
-    return rows
-
-
 def list_customers(
     session: ScopedSession, query: SearchRequest, candidate_ids: Sequence[UUID] | None
 ) -> Page[CustomerSummary]:
-    statement = select(Customer.id, Customer.name, Customer.email, Customer.phone, Customer.marketing_opt_in).where(
+    # A search with no match would read every order of the outlet, which can far outnumber the store's customers.
+    starts_from_outlet = session.scope.outlet_id is not None and not query.q
+    id_column = OUTLET_CUSTOMERS.c.id if starts_from_outlet else Customer.id
+    statement = select(id_column, Customer.name, Customer.email, Customer.phone, Customer.marketing_opt_in).where(
         build_listed_customer_condition(session.scope.store_id)
     )
+    if starts_from_outlet:
+        statement = statement.join_from(OUTLET_CUSTOMERS, Customer, Customer.id == id_column)
+        statement = statement.distinct().prefix_with("STRAIGHT_JOIN")
     if query.q.split():
         statement = statement.where(build_search_condition(query.q))
     if candidate_ids is not None:
         statement = statement.where(Customer.id.in_(candidate_ids))
-    if session.scope.outlet_id and not query.q:
-        rows = list_outlet_rows(session, statement, query)
-    else:
-        rows = list(session.execute(limit_to_page(statement, Customer.id, query)))
+    rows = session.execute(limit_to_page(statement, id_column, query)).all()
     sales = load_sales(session, [row.id for row in rows])
     return build_page([CustomerSummary.build_from_row(row, **sales[row.id].model_dump()) for row in rows], query)
 

@@ -6,10 +6,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, or_, select
 
 from awning.core.database import ScopedSession
-from awning.features.customer_directory.rules import build_listed_customer_condition, select_customer_sales
+from awning.features.customer_directory.rules import (
+    OUTLET_CUSTOMERS,
+    build_listed_customer_condition,
+    select_customer_sales,
+)
 from awning.features.marketing.schemas import CustomerCounts, SegmentFilters
 from awning.models.customers import Customer, CustomerTotal
-from awning.models.orders import Order, OrderLine
+from awning.models.orders import OrderLine
 
 
 def list_sales_conditions(store_id: UUID, filters: SegmentFilters, now: datetime) -> list[ColumnElement[bool]]:
@@ -67,13 +71,7 @@ def count_members(session: ScopedSession, filters: SegmentFilters, now: datetime
         func.count(func.nullif(members.c.marketing_opt_in, False)).label("opted_in_count"),
     )
     if scope.outlet_id:
-        # The view applies the scope too, but customer by customer. This makes MySQL start from the outlet's orders.
-        outlet_customers = (
-            select(Order.customer_id)
-            .filter_by(store_id=scope.store_id, outlet_id=scope.outlet_id)
-            .distinct()
-            .subquery()
-        )
-        statement = statement.join_from(outlet_customers, members, members.c.id == outlet_customers.c.customer_id)
+        outlet_customers = select(OUTLET_CUSTOMERS.c.id).distinct().subquery()
+        statement = statement.join_from(outlet_customers, members, members.c.id == outlet_customers.c.id)
         statement = statement.prefix_with("STRAIGHT_JOIN")
     return CustomerCounts.model_validate(session.execute(statement).one())

@@ -22,7 +22,6 @@ from awning.features.storefront.schemas import (
     StorefrontItem,
     StorefrontItemDetail,
     StorefrontItemQuery,
-    VendorPreview,
 )
 from awning.models.catalog import Category, Item, Stock
 from awning.models.orders import Order, OrderLine
@@ -30,7 +29,6 @@ from awning.models.stores import Outlet, Store
 
 RECENT_ORDER_COUNT = 20
 MAX_ORDERED_ITEM_COUNT = 12
-VENDOR_PHOTO_COUNT = 3
 IS_SOLD_OUT = case(
     (Item.track_stock, func.coalesce(Stock.qty, 0) == 0), else_=func.coalesce(Stock.marked_sold_out, False)
 )
@@ -137,26 +135,3 @@ def list_ordered_items(
         build_parameters(store_id, query),
     )
     return [StorefrontItem(**localize_fields(row._asdict(), query.lang)) for row in rows]
-
-
-def list_vendor_previews(session: Session, store_id: UUID) -> list[VendorPreview]:
-    """Return a preview of each outlet that sells anything. One that owns no item shows the shared items."""
-    position = func.row_number().over(
-        partition_by=Item.outlet_id, order_by=(func.json_length(Item.photos) == 0, Item.id)
-    )
-    ranked_items = (
-        select(Item.outlet_id, Item.photos, position.label("position")).where(Item.store_id == store_id).subquery()
-    )
-    rows = session.execute(
-        select(ranked_items.c.outlet_id, ranked_items.c.photos)
-        .where(ranked_items.c.position <= VENDOR_PHOTO_COUNT)
-        .order_by(ranked_items.c.position)
-    )
-    photo_urls_by_owner: dict[UUID | None, list[str]] = {}
-    for owner_id, photos in rows:
-        photo_urls_by_owner.setdefault(owner_id, []).extend(photos[:1])
-    return [
-        VendorPreview(id=outlet_id, photo_urls=photo_urls)
-        for outlet_id in session.scalars(select(Outlet.id).where(Outlet.store_id == store_id).order_by(Outlet.id))
-        if (photo_urls := photo_urls_by_owner.get(outlet_id, photo_urls_by_owner.get(None))) is not None
-    ]

@@ -1,5 +1,6 @@
 """Add list indexes"""
 
+import sqlalchemy as sa
 from alembic import op
 
 revision = "0004"
@@ -18,7 +19,9 @@ def upgrade_orders() -> None:
     op.drop_index("ix_orders_store_id_outlet_id_id", "orders")
 
 
-def upgrade_stock() -> None:
+def upgrade_catalog() -> None:
+    op.add_column("items", sa.Column("lacks_photo", sa.Boolean(), sa.Computed("JSON_LENGTH(photos) = 0")))
+    op.create_index("ix_items_vendor_preview", "items", ["store_id", "outlet_id", "lacks_photo", "id", "active"])
     create_index("stock", "store_id", "outlet_id", "item_id")
     create_index("stock", "store_id", "marked_sold_out", "outlet_id", "qty")
     op.drop_index("ix_stock_store_id_outlet_id_marked_sold_out_qty", "stock")
@@ -26,6 +29,6 @@ def upgrade_stock() -> None:
 
 def upgrade() -> None:
     upgrade_orders()
-    upgrade_stock()
+    upgrade_catalog()
     create_index("staff_alerts", "store_id", "outlet_id", "id")
     create_index("subscriptions", "store_id", "status", "plan_id", "customer_id")
