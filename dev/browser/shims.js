@@ -11,6 +11,9 @@ const PHONE_FRAME_CSS = `
 // A phone keeps a covered screen laid out. Under `display: none`, its list measures rows as 0 high and renders extra ones.
 const COVERED_SCREEN_CSS = `
   [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; }`;
+// A phone detaches an inactive tab. A browser would paint it, and restyle all of it for its changed `pointer-events`.
+const INACTIVE_TAB_CSS = `
+  [style*="z-index: -1"] > [aria-hidden="true"] { content-visibility: hidden; pointer-events: auto !important; }`;
 
 // On a phone, text in a row shrinks only with `flexShrink`, and then even below the width of its longest word.
 const TEXT_LAYOUT_CSS = `
@@ -41,7 +44,7 @@ export function installShims() {
 
   document.head.append(
     Object.assign(document.createElement("style"), {
-      textContent: PHONE_FRAME_CSS + COVERED_SCREEN_CSS + TEXT_LAYOUT_CSS,
+      textContent: PHONE_FRAME_CSS + COVERED_SCREEN_CSS + INACTIVE_TAB_CSS + TEXT_LAYOUT_CSS,
     }),
   );
 }
