@@ -215,3 +215,13 @@ def test_progress_is_published_to_the_admin(factory, services, customer):
         event = socket.receive_json()
 
     assert (event["type"], event["data"]["sentCount"]) == ("campaign.updated", 1)
+
+
+def test_retried_creation_returns_the_first_draft(factory):
+    segment = {"outletId": str(factory.outlet.id)}
+
+    assert create_campaign(factory, segment=segment)["id"] == create_campaign(factory, segment=segment)["id"]
+
+
+def test_sent_campaign_can_be_drafted_again(factory, customer):
+    assert request_campaign(factory)["id"] != create_campaign(factory)["id"]

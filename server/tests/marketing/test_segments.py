@@ -108,3 +108,9 @@ def test_deleted_segment_is_not_listed(admin_client):
     admin_client.delete(f"/segments/{segment['id']}")
 
     assert admin_client.get("/segments").json()["items"] == []
+
+
+def test_retried_creation_returns_the_first_segment(factory, admin_client):
+    body = {"name": "Locals", "filters": {"outletId": str(factory.outlet.id)}}
+
+    assert admin_client.post("/segments", json=body).json() == admin_client.post("/segments", json=body).json()

@@ -33,6 +33,11 @@ def lock_draft(session: ScopedSession, campaign_id: UUID) -> Campaign:
 
 
 def create_draft(session: ScopedSession, body: CampaignInput) -> CampaignDetail:
+    """A repeated `body` returns the first draft."""
+    drafts = select(Campaign).filter_by(store_id=session.scope.store_id, status=CampaignStatus.DRAFT, title=body.title)
+    for draft in session.scalars(drafts).all():
+        if CampaignInput.model_validate(draft) == body:
+            return CampaignDetail.model_validate(draft)
     require_linked_item(session, body.link_item_id)
     campaign = Campaign(store_id=session.scope.store_id, **body.model_dump())
     session.add(campaign)

@@ -26,7 +26,12 @@ def get_segment(session: ScopedSession, segment_id: UUID) -> Segment:
 
 
 def create_segment(session: ScopedSession, body: SegmentInput) -> SegmentDetail:
-    if len(list_segments(session)) >= MAX_SEGMENT_COUNT:
+    """A repeated `body` returns the first segment."""
+    segments = list_segments(session)
+    for existing_segment in segments:
+        if (existing_segment.name, existing_segment.filters) == (body.name, body.filters):
+            return existing_segment
+    if len(segments) >= MAX_SEGMENT_COUNT:
         raise SegmentLimitError(MAX_SEGMENT_COUNT)
     segment = Segment(store_id=session.scope.store_id, **body.model_dump())
     session.add(segment)
