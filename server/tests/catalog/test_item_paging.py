@@ -51,7 +51,7 @@ def test_category_filter_leaves_out_uncategorized_items(factory, admin_client, p
 def test_page_continues_past_many_empty_categories(factory, admin_client):
     categories = [factory.insert_row(Category, names={"en": f"Aisle {sort}"}, sort=sort) for sort in range(1, 13)]
     factory.create_item(names={"en": "Apple"}, category_id=categories[0].id)
-    factory.create_item(names={"en": "Bread"}, category_id=categories[5].id)
+    factory.create_item(names={"en": "Bread"}, category_id=categories[10].id)
     factory.create_item(names={"en": "Cheese"}, category_id=categories[11].id)
 
     assert list_pages(admin_client, limit=1) == [["Apple"], ["Bread"], ["Cheese"]]

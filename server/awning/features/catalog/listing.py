@@ -65,11 +65,12 @@ def list_items(session: Session, store: Store, query: ItemQuery) -> ItemPage:
     matching_ids = select_matching_ids(session, store.id, query)
     cursor = paging.parse_cursor(query.cursor)
     key_count = query.limit + 1
-    # The category index does not cover the first three filters, and the last one already narrows the read.
-    if query.q or query.low_stock or query.missing_lang or query.category_id:
+    # The category index does not cover these filters.
+    if query.q or query.low_stock or query.missing_lang:
         keys = paging.list_sorted_keys(session, matching_ids, cursor, key_count)
     else:
-        keys = paging.list_keys_by_category(session, store.id, matching_ids, cursor, key_count)
+        categories = paging.list_sorted_categories(session, store.id, query.category_id)
+        keys = paging.list_keys_by_category(session, matching_ids, categories, cursor, key_count)
     page_keys = keys[: query.limit]
     return ItemPage(
         items=list_item_summaries(session, store, [key.item_id for key in page_keys]),

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from awning.models.catalog import Category, Item
 
 UNCATEGORIZED_SORT = 10**9
-CATEGORY_COUNTS_TO_TRY = (2, 10, 50)
+MAX_CATEGORY_QUERY_COUNT = 10
 
 
 class ItemKey(NamedTuple):
@@ -17,6 +17,11 @@ class ItemKey(NamedTuple):
 
     sort: int
     item_id: UUID
+
+
+class SortedCategory(NamedTuple):
+    id: UUID | None
+    sort: int
 
 
 def list_sorted_keys(session: Session, matching_ids: Select[UUID], cursor: ItemKey, key_count: int) -> list[ItemKey]:
@@ -29,24 +34,37 @@ def list_sorted_keys(session: Session, matching_ids: Select[UUID], cursor: ItemK
     return [ItemKey(*row) for row in session.execute(statement.order_by(sort, Item.id).limit(key_count))]
 
 
-def list_keys_by_category(
-    session: Session, store_id: UUID, matching_ids: Select[UUID], cursor: ItemKey, key_count: int
+def list_category_keys(
+    session: Session, matching_ids: Select[UUID], category: SortedCategory, cursor: ItemKey, key_count: int
 ) -> list[ItemKey]:
-    """Like `list_sorted_keys`, but read only the next few categories if they hold `key_count` items."""
-    categories = session.execute(
-        select(Category.id, Category.sort)
-        .where(Category.store_id == store_id, Category.sort >= cursor.sort)
-        .order_by(Category.sort)
-    ).all()
-    for category_count in CATEGORY_COUNTS_TO_TRY:
-        if category_count > len(categories):
+    """Read the first items of `category` that follow `cursor`, which an index has in order."""
+    statement = matching_ids.where(Item.category_id == category.id).order_by(Item.id).limit(key_count)
+    if category.sort == cursor.sort:
+        statement = statement.where(Item.id > cursor.item_id)
+    return [ItemKey(category.sort, item_id) for item_id in session.scalars(statement)]
+
+
+def list_keys_by_category(
+    session: Session, matching_ids: Select[UUID], categories: list[SortedCategory], cursor: ItemKey, key_count: int
+) -> list[ItemKey]:
+    """Like `list_sorted_keys`, but read only the next few of `categories` if they fill the page."""
+    keys: list[ItemKey] = []
+    for query_count, category in enumerate(category for category in categories if category.sort >= cursor.sort):
+        # Categories can share a sort, and their items then interleave.
+        if len(keys) >= key_count and category.sort > keys[-1].sort:
             break
-        category_ids = [category.id for category in categories if category.sort <= categories[category_count - 1].sort]
-        keys = list_sorted_keys(session, matching_ids.where(Item.category_id.in_(category_ids)), cursor, key_count)
-        if len(keys) == key_count:
-            return keys
-    is_remaining = Item.category_id.in_([category.id for category in categories]) | Item.category_id.is_(None)
-    return list_sorted_keys(session, matching_ids.where(is_remaining), cursor, key_count)
+        if query_count == MAX_CATEGORY_QUERY_COUNT:
+            return list_sorted_keys(session, matching_ids, cursor, key_count)
+        keys += list_category_keys(session, matching_ids, category, cursor, key_count)
+    return sorted(keys)[:key_count]
+
+
+def list_sorted_categories(session: Session, store_id: UUID, category_id: UUID | None) -> list[SortedCategory]:
+    """Return the category with `category_id`, or else every one, followed by one for the uncategorized items."""
+    statement = select(Category.id, Category.sort).where(Category.store_id == store_id).order_by(Category.sort)
+    if category_id:
+        return [SortedCategory(*row) for row in session.execute(statement.where(Category.id == category_id))]
+    return [*(SortedCategory(*row) for row in session.execute(statement)), SortedCategory(None, UNCATEGORIZED_SORT)]
 
 
 def parse_cursor(cursor: str | None) -> ItemKey:
