@@ -15,17 +15,26 @@ SchemaT = TypeVar("SchemaT", bound=Schema)
 UUID_HYPHEN_POSITIONS = (9, 14, 19, 24)
 
 
+def inline_constant(value: str | int) -> ColumnElement[Any]:
+    """Write `value`, which must not come from a user, into the SQL text.
+
+    It is not a parameter, because each parameter costs CPU time on every execution.
+    """
+    return literal_column(repr(value))
+
+
 def encode_uuid(column: ColumnElement[Any]) -> ColumnElement[Any]:
     """MariaDB has no BIN_TO_UUID."""
     text: ColumnElement[Any] = func.lower(func.hex(column))
     for position in UUID_HYPHEN_POSITIONS:
-        text = func.insert(text, literal_column(f"{position}, 0, '-'"))
+        text = func.insert(text, inline_constant(position), inline_constant(0), inline_constant("-"))
     return text
 
 
 def encode_datetime(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    text = func.replace(column, literal_column("' ', 'T'"))
-    return func.concat(func.replace(text, literal_column("'.000000', ''")), literal_column("'Z'"))
+    text = func.replace(column, inline_constant(" "), inline_constant("T"))
+    text = func.replace(text, inline_constant(".000000"), inline_constant(""))
+    return func.concat(text, inline_constant("Z"))
 
 
 def encode_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -37,7 +46,7 @@ def encode_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
             return encode_datetime(column)
         case JSON():
             # MariaDB stores JSON as text, which it would otherwise encode as a string.
-            return func.json_extract(column, literal_column("'$'"))
+            return func.json_extract(column, inline_constant("$"))
         case _:
             return column
 
@@ -46,7 +55,7 @@ def select_as_json(statement: Select[*tuple[Any, ...]]) -> Select[str]:
     """Replace the columns of `statement` with the text of a JSON object that has one member per column."""
     arguments: list[ColumnElement[Any]] = []
     for name, column in statement.selected_columns.items():
-        arguments += [literal_column(f"'{name}'"), encode_column(column)]
+        arguments += [inline_constant(name), encode_column(column)]
     return statement.with_only_columns(func.json_object(*arguments, type_=Text), maintain_column_froms=True)
 
 

@@ -80,10 +80,24 @@ def create_outlet_customer(factory, name):
 
 
 def test_managers_page_is_full_despite_a_deleted_account(factory):
-    *_, newest_customer = (create_outlet_customer(factory, name) for name in ("Ana", "Ben", "Cleo", "Dev"))
-    factory.build_client(newest_customer.token).delete("/account").raise_for_status()
+    create_outlet_customer(factory, "Ana")
+    deleted_customer = create_outlet_customer(factory, "Ben")
+    factory.build_client(deleted_customer.token).delete("/account").raise_for_status()
 
-    page = factory.create_manager(factory.outlet).client.get("/customers", params={"limit": 2}).json()
+    assert list_customer_names(factory.create_manager(factory.outlet).client, limit=1) == ["Ana"]
 
-    assert [customer["name"] for customer in page["items"]] == ["Cleo", "Ben"]
-    assert page["nextCursor"] == page["items"][-1]["id"]
+
+def test_managers_list_has_a_customer_once_despite_several_orders(factory):
+    customer = create_outlet_customer(factory, "Ana")
+    factory.create_order(customer=customer, outlet=factory.outlet)
+
+    assert list_customer_names(factory.create_manager(factory.outlet).client) == ["Ana"]
+
+
+def test_managers_cursor_selects_the_next_page(factory):
+    create_outlet_customer(factory, "Ana")
+    create_outlet_customer(factory, "Ben")
+    client = factory.create_manager(factory.outlet).client
+    cursor = client.get("/customers", params={"limit": 1}).json()["nextCursor"]
+
+    assert list_customer_names(client, cursor=cursor) == ["Ana"]

@@ -43,10 +43,17 @@ def test_list_row_formats_a_time_without_microseconds_as_the_order_detail_does(f
     assert row["promisedAt"] == admin_client.get(f"/orders/{order.id}").json()["promisedAt"] == "2030-05-06T07:08:00Z"
 
 
-def test_cursor_leads_to_the_next_page_and_the_last_page_has_none(factory, admin_client):
-    oldest_order, *_ = (factory.create_order() for _ in range(3))
-    cursor = admin_client.get("/orders", params={"limit": 2}).json()["nextCursor"]
+def test_cursor_selects_the_next_page(factory, admin_client):
+    older_order = factory.create_order()
+    factory.create_order()
+    cursor = admin_client.get("/orders", params={"limit": 1}).json()["nextCursor"]
 
-    page = admin_client.get("/orders", params={"limit": 2, "cursor": cursor}).json()
+    rows = admin_client.get("/orders", params={"cursor": cursor}).json()["items"]
 
-    assert ([row["number"] for row in page["items"]], page["nextCursor"]) == ([oldest_order.number], None)
+    assert [row["number"] for row in rows] == [older_order.number]
+
+
+def test_full_last_page_has_no_cursor(factory, admin_client):
+    factory.create_order()
+
+    assert admin_client.get("/orders", params={"limit": 1}).json()["nextCursor"] is None

@@ -58,13 +58,19 @@ def test_outlet_without_items_of_its_own_previews_shared_items(factory):
     assert list_vendor_previews(factory) == [{"id": str(factory.outlet.id), "photoUrls": [PHOTO_URL]}]
 
 
-def test_preview_passes_over_hidden_items_and_those_without_a_photo(create_factory):
+def test_preview_prefers_an_item_with_a_photo(create_factory):
     factory = create_factory(mode="multi")
     create_item = partial(factory.create_item, outlet_id=factory.outlet.id)
-    create_item(photos=["https://example.com/hidden.jpg"], active=False)
     create_item()
     create_item()
     create_item()
     create_item(photos=[PHOTO_URL])
 
     assert list_vendor_previews(factory) == [{"id": str(factory.outlet.id), "photoUrls": [PHOTO_URL]}]
+
+
+def test_vendor_with_only_hidden_items_has_no_preview(create_factory):
+    factory = create_factory(mode="multi")
+    factory.create_item(outlet_id=factory.outlet.id, photos=[PHOTO_URL], active=False)
+
+    assert list_vendor_previews(factory) == []

@@ -48,8 +48,9 @@ def list_keys_by_category(
     session: Session, matching_ids: Select[UUID], categories: list[SortedCategory], cursor: ItemKey, key_count: int
 ) -> list[ItemKey]:
     """Like `list_sorted_keys`, but read only the next few of `categories` if they fill the page."""
+    remaining_categories = [category for category in categories if category.sort >= cursor.sort]
     keys: list[ItemKey] = []
-    for query_count, category in enumerate(category for category in categories if category.sort >= cursor.sort):
+    for query_count, category in enumerate(remaining_categories):
         # Categories can share a sort, and their items then interleave.
         if len(keys) >= key_count and category.sort > keys[-1].sort:
             break

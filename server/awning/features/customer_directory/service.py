@@ -41,7 +41,7 @@ def load_sales(session: ScopedSession, customer_ids: list[UUID]) -> defaultdict[
 def list_customers(
     session: ScopedSession, query: SearchRequest, candidate_ids: Sequence[UUID] | None
 ) -> Page[CustomerSummary]:
-    # A search with no match would read every order of the outlet, which can far outnumber the store's customers.
+    # A search starts from the customers instead, because with no match it would read every order of the outlet.
     starts_from_outlet = session.scope.outlet_id is not None and not query.q
     id_column = OUTLET_CUSTOMERS.c.id if starts_from_outlet else Customer.id
     statement = select(id_column, Customer.name, Customer.email, Customer.phone, Customer.marketing_opt_in).where(
